@@ -1,0 +1,66 @@
+/** A soldier as he is stored, backed up and shared. */
+import { z } from 'zod';
+
+import { plusMonths } from '../dates/day';
+import { CALENDARS, isCalendarDay } from '../dates/parse-day';
+import { daySchema } from '../dates/schema';
+import { requiredText } from '../text/fields';
+import { VERSIONS } from '../words/define';
+import {
+  BRANCHES,
+  CATEGORIES,
+  EARLIEST_ENLISTMENT,
+  MAX_TERM_MONTHS,
+  RANKS,
+  RULE_SETS,
+  type ServiceTerms,
+} from './terms';
+
+export const MAX_NICKNAME = 20;
+export const MAX_SOLDIERS = 200;
+
+/** All that `planService` reads, and nothing personal. Add fields with `safeExtend`. */
+export const serviceTermsSchema = z
+  .object({
+    category: z.enum(CATEGORIES),
+    enlistmentDate: daySchema.refine(
+      (day) => day >= EARLIEST_ENLISTMENT && day < '2100',
+      'noSuchYear'
+    ),
+    ruleSet: z.enum(RULE_SETS),
+    branch: z.enum(BRANCHES).optional(),
+    months: z.int().min(1).max(MAX_TERM_MONTHS).optional(),
+    countFromEnlistment: z.boolean().optional(),
+    dischargeOverride: daySchema.optional(),
+    promotionOverrides: z.partialRecord(z.enum(RANKS), daySchema).optional(),
+  })
+  .refine(
+    ({ enlistmentDate: start, dischargeOverride: end }) =>
+      !end || (end > start && end <= plusMonths(start, MAX_TERM_MONTHS)),
+    { path: ['dischargeOverride'], error: 'outsideService' }
+  ) satisfies z.ZodType<ServiceTerms>;
+
+export const soldierSchema = serviceTermsSchema
+  .safeExtend({
+    id: z.string().min(1).max(64),
+    version: z.enum(VERSIONS),
+    nickname: requiredText(MAX_NICKNAME),
+    /** In the calendar of `birthdayCalendar`, so a lunar one may read `2004-02-30`. */
+    birthday: z.string().optional(),
+    birthdayCalendar: z.enum(CALENDARS).optional(),
+    anniversary: daySchema.optional(),
+    /** Set on a soldier followed through a family link, who is read-only. */
+    followedToken: z.string().min(1).max(200).optional(),
+  })
+  .refine(
+    ({ birthday, birthdayCalendar = 'solar' }) =>
+      birthday === undefined || isCalendarDay(birthday, birthdayCalendar),
+    { path: ['birthday'], error: 'noSuchDay' }
+  );
+
+export type Soldier = z.infer<typeof soldierSchema>;
+
+export const soldiersSchema = z.object({
+  list: z.array(soldierSchema),
+  activeId: z.string().nullable(),
+});
