@@ -1,0 +1,8 @@
+/** The service rules. Nothing here loads zod or i18next: the page's start-up script bundles it. */
+export { endKey, followsBranch, startKey } from './categories';
+export { planService, type ServicePlan } from './plan';
+export { formatPercent, type Progress, progressAt, progressOn } from './progress';
+export type { Promotion } from './promotions';
+export { nextPromotion, type PayStep, payStepOn, rankFractionOn, rankOn } from './standing';
+export { type Certainty, isEstimate, type Term, termEnd } from './term';
+export * from './terms';
