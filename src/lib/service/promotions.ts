@@ -13,30 +13,37 @@ export interface Promotion {
   earliest: boolean;
 }
 
+type Months = readonly [number, number, number];
+
 interface RankEra {
   /** The day on which these months came into force, for men already serving too. */
   from: Day;
-  months: readonly [number, number, number];
+  months: Months;
+  /** A passing rule for men who were already in. */
+  earlier?: { enteredBefore: Day; months: Months };
 }
+
+const RUNGS = [0, 1, 2] as const;
 
 /** Least months in each of a conscript's first three ranks. */
 const CONSCRIPT_ERAS: readonly RankEra[] = [
   { from: '1982-09-20', months: [5, 7, 8] },
   { from: '1995-09-20', months: [5, 6, 8] },
   { from: '2005-04-01', months: [5, 6, 7] },
-  { from: '2013-01-01', months: [3, 7, 7] },
+  {
+    from: '2013-01-01',
+    months: [3, 7, 7],
+    earlier: { enteredBefore: '2012-09-02', months: [3, 6, 7] },
+  },
   { from: '2019-09-01', months: [2, 6, 6] },
 ];
 
-/** Men who entered before this day kept six months in the second rank when it rose to seven. */
-const SEVEN_MONTHS_FROM: Day = '2012-09-02';
-
-/** Months in each of social service's first three grades, the month of call-up counting whole. */
+/** Months of social service before each higher grade of pay, the month of call-up counting whole. */
 const GRADE_ERAS: readonly RankEra[] = [
-  { from: '1982-09-20', months: [6, 8, 9] },
-  { from: '2004-02-01', months: [6, 7, 8] },
-  { from: '2013-12-01', months: [3, 7, 7] },
-  { from: '2020-01-01', months: [2, 6, 6] },
+  { from: '1990-01-01', months: [6, 14, 23] },
+  { from: '2004-02-01', months: [6, 13, 21] },
+  { from: '2013-12-01', months: [3, 10, 17] },
+  { from: '2020-01-01', months: [2, 8, 14] },
 ];
 
 /** Least months from appointment to each rank after the first. */
@@ -46,18 +53,30 @@ function firstOnOrAfter(day: Day): Day {
   return plusMonths(monthStart(plusDays(day, -1)), 1);
 }
 
-/** Each rank comes on the first day on which the rule then in force is met. */
-function climb(start: Day, eras: readonly RankEra[]): Day[] {
-  let since = start;
+/** The first era whose rule is met before the next era replaces it. */
+function eraMet(eras: readonly RankEra[], dueIn: (era: RankEra) => Day): RankEra {
+  return eras.find((era, index) => dueIn(era) < (eras[index + 1]?.from ?? '9999'))!;
+}
+
+/** Time in rank counts, so a man promoted by a change of rules starts his next rank from there. */
+function conscriptDates(start: Day, entry: Day): Day[] {
+  let origin = start;
   let counted = 0;
-  return [0, 1, 2].map((rung) => {
-    const dueIn = ({ months }: RankEra): Day => plusMonths(since, counted + months[rung]!);
-    const era = eras.find((each, index) => dueIn(each) < (eras[index + 1]?.from ?? '9999'))!;
-    const due = dueIn(era);
-    const overdue = due < era.from;
-    since = overdue ? firstOnOrAfter(era.from) : since;
-    counted = overdue ? 0 : counted + era.months[rung]!;
-    return overdue ? since : due;
+  return RUNGS.map((rung) => {
+    const monthsIn = ({ months, earlier }: RankEra): number =>
+      counted + (earlier && entry < earlier.enteredBefore ? earlier.months : months)[rung];
+    const era = eraMet(CONSCRIPT_ERAS, (each) => plusMonths(origin, monthsIn(each)));
+    counted = monthsIn(era);
+    if (plusMonths(origin, counted) < era.from) [origin, counted] = [firstOnOrAfter(era.from), 0];
+    return plusMonths(origin, counted);
+  });
+}
+
+function gradeDates(start: Day): Day[] {
+  return RUNGS.map((rung) => {
+    const dueIn = ({ months }: RankEra): Day => plusMonths(start, months[rung]);
+    const era = eraMet(GRADE_ERAS, dueIn);
+    return dueIn(era) < era.from ? era.from : dueIn(era);
   });
 }
 
@@ -68,11 +87,8 @@ function dueDates(
   if (ladder === 'nco' || ladder === 'officer') {
     return LEAST_MONTHS[ladder].map((months) => plusMonths(entry, months));
   }
-  if (ladder === 'grade') return climb(countFromEnlistment ? entry : monthStart(entry), GRADE_ERAS);
-  const eras = CONSCRIPT_ERAS.map((era): RankEra =>
-    entry < SEVEN_MONTHS_FROM && era.from === '2013-01-01' ? { ...era, months: [3, 6, 7] } : era
-  );
-  return climb(countFromEnlistment ? entry : firstOnOrAfter(entry), eras);
+  if (ladder === 'grade') return gradeDates(countFromEnlistment ? entry : monthStart(entry));
+  return conscriptDates(countFromEnlistment ? entry : firstOnOrAfter(entry), entry);
 }
 
 /** Every promotion of the category by the rules alone, whether or not the term reaches it. */

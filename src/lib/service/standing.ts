@@ -1,8 +1,9 @@
 /** Where a man stands on a given day: his rank, his next promotion and his pay step (호봉). */
-import { type Day, dayParts, daysBetween, monthStart, plusDays, plusMonths } from '../dates/day';
+import { type Day, dayParts, daysBetween, monthStart, plusDays } from '../dates/day';
 import type { ServicePlan } from './plan';
 import type { Promotion } from './promotions';
-import { placeOf, type Rank } from './terms';
+import { termEnd } from './term';
+import { isCareerRank, type Rank } from './terms';
 
 export interface PayStep {
   step: number;
@@ -36,29 +37,40 @@ export function rankFractionOn(plan: ServicePlan, day: Day): number {
   return Math.min(1, fractionOf(since, next, day));
 }
 
-function wholeMonths(from: Day, to: Day): number {
-  const [first, last] = [dayParts(from), dayParts(to)];
+/** The months since `origin` that are over when `day` begins. */
+function monthsServed(origin: Day, day: Day): number {
+  const [first, last] = [dayParts(origin), dayParts(day)];
   const months = (last.year - first.year) * 12 + last.month - first.month;
-  return plusMonths(from, months) > to ? months - 1 : months;
+  return termEnd(origin, months) < day ? months : months - 1;
 }
 
-/** The day from which steps are counted, their length, and the promotion that restarts them. */
-function stepRule(
-  plan: ServicePlan,
-  day: Day
-): { origin: Day; months: number; rankSpan?: [Day, Day?] } {
+interface StepRule {
+  /** The first day of the first step, and the day from which the steps are measured. */
+  since: Day;
+  origin?: Day;
+  months: number;
+  /** The promotion that starts the steps again. */
+  until?: Day;
+  lastStep?: number;
+}
+
+function stepRule(plan: ServicePlan, day: Day): StepRule {
+  const { enlistmentDate, term } = plan;
   const rank = rankOn(plan, day);
-  if (!rank || plan.countFromEnlistment) return { origin: plan.enlistmentDate, months: 1 };
-  if (['nco', 'officer'].includes(placeOf(rank).ladder)) {
-    const appointment = plan.promotions.find((each) => each.rank === 'staff_sergeant');
-    return { origin: appointment?.date ?? plan.enlistmentDate, months: 12 };
+  if (plan.countFromEnlistment) {
+    return {
+      since: enlistmentDate,
+      months: 1,
+      lastStep: term.months + (term.extension?.months ?? 0),
+    };
   }
-  const since = lastPromotion(plan, day)?.date ?? plan.enlistmentDate;
-  return {
-    origin: monthStart(since),
-    months: 1,
-    rankSpan: [since, nextPromotion(plan, day)?.date],
-  };
+  if (!rank) return { since: enlistmentDate, months: 1 };
+  if (isCareerRank(rank)) {
+    const appointment = plan.promotions.find((each) => each.rank === 'staff_sergeant');
+    return { since: appointment?.date ?? enlistmentDate, months: 12 };
+  }
+  const since = lastPromotion(plan, day)?.date ?? enlistmentDate;
+  return { since, origin: monthStart(since), months: 1, until: nextPromotion(plan, day)?.date };
 }
 
 /**
@@ -68,17 +80,14 @@ function stepRule(
  */
 export function payStepOn(plan: ServicePlan, day: Day): PayStep | null {
   if (day < plan.enlistmentDate || day > plan.dischargeDate) return null;
-  const { origin, months, rankSpan: [since = origin, promotion] = [] } = stepRule(plan, day);
-  // A term that ends on the last day of a short month does not open one more step on that day.
-  const shortEnd = day === plan.dischargeDate && day.slice(8) < origin.slice(8);
-  const done = Math.floor(wholeMonths(origin, shortEnd ? plusDays(day, -1) : day) / months);
-  const start = done ? plusMonths(origin, done * months) : since;
-  const turn = plusMonths(origin, (done + 1) * months);
-  const end = promotion ?? plusDays(plan.dischargeDate, 1);
-  const turns = turn < end && !(turn === plan.dischargeDate && turn.slice(8) < origin.slice(8));
-  return {
-    step: done + 1,
-    next: turns ? turn : null,
-    fraction: fractionOf(start, turns ? turn : end, day),
-  };
+  const rule = stepRule(plan, day);
+  const { since, origin = since, months, until = plusDays(plan.dischargeDate, 1) } = rule;
+  const after = (steps: number): Day =>
+    steps ? plusDays(termEnd(origin, steps * months), 1) : since;
+  const step = Math.min(
+    Math.floor(monthsServed(origin, day) / months) + 1,
+    rule.lastStep ?? Infinity
+  );
+  const next = step !== rule.lastStep && after(step) < until ? after(step) : null;
+  return { step, next, fraction: fractionOf(after(step - 1), next ?? until, day) };
 }

@@ -71,3 +71,8 @@ export function placeOf(rank: Rank): { ladder: Ladder; rung: number } {
   }));
   return places.find(({ rung }) => rung >= 0)!;
 }
+
+/** An officer's or NCO's rank, as against a conscript's. */
+export function isCareerRank(rank: Rank): boolean {
+  return ['nco', 'officer'].includes(placeOf(rank).ladder);
+}
