@@ -1,0 +1,10 @@
+/** The lock that puts one user's writes in a row. */
+import type { Db } from '../db/database';
+
+/**
+ * Take it before any other lock. It does not hold up rows that merely refer to the user, so two
+ * people can write to each other at once. False when the account is gone.
+ */
+export async function lockUser(db: Db, uid: string): Promise<boolean> {
+  return (await db.run('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [uid])) === 1;
+}

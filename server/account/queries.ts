@@ -1,0 +1,50 @@
+/** SQL for accounts. */
+import type { ChangeMe, Me } from '../../src/lib/api/account';
+import type { Language } from '../../src/lib/words/define';
+import type { Db } from '../db/database';
+import { currentLinkCode } from '../partner/codes';
+import { randomCode } from '../secrets';
+
+// A first name is public, so it takes nothing from the mail address.
+const NAME_STEMS: Record<Language, string> = { ko: '마중', en: 'Majung' };
+
+/** Gives the uid for an address, making the account at its first sign-in. */
+export async function ensureAccount(db: Db, email: string, language: Language): Promise<string> {
+  const { id } = await db.one<{ id: string }>(
+    `INSERT INTO users (email, display_name, language) VALUES ($1, $2, $3)
+     ON CONFLICT (email) DO UPDATE SET language = $3 RETURNING id`,
+    [email, NAME_STEMS[language] + randomCode(4), language]
+  );
+  return id;
+}
+
+export async function readMe(db: Db, uid: string, now: Date): Promise<Me> {
+  const me = await db.one<Omit<Me, 'linkCode'>>(
+    `SELECT id AS uid, email, display_name AS "displayName", points, operator,
+            terms_accepted_at IS NOT NULL AS "termsAccepted",
+            EXISTS (SELECT FROM suspensions WHERE user_id = $1) AS suspended,
+            (SELECT partner_id FROM partners WHERE user_id = $1) AS "partnerUid"
+     FROM users WHERE id = $1`,
+    [uid]
+  );
+  return { ...me, linkCode: (await currentLinkCode(db, uid, now)).code };
+}
+
+export async function changeMe(db: Db, uid: string, change: ChangeMe, now: Date): Promise<void> {
+  await db.run(
+    `UPDATE users SET display_name = coalesce($2, display_name), language = coalesce($3, language),
+                      terms_accepted_at = coalesce(terms_accepted_at, $4)
+     WHERE id = $1`,
+    [uid, change.displayName, change.language, change.termsAccepted && now]
+  );
+}
+
+/** Foreign keys delete what is the user's alone, and take the name off posts and comments. */
+export async function deleteUser(db: Db, uid: string): Promise<void> {
+  await db.run('DELETE FROM users WHERE id = $1', [uid]);
+}
+
+/** False when no account has the address. */
+export async function setOperator(db: Db, email: string, operator: boolean): Promise<boolean> {
+  return (await db.run('UPDATE users SET operator = $2 WHERE email = $1', [email, operator])) === 1;
+}

@@ -1,0 +1,30 @@
+/** Reads and checks what a request carries. */
+import { promisify } from 'node:util';
+
+import express, { type Request, type Response } from 'express';
+import type { z } from 'zod';
+
+import { ApiError } from './errors';
+
+export const JSON_MAX_BYTES = 128 * 1024;
+const MOST_FIELDS_NAMED = 20;
+
+/** Leaves the body in `request.body`. */
+export type BodyReader = (request: Request, response: Response) => Promise<void>;
+
+// Whatever its declared type, a body is read: ignoring one would silently apply the defaults.
+export const readJson: BodyReader = promisify(
+  express.json({ limit: JSON_MAX_BYTES, inflate: false, type: () => true })
+);
+
+/** Throws `invalid` with the first problem of each field, as the codes that forms use. */
+export function check<Value>(schema: z.ZodType<Value>, input: unknown, whole: string): Value {
+  const result = schema.safeParse(input, {
+    error: (issue) => (issue.input === undefined ? 'required' : 'invalid'),
+  });
+  if (result.success) return result.data;
+  const problems = result.error.issues
+    .slice(0, MOST_FIELDS_NAMED)
+    .map(({ path, message }) => [path.join('.') || whole, message]);
+  throw new ApiError('invalid', { fields: Object.fromEntries(problems.reverse()) });
+}

@@ -1,0 +1,132 @@
+/**
+ * Declares one API call. Every request passes the same steps in the same order: access, rate
+ * limit, validation and then the handler, which for a write runs in a transaction with the
+ * caller's row locked and its idempotency key honoured.
+ */
+import type { Request, RequestHandler, Response } from 'express';
+import type { z } from 'zod';
+
+import { IDEMPOTENCY_HEADER, idempotencyKeySchema } from '../../src/lib/api/common';
+import { lockUser } from '../account/lock';
+import type { Caller } from '../auth/sessions';
+import type { Db } from '../db/database';
+import type { Parts } from '../parts';
+import { type Access, admit, type CallerAt } from './access';
+import { ApiError } from './errors';
+import { once } from './idempotency';
+import { type BodyReader, check, readJson } from './input';
+import { countUse, type Limit, networkOf, perMinute } from './limits';
+
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+interface Rules<Level extends Access, Body, Query, Params> {
+  access: Level;
+  body?: z.ZodType<Body>;
+  query?: z.ZodType<Query>;
+  params?: z.ZodType<Params>;
+  /** For each user, or each network when signed out. Refused calls count too. */
+  limit?: Limit;
+  /** The default is 200, or 204 when the handler returns nothing. */
+  status?: number;
+  /** For a body that is not JSON. */
+  readBody?: BodyReader;
+  /** False for a write that opens its own transactions. It then ignores idempotency keys. */
+  transaction?: false;
+}
+
+interface Call<User, Body, Query, Params> {
+  /** In a write, the transaction. Using `parts.db` beside it can exhaust the pool. */
+  db: Db;
+  user: User;
+  body: Body;
+  query: Query;
+  params: Params;
+  now: Date;
+  parts: Parts;
+  request: Request;
+}
+
+export interface Route {
+  method: Lowercase<Method>;
+  path: string;
+  access: Access;
+  takesBody: boolean;
+  handler(parts: Parts): RequestHandler;
+}
+
+/** What a GET handler returns for an answer that is not JSON. */
+export class Content {
+  constructor(
+    readonly type: string,
+    readonly body: string | Buffer,
+    readonly options: { status?: number; headers?: Record<string, string> } = {}
+  ) {}
+}
+
+const WRITE_LIMIT = perMinute(120);
+
+function write(
+  { parts, request, user, now }: Omit<Call<Caller | null, unknown, unknown, unknown>, 'db'>,
+  input: unknown,
+  work: (db: Db) => unknown
+): Promise<unknown> {
+  const sent = request.get(IDEMPOTENCY_HEADER);
+  const key = sent && check(idempotencyKeySchema, sent, IDEMPOTENCY_HEADER);
+  return parts.db.transaction(async (db) => {
+    if (user && !(await lockUser(db, user.uid))) throw new ApiError('signedOut');
+    if (!user || !key) return work(db);
+    const requestHash = parts.hash(JSON.stringify(input));
+    return once(db, { uid: user.uid, key, requestHash, now }, () => work(db));
+  });
+}
+
+function send(response: Response, answer: unknown, status = 200): void {
+  response.setHeader('Cache-Control', 'no-store');
+  if (answer instanceof Content) {
+    const { type, body, options } = answer;
+    response
+      .status(options.status ?? status)
+      .type(type)
+      .set(options.headers ?? {})
+      .send(body);
+  } else if (answer === undefined) response.status(204).end();
+  else response.status(status).json(answer);
+}
+
+export function route<
+  Level extends Access,
+  Body = undefined,
+  Query = undefined,
+  Params = undefined,
+>(
+  name: `${Method} /${string}`,
+  rules: Rules<Level, Body, Query, Params>,
+  handle: (call: Call<CallerAt[Level], Body, Query, Params>) => unknown
+): Route {
+  const [method, path] = name.split(' ') as [Method, string];
+  const limit = rules.limit ?? (method === 'GET' ? undefined : WRITE_LIMIT);
+  const inTransaction = method !== 'GET' && rules.transaction !== false;
+
+  async function answer(parts: Parts, request: Request, response: Response): Promise<unknown> {
+    const user = (await admit(parts, rules.access, request)) as CallerAt[Level];
+    if (limit) await countUse(parts, { ...limit, name }, user?.uid ?? networkOf(request.ip));
+
+    const params = (rules.params && check(rules.params, request.params, 'path')) as Params;
+    const query = (rules.query && check(rules.query, request.query, 'query')) as Query;
+    if (rules.body) await (rules.readBody ?? readJson)(request, response);
+    const body = (rules.body && check(rules.body, request.body ?? {}, 'body')) as Body;
+
+    const call = { user, body, query, params, now: parts.clock(), parts, request };
+    const work = (db: Db): unknown => handle({ ...call, db });
+    return inTransaction ? write(call, [name, params, query, body], work) : work(parts.db);
+  }
+
+  return {
+    method: method.toLowerCase() as Lowercase<Method>,
+    path,
+    access: rules.access,
+    takesBody: rules.body !== undefined,
+    handler: (parts) => async (request, response) =>
+      send(response, await answer(parts, request, response), rules.status),
+  };
+}

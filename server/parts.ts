@@ -1,0 +1,27 @@
+/** Everything that the server needs from outside. An entry point hands these in. */
+import type { Logger } from 'pino';
+
+import { type Database, openDatabase } from './db/database';
+import { type Mailer, smtpMailer } from './mailer';
+import { type KeyedHash, keyedHash } from './secrets';
+import type { Settings } from './settings';
+
+export interface Parts {
+  db: Database;
+  mailer: Mailer;
+  clock: () => Date;
+  log: Logger;
+  hash: KeyedHash;
+  settings: Settings;
+}
+
+export function connectParts(settings: Settings, log: Logger): Parts {
+  return {
+    db: openDatabase(settings.DATABASE_URL, log),
+    mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    clock: () => new Date(),
+    log,
+    hash: keyedHash(settings.AUTH_SECRET),
+    settings,
+  };
+}

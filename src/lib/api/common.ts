@@ -1,0 +1,30 @@
+/** What the API's subjects share: ids, people, pages and idempotency keys. */
+import { z } from 'zod';
+
+/** A row's number, as text because it may outgrow a JavaScript number. */
+export const idSchema = z.string().regex(/^[1-9]\d{0,17}$/);
+export const idParamsSchema = z.object({ id: idSchema });
+
+export const uidSchema = z.uuid().toLowerCase();
+export const personRefSchema = z.object({ uid: uidSchema });
+
+/** All that one user may know of another. */
+export interface Person {
+  uid: string;
+  displayName: string;
+}
+
+/** An instant in ISO 8601, in UTC. */
+export type Instant = string;
+
+export const PAGE_SIZE = 20;
+export const pageQuerySchema = z.object({ cursor: idSchema.optional() });
+
+export interface Page<Item> {
+  items: Item[];
+  /** Sent back as `?cursor=` for the next page; null on the last one. */
+  nextCursor: string | null;
+}
+
+export const IDEMPOTENCY_HEADER = 'Idempotency-Key';
+export const idempotencyKeySchema = z.string().regex(/^[\w.:-]{8,128}$/);

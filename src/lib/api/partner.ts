@@ -1,0 +1,29 @@
+/** Linking two accounts: one enters the other's code, and the other confirms. */
+import { z } from 'zod';
+
+import { compact } from './account';
+import { type Instant, type Person, personRefSchema } from './common';
+
+export const LINK_CODE_LENGTH = 6;
+/** How long a code, and a request made with it, last. A recruit has his phone only at weekends. */
+export const LINK_DAYS = 7;
+
+export const linkSchema = z.object({
+  code: z
+    .string()
+    .overwrite((text) => compact(text).replace('-', '').toUpperCase())
+    .min(1, 'required')
+    .regex(new RegExp(`^[A-Z0-9]{${LINK_CODE_LENGTH}}$`), 'badLinkCode'),
+});
+
+/** `uid` may be left out while exactly one request is waiting. */
+export const confirmLinkSchema = personRefSchema.partial();
+
+export interface PartnerStatus {
+  partner: Person | null;
+  code: string;
+  codeExpiresAt: Instant;
+  /** One's own waiting request. It names nobody, so a guessed code reveals nothing. */
+  outgoing: { expiresAt: Instant } | null;
+  incoming: (Person & { expiresAt: Instant })[];
+}

@@ -1,0 +1,23 @@
+/** The push channel: a WebSocket on which the app sends one message, `pushHelloSchema`. */
+import { z } from 'zod';
+
+import { requiredText } from '../text/fields';
+import type { Cheer } from './cheers';
+
+export const PUSH_PATH = '/push';
+
+/** The close code for an ended session. After any other, the app connects again. */
+export const PUSH_SIGNED_OUT = 4401;
+
+/** Carries the session token, which would be logged by proxies if it were in the address. */
+export const pushHelloSchema = z.object({ token: z.string() });
+
+/** Carries the device's push token, which is kept until the session ends. */
+export const pushRegistrationSchema = z.object({ token: requiredText(512) });
+
+export type PushMessage =
+  /** Listening from now on: fetch whatever may have been missed. */
+  | { type: 'ready' }
+  | { type: 'cheer'; cheer: Cheer }
+  /** A link was asked for, confirmed, declined or ended. */
+  | { type: 'partner' };

@@ -1,0 +1,49 @@
+/** Runs the production entry point as a process of its own, on loopback. */
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+export function testEnvironment(databaseUrl: string, smtpUrl: string) {
+  return {
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: smtpUrl,
+    MAIL_FROM: 'Majung <no-reply@majung.example>',
+    AUTH_SECRET: 'a secret that only the tests ever use',
+    PUBLIC_URL: 'https://majung.example',
+    PORT: '0',
+  };
+}
+
+/** Runs a TypeScript file with no settings but the given ones. */
+export function spawnScript(script: string, environment: object, args: string[] = []) {
+  const child = spawn(process.execPath, ['--import', 'tsx', script, ...args], {
+    cwd: path.join(__dirname, '../..'),
+    env: { PATH: process.env.PATH, ...environment },
+  });
+  let errors = '';
+  child.stderr.on('data', (chunk) => (errors += chunk));
+  const exited = once(child, 'close').then(([status]) => ({ status, errors }));
+  return { child, exited };
+}
+
+/** Resolves once the server listens, and rejects with what it printed if it exits first. */
+export async function spawnServer(environment: object, script = 'server/main.ts') {
+  const { child, exited } = spawnScript(script, environment);
+  const lines = createInterface(child.stdout);
+  const port = await new Promise((resolve, reject) => {
+    lines.on('line', (line) => line.includes('"listening"') && resolve(JSON.parse(line).port));
+    void exited.then(({ errors }) => reject(new Error(errors)));
+  });
+  lines.close();
+  child.stdout.resume();
+  return {
+    url: `http://127.0.0.1:${port}`,
+    child,
+    exited,
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
+      return exited;
+    },
+  };
+}
