@@ -52,6 +52,12 @@ export function daysBetween(from: Day, to: Day): number {
   return (utcStart(to) - utcStart(from)) / DAY_MS;
 }
 
+/** Pages turned in a calendar: from 2024-01-31 to 2024-02-01 is one. */
+export function monthsBetween(from: Day, to: Day): number {
+  const [first, last] = [dayParts(from), dayParts(to)];
+  return (last.year - first.year) * 12 + last.month - first.month;
+}
+
 export function monthStart(day: Day): Day {
   return `${day.slice(0, 8)}01`;
 }

@@ -1,11 +1,11 @@
 /** A soldier as he is stored, backed up and shared. */
 import { z } from 'zod';
 
-import { plusMonths } from '../dates/day';
 import { CALENDARS, isCalendarDay } from '../dates/parse-day';
 import { daySchema } from '../dates/schema';
 import { requiredText } from '../text/fields';
 import { VERSIONS } from '../words/define';
+import { overrideProblem } from './overrides';
 import {
   BRANCHES,
   CATEGORIES,
@@ -35,8 +35,7 @@ export const serviceTermsSchema = z
     promotionOverrides: z.partialRecord(z.enum(RANKS), daySchema).optional(),
   })
   .refine(
-    ({ enlistmentDate: start, dischargeOverride: end }) =>
-      !end || (end > start && end <= plusMonths(start, MAX_TERM_MONTHS)),
+    ({ enlistmentDate: start, dischargeOverride: end }) => !end || !overrideProblem(start, end),
     { path: ['dischargeOverride'], error: 'outsideService' }
   ) satisfies z.ZodType<ServiceTerms>;
 

@@ -1,5 +1,5 @@
 /** Where a man stands on a given day: his rank, his next promotion and his pay step (호봉). */
-import { type Day, dayParts, daysBetween, monthStart, plusDays } from '../dates/day';
+import { type Day, daysBetween, monthsBetween, monthStart, plusDays } from '../dates/day';
 import type { ServicePlan } from './plan';
 import type { Promotion } from './promotions';
 import { termEnd } from './term';
@@ -39,8 +39,7 @@ export function rankFractionOn(plan: ServicePlan, day: Day): number {
 
 /** The months since `origin` that are over when `day` begins. */
 function monthsServed(origin: Day, day: Day): number {
-  const [first, last] = [dayParts(origin), dayParts(day)];
-  const months = (last.year - first.year) * 12 + last.month - first.month;
+  const months = monthsBetween(origin, day);
   return termEnd(origin, months) < day ? months : months - 1;
 }
 

@@ -1,9 +1,10 @@
 /** The names of categories and ranks, and each category's words for its start and end. */
 import { defineWords, type WordKey } from '../words/define';
 import type { Translate } from '../words/translate';
-import { placeOf, type Rank } from './terms';
+import { endKey, startKey } from './categories';
+import { type Category, placeOf, type Rank } from './terms';
 
-export { endKey, startKey } from './categories';
+export { endKey, startKey };
 
 export const serviceWords = defineWords('service', {
   ko: {
@@ -159,4 +160,14 @@ export type ServiceTranslate = Translate<WordKey<typeof serviceWords>>;
 export function promotionName(t: ServiceTranslate, rank: Rank): string {
   const rise = placeOf(rank).ladder === 'grade' ? 'gradeRise' : 'promotion';
   return t(rank === 'staff_sergeant' ? 'appointment' : rise, { rank: t(rank) });
+}
+
+/** `입대일`, `소집일`, `임관일` or `편입일` */
+export function startDateName(t: ServiceTranslate, category: Category): string {
+  return t('dateOf', { event: t(startKey(category)) });
+}
+
+/** `전역일`, `소집해제일` or `복무만료일` */
+export function endDateName(t: ServiceTranslate, category: Category): string {
+  return t('dateOf', { event: t(endKey(category)) });
 }

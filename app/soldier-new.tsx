@@ -1,0 +1,1 @@
+export { NewSoldierScreen as default } from '@/components/profile/new-soldier-screen';

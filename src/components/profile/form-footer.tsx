@@ -1,0 +1,57 @@
+/** The discharge date as the form stands, above the button that saves it. */
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { DischargeTag } from '@/components/service/discharge-tag';
+import { Button } from '@/components/ui/button';
+import { Txt } from '@/components/ui/txt';
+import type { SoldierForm } from '@/hooks/use-soldier-form';
+import { useLanguage, useWords } from '@/hooks/use-words';
+import { formatDotted, formatWeekday } from '@/lib/dates/format';
+import { planService } from '@/lib/service';
+import { endDateName, serviceWords } from '@/lib/service/words';
+import { profileWords } from '@/locales/profile';
+
+interface FormFooterProps {
+  form: SoldierForm;
+  label: string;
+  onSaved?: () => void;
+}
+
+export function FormFooter({
+  form: { draft, terms, submit },
+  label,
+  onSaved,
+}: FormFooterProps): ReactNode {
+  const t = useWords(profileWords);
+  const service = useWords(serviceWords);
+  const language = useLanguage();
+  const plan = terms && planService(terms);
+  return (
+    <>
+      <View
+        testID="discharge-preview"
+        aria-live="polite"
+        className="min-h-7 flex-row flex-wrap items-center gap-x-2">
+        <Txt kind="label">{endDateName(service, draft.category)}</Txt>
+        {plan ? (
+          <>
+            <Txt kind="figure" size={20} tone="accent">
+              {formatDotted(plan.dischargeDate)}
+            </Txt>
+            <Txt kind="caption" className="grow">
+              {formatWeekday(plan.dischargeDate, language)} ·{' '}
+              {t('totalDays', { count: plan.totalDays })}
+            </Txt>
+            <DischargeTag plan={plan} />
+          </>
+        ) : (
+          <Txt kind="caption" className="shrink">
+            {t('previewEmpty')}
+          </Txt>
+        )}
+      </View>
+      <Button kind="main" label={label} onPress={() => submit(onSaved)} />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/ui/screen';
+import { Notice } from '@/components/ui/states';
+import { useDiscardGuard } from '@/hooks/use-form';
+import { useSoldierForm } from '@/hooks/use-soldier-form';
+import { useAppSelector } from '@/hooks/use-store';
+import { useVersion, useWords } from '@/hooks/use-words';
+import { MAX_SOLDIERS } from '@/lib/service/soldier';
+import { commonWords } from '@/locales/common';
+import { profileWords } from '@/locales/profile';
+import { selectSoldiers } from '@/stores/soldiers';
+
+import { FormFooter } from './form-footer';
+import { OtherWays } from './other-ways';
+import { PersonalFields } from './personal-fields';
+import { ServiceFields } from './service-fields';
+
+export function NewSoldierScreen(): ReactNode {
+  const t = useWords(profileWords);
+  const common = useWords(commonWords);
+  const full = useAppSelector(selectSoldiers).length >= MAX_SOLDIERS;
+  const form = useSoldierForm({ version: useVersion() });
+  const leave = useDiscardGuard(form.dirty);
+
+  if (full) {
+    return (
+      <Screen title={t('addTitle')}>
+        <Notice kind="warning" text={t('full', { limit: MAX_SOLDIERS })} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('addTitle')}
+      footer={
+        <FormFooter
+          form={form}
+          label={common('add')}
+          onSaved={() => leave(() => router.dismissTo('/'))}
+        />
+      }>
+      <ServiceFields form={form} />
+      <PersonalFields form={form} />
+      <OtherWays ways={['follow']} />
+    </Screen>
+  );
+}

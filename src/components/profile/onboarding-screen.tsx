@@ -1,0 +1,69 @@
+/** The first screen. Saving the first soldier closes this route, and the router opens Home. */
+import { Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Insignia } from '@/components/service/insignia';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Screen } from '@/components/ui/screen';
+import { Txt } from '@/components/ui/txt';
+import { useSave } from '@/hooks/use-save';
+import { useSoldierForm } from '@/hooks/use-soldier-form';
+import { useLanguage, useWords } from '@/hooks/use-words';
+import { LADDERS } from '@/lib/service';
+import { profileWords } from '@/locales/profile';
+import { settingsChanged } from '@/stores/settings';
+
+import { FormFooter } from './form-footer';
+import { OtherWays } from './other-ways';
+import { PersonalFields } from './personal-fields';
+import { ServiceFields } from './service-fields';
+
+function RoadHome(): ReactNode {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      {LADDERS.soldier.map((rank) => (
+        <Fragment key={rank}>
+          <Insignia rank={rank} size={34} />
+          <View className="h-px flex-1 bg-rule" />
+        </Fragment>
+      ))}
+      <Icon name="home" size={26} tone="love" />
+    </View>
+  );
+}
+
+export function OnboardingScreen(): ReactNode {
+  const t = useWords(profileWords);
+  const language = useLanguage();
+  const save = useSave();
+  const form = useSoldierForm();
+  const switchLanguage = (): unknown =>
+    save(settingsChanged({ language: language === 'ko' ? 'en' : 'ko' }));
+
+  return (
+    <Screen
+      tab
+      title={t('welcome')}
+      actions={
+        <Button
+          kind="quiet"
+          className="-mr-4"
+          label={t('otherLanguage')}
+          onPress={switchLanguage}
+        />
+      }
+      footer={<FormFooter form={form} label={t('start')} />}>
+      <Card>
+        <RoadHome />
+        <Txt kind="prose" size={15}>
+          {t('promise')}
+        </Txt>
+      </Card>
+      <ServiceFields form={form} />
+      <PersonalFields form={form} />
+      <OtherWays ways={['follow', 'restore']} />
+    </Screen>
+  );
+}

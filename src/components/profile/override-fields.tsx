@@ -1,0 +1,124 @@
+/** The discharge and each promotion, editable, with a badge and a reset on those set by hand. */
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { DateField } from '@/components/ui/date-field';
+import { SwitchRow } from '@/components/ui/row';
+import { Notice } from '@/components/ui/states';
+import { Tag } from '@/components/ui/tag';
+import { Txt } from '@/components/ui/txt';
+import type { SoldierForm } from '@/hooks/use-soldier-form';
+import { useProblemText, useWords } from '@/hooks/use-words';
+import { formatDotted } from '@/lib/dates/format';
+import type { ServiceTerms } from '@/lib/service';
+import {
+  type AdjustableDate,
+  adjustableDates,
+  followingMoves,
+  type TypedOverrides,
+} from '@/lib/service/overrides';
+import { endDateName, promotionName, serviceWords } from '@/lib/service/words';
+import { profileWords } from '@/locales/profile';
+
+interface OverrideFieldProps {
+  form: SoldierForm;
+  terms: ServiceTerms;
+  adjustable: AdjustableDate;
+  droppedOut: boolean;
+}
+
+function OverrideField({
+  form,
+  terms,
+  adjustable: { key, calculated, date },
+  droppedOut,
+}: OverrideFieldProps): ReactNode {
+  const t = useWords(profileWords);
+  const service = useWords(serviceWords);
+  const problemText = useProblemText(profileWords);
+  const {
+    field: { value, ref, onBlur },
+    fieldState: { error, isDirty },
+  } = useController({ control: form.control, name: `overrides.${key}` });
+  const label =
+    key === 'discharge' ? endDateName(service, terms.category) : promotionName(service, key);
+  const adjusted = date !== calculated;
+  const moves = isDirty ? followingMoves(terms, key) : [];
+
+  const write = (typed: TypedOverrides): void =>
+    form.change({ overrides: { ...form.draft.overrides, ...typed } });
+  const moveLater = (): void =>
+    write(
+      Object.fromEntries(moves.map((move) => [move.key, adjusted ? formatDotted(move.date) : null]))
+    );
+
+  return (
+    <View className="gap-1">
+      <DateField
+        ref={ref}
+        label={label}
+        value={value ?? formatDotted(calculated)}
+        onChange={(text) => write({ [key]: text })}
+        onBlur={onBlur}
+        placeholder={formatDotted(calculated)}
+        opensAt={calculated}
+        error={problemText(error?.message)}
+        hint={droppedOut ? t('droppedOut') : undefined}
+        badge={adjusted && <Tag label={service('adjusted')} tone="visit" />}
+      />
+      {(adjusted || error) && (
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Txt kind="caption">{t('calculated', { day: formatDotted(calculated) })}</Txt>
+          <Button
+            label={t('reset')}
+            spoken={t('resetOne', { label })}
+            onPress={() => write({ [key]: null })}
+          />
+        </View>
+      )}
+      {moves.length > 0 && (
+        <Notice
+          text={t('moveLater')}
+          action={{ label: t('moveLaterAction'), onPress: moveLater }}
+        />
+      )}
+    </View>
+  );
+}
+
+export function OverrideFields({ form }: { form: SoldierForm }): ReactNode {
+  const t = useWords(profileWords);
+  const { terms, draft, change } = form;
+  const dates = terms && adjustableDates(terms);
+  return (
+    <>
+      <View className="gap-1">
+        <Txt kind="heading" role="heading" aria-level={2}>
+          {t('adjustments')}
+        </Txt>
+        <Txt kind="caption">{t('adjustHint')}</Txt>
+      </View>
+      {terms &&
+        dates?.map((adjustable) => (
+          <OverrideField
+            key={adjustable.key}
+            form={form}
+            terms={terms}
+            adjustable={adjustable}
+            droppedOut={adjustable.date > dates[0].date}
+          />
+        ))}
+      <Card ruled>
+        <SwitchRow
+          title={t('plainCount')}
+          detail={t('plainCount.detail')}
+          value={draft.countFromEnlistment}
+          onChange={(countFromEnlistment) => change({ countFromEnlistment })}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,122 @@
+/** A soldier's profile as it is typed, and the rules that turn it into a stored one. */
+import { z } from 'zod';
+
+import { type Day, plusMonths } from '../dates/day';
+import { optionalTypedDay, typedDay } from '../dates/fields';
+import { formatDotted } from '../dates/format';
+import { type Calendar, parseDay } from '../dates/parse-day';
+import { typedInteger } from '../text/fields';
+import { followsBranch } from './categories';
+import { ADJUSTABLE, applyOverrides, overrideOf, type TypedOverrides } from './overrides';
+import { type Soldier, soldierSchema } from './soldier';
+import {
+  type Branch,
+  type Category,
+  EARLIEST_ENLISTMENT,
+  MAX_AGREED_MONTHS,
+  MAX_TERM_MONTHS,
+  type ServiceTerms,
+} from './terms';
+
+export type Profile = Omit<Soldier, 'id' | 'followedToken'>;
+
+export interface Draft extends Pick<Soldier, 'version' | 'nickname' | 'category' | 'ruleSet'> {
+  enlistmentDate: string;
+  branch: Branch;
+  months: string;
+  countFromEnlistment: boolean;
+  birthday: string;
+  birthdayCalendar: Calendar;
+  anniversary: string;
+  overrides: TypedOverrides;
+}
+
+/** The categories whose months the user enters, with the most that each allows. */
+export const MONTH_LIMITS: Partial<Record<Category, number>> = {
+  paid_volunteer: MAX_AGREED_MONTHS,
+  custom: MAX_TERM_MONTHS,
+};
+
+export function draftOf(profile: Partial<Profile> = {}): Draft {
+  const typed = (day?: Day): string => formatDotted(day ?? '');
+  return {
+    version: profile.version ?? 'partner',
+    nickname: profile.nickname ?? '',
+    category: profile.category ?? 'army',
+    ruleSet: profile.ruleSet ?? 'current',
+    enlistmentDate: typed(profile.enlistmentDate),
+    branch: profile.branch ?? 'army',
+    months: String(profile.months ?? ''),
+    countFromEnlistment: profile.countFromEnlistment ?? false,
+    birthday: typed(profile.birthday),
+    birthdayCalendar: profile.birthdayCalendar ?? 'solar',
+    anniversary: typed(profile.anniversary),
+    overrides: Object.fromEntries(
+      ADJUSTABLE.map((key) => [key, typed(overrideOf(profile, key)) || null])
+    ),
+  };
+}
+
+/** Hears of each refused field, by its dotted name, with the code of the problem. */
+type Refuse = (field: string, code: string) => void;
+
+function fieldReader(draft: Draft, refuse: Refuse) {
+  return <Value>(field: keyof Draft, rule: z.ZodType<Value>): Value | undefined => {
+    const { data, error } = rule.safeParse(draft[field]);
+    if (error) refuse(field, error.issues[0]!.message);
+    return data;
+  };
+}
+
+/** The service that a draft describes, as soon as it says enough to count. */
+export function readTerms(
+  draft: Draft,
+  today: Day,
+  refuse: Refuse = () => {}
+): ServiceTerms | undefined {
+  const { category, ruleSet } = draft;
+  const read = fieldReader(draft, refuse);
+  const latest = plusMonths(today, 12);
+  const enlistmentDate = read(
+    'enlistmentDate',
+    typedDay
+      .refine((day) => day >= EARLIEST_ENLISTMENT, 'tooEarly')
+      .refine((day) => day <= latest, `tooFarAhead:${formatDotted(latest)}`)
+  );
+  const monthLimit = MONTH_LIMITS[category];
+  const months = monthLimit && read('months', typedInteger(1, monthLimit));
+  if (!enlistmentDate || (monthLimit && !months)) return undefined;
+  const branch = followsBranch(category) ? draft.branch : undefined;
+  const countFromEnlistment = draft.countFromEnlistment || undefined;
+  return applyOverrides(
+    { category, enlistmentDate, ruleSet, branch, months, countFromEnlistment },
+    draft.overrides,
+    (key, code) => refuse(`overrides.${key}`, code)
+  );
+}
+
+export function draftSchema(today: Day): z.ZodType<Profile, Draft> {
+  return z.custom<Draft>().transform((draft, context) => {
+    const refuse: Refuse = (field, message) =>
+      context.addIssue({ code: 'custom', path: field.split('.'), message });
+    const read = fieldReader(draft, refuse);
+    const { version, birthdayCalendar } = draft;
+    const nickname = read('nickname', soldierSchema.shape.nickname);
+    const terms = readTerms(draft, today, refuse);
+    const born = parseDay(draft.birthday, birthdayCalendar);
+    if (!born.ok && born.problem !== 'empty') refuse('birthday', `day.${born.problem}`);
+    // The parent version hides this field: a good date is kept, and a bad one cannot block the save.
+    const anniversary =
+      version === 'parent'
+        ? optionalTypedDay.safeParse(draft.anniversary).data
+        : read('anniversary', optionalTypedDay);
+    if (!nickname || !terms) return z.NEVER;
+    return {
+      ...terms,
+      version,
+      nickname,
+      anniversary,
+      ...(born.ok && { birthday: born.day, birthdayCalendar }),
+    };
+  });
+}
