@@ -1,0 +1,18 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+/* Browsers only: phones take nothing but classes from this file. */
+body {
+  word-break: keep-all;
+}
+
+/* Tailwind's reset makes images blocks, which pushes text down in a captured picture. */
+img {
+  display: inline-block;
+}
+
+body :focus-visible {
+  outline: 2px solid rgb(var(--text));
+  outline-offset: 1px;
+}

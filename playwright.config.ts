@@ -1,0 +1,40 @@
+import { defineConfig } from '@playwright/test';
+
+import { chromiumPath } from './test/e2e/chromium';
+
+// The tests build the release and serve it, unless E2E_BASE_URL names a running `npm run dev`.
+const running = process.env.E2E_BASE_URL;
+const PORT = '4173';
+const baseURL = running ?? `http://localhost:${PORT}`;
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL,
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'Asia/Seoul',
+    serviceWorkers: 'block',
+    launchOptions: {
+      executablePath: chromiumPath(),
+      args: ['--use-fake-device-for-media-stream', '--disable-gpu'],
+    },
+  },
+  webServer: running
+    ? undefined
+    : {
+        command: 'npm run build && tsx test/e2e/serve.ts',
+        url: `${baseURL}/health`,
+        env: { PORT },
+        timeout: 600_000,
+        gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
+      },
+});

@@ -1,0 +1,43 @@
+/**
+ * Rules for typed text, shared by forms and the server. A failed rule's message is a code,
+ * with its limit after a colon (`tooLong:40`), which `src/locales/problems.ts` puts into words.
+ */
+import { z } from 'zod';
+
+/** Counts code points, as PostgreSQL's `char_length` does, so every side agrees on a length. */
+export function textLength(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Text as it is stored: trimmed, with Hangul composed into syllables. */
+export function tidyText(text: string): string {
+  return text.normalize('NFC').trim();
+}
+
+// With the `u` flag, the surrogate range matches only a half that has lost its pair.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+/** Text of at most `max` characters that may be empty. */
+export function optionalText(max: number): z.ZodString {
+  return z
+    .string()
+    .overwrite(tidyText)
+    .refine((text) => !UNSTORABLE.test(text), 'badCharacter')
+    .refine((text) => textLength(text) <= max, `tooLong:${max}`);
+}
+
+/** Text of 1 to `max` characters. */
+export function requiredText(max: number): z.ZodString {
+  return optionalText(max).min(1, 'required');
+}
+
+/** A whole number as people type it: `24`, `２４`, `550,000`, `24일`. */
+export function typedInteger(min: number, max: number): z.ZodType<number, string> {
+  return z
+    .string()
+    .overwrite((text) => text.normalize('NFKC').trim())
+    .min(1, 'required')
+    .regex(/^(\d+|\d{1,3}(,\d{3})+) ?(일|개월|분|초|원|개|점)?$/, 'notANumber')
+    .transform((text) => Number(text.replace(/\D/g, '')))
+    .pipe(z.number(`tooLarge:${max}`).min(min, `tooSmall:${min}`).max(max, `tooLarge:${max}`));
+}

@@ -1,0 +1,42 @@
+/** The one i18next instance. Wording joins it on first use, so it loads with its own screen. */
+import { createInstance } from 'i18next';
+
+import { PARTICLES, withParticle } from '../text/particle';
+import { type Language, LANGUAGES, type Version, type Words } from './define';
+
+export type Translate<Key extends string> = (
+  key: Key,
+  values?: Record<string, string | number>
+) => string;
+
+export const i18n = createInstance();
+void i18n.init({
+  lng: 'ko',
+  fallbackLng: false,
+  resources: {},
+  initAsync: false,
+  keySeparator: false,
+  nsSeparator: false,
+  interpolation: { escapeValue: false },
+});
+for (const particle of PARTICLES) {
+  i18n.services.formatter?.add(particle, (word) => withParticle(String(word), particle));
+}
+
+/** The result is plain text: whoever puts it into HTML escapes it. */
+export function translator<Key extends string>(
+  words: Words<Key>,
+  language: Language,
+  version?: Version
+): Translate<Key> {
+  if (!i18n.hasResourceBundle(language, words.name)) {
+    for (const each of LANGUAGES) i18n.addResourceBundle(each, words.name, words.tables[each]);
+  }
+  const t = i18n.getFixedT(language, words.name);
+  return (key, values) =>
+    t(key as string, {
+      context: version,
+      count: typeof values?.count === 'number' ? values.count : undefined,
+      replace: values,
+    });
+}
