@@ -1,0 +1,10 @@
+/** The real device services. Only an entry point imports this value; the app is handed it. */
+import { storage } from './storage';
+import { vault } from './vault';
+
+export const device = {
+  storage,
+  vault,
+};
+
+export type Device = typeof device;

@@ -1,0 +1,18 @@
+/** Every slice that is kept on the device. A name here is part of its storage key, so it is final. */
+import type { SavedSlice } from './saved-slice';
+import { savedSavings } from './savings';
+import { savedSettings } from './settings';
+import { savedSoldiers } from './soldiers';
+
+export const SAVED_SLICES = {
+  soldiers: savedSoldiers,
+  settings: savedSettings,
+  savings: savedSavings,
+};
+
+export type SliceName = keyof typeof SAVED_SLICES;
+export const SLICE_NAMES = Object.keys(SAVED_SLICES) as SliceName[];
+
+export type SavedState = {
+  [Name in SliceName]: (typeof SAVED_SLICES)[Name] extends SavedSlice<infer State> ? State : never;
+};

@@ -1,0 +1,223 @@
+/**
+ * Keeps the store and the device's storage in step. Its one rule: a slice is written only over
+ * an entry that this window has read successfully and that has not changed since.
+ */
+import type { UnknownAction } from '@reduxjs/toolkit';
+
+import { currentKey, nextKey, setAsideKeys, sliceOfKey } from '@/lib/saved/keys';
+
+import type { SavedSlice } from '../saved-slice';
+import {
+  emptyState,
+  type Entry,
+  nextEntry,
+  readEntry,
+  type Reading,
+  type Shelf,
+  writeEntries,
+  WriteRefused,
+} from './entries';
+import {
+  readFailed,
+  type ReadProblem,
+  slicesReplaced,
+  type StorageStatus,
+  writeEnded,
+  type WriteProblem,
+} from './status';
+
+type States = Record<string, unknown>;
+/** `null` when all went well. */
+type Outcome = Promise<WriteProblem | null>;
+
+export interface Keeper {
+  /** The first read, for redux-persist. Nothing else runs until `start` is called. */
+  open(): Promise<States & { storage: StorageStatus }>;
+  start(): void;
+  /** Stores the result of the actions and only then dispatches them: all of them, or none. */
+  save(actions: UnknownAction[]): Outcome;
+  /** Stores whatever plain dispatches have changed. */
+  flush(): Promise<void>;
+  retry(name: string): Promise<void>;
+  /** Leaves an unreadable entry where it is, and starts the slice afresh under a new key. */
+  setAside(name: string): Outcome;
+  listSetAside(): Promise<string[]>;
+  /** Puts a set-aside entry back in use if it now reads, setting the present one aside. */
+  bringBack(key: string): Promise<ReadProblem | WriteProblem | null>;
+  /** Erases every slice, set-aside entries included. */
+  wipe(): Outcome;
+}
+
+export const SLOW_READ_MS = 3000;
+
+export function createKeeper(
+  shelf: Shelf,
+  slices: Record<string, SavedSlice<unknown>>,
+  store: { getState(): States; dispatch(action: UnknownAction): unknown }
+): Keeper {
+  const { storage } = shelf;
+  const names = Object.keys(slices);
+  const known = new Map<string, Entry>();
+
+  let begin = (): void => {};
+  let queue: Promise<unknown> = new Promise<void>((resolve) => (begin = resolve));
+
+  function inTurn(job: () => Promise<void> | void): Outcome {
+    const run = async (): Promise<void> => job();
+    const outcome = queue
+      .then(() => (storage.windows ? storage.windows.alone(() => catchUp().then(run)) : run()))
+      .then(
+        () => null,
+        (error: unknown) => (error instanceof WriteRefused ? error.problem : ('failed' as const))
+      );
+    queue = outcome;
+    return outcome;
+  }
+
+  function adopt(readings: (readonly [string, Reading])[]): void {
+    const states: States = {};
+    for (const [name, reading] of readings) {
+      if ('problem' in reading) {
+        known.delete(name);
+        store.dispatch(readFailed({ name, problem: reading.problem }));
+      } else {
+        known.set(name, reading);
+        states[name] = reading.state;
+      }
+    }
+    if (Object.keys(states).length) store.dispatch(slicesReplaced(states));
+  }
+
+  /** Takes in what other windows have written. */
+  async function catchUp(): Promise<void> {
+    const keys = await storage.keys();
+    const readings: [string, Reading][] = [];
+    for (const [name, { key, raw }] of known) {
+      if (key === currentKey(keys, name) && raw === (await storage.read(key))) continue;
+      readings.push([name, await readEntry(shelf, name, slices[name]!)]);
+    }
+    adopt(readings);
+  }
+
+  /** Answers `slow` rather than wait on. The read goes on, and counts when it ends. */
+  function readInTime(name: string): Promise<Reading> {
+    const read = readEntry(shelf, name, slices[name]!);
+    return new Promise((resolve) => {
+      const timer = setTimeout(() => {
+        resolve({ problem: 'slow' });
+        void read.then((reading) => adoptIfHeld(name, reading));
+      }, SLOW_READ_MS);
+      void read.then(resolve).then(() => clearTimeout(timer));
+    });
+  }
+
+  function adoptIfHeld(name: string, reading: Reading): Outcome {
+    return inTurn(() => adopt(known.has(name) ? [] : [[name, reading]]));
+  }
+
+  async function write(states: [string, unknown][]): Promise<void> {
+    const changes = [];
+    for (const [name, state] of states) {
+      const before = known.get(name);
+      if (!before) throw new WriteRefused('held');
+      changes.push({ name, before, after: await nextEntry(shelf, slices[name]!, before, state) });
+    }
+    await writeEntries(shelf, changes);
+    for (const { name, after } of changes) known.set(name, after);
+  }
+
+  async function moveOn(name: string, state: unknown): Promise<void> {
+    const before = { key: nextKey(await storage.keys(), name), raw: null, text: null };
+    const after = await nextEntry(shelf, slices[name]!, before, state);
+    await writeEntries(shelf, [{ before, after }]);
+    adopt([[name, after]]);
+  }
+
+  return {
+    async open() {
+      const states: States = {};
+      const problems: StorageStatus['problems'] = {};
+      const readings = await Promise.all(names.map(readInTime));
+      readings.forEach((reading, index) => {
+        const name = names[index]!;
+        if ('problem' in reading) {
+          problems[name] = reading.problem;
+        } else {
+          known.set(name, reading);
+          states[name] = reading.state;
+        }
+      });
+      return { ...states, storage: { problems, unsaved: null } };
+    },
+
+    start() {
+      begin();
+      // Every turn begins by catching up.
+      storage.windows?.watch(() => void inTurn(() => {}));
+    },
+
+    save: (actions) =>
+      inTurn(async () => {
+        const present = store.getState();
+        const changed = names.flatMap((name): [string, unknown][] => {
+          const slice = slices[name]!;
+          const next = actions.reduce(replaceable(name, slice), present[name]);
+          const skipped = slice.keeping === 'local' && !known.has(name);
+          return next === present[name] || skipped ? [] : [[name, next]];
+        });
+        await write(changed);
+        for (const action of actions) store.dispatch(action);
+      }),
+
+    async flush() {
+      const problem = await inTurn(() => {
+        const present = store.getState();
+        const changed = [...known].filter(([name, entry]) => entry.state !== present[name]);
+        return write(changed.map(([name]) => [name, present[name]]));
+      });
+      store.dispatch(writeEnded(problem));
+    },
+
+    async retry(name) {
+      await adoptIfHeld(name, await readInTime(name));
+    },
+
+    setAside: (name) =>
+      inTurn(() => (known.has(name) ? undefined : moveOn(name, emptyState(slices[name]!)))),
+
+    async listSetAside() {
+      return setAsideKeys(await storage.keys()).filter((key) => sliceOfKey(key)! in slices);
+    },
+
+    async bringBack(key) {
+      const name = sliceOfKey(key)!;
+      const reading = await readEntry(shelf, name, slices[name]!, key);
+      if ('problem' in reading) return reading.problem;
+      if (reading.raw === null) return 'failed';
+      return inTurn(async () => {
+        await moveOn(name, reading.state);
+        await storage.remove([key]);
+      });
+    },
+
+    wipe: () =>
+      inTurn(async () => {
+        const keys = (await storage.keys()).filter(sliceOfKey);
+        if (keys.length) await storage.remove(keys);
+        adopt(
+          await Promise.all(names.map(async (name) => [name, await readInTime(name)] as const))
+        );
+      }),
+  };
+}
+
+/** The slice's reducer, which also obeys `slicesReplaced`. */
+export function replaceable<State>(
+  name: string,
+  slice: SavedSlice<State>
+): (state: State | undefined, action: UnknownAction) => State {
+  return (state, action) =>
+    slicesReplaced.match(action) && name in action.payload
+      ? (action.payload[name] as State)
+      : slice.reducer(state, action);
+}

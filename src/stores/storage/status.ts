@@ -1,0 +1,35 @@
+/** What could not be read from the device, and whether the last write failed. */
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export type ReadProblem = 'slow' | 'failed' | 'damaged' | 'newer' | 'noKey';
+/** `held`: the slice could not be read, so nothing may be written over it. */
+export type WriteProblem = 'failed' | 'tooLarge' | 'held';
+
+export interface StorageStatus {
+  problems: Partial<Record<string, ReadProblem>>;
+  unsaved: WriteProblem | null;
+}
+
+/** Puts whole slices in place, by name: after a read, or to restore a backup. */
+export const slicesReplaced = createAction<Record<string, unknown>>('storage/slicesReplaced');
+
+const initialState: StorageStatus = { problems: {}, unsaved: null };
+
+export const storageStatus = createSlice({
+  name: 'storage',
+  initialState,
+  reducers: {
+    readFailed(state, { payload }: PayloadAction<{ name: string; problem: ReadProblem }>) {
+      state.problems[payload.name] = payload.problem;
+    },
+    writeEnded(state, { payload }: PayloadAction<WriteProblem | null>) {
+      state.unsaved = payload;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(slicesReplaced, (state, { payload }) => {
+      for (const name of Object.keys(payload)) delete state.problems[name];
+    }),
+});
+
+export const { readFailed, writeEnded } = storageStatus.actions;

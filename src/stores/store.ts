@@ -1,0 +1,60 @@
+/** Builds the Redux store over a set of device services. */
+import { combineReducers, configureStore, type ReducersMapObject } from '@reduxjs/toolkit';
+import { type PersistedState, persistReducer, persistStore } from 'redux-persist';
+
+import type { Device } from '@/device';
+
+import type { SavedSlice } from './saved-slice';
+import { SAVED_SLICES, type SavedState } from './saved-slices';
+import { createKeeper, type Keeper, replaceable } from './storage/keeper';
+import { storageStatus } from './storage/status';
+
+const slices = SAVED_SLICES as Record<string, unknown> as Record<string, SavedSlice<unknown>>;
+
+const savedReducers = Object.fromEntries(
+  Object.entries(slices).map(([name, slice]) => [name, replaceable(name, slice)])
+) as ReducersMapObject<SavedState>;
+
+const rootReducer = combineReducers({
+  ...savedReducers,
+  storage: storageStatus.reducer,
+});
+
+export function createAppStore(device: Device) {
+  const keeper: Keeper = createKeeper(device, slices, {
+    getState: () => ({ ...store.getState() }),
+    dispatch: (action) => store.dispatch(action),
+  });
+
+  // redux-persist decides when to read and write. The keeper does both, because redux-persist's
+  // own read saves empty state over whatever it fails to read in time.
+  const reducer = persistReducer(
+    {
+      key: 'majung',
+      whitelist: Object.keys(slices),
+      timeout: 0,
+      serialize: false,
+      getStoredState: () => keeper.open() as Promise<unknown> as Promise<PersistedState>,
+      storage: { getItem: keeper.open, setItem: keeper.flush, removeItem: keeper.wipe },
+    },
+    rootReducer
+  );
+
+  const store = configureStore({
+    reducer,
+    devTools: false,
+    middleware: (defaults) =>
+      // Both checks walk the whole state on every action, which stalls a long history.
+      defaults({
+        thunk: { extraArgument: device },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+  persistStore(store, null, keeper.start);
+  return Object.assign(store, { keeper });
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;
+export type AppState = ReturnType<AppStore['getState']>;
+export type AppDispatch = AppStore['dispatch'];
