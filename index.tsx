@@ -1,0 +1,8 @@
+/** The production entry: the app on the real device services. */
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+
+import { Majung } from '@/components/shell/majung';
+import { device } from '@/device';
+
+registerRootComponent(() => <Majung device={device} />);

@@ -1,0 +1,56 @@
+/** What every screen can count on: device services, saved state, language and look. */
+import { useLocales } from 'expo-localization';
+import { type ReactNode, useLayoutEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { Platform } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { ConfirmProvider } from '@/components/ui/confirm-provider';
+import { Toasts } from '@/components/ui/toasts';
+import type { Device } from '@/device';
+import { DeviceContext } from '@/hooks/use-device';
+import { useAppSelector } from '@/hooks/use-store';
+import { pickLanguage } from '@/lib/words/define';
+import { i18n } from '@/lib/words/translate';
+import type { AppStore } from '@/stores/store';
+
+import { LookProvider } from './look-provider';
+
+function WhenRead({ children }: { children: ReactNode }): ReactNode {
+  const read = useAppSelector((state) => state._persist.rehydrated);
+  const chosen = useAppSelector((state) => state.settings.language);
+  const locales = useLocales();
+  const language =
+    chosen === 'device' ? pickLanguage(locales.map((each) => each.languageTag)) : chosen;
+
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
+
+  return read && <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+}
+
+interface AppProvidersProps {
+  device: Device;
+  store: AppStore;
+  children: ReactNode;
+}
+
+export function AppProviders({ device, store, children }: AppProvidersProps): ReactNode {
+  return (
+    <DeviceContext value={device}>
+      <Provider store={store}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <WhenRead>
+            <LookProvider>
+              <ConfirmProvider>{children}</ConfirmProvider>
+              <Toasts />
+            </LookProvider>
+          </WhenRead>
+        </SafeAreaProvider>
+      </Provider>
+    </DeviceContext>
+  );
+}

@@ -1,0 +1,38 @@
+/** The two screens that nobody means to reach. */
+import { type ErrorBoundaryProps, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+
+import { Screen } from '@/components/ui/screen';
+import { Empty } from '@/components/ui/states';
+import { useWords } from '@/hooks/use-words';
+import { commonWords } from '@/locales/common';
+
+export function NotFoundScreen(): ReactNode {
+  const t = useWords(commonWords);
+  return (
+    <Screen title={t('notFound.title')}>
+      <Empty
+        icon="trail-sign-outline"
+        title={t('notFound.message')}
+        action={{ label: t('goHome'), onPress: () => router.replace('/') }}
+      />
+    </Screen>
+  );
+}
+
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const t = useWords(commonWords);
+  // A browser remembers a route that it failed to fetch until the page is loaded again.
+  const again = Platform.OS === 'web' ? () => window.location.reload() : retry;
+  return (
+    <View className="flex-1 items-center justify-center bg-page p-6">
+      <Empty
+        icon="warning-outline"
+        title={t('crash.title')}
+        message={t('crash.message')}
+        action={{ label: t('retry'), onPress: again }}
+      />
+    </View>
+  );
+}

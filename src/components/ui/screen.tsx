@@ -1,0 +1,131 @@
+/** The frame of every screen: safe areas, title, scrolling, and room for the keyboard. */
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { goBack } from '@/hooks/go-back';
+import { useIsDesktop } from '@/hooks/use-look';
+import { useWords } from '@/hooks/use-words';
+import { commonWords } from '@/locales/common';
+
+import { Icon } from './icon';
+import { Tap } from './tap';
+import { Txt } from './txt';
+
+interface HeaderProps {
+  title: string;
+  /** The screen is a tab, or has nothing to go back to. */
+  tab?: boolean;
+  /** The small line above a tab's title. */
+  eyebrow?: string;
+  actions?: ReactNode;
+}
+
+/** Names the browser's window after the screen in focus. */
+export function useWindowTitle(title: string): void {
+  const appName = useWords(commonWords)('appName');
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS === 'web')
+        document.title = title === appName ? title : `${title} · ${appName}`;
+    }, [title, appName])
+  );
+}
+
+export function ScreenHeader({ title, tab, eyebrow, actions }: HeaderProps): ReactNode {
+  const t = useWords(commonWords);
+  useWindowTitle(title);
+  return (
+    <View className="flex-row items-end gap-2 pb-3">
+      <View className={`flex-1 ${tab ? 'pt-4' : ''}`}>
+        {tab ? (
+          <Txt kind="label">{eyebrow ?? t('appName')}</Txt>
+        ) : (
+          <Tap
+            onPress={goBack}
+            className="z-10 -mb-2.5 -ml-1 min-h-11 flex-row items-center self-start pr-6">
+            <Icon name="chevron-back" size={16} tone="faint" />
+            <Txt kind="label">{t('back')}</Txt>
+          </Tap>
+        )}
+        <Txt kind="title" role="heading" aria-level={1}>
+          {title}
+        </Txt>
+      </View>
+      {actions ? <View className="flex-row items-center gap-1">{actions}</View> : null}
+    </View>
+  );
+}
+
+interface ScreenProps extends HeaderProps {
+  /** Off where the child is a list that scrolls by itself. */
+  scroll?: boolean;
+  /** Room for two panes at desktop width. */
+  wide?: boolean;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({
+  scroll = true,
+  wide,
+  footer,
+  children,
+  ...header
+}: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const desktop = useIsDesktop();
+  const column = `w-full self-center ${desktop ? 'px-8' : 'px-4'} ${wide && desktop ? 'max-w-6xl' : 'max-w-2xl'}`;
+  // An iOS scroll view makes room for the keyboard and brings the field into view by itself.
+  const selfAdjusting = Platform.OS === 'ios' && scroll && !footer;
+
+  return (
+    <View
+      className="flex-1 bg-page"
+      style={{
+        paddingTop: insets.top + (desktop ? 16 : 0),
+        paddingBottom: header.tab ? 0 : insets.bottom,
+      }}>
+      <KeyboardAvoidingView behavior="padding" enabled={!selfAdjusting} className="flex-1">
+        <View className={column}>
+          <ScreenHeader {...header} />
+        </View>
+        {scroll ? (
+          <ScrollView
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
+            automaticallyAdjustKeyboardInsets={selfAdjusting}
+            keyboardShouldPersistTaps="handled">
+            <View className={`${column} gap-5 pb-8 pt-1`}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View className={`${column} flex-1 gap-3 pt-1`}>{children}</View>
+        )}
+        {footer ? (
+          <View>
+            <Divider bold />
+            <View className={`${column} gap-2 py-3`}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** Two panes: side by side at desktop width, one above the other on a phone. */
+export function Panes({
+  children: [first, second],
+}: {
+  children: [ReactNode, ReactNode];
+}): ReactNode {
+  const desktop = useIsDesktop();
+  const pane = desktop ? 'flex-1 gap-5' : 'gap-5';
+  return (
+    <View className={desktop ? 'flex-row items-start gap-8' : 'gap-5'}>
+      <View className={pane}>{first}</View>
+      <View className={pane}>{second}</View>
+    </View>
+  );
+}

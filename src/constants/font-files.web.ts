@@ -1,0 +1,8 @@
+/** The bundled font files for browsers, by family name. */
+export const FONT_FILES = {
+  'Pretendard-Regular': require('@/assets/fonts/Pretendard-Regular.subset.woff2'),
+  'Pretendard-SemiBold': require('@/assets/fonts/Pretendard-SemiBold.subset.woff2'),
+  'GowunBatang-Regular': require('@/assets/fonts/GowunBatang-Regular.woff2'),
+  'IBMPlexMono-Regular': require('@/assets/fonts/IBMPlexMono_400Regular.ttf'),
+  'IBMPlexMono-SemiBold': require('@/assets/fonts/IBMPlexMono_600SemiBold.ttf'),
+};

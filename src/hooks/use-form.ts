@@ -1,0 +1,58 @@
+/** Forms: react-hook-form over the same zod rules that storage and the server apply. */
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useRef } from 'react';
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import { Platform } from 'react-native';
+import type { z } from 'zod';
+
+import { commonWords } from '@/locales/common';
+
+import { goBack } from './go-back';
+import { useConfirm } from './use-confirm';
+import { useWords } from './use-words';
+
+/** Read values with `useWatch` and state with `useFormState`: React Compiler cannot see `watch`. */
+export function useZodForm<Typed extends FieldValues, Clean extends FieldValues>(
+  schema: z.ZodType<Clean, Typed>,
+  defaultValues: NoInfer<Typed>
+): UseFormReturn<Typed, unknown, Clean> {
+  return useForm<Typed, unknown, Clean>({
+    resolver: zodResolver(schema),
+    defaultValues: defaultValues as DefaultValues<Typed>,
+  });
+}
+
+/** Asks before typed text is lost. Returns the way to leave unasked, for after a save. */
+export function useDiscardGuard(dirty: boolean): (go?: () => void) => void {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const t = useWords(commonWords);
+  const finished = useRef(false);
+
+  usePreventRemove(dirty, async ({ data }) => {
+    const leave =
+      finished.current ||
+      (await confirm({
+        title: t('discard.title'),
+        message: t('discard.message'),
+        confirm: t('discard.confirm'),
+        cancel: t('discard.cancel'),
+        destructive: true,
+      }));
+    if (leave) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (!dirty || Platform.OS !== 'web') return;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [dirty]);
+
+  return (go = goBack) => {
+    finished.current = true;
+    go();
+  };
+}

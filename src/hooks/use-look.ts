@@ -1,0 +1,35 @@
+/** The colours, typefaces and text size in force at a place in the tree. */
+import { createContext, use } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+
+import { DESKTOP_WIDTH, type Face, type Palette, type Scheme } from '@/constants/tokens';
+
+import { useAppSelector } from './use-store';
+
+export interface Look {
+  palette: Palette;
+  faces: Record<Face, string>;
+  textScale: number;
+}
+
+export const LookContext = createContext<Look | null>(null);
+
+export function useLook(): Look {
+  const look = use(LookContext);
+  if (!look) throw new Error('useLook needs AppProviders above it');
+  return look;
+}
+
+export function usePalette(): Palette {
+  return useLook().palette;
+}
+
+export function useScheme(): Scheme {
+  const chosen = useAppSelector((state) => state.settings.scheme);
+  const system = useColorScheme() === 'dark' ? 'night' : 'day';
+  return chosen === 'device' ? system : chosen;
+}
+
+export function useIsDesktop(): boolean {
+  return useWindowDimensions().width >= DESKTOP_WIDTH;
+}

@@ -1,0 +1,36 @@
+/** What every browser test starts from. */
+import { test as base, expect } from '@playwright/test';
+
+import { MID_SERVICE, withSoldier } from '../helpers/soldiers';
+
+export { expect };
+
+/** Fails a test in which the page threw, whatever else it found. */
+export const test = base.extend({
+  page: async ({ page }, run) => {
+    const thrown = [];
+    page.on('pageerror', (error) => thrown.push(error.message));
+    await run(page);
+    expect(thrown).toEqual([]);
+  },
+});
+
+/**
+ * Opens `path` in a browser that already holds `saved` (unsealed slices, by name). They are put
+ * there once, so a reload finds what the app stored. The clock starts at `now` and runs; `null`
+ * leaves the real one.
+ */
+export async function openApp(page, path = '/', { saved = withSoldier(), now = MID_SERVICE } = {}) {
+  // Against `npm run dev`, saving a file must not reload the page under a test.
+  if (process.env.E2E_BASE_URL) await page.routeWebSocket(/\/(hot|message)\b/, () => {});
+  if (now) await page.clock.install({ time: new Date(now) });
+  await page.addInitScript((slices) => {
+    if (!location.origin.startsWith('http') || localStorage.getItem('seeded')) return;
+    localStorage.setItem('seeded', 'yes');
+    for (const [name, data] of Object.entries(slices)) {
+      localStorage.setItem(`majung:${name}`, JSON.stringify({ version: 1, data }));
+    }
+  }, saved);
+  await page.goto(path);
+  await page.getByRole('heading', { level: 1 }).first().waitFor();
+}

@@ -1,0 +1,42 @@
+import { Stack } from 'expo-router';
+import { act, renderRouter } from 'expo-router/testing-library';
+
+import { AppProviders } from '@/components/shell/app-providers';
+import { slicesReplaced } from '@/stores/storage/status';
+import { createAppStore } from '@/stores/store';
+
+import { fakeDevice } from '../fakes/device';
+import { MID_SERVICE, withSoldier } from '../helpers/soldiers';
+
+/** Lets timers and promises run for a moment of the fake clock. */
+export const settle = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/**
+ * Renders `routes` ({ index: HomeScreen, … }) in the real providers, over fake device services
+ * and fake timers. `saved` holds whole slices by name. The language is English unless it says.
+ */
+export async function renderApp(
+  routes,
+  { url = '/', saved = withSoldier(), now = MID_SERVICE, device: own = {} } = {}
+) {
+  jest.useFakeTimers({ now: new Date(now) });
+  const device = fakeDevice(own);
+  const store = createAppStore(device);
+  const problem = await store.keeper.save([slicesReplaced(saved)]);
+  if (problem) throw new Error(`The state given to renderApp does not fit its schemas: ${problem}`);
+  await jest.advanceTimersByTimeAsync(100);
+
+  const view = renderRouter(
+    { _layout: () => <Stack screenOptions={{ headerShown: false }} />, ...routes },
+    {
+      initialUrl: url,
+      wrapper: ({ children }) => (
+        <AppProviders device={device} store={store}>
+          {children}
+        </AppProviders>
+      ),
+    }
+  );
+  await settle();
+  return { view, device, store };
+}
