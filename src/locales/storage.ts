@@ -16,6 +16,7 @@ export const storageWords = defineWords('storage', {
     'write.failed': '저장하지 못했어요. 기기 저장 공간을 비운 뒤 다시 시도해 주세요.',
     'write.tooLarge':
       '이 노트가 가득 차서 저장하지 못했어요. 오래된 기록이나 긴 메모를 정리해 주세요.',
+    'write.invalid': '저장할 수 있는 범위를 벗어난 내용이 있어 저장하지 않았어요.',
     'write.held': '읽지 못한 기록을 덮어쓰게 되어 저장하지 않았어요.',
     'aside.action': '따로 보관하고 계속',
     'aside.title': '{{part, 을}} 따로 보관할까요?',
@@ -51,6 +52,7 @@ export const storageWords = defineWords('storage', {
     stillUnreadable: 'It still cannot be read.',
     'write.failed': 'Not saved. Free some storage on this device and try again.',
     'write.tooLarge': 'Not saved: this note is full. Remove some old entries or long memos.',
+    'write.invalid': 'Not saved: part of this is outside what the app can store.',
     'write.held': 'Not saved, because it would overwrite data that could not be read.',
     'aside.action': 'Set aside and go on',
     'aside.title': 'Set aside: {{part}}?',

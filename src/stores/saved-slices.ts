@@ -1,4 +1,5 @@
 /** Every slice that is kept on the device. A name here is part of its storage key, so it is final. */
+import { savedPlaces } from './places';
 import type { SavedSlice } from './saved-slice';
 import { savedSavings } from './savings';
 import { savedSettings } from './settings';
@@ -6,8 +7,9 @@ import { savedSoldiers } from './soldiers';
 
 export const SAVED_SLICES = {
   soldiers: savedSoldiers,
-  settings: savedSettings,
+  places: savedPlaces,
   savings: savedSavings,
+  settings: savedSettings,
 };
 
 export type SliceName = keyof typeof SAVED_SLICES;

@@ -87,7 +87,7 @@ export async function nextEntry<State>(
     throw new WriteRefused('tooLarge');
   }
   // What the next start could not read back must not replace what it can.
-  if (!slice.schema.safeParse(state).success) throw new WriteRefused('failed');
+  if (!slice.schema.safeParse(state).success) throw new WriteRefused('invalid');
   return { key: before.key, raw, text, state };
 }
 

@@ -43,7 +43,7 @@ export interface Keeper {
   setAside(name: string): Outcome;
   listSetAside(): Promise<string[]>;
   /** Puts a set-aside entry back in use if it now reads, setting the present one aside. */
-  bringBack(key: string): Promise<ReadProblem | WriteProblem | null>;
+  bringBack(key: string): Promise<`read.${ReadProblem}` | `write.${WriteProblem}` | null>;
   /** Erases every slice, set-aside entries included. */
   wipe(): Outcome;
 }
@@ -192,12 +192,13 @@ export function createKeeper(
     async bringBack(key) {
       const name = sliceOfKey(key)!;
       const reading = await readEntry(shelf, name, slices[name]!, key);
-      if ('problem' in reading) return reading.problem;
-      if (reading.raw === null) return 'failed';
-      return inTurn(async () => {
+      if ('problem' in reading) return `read.${reading.problem}`;
+      if (reading.raw === null) return 'read.failed';
+      const problem = await inTurn(async () => {
         await moveOn(name, reading.state);
         await storage.remove([key]);
       });
+      return problem && `write.${problem}`;
     },
 
     wipe: () =>

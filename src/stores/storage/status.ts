@@ -3,7 +3,7 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
 export type ReadProblem = 'slow' | 'failed' | 'damaged' | 'newer' | 'noKey';
 /** `held`: the slice could not be read, so nothing may be written over it. */
-export type WriteProblem = 'failed' | 'tooLarge' | 'held';
+export type WriteProblem = 'failed' | 'tooLarge' | 'invalid' | 'held';
 
 export interface StorageStatus {
   problems: Partial<Record<string, ReadProblem>>;
