@@ -1,8 +1,10 @@
 /** The real device services. Only an entry point imports this value; the app is handed it. */
+import { location } from './location';
 import { storage } from './storage';
 import { vault } from './vault';
 
 export const device = {
+  location,
   storage,
   vault,
 };

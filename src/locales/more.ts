@@ -48,6 +48,20 @@ export const moreWords = defineWords('more', {
     'choice.en': 'English',
     'choice.day': '낮',
     'choice.night': '밤',
+    browser: '이 브라우저',
+    install: '앱으로 설치',
+    'install.now': '따로 뜨는 창으로 열리고, 인터넷 없이도 켜져요.',
+    'install.menu':
+      '아직 설치하지 않았다면 브라우저 메뉴에서 ‘설치’나 ‘홈 화면에 추가’를 고르세요.',
+    kept: '기록 보호',
+    'kept.yes': '공간이 모자라도 브라우저가 기록을 지우지 않아요.',
+    'kept.no': '브라우저가 아직 보호를 허락하지 않았어요. 앱으로 설치하고, 가끔 백업해 두세요.',
+    aside: '따로 보관한 기록',
+    'aside.detail': '눌러서 다시 열어 보기',
+    'back.title': '다시 열어 볼까요?',
+    'back.message': '읽을 수 있으면 이 기록으로 바꾸고, 지금 쓰는 기록을 대신 따로 보관해요.',
+    'back.confirm': '열어 보기',
+    'back.done': '보관했던 기록을 열었어요',
   },
   en: {
     title: 'More',
@@ -95,5 +109,21 @@ export const moreWords = defineWords('more', {
     'choice.en': 'English',
     'choice.day': 'Day',
     'choice.night': 'Night',
+    browser: 'This browser',
+    install: 'Install as an app',
+    'install.now': 'It opens in its own window, with or without a network.',
+    'install.menu':
+      'If you have not yet, choose Install or Add to Home Screen in the browser’s menu.',
+    kept: 'Protected storage',
+    'kept.yes': 'The browser keeps your notes even when space runs low.',
+    'kept.no':
+      'The browser has not granted this yet. Install the app, and make a backup now and then.',
+    aside: 'Set aside',
+    'aside.detail': 'Tap to try it again',
+    'back.title': 'Try to open it again?',
+    'back.message':
+      'If it can be read it takes over, and what you use now is set aside in its place.',
+    'back.confirm': 'Open',
+    'back.done': 'The set-aside data is back',
   },
 });

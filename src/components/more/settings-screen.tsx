@@ -10,6 +10,8 @@ import { settingsSchema } from '@/lib/saved/settings';
 import { moreWords } from '@/locales/more';
 import { settingsChanged } from '@/stores/settings';
 
+import { BrowserSection, SetAsideSection } from './device-sections';
+
 export function SettingsScreen(): ReactNode {
   const t = useWords(moreWords);
   const settings = useAppSelector((state) => state.settings);
@@ -40,6 +42,8 @@ export function SettingsScreen(): ReactNode {
           onChange={(scheme) => save(settingsChanged({ scheme }))}
         />
       </Field>
+      <BrowserSection />
+      <SetAsideSection />
     </Screen>
   );
 }

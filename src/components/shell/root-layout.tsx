@@ -1,7 +1,7 @@
 /** Decides which screens can be reached: recovery, onboarding, or the app. */
 import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { type ReactNode, useEffect } from 'react';
+import { lazy, type ReactNode, Suspense, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { UnsavedBanner } from '@/components/storage/unsaved-banner';
@@ -10,6 +10,10 @@ import { useAppSelector } from '@/hooks/use-store';
 import { useBlockingParts } from '@/hooks/use-unreadable';
 
 import { SideNav } from './side-nav';
+
+const BackgroundWork = lazy(async () => ({
+  default: (await import('./background-work')).BackgroundWork,
+}));
 
 /** The routes that mean nothing without a soldier. Any other is open from the start. */
 const SOLDIER_ROUTES = [
@@ -59,6 +63,8 @@ export function RootLayout(): ReactNode {
         </Stack>
         <UnsavedBanner />
       </View>
+      {/* Half-read state must not reach widgets, reminders or a family link. */}
+      <Suspense>{!unreadable && <BackgroundWork />}</Suspense>
     </View>
   );
 }

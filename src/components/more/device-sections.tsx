@@ -1,0 +1,58 @@
+/** The parts of Settings that concern what this device holds. */
+import type { ReactNode } from 'react';
+
+import { Card, Section } from '@/components/ui/card';
+import { Row } from '@/components/ui/row';
+import { useKeptStorage } from '@/hooks/use-desktop';
+import { useDevice } from '@/hooks/use-device';
+import { useSetAsideParts } from '@/hooks/use-set-aside';
+import { useWords } from '@/hooks/use-words';
+import { moreWords } from '@/locales/more';
+
+export function BrowserSection(): ReactNode {
+  const t = useWords(moreWords);
+  const { desktop } = useDevice();
+  const kept = useKeptStorage();
+  if (!desktop) return null;
+  const install = desktop.installer() ?? undefined;
+  return (
+    <Section title={t('browser')}>
+      <Card ruled>
+        <Row
+          icon="desktop-outline"
+          title={t('install')}
+          detail={t(install ? 'install.now' : 'install.menu')}
+          onPress={install}
+        />
+        {kept !== undefined && (
+          <Row
+            icon={kept ? 'shield-checkmark-outline' : 'shield-outline'}
+            title={t('kept')}
+            detail={t(kept ? 'kept.yes' : 'kept.no')}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+export function SetAsideSection(): ReactNode {
+  const t = useWords(moreWords);
+  const parts = useSetAsideParts();
+  if (parts.length === 0) return null;
+  return (
+    <Section title={t('aside')}>
+      <Card ruled>
+        {parts.map(({ key, name, bringBack }) => (
+          <Row
+            key={key}
+            icon="file-tray-outline"
+            title={name}
+            detail={t('aside.detail')}
+            onPress={bringBack}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}

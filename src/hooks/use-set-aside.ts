@@ -1,0 +1,49 @@
+/** The entries that were set aside on this device, each with the way to try it again. */
+import { useEffect, useState } from 'react';
+
+import { sliceOfKey } from '@/lib/saved/keys';
+import { moreWords } from '@/locales/more';
+import { storageWords } from '@/locales/storage';
+import type { SliceName } from '@/stores/saved-slices';
+
+import { notify, notifyError } from './notify';
+import { useConfirm } from './use-confirm';
+import { useAppStore } from './use-store';
+import { useWords } from './use-words';
+
+interface SetAsidePart {
+  key: string;
+  name: string;
+  bringBack: () => Promise<void>;
+}
+
+export function useSetAsideParts(): SetAsidePart[] {
+  const { keeper } = useAppStore();
+  const confirm = useConfirm();
+  const t = useWords(moreWords);
+  const storage = useWords(storageWords);
+  const [keys, setKeys] = useState<string[]>([]);
+
+  useEffect(() => {
+    keeper.listSetAside().then(setKeys, () => notifyError(storage('read.failed')));
+  }, [keeper, storage]);
+
+  async function bringBack(key: string): Promise<void> {
+    const question = {
+      title: t('back.title'),
+      message: t('back.message'),
+      confirm: t('back.confirm'),
+    };
+    if (!(await confirm(question))) return;
+    const failure = await keeper.bringBack(key);
+    if (failure) return notifyError(storage(failure));
+    notify(t('back.done'));
+    setKeys(await keeper.listSetAside());
+  }
+
+  return keys.map((key) => ({
+    key,
+    name: storage(`part.${sliceOfKey(key) as SliceName}`),
+    bringBack: () => bringBack(key),
+  }));
+}
