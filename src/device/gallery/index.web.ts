@@ -1,0 +1,27 @@
+import type { Gallery } from './types';
+
+const pngFile = (parts: Blob[], name: string): File => new File(parts, name, { type: 'image/png' });
+
+export const gallery: Gallery = {
+  async snapshot(view) {
+    const [{ captureRef }] = await Promise.all([
+      import('react-native-view-shot'),
+      document.fonts.ready,
+    ]);
+    return captureRef(view, { format: 'png', result: 'data-uri' });
+  },
+
+  async save(uri, name) {
+    Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+    return 'downloaded';
+  },
+
+  canShare: async () => navigator.canShare?.({ files: [pngFile([], 'majung.png')] }) ?? false,
+
+  async share(uri, name) {
+    const blob = await (await fetch(uri)).blob();
+    await navigator.share({ files: [pngFile([blob], name)] }).catch((error: Error) => {
+      if (error.name !== 'AbortError') throw error;
+    });
+  },
+};

@@ -1,0 +1,34 @@
+/** The steps and checks of picking a photo, which phones and browsers share. */
+import type { ImagePickerResult } from 'expo-image-picker';
+
+import { type Area, isTooLarge } from '@/lib/pictures/size';
+
+import type { Picture, PictureFormat, Pictures } from './types';
+
+export const JPEG_QUALITY = 0.88;
+
+/** Makes a new file from an area of a picture, or from all of it, fitted within `side`. */
+export type Redraw = (
+  uri: string,
+  side: number,
+  format: PictureFormat,
+  area?: Area
+) => Promise<Picture>;
+
+export function assemblePictures(
+  openPicker: () => Promise<ImagePickerResult>,
+  redraw: Redraw
+): Pictures {
+  return {
+    async pick(side, format = 'jpeg') {
+      try {
+        const photo = (await openPicker()).assets?.[0];
+        if (!photo) return 'cancelled';
+        return isTooLarge(photo) ? 'tooLarge' : await redraw(photo.uri, side, format);
+      } catch {
+        return 'notImage';
+      }
+    },
+    crop: ({ uri }, area, side, format = 'jpeg') => redraw(uri, side, format, area),
+  };
+}

@@ -1,0 +1,16 @@
+/** Photos from the user's library, made upright, small and free of metadata. */
+import type { Area, Size } from '@/lib/pictures/size';
+
+export interface Picture extends Size {
+  /** Temporary: the media store keeps a picture for good. */
+  uri: string;
+}
+
+export type PictureFormat = 'jpeg' | 'png';
+export type PictureProblem = 'notImage' | 'tooLarge';
+
+export interface Pictures {
+  /** Opens the system's picker, which needs no permission, and fits the photo within `side`. */
+  pick(side: number, format?: PictureFormat): Promise<Picture | PictureProblem | 'cancelled'>;
+  crop(picture: Picture, area: Area, side: number, format?: PictureFormat): Promise<Picture>;
+}

@@ -1,0 +1,16 @@
+export function fakeGallery({ granted = true } = {}) {
+  const saved = [];
+  const shared = [];
+  return {
+    saved,
+    shared,
+    snapshot: async () => 'file:///cache/snapshot.png',
+    async save(uri) {
+      if (!granted) return 'denied';
+      saved.push(uri);
+      return 'saved';
+    },
+    canShare: async () => true,
+    share: async (uri) => void shared.push(uri),
+  };
+}
