@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
 import { useDiscardGuard } from '@/hooks/use-form';
@@ -13,7 +15,6 @@ import { profileWords } from '@/locales/profile';
 import { selectSoldiers } from '@/stores/soldiers';
 
 import { FormFooter } from './form-footer';
-import { OtherWays } from './other-ways';
 import { PersonalFields } from './personal-fields';
 import { ServiceFields } from './service-fields';
 
@@ -41,9 +42,16 @@ export function NewSoldierScreen(): ReactNode {
           onSaved={() => leave(() => router.dismissTo('/'))}
         />
       }>
+      <Card ruled>
+        <Row
+          icon="link-outline"
+          title={t('follow')}
+          detail={t('follow.detail')}
+          onPress={() => router.push('/follow')}
+        />
+      </Card>
       <ServiceFields form={form} />
       <PersonalFields form={form} />
-      <OtherWays ways={['follow']} />
     </Screen>
   );
 }

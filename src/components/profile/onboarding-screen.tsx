@@ -1,4 +1,5 @@
 /** The first screen. Saving the first soldier closes this route, and the router opens Home. */
+import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -16,7 +17,6 @@ import { profileWords } from '@/locales/profile';
 import { settingsChanged } from '@/stores/settings';
 
 import { FormFooter } from './form-footer';
-import { OtherWays } from './other-ways';
 import { PersonalFields } from './personal-fields';
 import { ServiceFields } from './service-fields';
 
@@ -55,15 +55,30 @@ export function OnboardingScreen(): ReactNode {
         />
       }
       footer={<FormFooter form={form} label={t('start')} />}>
-      <Card>
-        <RoadHome />
-        <Txt kind="prose" size={15}>
-          {t('promise')}
-        </Txt>
+      <Card ruled>
+        <View className="gap-3 p-4">
+          <RoadHome />
+          <Txt kind="prose" size={15}>
+            {t('promise')}
+          </Txt>
+        </View>
+        <View className="flex-row flex-wrap">
+          <Button
+            kind="quiet"
+            className="shrink grow"
+            label={t('restore')}
+            onPress={() => router.push('/restore')}
+          />
+          <Button
+            kind="quiet"
+            className="shrink grow"
+            label={t('follow')}
+            onPress={() => router.push('/follow')}
+          />
+        </View>
       </Card>
       <ServiceFields form={form} />
       <PersonalFields form={form} />
-      <OtherWays ways={['follow', 'restore']} />
     </Screen>
   );
 }

@@ -45,6 +45,14 @@ export function sumOf<Key extends string>(rows: readonly Record<Key, number>[], 
   return rows.reduce((sum, row) => sum + row[key], 0);
 }
 
+export function runningSums<Key extends string>(
+  rows: readonly Record<Key, number>[],
+  key: Key
+): number[] {
+  let sum = 0;
+  return rows.map((row) => (sum += row[key]));
+}
+
 /** Why this service has no pay table, if it has none. */
 export function payGap(plan: ServicePlan): 'category' | 'era' | null {
   if (!plan.firstRank || isCareerRank(plan.firstRank)) return 'category';

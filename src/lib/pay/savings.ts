@@ -51,17 +51,17 @@ export function depositDays(plan: ServicePlan): Day[] {
 
 export function savingsByMonth(plan: ServicePlan, choice: SavingsChoice): Deposit[] {
   const maturity = lastConscriptDay(plan);
-  return depositDays(plan)
-    .slice(choice.skipped)
-    .map((day) => {
-      const terms = SCHEME.filter(({ from }) => from <= day).pop()!;
-      const deposit = Math.min(choice.deposit, terms.limit);
-      const interestAt = (rate: number): number =>
-        Math.floor((deposit * Math.round(rate * 100) * daysBetween(day, maturity)) / 3_650_000);
-      const interest = interestAt(choice.rate);
-      const extra = maturity >= EXTRA_POINTS_FROM ? interestAt(terms.extraPoints) : 0;
-      const matched = deposit + (terms.matchesInterest ? interest + extra : 0);
-      const state = extra + Math.floor((matched * terms.matchPercent) / 100);
-      return { day, deposit, interest, state, total: deposit + interest + state };
-    });
+  const days = depositDays(plan);
+  // A service shortened after the choice was made still has its last deposit.
+  return days.slice(Math.min(choice.skipped, days.length - 1)).map((day) => {
+    const terms = SCHEME.filter(({ from }) => from <= day).pop()!;
+    const deposit = Math.min(choice.deposit, terms.limit);
+    const interestAt = (rate: number): number =>
+      Math.floor((deposit * Math.round(rate * 100) * daysBetween(day, maturity)) / 3_650_000);
+    const interest = interestAt(choice.rate);
+    const extra = maturity >= EXTRA_POINTS_FROM ? interestAt(terms.extraPoints) : 0;
+    const matched = deposit + (terms.matchesInterest ? interest + extra : 0);
+    const state = extra + Math.floor((matched * terms.matchPercent) / 100);
+    return { day, deposit, interest, state, total: deposit + interest + state };
+  });
 }

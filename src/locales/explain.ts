@@ -1,0 +1,103 @@
+import { defineWords } from '@/lib/words/define';
+
+export const explainWords = defineWords('explain', {
+  ko: {
+    title: '왜 이 날짜인가요?',
+    working: '계산 과정',
+    dayOne: '이날을 1일째로 세요.',
+    term: '복무 기간 {{months}}',
+    termEve: '{{months}} 뒤 같은 날짜의 전날에 끝나요. 주말이어도 그대로예요.',
+    termMonthEnd: '끝나는 달에 같은 날짜가 없어서 그달 말일에 끝나요.',
+    cut: '{{count}}일 단축',
+    cutPhased:
+      '기간을 차츰 줄이던 때예요. {{from}}에 시작한 사람은 {{first}}일, 그 뒤로 {{every}}일 늦을 때마다 하루씩 더 줄었어요.',
+    cutBounded: '{{months}}개월에서 {{fallsTo}}개월로 고르게 줄었다고 보고 어림했어요.',
+    noCut: '따로 줄어드는 날 없음',
+    'noCut.current': '기간을 차츰 줄이던 때가 아니라서 정해진 기간을 그대로 채워요.',
+    'noCut.legacy': '2018년 단축을 빼고 계산했어요.',
+    extension: '하사로 {{months}} 연장',
+    'extension.detail': '병 복무가 끝난 다음 날부터 세요.',
+    override: '직접 조정한 날짜',
+    later: '계산한 날짜보다 {{count}}일 늦어요.',
+    sooner: '계산한 날짜보다 {{count}}일 빨라요.',
+    same: '계산한 날짜와 같아요.',
+    otherRules: '다른 기준으로 계산하면',
+    certainty: '얼마나 확실한가요?',
+    sourced: '법령이나 정부 발표에 나온 기간이에요.',
+    inferred:
+      '공식 표를 찾지 못한 시기라서, 앞뒤 규정과 알려진 전역일에 맞춰 계산했어요. 며칠 다를 수 있어요.',
+    bounded:
+      '추정한 날짜예요. 이 시기의 단축 일정은 기록을 찾지 못했고, {{earliest}}부터 {{latest}} 사이라는 것만 알 수 있어요.',
+    beforeFirst:
+      '추정한 날짜예요. 이 복무 형태의 기록이 시작되기 전이라서 가장 가까운 기준을 썼어요.',
+    closed:
+      '추정한 날짜예요. 이 복무 형태는 그 전에 선발이 끝나서, 같은 기간을 복무하던 군의 기준을 따랐어요.',
+    ownTerm: '직접 입력한 기간으로 계산했어요.',
+    caveat:
+      '군기교육처럼 복무에 들어가지 않는 날이 있거나 복무를 연장하면 달라져요. 소속 기관이 알려 준 날짜가 가장 정확해요.',
+    adjust: '날짜 직접 조정하기',
+    source: '출처 열기',
+    cut1993: '1993년 복무 기간 단축 보도',
+    cut2003: '2003년 복무 기간 단축 보도',
+    cut2008: '2008년 단계별 단축 보도',
+    freeze2011: '2011년 복무 기간 동결 보도',
+    cut2018: '2018년 국방부 단축 발표 보도',
+    airForce2020: '2020년 국방부 공군 단축 발표',
+    rotcTerms: '학군장교 복무 기간 보도',
+    serviceAct: '병역법',
+    personnelAct: '군인사법',
+    alternativeAct: '대체역법',
+  },
+  en: {
+    title: 'Why this date?',
+    working: 'The working',
+    dayOne: 'This counts as day 1.',
+    term: 'A term of {{months}}',
+    termEve: 'It ends on the eve of the same date {{months}} on, weekend or not.',
+    termMonthEnd: 'The last month has no such date, so it ends on that month’s last day.',
+    cut_one: '{{count}} day cut',
+    cut_other: '{{count}} days cut',
+    cutPhased:
+      'The term was being shortened in steps: {{first}} off for a start on {{from}}, and one day more for every {{every}} days after it.',
+    cutBounded: 'This assumes that the term fell evenly from {{months}} to {{fallsTo}} months.',
+    noCut: 'No days cut',
+    'noCut.current': 'No phased cut was under way, so the term is served whole.',
+    'noCut.legacy': 'These rules leave out the cut of 2018.',
+    extension: '{{months}} more as an NCO',
+    'extension.detail': 'Counted from the day after the conscript term.',
+    override: 'Adjusted by hand',
+    later_one: 'One day later than calculated.',
+    later_other: '{{count}} days later than calculated.',
+    sooner_one: 'One day sooner than calculated.',
+    sooner_other: '{{count}} days sooner than calculated.',
+    same: 'The same as calculated.',
+    otherRules: 'Under the other rule set',
+    certainty: 'How sure is it?',
+    sourced: 'This term is set out in law or in a government announcement.',
+    inferred:
+      'No official table was found for this period, so the rule is fitted to its neighbours and to known discharges. It may be a few days out.',
+    bounded:
+      'This is an estimate. The steps of this cut are not on record; the term ended between {{earliest}} and {{latest}}.',
+    beforeFirst:
+      'This is an estimate. Records for this category begin later, so the nearest rule was used.',
+    closed:
+      'This is an estimate. This category had stopped taking people by then, so it follows the branch whose term it shared.',
+    ownTerm: 'This uses the length of service that you entered.',
+    caveat:
+      'Days that do not count, such as disciplinary training, and extensions move the date. The one his unit gives is final.',
+    caveat_soldier:
+      'Days that do not count, such as disciplinary training, and extensions move the date. The one your unit gives is final.',
+    adjust: 'Adjust the date by hand',
+    source: 'Open the source',
+    cut1993: 'Press report of the 1993 cut',
+    cut2003: 'Press report of the 2003 cut',
+    cut2008: 'Press report of the 2008 cut',
+    freeze2011: 'Press report of the 2011 freeze',
+    cut2018: 'Press report of the 2018 cut',
+    airForce2020: 'Defence ministry release, 2020',
+    rotcTerms: 'Press report of ROTC terms',
+    serviceAct: 'Military Service Act',
+    personnelAct: 'Military Personnel Act',
+    alternativeAct: 'Alternative Service Act',
+  },
+});

@@ -1,0 +1,109 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Profiler } from 'react';
+
+import { ExplainScreen } from '@/components/explain/explain-screen';
+import { HomeScreen } from '@/components/home/home-screen';
+import { PayScreen } from '@/components/pay/pay-screen';
+import { OnboardingScreen } from '@/components/profile/onboarding-screen';
+import { ProfileScreen } from '@/components/profile/profile-screen';
+import { useVersion } from '@/hooks/use-words';
+
+import { withSoldier } from '../helpers/soldiers';
+import { renderApp, settle } from './render-app';
+
+const ROUTES = {
+  index: HomeScreen,
+  profile: ProfileScreen,
+  explain: ExplainScreen,
+  pay: PayScreen,
+};
+
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+async function press(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+}
+
+test('onboarding names a bad date, previews a good one and leads to Home', async () => {
+  const Start = () => (useVersion() ? <HomeScreen /> : <OnboardingScreen />);
+  await renderApp({ index: Start }, { saved: {} });
+  type('Nickname', 'Minjun');
+  type('Enlistment date', '03/04/2024');
+  await press('Start counting');
+  expect(screen.getByText(/Month and day could be either way round/)).toBeOnTheScreen();
+
+  type('Enlistment date', '2024년 3월 4일');
+  expect(screen.getByTestId('discharge-preview')).toHaveTextContent(/2025\.09\.03/);
+  await press('Start counting');
+  for (const text of [
+    'Waiting for Minjun',
+    '2025.09.03',
+    'D-120',
+    '549',
+    'Corporal, step 6',
+    'Promotion to Sergeant',
+  ]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test('Home turns at midnight untouched, and ticks only while it is in sight', async () => {
+  const onRender = jest.fn();
+  const Watched = () => (
+    <Profiler id="home" onRender={onRender}>
+      <HomeScreen />
+    </Profiler>
+  );
+  await renderApp({ ...ROUTES, index: Watched }, { now: '2025-05-06T23:59:57+09:00' });
+  expect(screen.getByTestId('remaining-days')).toHaveTextContent('120');
+  await settle(4000);
+  expect(screen.getByTestId('remaining-days')).toHaveTextContent('119');
+  onRender.mockClear();
+  await settle(1000);
+  expect(onRender).toHaveBeenCalledTimes(1);
+
+  act(() => router.push('/explain'));
+  await settle();
+  onRender.mockClear();
+  await settle(3000);
+  expect(onRender).not.toHaveBeenCalled();
+});
+
+test('an estimate gives its bounds and leads to the override', async () => {
+  await renderApp(ROUTES, { saved: withSoldier({ enlistmentDate: '2002-09-01' }) });
+  await press(/Estimate/);
+  expect(screen.getByText(/between 2004\.08\.31 and 2004\.10\.31/)).toBeOnTheScreen();
+  await press('Adjust the date by hand');
+  expect(screen.getByLabelText('Discharge date')).toHaveDisplayValue('2004.09.30');
+});
+
+test('moving one promotion offers to move the later ones', async () => {
+  const { store } = await renderApp(ROUTES, { url: '/profile' });
+  type('Promotion to Corporal', '2025.1.1');
+  await press('Move them too');
+  await press('Save');
+  expect(store.getState().soldiers.list[0].promotionOverrides).toEqual({
+    corporal: '2025-01-01',
+    sergeant: '2025-07-01',
+  });
+  expect(screen.getByText('Adjusted')).toBeOnTheScreen();
+});
+
+test('a followed soldier cannot be edited', async () => {
+  await renderApp(ROUTES, { url: '/profile', saved: withSoldier({ followedToken: 'token' }) });
+  expect(screen.getByText(/You follow this soldier/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Enlistment date')).toBeNull();
+});
+
+test('pay and savings add up, and a deposit past the limit changes nothing', async () => {
+  await renderApp(ROUTES, { url: '/pay' });
+  expect(screen.getByTestId('total-won')).toHaveTextContent('₩18,308,064');
+  await press('Savings', 'tab');
+  // 18 deposits of 100,000, matched in full, at no interest.
+  type('Monthly deposit', '10만');
+  type('Yearly interest', '0');
+  type('Monthly deposit', '600000');
+  expect(screen.getByText('Enter 550,000 or less.')).toBeOnTheScreen();
+  expect(screen.getByTestId('total-won')).toHaveTextContent('₩3,600,000');
+});
