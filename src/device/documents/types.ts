@@ -1,0 +1,24 @@
+import type { ByteSource, Fill } from '@/lib/files/bytes';
+
+export interface PickedFile extends ByteSource {
+  name: string;
+  uri: string;
+  /** Frees the app's temporary copy. The user's own file is never touched. */
+  discard(): void;
+}
+
+export interface MadeFile {
+  size: number;
+  /** Puts the file in a folder that the user picks, or among the downloads. `false`: cancelled. */
+  save(): Promise<boolean>;
+  /** Present where the system has a share sheet. */
+  share?: () => Promise<void>;
+}
+
+/** Files that come from the user and go to the user. */
+export interface Documents {
+  /** `type` is a MIME pattern. Gives `null` when the user cancels. */
+  pick(type: string, maxBytes: number): Promise<PickedFile | 'tooLarge' | null>;
+  /** Makes a temporary file to hand over, in the place of the last one. */
+  make(name: string, fill: Fill): Promise<MadeFile>;
+}

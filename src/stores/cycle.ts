@@ -1,0 +1,38 @@
+/** The period note, which belongs to the user and not to a soldier. */
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { type CycleEntry, cycleSchema, type CycleState } from '@/lib/cycle/entry';
+
+import type { SavedSlice } from './saved-slice';
+
+const initialState: CycleState = { entries: [], locked: false };
+
+const slice = createSlice({
+  name: 'cycle',
+  initialState,
+  reducers: {
+    periodSaved({ entries }, { payload: entry }: PayloadAction<CycleEntry>) {
+      const index = entries.findIndex(({ id }) => id === entry.id);
+      entries[index < 0 ? entries.length : index] = entry;
+    },
+    periodRemoved(state, { payload }: PayloadAction<string>) {
+      state.entries = state.entries.filter(({ id }) => id !== payload);
+    },
+    cycleLockSet(state, { payload }: PayloadAction<boolean>) {
+      state.locked = payload;
+    },
+  },
+  selectors: {
+    selectPeriods: (state): CycleEntry[] => state.entries,
+    selectCycleLocked: (state): boolean => state.locked,
+  },
+});
+
+export const { periodSaved, periodRemoved, cycleLockSet } = slice.actions;
+export const { selectPeriods, selectCycleLocked } = slice.selectors;
+
+export const savedCycle: SavedSlice<CycleState> = {
+  reducer: slice.reducer,
+  schema: cycleSchema,
+  keeping: 'sealed',
+};
