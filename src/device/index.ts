@@ -1,11 +1,27 @@
 /** The real device services. Only an entry point imports this value; the app is handed it. */
+import { desktop } from './desktop';
+import { documents } from './documents';
+import { gallery } from './gallery';
+import { links } from './links';
 import { location } from './location';
+import { media } from './media';
+import { notifications } from './notifications';
+import { pictures } from './pictures';
 import { storage } from './storage';
+import { unlock } from './unlock';
 import { vault } from './vault';
 
 export const device = {
+  desktop,
+  documents,
+  gallery,
+  links,
   location,
+  media,
+  notifications,
+  pictures,
   storage,
+  unlock,
   vault,
 };
 

@@ -1,5 +1,12 @@
 /** Every slice that is kept on the device. A name here is part of its storage key, so it is final. */
+import { savedAppearance } from './appearance';
+import { savedCalls } from './calls';
+import { savedCycle } from './cycle';
+import { savedEvents } from './events';
+import { savedGames } from './games';
+import { savedLeave } from './leave';
 import { savedPlaces } from './places';
+import { savedReminders } from './reminders';
 import type { SavedSlice } from './saved-slice';
 import { savedSavings } from './savings';
 import { savedSettings } from './settings';
@@ -7,7 +14,14 @@ import { savedSoldiers } from './soldiers';
 
 export const SAVED_SLICES = {
   soldiers: savedSoldiers,
+  appearance: savedAppearance,
+  calls: savedCalls,
+  cycle: savedCycle,
+  events: savedEvents,
+  games: savedGames,
+  leave: savedLeave,
   places: savedPlaces,
+  reminders: savedReminders,
   savings: savedSavings,
   settings: savedSettings,
 };

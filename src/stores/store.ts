@@ -6,8 +6,8 @@ import type { Device } from '@/device';
 
 import type { SavedSlice } from './saved-slice';
 import { SAVED_SLICES, type SavedState } from './saved-slices';
-import { createKeeper, type Keeper, replaceable } from './storage/keeper';
-import { storageStatus } from './storage/status';
+import { createKeeper, type Keeper } from './storage/keeper';
+import { replaceable, storageStatus } from './storage/status';
 
 const slices = SAVED_SLICES as Record<string, unknown> as Record<string, SavedSlice<unknown>>;
 

@@ -20,6 +20,7 @@ import {
 import {
   readFailed,
   type ReadProblem,
+  replaceable,
   slicesReplaced,
   type StorageStatus,
   writeEnded,
@@ -36,6 +37,8 @@ export interface Keeper {
   start(): void;
   /** Stores the result of the actions and only then dispatches them: all of them, or none. */
   save(actions: UnknownAction[]): Outcome;
+  /** Saves `first` and then whole slices, setting aside in the same write any that are unread. */
+  restore(states: States, first?: UnknownAction[]): Outcome;
   /** Stores whatever plain dispatches have changed. */
   flush(): Promise<void>;
   retry(name: string): Promise<void>;
@@ -115,10 +118,13 @@ export function createKeeper(
     return inTurn(() => adopt(known.has(name) ? [] : [[name, reading]]));
   }
 
-  async function write(states: [string, unknown][]): Promise<void> {
+  /** One write for all. A slice named in `anew` goes under a new key, setting its entry aside. */
+  async function write(states: States, anew: string[] = []): Promise<void> {
     const changes = [];
-    for (const [name, state] of states) {
-      const before = known.get(name);
+    for (const [name, state] of Object.entries(states)) {
+      const before = anew.includes(name)
+        ? { key: nextKey(await storage.keys(), name), raw: null, text: null }
+        : known.get(name);
       if (!before) throw new WriteRefused('held');
       changes.push({ name, before, after: await nextEntry(shelf, slices[name]!, before, state) });
     }
@@ -126,11 +132,19 @@ export function createKeeper(
     for (const { name, after } of changes) known.set(name, after);
   }
 
-  async function moveOn(name: string, state: unknown): Promise<void> {
-    const before = { key: nextKey(await storage.keys(), name), raw: null, text: null };
-    const after = await nextEntry(shelf, slices[name]!, before, state);
-    await writeEntries(shelf, [{ before, after }]);
-    adopt([[name, after]]);
+  async function commit(actions: UnknownAction[], anew: string[] = []): Promise<void> {
+    const present = store.getState();
+    const changed: States = {};
+    for (const [name, slice] of Object.entries(slices)) {
+      const next = actions.reduce(replaceable(name, slice), present[name]);
+      // An unread slice stands in the way only of a change that the user would miss.
+      const differs = known.has(name)
+        ? next !== present[name]
+        : slice.keeping !== 'local' && JSON.stringify(next) !== JSON.stringify(present[name]);
+      if (differs || anew.includes(name)) changed[name] = next;
+    }
+    await write(changed, anew);
+    for (const action of actions) store.dispatch(action);
   }
 
   return {
@@ -156,24 +170,19 @@ export function createKeeper(
       storage.windows?.watch(() => void inTurn(() => {}));
     },
 
-    save: (actions) =>
-      inTurn(async () => {
-        const present = store.getState();
-        const changed = names.flatMap((name): [string, unknown][] => {
-          const slice = slices[name]!;
-          const next = actions.reduce(replaceable(name, slice), present[name]);
-          const skipped = slice.keeping === 'local' && !known.has(name);
-          return next === present[name] || skipped ? [] : [[name, next]];
-        });
-        await write(changed);
-        for (const action of actions) store.dispatch(action);
+    save: (actions) => inTurn(() => commit(actions)),
+
+    restore: (states, first = []) =>
+      inTurn(() => {
+        const unread = Object.keys(states).filter((name) => !known.has(name));
+        return commit([...first, slicesReplaced(states)], unread);
       }),
 
     async flush() {
       const problem = await inTurn(() => {
         const present = store.getState();
         const changed = [...known].filter(([name, entry]) => entry.state !== present[name]);
-        return write(changed.map(([name]) => [name, present[name]]));
+        return write(Object.fromEntries(changed.map(([name]) => [name, present[name]])));
       });
       store.dispatch(writeEnded(problem));
     },
@@ -183,7 +192,10 @@ export function createKeeper(
     },
 
     setAside: (name) =>
-      inTurn(() => (known.has(name) ? undefined : moveOn(name, emptyState(slices[name]!)))),
+      inTurn(async () => {
+        if (!known.has(name))
+          await commit([slicesReplaced({ [name]: emptyState(slices[name]!) })], [name]);
+      }),
 
     async listSetAside() {
       return setAsideKeys(await storage.keys()).filter((key) => sliceOfKey(key)! in slices);
@@ -195,7 +207,7 @@ export function createKeeper(
       if ('problem' in reading) return `read.${reading.problem}`;
       if (reading.raw === null) return 'read.failed';
       const problem = await inTurn(async () => {
-        await moveOn(name, reading.state);
+        await commit([slicesReplaced({ [name]: reading.state })], [name]);
         await storage.remove([key]);
       });
       return problem && `write.${problem}`;
@@ -210,15 +222,4 @@ export function createKeeper(
         );
       }),
   };
-}
-
-/** The slice's reducer, which also obeys `slicesReplaced`. */
-export function replaceable<State>(
-  name: string,
-  slice: SavedSlice<State>
-): (state: State | undefined, action: UnknownAction) => State {
-  return (state, action) =>
-    slicesReplaced.match(action) && name in action.payload
-      ? (action.payload[name] as State)
-      : slice.reducer(state, action);
 }

@@ -1,5 +1,12 @@
 /** What could not be read from the device, and whether the last write failed. */
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import type { SavedSlice } from '../saved-slice';
 
 export type ReadProblem = 'slow' | 'failed' | 'damaged' | 'newer' | 'noKey';
 /** `held`: the slice could not be read, so nothing may be written over it. */
@@ -12,6 +19,17 @@ export interface StorageStatus {
 
 /** Puts whole slices in place, by name: after a read, or to restore a backup. */
 export const slicesReplaced = createAction<Record<string, unknown>>('storage/slicesReplaced');
+
+/** The slice's reducer, which also obeys `slicesReplaced`. */
+export function replaceable<State>(
+  name: string,
+  slice: SavedSlice<State>
+): (state: State | undefined, action: UnknownAction) => State {
+  return (state, action) =>
+    slicesReplaced.match(action) && name in action.payload
+      ? (action.payload[name] as State)
+      : slice.reducer(state, action);
+}
 
 const initialState: StorageStatus = { problems: {}, unsaved: null };
 
