@@ -1,10 +1,13 @@
 /** The Express app, built from the parts that it is handed. */
+import path from 'node:path';
+
 import express, { type Express, type RequestHandler } from 'express';
 import type { Logger } from 'pino';
 
 import { answerErrors, ApiError } from './http/errors';
 import type { Parts } from './parts';
 import { routes } from './routes';
+import { securityHeaders, webBuild } from './web';
 
 /** Logs the route's pattern and never the address, which can hold a position or a link's token. */
 function logRequests(log: Logger): RequestHandler {
@@ -22,15 +25,19 @@ function logRequests(log: Logger): RequestHandler {
 export interface AppOptions {
   /** Middleware that sees each request first. */
   before?: RequestHandler[];
+  /** The folder of the web build, if not dist/. */
+  webRoot?: string;
 }
 
-export function createApp(parts: Parts, { before = [] }: AppOptions): Express {
+export function createApp(parts: Parts, { before = [], webRoot }: AppOptions): Express {
+  const web = webBuild(webRoot ?? path.join(__dirname, '../dist'));
   const app = express();
   app.set('trust proxy', parts.settings.TRUST_PROXY);
-  app.set('etag', false);
-  app.use(...before, logRequests(parts.log));
-  for (const { method, path, handler } of routes) app[method](path, handler(parts));
-  app.use((_request, _response, next) => next(new ApiError('notFound')));
+  app.disable('etag');
+  app.disable('x-powered-by');
+  app.use(...before, logRequests(parts.log), securityHeaders, ...web.screens);
+  for (const route of routes) app[route.method](route.path, route.handler(parts));
+  app.use(...web.files, (_request, _response, next) => next(new ApiError('notFound')));
   app.use(answerErrors(parts.log));
   return app;
 }

@@ -1,9 +1,16 @@
 /** What the entry points share: how one fails, and how one is stopped. */
 
+/** The messages of an error and its causes. Node gives a refused connection only a code. */
+function explain(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  const own = error.message || String((error as NodeJS.ErrnoException).code);
+  return error.cause ? `${own}\nCause: ${explain(error.cause)}` : own;
+}
+
 /** Runs `main`. If it throws, prints why and exits with status 1. */
 export function runCommand(main: () => Promise<void>): void {
   main().catch((error: unknown) => {
-    console.error((error instanceof Error && error.message) || error);
+    console.error(explain(error));
     process.exit(1);
   });
 }

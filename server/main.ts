@@ -9,8 +9,8 @@ import { readSettings, settingsSchema } from './settings';
 runCommand(async () => {
   const settings = readSettings(settingsSchema, process.env);
   const log = createLog();
-  const migrations = await migrate(settings.DATABASE_URL).catch((error: NodeJS.ErrnoException) => {
-    throw new Error(`The database at DATABASE_URL is not usable: ${error.message || error.code}`);
+  const migrations = await migrate(settings.DATABASE_URL).catch((cause: unknown) => {
+    throw new Error('The database at DATABASE_URL could not be reached or migrated.', { cause });
   });
   const stopped = stopSignal();
   const server = await serve(connectParts(settings, log));

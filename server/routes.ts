@@ -1,11 +1,31 @@
 /** Every call of the API. docs/api.md describes them. */
+import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
+import { blockRoutes } from './blocks/routes';
+import { cheerRoutes } from './cheers/routes';
 import { type Route, route } from './http/route';
+import { imageRoutes } from './images/routes';
+import { moderationRoutes } from './moderation/routes';
+import { partnerRoutes } from './partner/routes';
 import { pointsRoutes } from './points/routes';
+import { postRoutes } from './posts/routes';
+import { pushRoutes } from './push/routes';
 
 const health = route('GET /health', { access: 'public' }, async ({ db }) => {
   await db.run('SELECT');
   return { status: 'ok' };
 });
 
-export const routes: Route[] = [health, ...authRoutes, ...pointsRoutes];
+export const routes: Route[] = [
+  health,
+  ...postRoutes,
+  ...imageRoutes,
+  ...authRoutes,
+  ...accountRoutes,
+  ...partnerRoutes,
+  ...cheerRoutes,
+  ...pushRoutes,
+  ...blockRoutes,
+  ...moderationRoutes,
+  ...pointsRoutes,
+];

@@ -12,10 +12,17 @@ const MOST_FIELDS_NAMED = 20;
 /** Leaves the body in `request.body`. */
 export type BodyReader = (request: Request, response: Response) => Promise<void>;
 
-// Whatever its declared type, a body is read: ignoring one would silently apply the defaults.
-export const readJson: BodyReader = promisify(
-  express.json({ limit: JSON_MAX_BYTES, inflate: false, type: () => true })
-);
+/** Reads a body whatever its declared type: ignoring one would silently apply the defaults. */
+export function bodyReader(parser: 'json' | 'raw', limit: number): BodyReader {
+  const parse = promisify(express[parser]({ limit, inflate: false, type: () => true }));
+  return async (request, response) => {
+    // Express would refuse it too, but only after the last byte had arrived.
+    if (Number(request.headers['content-length']) > limit) throw new ApiError('tooLarge');
+    await parse(request, response);
+  };
+}
+
+export const readJson = bodyReader('json', JSON_MAX_BYTES);
 
 /** Throws `invalid` with the first problem of each field, as the codes that forms use. */
 export function check<Value>(schema: z.ZodType<Value>, input: unknown, whole: string): Value {

@@ -24,7 +24,7 @@ export const API_ERRORS = {
   alreadySettled: [409, 'the redemption was already sent or cancelled'],
   imageExpired: [409, 'upload the image again'],
   tooLarge: [413, 'the request is too large'],
-  imageTooLarge: [413, 'the image has too many bytes or pixels'],
+  imageTooLarge: [413, 'the image has too many pixels'],
   keyReused: [422, 'the idempotency key was used for another request'],
   rateLimited: [429, 'too many tries'],
   serverFault: [500, 'the server failed'],

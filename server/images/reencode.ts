@@ -1,0 +1,39 @@
+/** Turns an uploaded file into a JPEG that holds its pixels and nothing else. */
+import sharp from 'sharp';
+
+import { IMAGE_MAX_PIXELS, IMAGE_SIDE } from '../../src/lib/api/images';
+import { ApiError } from '../http/errors';
+import type { Picture } from './queries';
+
+// Decoding holds hundreds of whole rows, however few pixels a long strip has in all.
+const LONGEST_SIDE = 16_384;
+
+sharp.cache(false);
+// No other decoder, such as the one for SVG, ever sees a user's file.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
+});
+
+function unreadable(): never {
+  throw new ApiError('badImage');
+}
+
+export async function reencode(file: Buffer): Promise<Picture> {
+  // Reads only the header, so enormous dimensions cost nothing.
+  const header = await sharp(file, { limitInputPixels: false }).metadata().catch(unreadable);
+  if (
+    header.width * header.height > IMAGE_MAX_PIXELS ||
+    Math.max(header.width, header.height) > LONGEST_SIDE
+  ) {
+    throw new ApiError('imageTooLarge');
+  }
+  const { data, info } = await sharp(file, { autoOrient: true })
+    .resize(IMAGE_SIDE, IMAGE_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 82 })
+    .timeout({ seconds: 10 })
+    .toBuffer({ resolveWithObject: true })
+    .catch(unreadable);
+  return { jpeg: data, width: info.width, height: info.height };
+}
