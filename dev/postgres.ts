@@ -22,9 +22,8 @@ async function administer<Result>(work: (client: Client) => Promise<Result>): Pr
     await client.connect();
     return await work(client);
   } catch (cause) {
-    const { message, code } = cause as NodeJS.ErrnoException;
     const which = ADMIN_URL === LOCAL_URL ? 'The local PostgreSQL' : 'PostgreSQL at DATABASE_URL';
-    throw new Error(`${which} can't be used: ${message || code}\n${ADVICE}`, { cause });
+    throw new Error(`${which} can't be used.\n${ADVICE}`, { cause });
   } finally {
     await client.end();
   }
