@@ -1,0 +1,70 @@
+/** A list from the server: its states, pull to refresh, and the next page as the end comes near. */
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { RuledList } from '@/components/ui/ruled-list';
+import { Loading } from '@/components/ui/states';
+import { useOnline } from '@/hooks/use-online';
+import type { Pages } from '@/hooks/use-remote';
+import { useWords } from '@/hooks/use-words';
+import type { Page } from '@/lib/api/common';
+import { onlineWords } from '@/locales/online';
+
+import { RequestNotice } from './request-state';
+
+interface PagedListProps<Item> {
+  list: Pages<Page<Item>>;
+  renderRow: (item: Item) => ReactNode;
+  /** Scrolls away under the notice. */
+  header?: ReactNode;
+  /** Shown only once the server has said that there is nothing. */
+  empty: ReactNode;
+}
+
+export function PagedList<Item extends { id: string }>({
+  list,
+  renderRow,
+  header,
+  empty,
+}: PagedListProps<Item>): ReactNode {
+  const t = useWords(onlineWords);
+  const online = useOnline();
+  const [pulled, setPulled] = useState(false);
+  const { loadMore, error } = list;
+  const troubled = !online || error !== undefined;
+
+  function pull(): void {
+    setPulled(true);
+    void list.refetch().finally(() => setPulled(false));
+  }
+
+  return (
+    <RuledList
+      data={list.pages.flatMap((page) => page.items)}
+      keyExtractor={({ id }) => id}
+      renderRow={renderRow}
+      header={
+        (troubled || header) && (
+          <>
+            <RequestNotice remote={list} />
+            {header}
+          </>
+        )
+      }
+      empty={list.data ? empty : list.fetching && <Loading />}
+      footer={
+        loadMore && (
+          <Button
+            label={t('loadMore')}
+            busy={list.fetching}
+            disabled={!online}
+            onPress={loadMore}
+          />
+        )
+      }
+      refreshing={pulled}
+      onRefresh={pull}
+      onEndReached={troubled ? undefined : loadMore}
+    />
+  );
+}

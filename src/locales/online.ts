@@ -1,0 +1,22 @@
+import { defineWords } from '@/lib/words/define';
+
+export const onlineWords = defineWords('online', {
+  ko: {
+    offline: '오프라인 상태예요. 연결되면 다시 쓸 수 있어요.',
+    copy: '마지막으로 받은 내용({{when}})을 보여 드려요.',
+    loadMore: '더 보기',
+    refresh: '새로 고침',
+    signIn: '로그인',
+    'signIn.title': '로그인이 필요해요',
+    imageFailed: '사진을 불러오지 못했어요',
+  },
+  en: {
+    offline: 'You are offline. This works again once you reconnect.',
+    copy: 'Showing the last saved copy ({{when}}).',
+    loadMore: 'Show more',
+    refresh: 'Refresh',
+    signIn: 'Sign in',
+    'signIn.title': 'This needs an account',
+    imageFailed: 'The photo could not be loaded',
+  },
+});

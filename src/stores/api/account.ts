@@ -1,0 +1,66 @@
+/** Calls for signing in and out, and for one's own account. */
+import type { Dispatch } from '@reduxjs/toolkit';
+
+import type { ChangeMe, Me, SignedIn } from '@/lib/api/account';
+import type { Language } from '@/lib/words/define';
+
+import { accountRead } from '../account';
+import type { Line } from './call';
+import { api } from './client';
+
+interface Address {
+  email: string;
+  language: Language;
+}
+
+async function rememberAccount(
+  _: unknown,
+  { dispatch, queryFulfilled }: { dispatch: Dispatch; queryFulfilled: Promise<{ data: Me }> }
+): Promise<void> {
+  const answer = await queryFulfilled.catch(() => undefined);
+  if (answer) dispatch(accountRead(answer.data));
+}
+
+export const accountApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    me: build.query<Me, void>({
+      query: () => ({ url: '/me' }),
+      providesTags: ['Me'],
+      onQueryStarted: rememberAccount,
+    }),
+    changeMe: build.mutation<Me, ChangeMe>({
+      query: (data) => ({ method: 'PATCH', url: '/me', data }),
+      invalidatesTags: (me, _, { displayName }) => (me && displayName ? ['Posts'] : []),
+      onQueryStarted: rememberAccount,
+    }),
+    requestCode: build.mutation<null, Address>({
+      query: (data) => ({ method: 'POST', url: '/auth/request-code', data, anonymous: true }),
+    }),
+    verifyCode: build.mutation<Me, Address & { code: string }>({
+      // The token goes straight to the session service, and never through an action.
+      async queryFn(data, { extra }, _, call) {
+        const answer = await call({ method: 'POST', url: '/auth/verify', data, anonymous: true });
+        if (answer.error) return { error: answer.error };
+        const { token, user } = answer.data as SignedIn;
+        await (extra as Line).session.write(token);
+        return { data: user };
+      },
+      onQueryStarted: rememberAccount,
+    }),
+    signOut: build.mutation<null, void>({
+      query: () => ({ method: 'POST', url: '/auth/signout' }),
+    }),
+    deleteAccount: build.mutation<null, { deletePosts: boolean }>({
+      query: (data) => ({ method: 'DELETE', url: '/account', data }),
+    }),
+  }),
+});
+
+export const {
+  useMeQuery,
+  useChangeMeMutation,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useSignOutMutation,
+  useDeleteAccountMutation,
+} = accountApi;

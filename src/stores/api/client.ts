@@ -1,0 +1,45 @@
+/** The API client. Each subject adds its calls with `api.injectEndpoints`, in a file of its own. */
+import type { Middleware } from '@reduxjs/toolkit';
+import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+
+import type { Page } from '@/lib/api/common';
+import type { AccountState } from '@/lib/online/account';
+import type { Failure } from '@/lib/online/failure';
+
+import { selectUid, signedOut } from '../account';
+import { type ApiRequest, callApi, type Line } from './call';
+
+const FRESH_SECONDS = 30;
+
+const baseQuery: BaseQueryFn<ApiRequest, unknown, Failure> = (request, { extra, dispatch }) =>
+  callApi(extra as Line, request, () => dispatch(signedOut()));
+
+export const api = createApi({
+  baseQuery,
+  tagTypes: ['Me', 'Points', 'Posts', 'Partner', 'Cheers', 'Blocks'],
+  // By default one slow call would hold back every refresh after a write.
+  invalidationBehavior: 'immediately',
+  refetchOnMountOrArgChange: FRESH_SECONDS,
+  refetchOnFocus: FRESH_SECONDS,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});
+
+/** The `infiniteQueryOptions` of a list that pages by cursor. */
+export const BY_CURSOR = {
+  initialPageParam: null as string | null,
+  getNextPageParam: (page: Page<unknown>): string | null => page.nextCursor,
+};
+
+/** Whatever was fetched belongs to one account, however that changes: another window can do it too. */
+const forgetOnAccountChange: Middleware<object, { account: AccountState }> =
+  ({ getState, dispatch }) =>
+  (next) =>
+  (action) => {
+    const before = selectUid(getState());
+    const result = next(action);
+    if (selectUid(getState()) !== before) dispatch(api.util.resetApiState());
+    return result;
+  };
+
+export const apiMiddleware = [api.middleware, forgetOnAccountChange] as const;
