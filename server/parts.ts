@@ -5,10 +5,12 @@ import { type Database, openDatabase } from './db/database';
 import { type Mailer, smtpMailer } from './mailer';
 import { type KeyedHash, keyedHash } from './secrets';
 import type { Settings } from './settings';
+import { type WeatherClient, weatherClient } from './weather/client';
 
 export interface Parts {
   db: Database;
   mailer: Mailer;
+  weather: WeatherClient;
   clock: () => Date;
   log: Logger;
   hash: KeyedHash;
@@ -16,10 +18,12 @@ export interface Parts {
 }
 
 export function connectParts(settings: Settings, log: Logger): Parts {
+  const clock = (): Date => new Date();
   return {
     db: openDatabase(settings.DATABASE_URL, log),
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-    clock: () => new Date(),
+    weather: weatherClient(settings.WEATHER_URL, clock),
+    clock,
     log,
     hash: keyedHash(settings.AUTH_SECRET),
     settings,

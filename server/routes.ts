@@ -3,6 +3,7 @@ import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { blockRoutes } from './blocks/routes';
 import { cheerRoutes } from './cheers/routes';
+import { dealRoutes } from './deals/routes';
 import { type Route, route } from './http/route';
 import { imageRoutes } from './images/routes';
 import { moderationRoutes } from './moderation/routes';
@@ -10,6 +11,8 @@ import { partnerRoutes } from './partner/routes';
 import { pointsRoutes } from './points/routes';
 import { postRoutes } from './posts/routes';
 import { pushRoutes } from './push/routes';
+import { shopRoutes } from './shop/routes';
+import { weatherRoutes } from './weather/routes';
 
 const health = route('GET /health', { access: 'public' }, async ({ db }) => {
   await db.run('SELECT');
@@ -28,4 +31,7 @@ export const routes: Route[] = [
   ...blockRoutes,
   ...moderationRoutes,
   ...pointsRoutes,
+  ...shopRoutes,
+  ...dealRoutes,
+  ...weatherRoutes,
 ];

@@ -9,6 +9,7 @@ const EXPIRING_TABLES = [
   'link_codes',
   'link_requests',
   'images',
+  'weather_readings',
 ];
 const BATCH = 1000;
 

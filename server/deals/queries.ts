@@ -1,0 +1,45 @@
+/** SQL for deals. */
+import type { Page } from '../../src/lib/api/common';
+import { type Deal, endOfDeal, type NewDeal } from '../../src/lib/api/deals';
+import type { Db } from '../db/database';
+import { below, PAGE_LIMIT, toPage } from '../db/paging';
+import { claimImage, deleteImage, imageUrlOf } from '../images/queries';
+
+const DEAL = `id, title, url, ${imageUrlOf('image_id')} AS "imageUrl", ends_at AS "endsAt"`;
+
+/** Newest first. Materialised, so that the ended deals, which only grow, are never walked. */
+export async function listCurrentDeals(db: Db, now: Date, cursor?: string): Promise<Page<Deal>> {
+  return toPage(
+    await db.rows<Deal>(
+      `WITH running AS MATERIALIZED (SELECT * FROM deals WHERE ends_at > $1)
+       SELECT ${DEAL} FROM running WHERE id < $2 ORDER BY id DESC LIMIT ${PAGE_LIMIT}`,
+      [now, below(cursor)]
+    )
+  );
+}
+
+export async function listAllDeals(db: Db, cursor?: string): Promise<Page<Deal>> {
+  return toPage(
+    await db.rows<Deal>(
+      `SELECT ${DEAL} FROM deals WHERE id < $1 ORDER BY id DESC LIMIT ${PAGE_LIMIT}`,
+      [below(cursor)]
+    )
+  );
+}
+
+/** `uid` is the operator who uploaded the picture. */
+export async function insertDeal(db: Db, uid: string, deal: NewDeal): Promise<Deal> {
+  await claimImage(db, uid, deal.imageId);
+  return db.one(
+    `INSERT INTO deals (title, url, image_id, ends_at) VALUES ($1, $2, $3, $4) RETURNING ${DEAL}`,
+    [deal.title, deal.url, deal.imageId, endOfDeal(deal.lastDay)]
+  );
+}
+
+export async function deleteDeal(db: Db, id: string): Promise<void> {
+  const { imageId } = await db.one<{ imageId: string }>(
+    'DELETE FROM deals WHERE id = $1 RETURNING image_id AS "imageId"',
+    [id]
+  );
+  await deleteImage(db, imageId);
+}

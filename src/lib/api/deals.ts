@@ -1,0 +1,37 @@
+/** Discounts on other people's sites. */
+import { z } from 'zod';
+
+import { type Day, koreanDay, koreanMidnight, plusDays } from '../dates/day';
+import { daySchema } from '../dates/schema';
+import { requiredText } from '../text/fields';
+import type { Instant } from './common';
+import { imageIdSchema } from './images';
+
+export const DEAL_TITLE_MAX = 60;
+const ADDRESS_MAX = 2000;
+
+export interface Deal {
+  id: string;
+  title: string;
+  imageUrl: string;
+  url: string;
+  /** The Korean midnight after its last day. */
+  endsAt: Instant;
+}
+
+export const endOfDeal = (lastDay: Day): Date => koreanMidnight(plusDays(lastDay, 1));
+export const lastDayOf = ({ endsAt }: Deal): Day => koreanDay(new Date(Date.parse(endsAt) - 1));
+
+/** `example.com/sale` is taken as https. A name before an `@` would disguise the site. */
+export const dealAddressSchema = requiredText(ADDRESS_MAX)
+  .overwrite((text) => (/^[a-z][a-z\d+-]*:/i.test(text) ? text : `https://${text}`))
+  .regex(/^https?:\/\/[^\s/\\?#@]+([/?#]\S*)?$/i, 'badAddress')
+  .pipe(z.url({ hostname: /\../, normalize: true, error: 'badAddress' }));
+
+export const newDealSchema = z.object({
+  title: requiredText(DEAL_TITLE_MAX),
+  url: dealAddressSchema,
+  lastDay: daySchema,
+  imageId: imageIdSchema,
+});
+export type NewDeal = z.infer<typeof newDealSchema>;

@@ -1,0 +1,72 @@
+/** The reward shop: items, redemptions, and what operators do with both. */
+import { z } from 'zod';
+
+import { requiredText } from '../text/fields';
+import { idSchema, type Instant, pageQuerySchema, type Person } from './common';
+import { imageIdSchema } from './images';
+
+export const ITEM_NAME_MAX = 40;
+export const COST_MAX = 100_000;
+export const STOCK_MAX = 100_000;
+export const VOUCHER_MAX = 500;
+
+export interface ShopItem {
+  id: string;
+  name: string;
+  costPoints: number;
+  stock: number;
+  active: boolean;
+  imageUrl: string | null;
+}
+
+const itemSchema = z.object({
+  name: requiredText(ITEM_NAME_MAX),
+  costPoints: z.int().min(1).max(COST_MAX),
+  /** In a change, null removes the picture and leaving it out keeps it. */
+  imageId: imageIdSchema.nullish(),
+});
+
+export const newItemSchema = itemSchema.extend({
+  stock: z.int().min(0).max(STOCK_MAX),
+  active: z.boolean().default(true),
+});
+export type NewItem = z.infer<typeof newItemSchema>;
+
+/** Stock changes by a difference, so that what was redeemed while the form was open stays gone. */
+export const itemChangeSchema = itemSchema.extend({
+  stockChange: z.int().min(-STOCK_MAX).max(STOCK_MAX),
+  active: z.boolean(),
+});
+export type ItemChange = z.infer<typeof itemChangeSchema>;
+
+/** `cost` is the price that the user agreed to. Any other price is refused. */
+export const redeemSchema = z.object({ itemId: idSchema, cost: z.int().optional() });
+export type Redeem = z.infer<typeof redeemSchema>;
+
+export const REDEMPTION_STATUSES = ['pending', 'sent', 'cancelled'] as const;
+export type RedemptionStatus = (typeof REDEMPTION_STATUSES)[number];
+
+export interface Redemption {
+  id: string;
+  uid: string;
+  itemId: string;
+  itemName: string;
+  cost: number;
+  status: RedemptionStatus;
+  createdAt: Instant;
+}
+
+export interface Redeemed extends Redemption {
+  balance: number;
+}
+
+/** A redemption as an operator sees it. */
+export interface Order extends Redemption, Person {
+  suspended: boolean;
+}
+
+export const ordersQuerySchema = pageQuerySchema.extend({
+  status: z.enum(REDEMPTION_STATUSES).default('pending'),
+});
+
+export const voucherSchema = z.object({ voucher: requiredText(VOUCHER_MAX) });
