@@ -1,11 +1,11 @@
 import { defineConfig } from '@playwright/test';
 
 import { chromiumPath } from './test/e2e/chromium';
+import { API_URL } from './test/e2e/stack';
 
 // The tests build the release and serve it, unless E2E_BASE_URL names a running `npm run dev`.
 const running = process.env.E2E_BASE_URL;
-const PORT = '4173';
-const baseURL = running ?? `http://localhost:${PORT}`;
+const baseURL = running ?? API_URL;
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -33,7 +33,6 @@ export default defineConfig({
     : {
         command: 'npm run build && tsx test/e2e/serve.ts',
         url: `${baseURL}/health`,
-        env: { PORT },
         timeout: 600_000,
         gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
       },

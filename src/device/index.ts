@@ -5,8 +5,11 @@ import { gallery } from './gallery';
 import { links } from './links';
 import { location } from './location';
 import { media } from './media';
+import { network } from './network';
 import { notifications } from './notifications';
 import { pictures } from './pictures';
+import { push } from './push';
+import { session } from './session';
 import { storage } from './storage';
 import { unlock } from './unlock';
 import { vault } from './vault';
@@ -18,8 +21,11 @@ export const device = {
   links,
   location,
   media,
+  network,
   notifications,
   pictures,
+  push,
+  session,
   storage,
   unlock,
   vault,

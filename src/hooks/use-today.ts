@@ -34,3 +34,8 @@ export function useToday(): Day {
 export function useLocalToday(): Day {
   return useSyncExternalStore(watchClock, () => localDay(new Date()));
 }
+
+/** The start of the present minute, in milliseconds. */
+export function useMinute(): number {
+  return useSyncExternalStore(watchClock, () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS);
+}

@@ -36,6 +36,7 @@ export const storageWords = defineWords('storage', {
     'part.games': '게임 기록',
     'part.places': '지도 위치',
     'part.family': '가족 링크',
+    'part.account': '계정',
     'part.cache': '받아 둔 글',
   },
   en: {
@@ -72,6 +73,7 @@ export const storageWords = defineWords('storage', {
     'part.games': 'Games',
     'part.places': 'Map pins',
     'part.family': 'Family link',
+    'part.account': 'Account',
     'part.cache': 'Downloaded posts',
   },
 });

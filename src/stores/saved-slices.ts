@@ -1,5 +1,7 @@
 /** Every slice that is kept on the device. A name here is part of its storage key, so it is final. */
+import { savedAccount } from './account';
 import { savedAppearance } from './appearance';
+import { savedCache } from './cache';
 import { savedCalls } from './calls';
 import { savedCycle } from './cycle';
 import { savedEvents } from './events';
@@ -14,7 +16,9 @@ import { savedSoldiers } from './soldiers';
 
 export const SAVED_SLICES = {
   soldiers: savedSoldiers,
+  account: savedAccount,
   appearance: savedAppearance,
+  cache: savedCache,
   calls: savedCalls,
   cycle: savedCycle,
   events: savedEvents,

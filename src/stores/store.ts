@@ -4,6 +4,7 @@ import { type PersistedState, persistReducer, persistStore } from 'redux-persist
 
 import type { Device } from '@/device';
 
+import { api, apiMiddleware } from './api/client';
 import type { SavedSlice } from './saved-slice';
 import { SAVED_SLICES, type SavedState } from './saved-slices';
 import { createKeeper, type Keeper } from './storage/keeper';
@@ -18,6 +19,7 @@ const savedReducers = Object.fromEntries(
 const rootReducer = combineReducers({
   ...savedReducers,
   storage: storageStatus.reducer,
+  [api.reducerPath]: api.reducer,
 });
 
 export function createAppStore(device: Device) {
@@ -49,7 +51,7 @@ export function createAppStore(device: Device) {
         thunk: { extraArgument: device },
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(...apiMiddleware),
   });
   persistStore(store, null, keeper.start);
   return Object.assign(store, { keeper });

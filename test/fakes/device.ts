@@ -4,8 +4,11 @@ import { fakeGallery } from './gallery';
 import { fakeLinks } from './links';
 import { fakeLocation } from './location';
 import { fakeMedia } from './media';
+import { fakeNetwork } from './network';
 import { fakeNotifications } from './notifications';
 import { fakePictures } from './pictures';
+import { fakePush } from './push';
+import { fakeSession } from './session';
 import { fakeStorage } from './storage';
 import { fakeUnlock } from './unlock';
 import { fakeVault } from './vault';
@@ -18,8 +21,11 @@ export function fakeDevice(own = {}) {
     links: fakeLinks(),
     location: fakeLocation(),
     media: fakeMedia(),
+    network: fakeNetwork(),
     notifications: fakeNotifications(),
     pictures: fakePictures(),
+    push: fakePush(),
+    session: fakeSession(),
     storage: fakeStorage(),
     unlock: fakeUnlock(),
     vault: fakeVault(),
