@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { useWords } from '@/hooks/use-words';
+import { privacyWords } from '@/locales/privacy';
+
+import { LegalScreen } from './legal-screen';
+
+const TOPICS = ['device', 'account', 'shown', 'others', 'erase', 'rights'] as const;
+
+export function PrivacyScreen(): ReactNode {
+  return <LegalScreen t={useWords(privacyWords)} topics={TOPICS} />;
+}
