@@ -1,0 +1,111 @@
+/**
+ * The small drawings on widgets. Their quiet parts are see-through instead of mixed with the
+ * ground, because a tinted iOS home screen keeps nothing of a colour but its opacity.
+ */
+import type { Hex } from '../colour';
+import type { Inks } from './inks';
+import type { Shape } from './scene';
+
+interface Place {
+  x: number;
+  y: number;
+  width: number;
+}
+
+/** Moves shapes that were drawn 100 wide around the origin to a centre and a width. */
+export function placed(shapes: Shape[], { x, y, width }: Place): Shape[] {
+  const scale = width / 100;
+  return shapes.map((shape) => ({
+    ...shape,
+    x: x + shape.x * scale,
+    y: y + shape.y * scale,
+    width: shape.width * scale,
+    height: shape.height * scale,
+    radius: shape.radius && shape.radius * scale,
+  }));
+}
+
+/** A progress bar whose left end is at `x`. */
+export function bar(fraction: number, inks: Inks, { x, y, width }: Place, height = 6): Shape[] {
+  const part = (length: number, opacity: number): Shape => ({
+    x: x + length / 2,
+    y,
+    width: length,
+    height,
+    radius: 0,
+    colour: inks.accent,
+    opacity,
+  });
+  return [part(width, 0.2), part(width * fraction, 1)];
+}
+
+export function heart(colour: Hex, at: Place): Shape[] {
+  const lobe = (side: number): Shape => ({ x: side * 20.5, y: -16, width: 58, height: 58, colour });
+  const tip = { x: 0, y: 4.5, width: 58, height: 58, radius: 4, turn: 45, colour };
+  return placed([lobe(-1), lobe(1), tip], at);
+}
+
+/** A twelve-hour dial: the hour hand goes round twice in a service. */
+export function dial(fraction: number, { text, love }: Inks, at: Place): Shape[] {
+  const spoke = (turn: number, from: number, to: number, width: number, colour: Hex): Shape => {
+    const angle = (turn * Math.PI) / 180;
+    const reach = (from + to) / 2;
+    const [x, y] = [Math.sin(angle) * reach, -Math.cos(angle) * reach];
+    return { x, y, width, height: to - from, radius: width / 2, turn, colour };
+  };
+  const small = at.width < 60;
+  const weight = small ? 2 : 1;
+  const ticks = Array.from({ length: small ? 0 : 12 }, (_, hour) =>
+    hour % 3
+      ? { ...spoke(hour * 30, 41, 45, 1.2, text), opacity: 0.55 }
+      : spoke(hour * 30, 38, 45, 2, text)
+  );
+  return placed(
+    [
+      { x: 0, y: 0, width: 100, height: 100, colour: text, opacity: 0.12 },
+      ...ticks,
+      spoke((fraction * 720) % 360, -3, 24, 4.4 * weight, text),
+      spoke((fraction * 24 * 360) % 360, -3, 35, 2.8 * weight, text),
+      { x: 0, y: 0, width: 7 * weight, height: 7 * weight, colour: love },
+    ],
+    at
+  );
+}
+
+/** Thrown around a cap of the same place. */
+export function confetti({ love, accent }: Inks, at: Place): Shape[] {
+  const pieces = [
+    [-54, -6, 20],
+    [-44, -28, -35],
+    [-26, -40, 60],
+    [28, -39, -50],
+    [46, -26, 30],
+    [54, -3, -20],
+  ] as const;
+  return placed(
+    pieces.map(([x, y, turn], index) => ({
+      x,
+      y,
+      turn,
+      width: 8,
+      height: 3.6,
+      radius: 1,
+      colour: [love, '#D9A62E' as const, accent][index % 3]!,
+    })),
+    at
+  );
+}
+
+/** An instant print with a heart on it, where the user's photo will go. */
+export function emptyFrame({ text, love }: Inks, at: Place): Shape[] {
+  const sheet = { x: 0, y: 0, width: 84, height: 100, radius: 4, colour: text };
+  return placed(
+    [
+      { ...sheet, x: 10, turn: 9, opacity: 0.1 },
+      { ...sheet, turn: -6, opacity: 0.14 },
+      { ...sheet, x: -1, y: -8, width: 70, height: 70, radius: 2, turn: -6, opacity: 0.12 },
+      ...heart(love, { x: -1, y: -7, width: 34 }),
+    ],
+    at
+  );
+}
