@@ -10,6 +10,7 @@ import { insertReport } from '../server/moderation/queries';
 import { insertLink } from '../server/partner/queries';
 import { earnPoints } from '../server/points/ledger';
 import { insertComment, insertPost } from '../server/posts/queries';
+import { seedShop } from './seed-shop';
 
 const NAMES = { partner: '곰신', soldier: '군화', parent: '부모님', operator: '운영자' };
 type Role = keyof typeof NAMES;
@@ -102,6 +103,7 @@ export async function seed(db: Db, now: Date): Promise<void> {
   for (const [index, post] of POSTS.entries()) {
     await seedPost(db, uids, post, subHours(now, 7 * (POSTS.length - index)));
   }
+  await seedShop(db, uids.operator, now);
   const { partner, soldier } = uids;
   await insertLink(db, [partner, soldier]);
   await insertCheer(db, partner, soldier, { stickerId: 'heart', text: '오늘도 고생했어!' }, now);

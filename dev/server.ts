@@ -2,8 +2,6 @@
  * The API for `npm run dev`: the real server on a seeded database of its own, with mail caught
  * locally. `--lan` opens it to phones on the same network, and `--fresh` starts the data anew.
  */
-import { networkInterfaces } from 'node:os';
-
 import cors from 'cors';
 
 import { runCommand, stopSignal } from '../server/command';
@@ -12,17 +10,11 @@ import { createLog } from '../server/log';
 import { connectParts } from '../server/parts';
 import { serve } from '../server/serve';
 import { readSettings, settingsSchema } from '../server/settings';
+import { fakeWeather } from '../test/fakes/weather';
+import { DEV_API_PORT, DEV_DATABASE, DEV_MAIL_PORT, lanAddresses } from './addresses';
 import { type CaughtMail, showCaughtMail, startMailCatcher } from './mail-catcher';
-import { DEV_API_PORT, DEV_DATABASE, DEV_MAIL_PORT } from './addresses';
 import { dropDatabase, ensureDatabase } from './postgres';
 import { seed, TEST_LOGINS } from './seed';
-
-function lanAddresses(): string[] {
-  return Object.values(networkInterfaces())
-    .flatMap((addresses) => addresses ?? [])
-    .filter(({ family, internal }) => family === 'IPv4' && !internal)
-    .map(({ address }) => address);
-}
 
 function printMail({ to, code, subject, text }: CaughtMail): void {
   console.log(code ? `Sign-in code for ${to}: ${code}` : `Mail to ${to}: ${subject}\n${text}`);
@@ -52,6 +44,8 @@ runCommand(async () => {
     },
     createLog().child({}, { level: 'warn' })
   );
+  const inventsWeather = !parts.settings.WEATHER_URL;
+  if (inventsWeather) parts.weather = fakeWeather();
   await parts.db.transaction((db) => seed(db, parts.clock()));
 
   // In development the app comes from Metro, on another port of this machine.
@@ -65,6 +59,7 @@ runCommand(async () => {
     `Caught mail  http://localhost:${DEV_MAIL_PORT} (sign-in codes are printed here too)`
   );
   console.log(`Test logins  ${TEST_LOGINS.join(', ')}`);
+  if (inventsWeather) console.log('Weather      invented, since WEATHER_URL is not set');
 
   await stopSignal();
   await server.stop();
