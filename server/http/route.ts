@@ -50,7 +50,7 @@ export interface Route {
   method: Lowercase<Method>;
   path: string;
   access: Access;
-  takesBody: boolean;
+  bodySchema?: z.ZodType;
   handler(parts: Parts): RequestHandler;
 }
 
@@ -125,7 +125,7 @@ export function route<
     method: method.toLowerCase() as Lowercase<Method>,
     path,
     access: rules.access,
-    takesBody: rules.body !== undefined,
+    bodySchema: rules.body,
     handler: (parts) => async (request, response) =>
       send(response, await answer(parts, request, response), rules.status),
   };

@@ -64,3 +64,18 @@ export async function linkPartners(asker: Account, confirmer: Account) {
   const { code } = await confirmer.post('/partner/confirm', { uid: asker.uid });
   if (code) throw new Error(`Linking was refused: ${code}`);
 }
+
+/** Follows a list's cursor to its end, and gives each page's items. */
+export async function allPages(
+  client: ReturnType<typeof apiClient>,
+  path: string,
+  pick = (body) => body
+) {
+  const pages = [];
+  for (let query = ''; ;) {
+    const { items, nextCursor } = pick((await client.get(path + query)).body);
+    pages.push(items);
+    if (!nextCursor) return pages;
+    query = `?cursor=${nextCursor}`;
+  }
+}

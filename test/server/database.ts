@@ -27,3 +27,21 @@ export function unbalancedUsers(db: Db) {
      WHERE points <> (SELECT coalesce(sum(amount), 0) FROM points_ledger WHERE user_id = u.id)`
   );
 }
+
+/** Every row of every table as one text, in which to look for what must not be kept. */
+export async function everythingStored(db: Db) {
+  const tables = await db.rows(
+    `SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY 1`
+  );
+  const rows = await Promise.all(
+    tables.map(({ tablename }) => db.rows(`SELECT to_json(t) AS ${tablename} FROM ${tablename} t`))
+  );
+  return JSON.stringify(rows);
+}
+
+/** How many queries on this database are held up by a lock. */
+export function waitingForLocks(db: Db) {
+  return db.run(
+    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`
+  );
+}

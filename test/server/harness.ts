@@ -1,5 +1,5 @@
 /** A real server for one test file, with its own database and SMTP catcher. */
-import { afterAll, afterEach, beforeAll } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 
 import { startMailCatcher } from '../../dev/mail-catcher';
 import { changeMe, ensureAccount, setOperator } from '../../server/account/queries';
@@ -45,6 +45,21 @@ async function start(standIns: Partial<Parts>, options: AppOptions, cleanUps: ((
   const url = `http://127.0.0.1:${running.port}`;
   const { db } = parts;
 
+  /** A signed-in account that has accepted the terms, made without waiting for mail. */
+  async function member({ points = 0, operator = false, displayName = 'Member' } = {}) {
+    const email = freshEmail();
+    const token = randomToken();
+    const uid = await db.transaction(async (tx) => {
+      const id = await ensureAccount(tx, email, 'ko');
+      await changeMe(tx, id, { displayName, termsAccepted: true }, clock.now());
+      await openSession(tx, id, parts.hash(token), clock.now());
+      if (points) await givePoints(tx, id, points);
+      if (operator) await setOperator(tx, email, true);
+      return id;
+    });
+    return { ...apiClient(url, token), token, uid, email };
+  }
+
   return {
     url,
     db,
@@ -57,20 +72,8 @@ async function start(standIns: Partial<Parts>, options: AppOptions, cleanUps: ((
     /** Signs in as the app does, by a code that is really mailed. */
     signIn: (email = freshEmail()) => signInByMail(url, email, (to) => mail.lastTo(to)?.code),
 
-    /** A signed-in account that has accepted the terms, made without waiting for mail. */
-    async member({ points = 0, operator = false, displayName = 'Member' } = {}) {
-      const email = freshEmail();
-      const token = randomToken();
-      const uid = await db.transaction(async (tx) => {
-        const id = await ensureAccount(tx, email, 'ko');
-        await changeMe(tx, id, { displayName, termsAccepted: true }, clock.now());
-        await openSession(tx, id, parts.hash(token), clock.now());
-        if (points) await givePoints(tx, id, points);
-        if (operator) await setOperator(tx, email, true);
-        return id;
-      });
-      return { ...apiClient(url, token), token, uid, email };
-    },
+    member,
+    members: (count: number) => Promise.all(Array.from({ length: count }, () => member())),
 
     /** Another server on the same database, as a real process. Tokens work on both. */
     async spawn(extraSettings = {}) {
@@ -96,3 +99,7 @@ export function testServer(standIns: Partial<Parts> = {}, options: AppOptions = 
   });
   return server;
 }
+
+/** `expect`, for what comes true a little later. */
+export const eventually = (read: () => unknown) =>
+  expect.poll(read, { timeout: 20_000, interval: 20 });

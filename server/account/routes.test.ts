@@ -1,0 +1,142 @@
+import { expect, test } from 'vitest';
+
+import { DAY_MS } from '../../src/lib/dates/day';
+import { linkPartners } from '../../test/server/client';
+import { everythingStored, unbalancedUsers } from '../../test/server/database';
+import { testServer } from '../../test/server/harness';
+import { plainImage } from '../../test/server/images';
+import { sweepExpired } from '../db/sweep';
+
+const server = testServer();
+
+const upload = async (user) =>
+  (await user.post('/images', await plainImage().png().toBuffer())).body;
+const postWithPhoto = async (user) =>
+  (await user.post('/posts', { text: 'With a photo', imageId: (await upload(user)).id })).body;
+
+test('PATCH /me changes the name and accepts the terms, and nothing else', async () => {
+  const user = await server.signIn();
+  const change = { displayName: ' 곰신 '.normalize('NFD'), points: 999, operator: true };
+  expect((await user.patch('/me', change)).body).toMatchObject({
+    displayName: '곰신',
+    points: 0,
+    operator: false,
+    termsAccepted: false,
+  });
+  expect((await user.patch('/me', { termsAccepted: true })).body).toMatchObject({
+    displayName: '곰신',
+    termsAccepted: true,
+  });
+});
+
+test.each([
+  ['  ', 'required'],
+  ['가'.repeat(21), 'tooLong:20'],
+  ['two\nlines', 'badCharacter'],
+  ['\u202ereversed', 'badCharacter'],
+])('the name %j is refused as %s', async (displayName, problem) => {
+  const { body } = await (await server.member()).patch('/me', { displayName });
+  expect(body.error.fields).toEqual({ displayName: problem });
+});
+
+test("deleting an account leaves no trace of it, and the other user's data whole", async () => {
+  const [leaver, stayer] = [await server.member({ displayName: 'Leaver' }), await server.member()];
+  const otherDevice = await server.signIn(leaver.email);
+  await linkPartners(leaver, stayer);
+  // Both upload the same file.
+  const [leaverPost, stayerPost] = [await postWithPhoto(leaver), await postWithPhoto(stayer)];
+  const unposted = await upload(leaver);
+  const answers = [
+    await leaver.post(
+      `/posts/${stayerPost.id}/comments`,
+      { text: 'Hello' },
+      { 'Idempotency-Key': 'a-comment' }
+    ),
+    await leaver.post('/reports', { kind: 'post', targetId: stayerPost.id, reason: 'other' }),
+    await leaver.post('/cheers', { stickerId: 'heart', text: 'cheer sent' }),
+    await stayer.post('/cheers', { stickerId: 'heart', text: 'cheer received' }),
+    await leaver.put('/push', { token: 'push token' }),
+  ];
+  expect(answers.filter((answer) => answer.code)).toEqual([]);
+
+  expect(
+    (await leaver.delete('/account', undefined, { 'Idempotency-Key': 'deletion' })).status
+  ).toBe(204);
+
+  const stored = await everythingStored(server.db);
+  for (const trace of [
+    leaver.uid,
+    leaver.email,
+    'Leaver',
+    'cheer sent',
+    'cheer received',
+    'push token',
+  ]) {
+    expect(stored).not.toContain(trace);
+  }
+  expect((await otherDevice.get('/me')).status).toBe(401);
+  for (const url of [leaverPost.imageUrl, unposted.url])
+    expect((await server.guest.get(url)).status).toBe(404);
+  expect((await stayer.get(`/posts/${leaverPost.id}`)).body.post).toMatchObject({
+    text: 'With a photo',
+    authorUid: null,
+    authorName: null,
+    imageUrl: null,
+  });
+
+  expect((await stayer.get('/me')).body).toMatchObject({ points: 5, partnerUid: null });
+  expect((await server.guest.get(stayerPost.imageUrl)).status).toBe(200);
+  expect((await stayer.get(`/posts/${stayerPost.id}`)).body).toMatchObject({
+    post: { authorUid: stayer.uid, commentCount: 1 },
+    comments: { items: [{ text: 'Hello', authorUid: null }] },
+  });
+  expect(await unbalancedUsers(server.db)).toEqual([]);
+  expect((await server.signIn(leaver.email)).uid).not.toBe(leaver.uid);
+});
+
+test('posts and comments go with the account when that is asked for', async () => {
+  const [leaver, stayer] = [await server.member(), await server.member()];
+  const [leaverPost, stayerPost] = [await postWithPhoto(leaver), await postWithPhoto(stayer)];
+  for (const user of [leaver, stayer]) {
+    for (const { id } of [leaverPost, stayerPost])
+      await user.post(`/posts/${id}/comments`, { text: 'Hello' });
+  }
+  await leaver.delete('/account', { deletePosts: true });
+  expect((await stayer.get(`/posts/${leaverPost.id}`)).status).toBe(404);
+  expect((await stayer.get(`/posts/${stayerPost.id}`)).body).toMatchObject({
+    post: { commentCount: 1 },
+    comments: { items: [{ authorUid: stayer.uid }] },
+  });
+});
+
+test('calls that race with a deletion succeed or are refused, and leave nothing behind', async () => {
+  const [leaver, stayer] = [await server.member(), await server.member()];
+  await linkPartners(leaver, stayer);
+  const burst = () => [
+    leaver.post('/posts', { text: 'Last words' }),
+    leaver.get('/me'),
+    leaver.post('/cheers', { stickerId: 'star' }),
+    stayer.post('/cheers', { stickerId: 'star' }),
+  ];
+  const answers = await Promise.all([
+    ...burst(),
+    leaver.delete('/account'),
+    ...burst(),
+    ...burst(),
+  ]);
+  expect(answers.filter(({ status }) => status >= 500)).toEqual([]);
+  expect(await everythingStored(server.db)).not.toContain(leaver.uid);
+});
+
+test('the sweep frees what has expired, and keeps sessions in use and posted photos', async () => {
+  const user = await server.member();
+  const [post, unposted] = [await postWithPhoto(user), await upload(user)];
+  await sweepExpired(server.db, new Date());
+  expect((await user.get(unposted.url)).status).toBe(200);
+
+  await sweepExpired(server.db, new Date(Date.now() + 8 * DAY_MS));
+  expect(await server.db.rows('SELECT * FROM rate_limits')).toEqual([]);
+  expect((await user.get(unposted.url)).status).toBe(404);
+  expect((await user.get(post.imageUrl)).status).toBe(200);
+  expect((await user.get('/me')).status).toBe(200);
+});
