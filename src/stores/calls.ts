@@ -4,23 +4,14 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { type Call, callsSchema } from '@/lib/calls/call';
 
 import type { SavedSlice } from './saved-slice';
+import { dropRow, dropSoldierRows, putRow } from './soldier-rows';
 import { soldierRemoved } from './soldiers';
 
 const slice = createSlice({
   name: 'calls',
   initialState: [] as Call[],
-  reducers: {
-    callSaved(calls, { payload: call }: PayloadAction<Call>) {
-      const index = calls.findIndex(({ id }) => id === call.id);
-      calls[index < 0 ? calls.length : index] = call;
-    },
-    callRemoved: (calls, { payload }: PayloadAction<string>) =>
-      calls.filter(({ id }) => id !== payload),
-  },
-  extraReducers: (builder) =>
-    builder.addCase(soldierRemoved, (calls, { payload }) =>
-      calls.filter(({ soldierId }) => soldierId !== payload)
-    ),
+  reducers: { callSaved: putRow<Call>, callRemoved: dropRow<Call> },
+  extraReducers: (builder) => builder.addCase(soldierRemoved, dropSoldierRows),
   selectors: { selectCalls: (calls): Call[] => calls },
 });
 

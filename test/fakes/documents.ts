@@ -9,7 +9,7 @@ export function fakeDocuments() {
       if (!documents.chosen) return null;
       const { name, bytes } = documents.chosen;
       if (bytes.length > maxBytes) return 'tooLarge';
-      return { ...sourceOf(bytes), name, uri: `file:///picked/${name}`, discard() {} };
+      return { ...sourceOf(bytes), uri: `file:///picked/${name}`, discard() {} };
     },
     async make(name, fill) {
       const bytes = await bytesOf(fill);

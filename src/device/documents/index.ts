@@ -11,7 +11,7 @@ const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
 async function saveToFolder(file: File): Promise<boolean> {
   try {
-    await file.copy(await Directory.pickDirectoryAsync());
+    await file.copy(await Directory.pickDirectoryAsync(), { overwrite: true });
     return true;
   } catch (error) {
     if (CANCELLED.includes((error as { code: string }).code)) return false;
@@ -36,7 +36,7 @@ export const documents: Documents = {
       discard();
       return 'tooLarge';
     }
-    return { ...fileSource(copy), name: asset.name, uri: copy.uri, discard };
+    return { ...fileSource(copy), uri: copy.uri, discard };
   },
 
   async make(name, fill) {

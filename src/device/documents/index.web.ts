@@ -15,7 +15,7 @@ export const documents: Documents = {
       discard();
       return 'tooLarge';
     }
-    return { ...blobSource(asset.file), name: asset.name, uri: asset.uri, discard };
+    return { ...blobSource(asset.file), uri: asset.uri, discard };
   },
 
   async make(name, fill) {

@@ -1,11 +1,4 @@
-import type { ByteSource, Fill } from '@/lib/files/bytes';
-
-export interface PickedFile extends ByteSource {
-  name: string;
-  uri: string;
-  /** Frees the app's temporary copy. The user's own file is never touched. */
-  discard(): void;
-}
+import type { Fill, TemporaryFile } from '@/lib/files/bytes';
 
 export interface MadeFile {
   size: number;
@@ -18,7 +11,7 @@ export interface MadeFile {
 /** Files that come from the user and go to the user. */
 export interface Documents {
   /** `type` is a MIME pattern. Gives `null` when the user cancels. */
-  pick(type: string, maxBytes: number): Promise<PickedFile | 'tooLarge' | null>;
+  pick(type: string, maxBytes: number): Promise<TemporaryFile | 'tooLarge' | null>;
   /** Makes a temporary file to hand over, in the place of the last one. */
   make(name: string, fill: Fill): Promise<MadeFile>;
 }

@@ -7,6 +7,13 @@ export interface ByteSource {
   read(offset: number, length: number): Promise<Bytes>;
 }
 
+/** A picked or freshly recorded file. */
+export interface TemporaryFile extends ByteSource {
+  uri: string;
+  /** Frees the app's temporary copy. The user's own file is never touched. */
+  discard(): void;
+}
+
 export type Append = (bytes: Bytes) => void;
 
 /** Produces a file's content by appending its pieces in order. */
