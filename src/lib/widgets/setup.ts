@@ -1,6 +1,7 @@
 /** What the user chose for each widget, and what each version starts with. */
 import { z } from 'zod';
 
+import { mediaNameSchema } from '../files/media-name';
 import type { Soldier } from '../service/soldier';
 import type { Version } from '../words/define';
 import { WIDGET_STYLES, type WidgetStyle } from './styles';
@@ -26,7 +27,7 @@ const setupSchema = z.object({
   soldierId: z.string(),
   colour: z.string().regex(/^#[\dA-F]{6}$/),
   /** A square picture's name in the media store. */
-  photo: z.string().optional(),
+  photo: mediaNameSchema.optional(),
 });
 
 export const widgetsSchema = z.array(setupSchema).max(WIDGET_STYLES.length);

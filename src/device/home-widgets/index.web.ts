@@ -1,0 +1,3 @@
+import type { HomeWidgets } from './types';
+
+export const homeWidgets: HomeWidgets | null = null;
