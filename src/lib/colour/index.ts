@@ -20,15 +20,22 @@ function channels(colour: string): number[] {
   return [1, 3, 5].map((at) => parseInt(colour.slice(at, at + 2), 16));
 }
 
+function fromChannels(values: number[]): Hex {
+  const pairs = values.map((value) => Math.round(value).toString(16).padStart(2, '0'));
+  return `#${pairs.join('').toUpperCase()}`;
+}
+
 /** What `over` looks like on `under` at an opacity from 0 to 1. */
 export function mix(under: string, over: string, opacity: number): Hex {
   const top = channels(over);
-  const mixed = channels(under).map((value, index) =>
-    Math.round(value + (top[index]! - value) * opacity)
-      .toString(16)
-      .padStart(2, '0')
-  );
-  return `#${mixed.join('').toUpperCase()}`;
+  return fromChannels(channels(under).map((value, at) => value + (top[at]! - value) * opacity));
+}
+
+/** A dark shade that keeps the hue of a pale colour, which mixing in black would turn to grey. */
+export function deepen(colour: string): Hex {
+  const values = channels(colour);
+  const brightest = Math.max(...values, 1);
+  return fromChannels(values.map((value) => 96 * (value / brightest) ** 8));
 }
 
 /** WCAG 2's relative luminance: 0 for black, 1 for white. */

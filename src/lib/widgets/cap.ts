@@ -57,24 +57,30 @@ export function cap(
   const dark = mix(cloth, '#000000', 0.18);
   const light = mix(cloth, '#F5E3AE', 0.22);
   const camouflage: Shape[] = [
-    { x: -24, y: -9, width: 19, height: 9, turn: -42, colour: light },
-    { x: -24, y: 4, width: 16, height: 7, turn: -12, colour: dark },
-    { x: -5, y: -24, width: 20, height: 7, turn: -10, colour: dark },
-    { x: 18, y: -18, width: 17, height: 8, turn: 32, colour: light },
-    { x: 26, y: -5, width: 13, height: 7, turn: 48, colour: dark },
-    { x: 22, y: 6, width: 16, height: 6, turn: 8, colour: light },
+    { x: -37, y: -8, width: 19, height: 9, turn: -52, colour: light },
+    { x: -36, y: 7, width: 17, height: 8, turn: -8, colour: dark },
+    { x: -27, y: 3, width: 11, height: 6, turn: -40, colour: dark },
+    { x: -23, y: -19, width: 19, height: 8, turn: -26, colour: dark },
+    { x: -3, y: -21, width: 18, height: 7, turn: 18, colour: light },
+    { x: -19, y: 14, width: 17, height: 6, turn: 6, colour: light },
+  ];
+  const peak: Shape[] = [
+    { x: 17, y: 20, width: 66, height: 20, turn: 7, colour: shadow },
+    { x: 17, y: 17.5, width: 64, height: 18, turn: 7, colour: dark },
+  ];
+  const crown: Shape[] = [
+    { x: -14, y: -29, width: 11, height: 6, colour: shadow },
+    { x: -14, y: 15, width: 70, height: 16, colour: shadow },
+    { x: -14, y: -4.5, width: 70, height: 49, radius: 24.5, colour: cloth },
+    { x: -14, y: 4.5, width: 70, height: 18, radius: 0, colour: cloth },
+    { x: -14, y: 13.5, width: 70, height: 14, colour: cloth },
   ];
   return placed(
     [
-      { x: 0, y: 21.5, width: 100, height: 25, colour: shadow },
-      { x: 0, y: 19.5, width: 97, height: 23, colour: cloth },
-      { x: 0, y: -31, width: 11, height: 6, colour: shadow },
-      { x: 0, y: 15, width: 73, height: 15, colour: shadow },
-      { x: 0, y: -8, width: 70, height: 46, radius: 23, colour: cloth },
-      { x: 0, y: 2, width: 70, height: 20, radius: 0, colour: cloth },
-      { x: 0, y: 12, width: 70, height: 12, colour: cloth },
+      ...peak,
+      ...crown,
       ...(at.width >= DETAILED_FROM ? camouflage : []),
-      ...placed(badge(content), { x: 0, y: -4, width: 100 }),
+      ...placed(badge(content), { x: 0, y: -0.5, width: 100 }),
     ],
     at
   );

@@ -97,14 +97,23 @@ export function confetti({ love, accent }: Inks, at: Place): Shape[] {
 }
 
 /** An instant print with a heart on it, where the user's photo will go. */
-export function emptyFrame({ text, love }: Inks, at: Place): Shape[] {
-  const sheet = { x: 0, y: 0, width: 84, height: 100, radius: 4, colour: text };
+export function emptyFrame(at: Place): Shape[] {
+  const print: Shape = {
+    x: -4,
+    y: 0,
+    width: 82,
+    height: 98,
+    radius: 3,
+    turn: -6,
+    colour: '#FFFFFF',
+  };
   return placed(
     [
-      { ...sheet, x: 10, turn: 9, opacity: 0.1 },
-      { ...sheet, turn: -6, opacity: 0.14 },
-      { ...sheet, x: -1, y: -8, width: 70, height: 70, radius: 2, turn: -6, opacity: 0.12 },
-      ...heart(love, { x: -1, y: -7, width: 34 }),
+      { ...print, x: 8, turn: 9, colour: '#E4DFD0' },
+      { ...print, y: 1, width: 84, height: 100, colour: '#000000', opacity: 0.1 },
+      print,
+      { ...print, x: -4.9, y: -8.5, width: 69, height: 68, radius: 1, colour: '#F3C9CE' },
+      ...heart('#9A2F4A', { x: -4.8, y: -7, width: 34 }),
     ],
     at
   );

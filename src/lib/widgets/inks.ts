@@ -1,5 +1,5 @@
 /** The colours that a widget is drawn in, worked out from whatever ground the user chose. */
-import { type Hex, isDark, luminance, mix, readableOn, SHAPE_CONTRAST } from '../colour';
+import { deepen, type Hex, isDark, luminance, mix, readableOn, SHAPE_CONTRAST } from '../colour';
 import { WIDGET_COLOURS } from './setup';
 
 export type Inks = Record<'ground' | 'text' | 'faint' | 'accent' | 'love' | 'cloth', Hex>;
@@ -10,7 +10,7 @@ const NEARLY_WHITE = 0.88;
 export function inksOn(ground: Hex): Inks {
   const dark = isDark(ground);
   const text = readableOn(ground, dark ? paper : ink);
-  const deepened = luminance(ground) > NEARLY_WHITE ? olive : mix(ground, '#000000', 0.74);
+  const deepened = luminance(ground) > NEARLY_WHITE ? olive : deepen(ground);
   return {
     ground,
     text,

@@ -42,7 +42,7 @@ function road({ content, inks, page }: Sheet, y: number, capWidth: number): Shap
   const heartWidth = capWidth * 0.54;
   const end = page.x + page.width - heartWidth - 2;
   const x = page.x + capWidth / 2 + (end - page.x - capWidth) * content.fraction;
-  const stroke = { y: y + capWidth * 0.06, radius: 0, colour: inks.accent };
+  const stroke = { y: y + 2, radius: 0, colour: inks.accent };
   const dashes = Array.from(
     { length: Math.floor((end - x - capWidth / 5) / DASH_STEP) },
     (_, index) => ({
@@ -96,7 +96,7 @@ const SMALL: Record<WidgetStyle, Layout> = {
     const over: Inks = uri ? { ...inks, text: '#FFFFFF', faint: '#FFFFFF' } : inks;
     return {
       photo: uri ? { uri, width, shaded: true } : undefined,
-      shapes: uri ? [] : emptyFrame(inks, { x: width - 58, y: 54, width: 68 }),
+      shapes: uri ? [] : emptyFrame({ x: width - 58, y: 54, width: 68 }),
       lines: stacked(content.countdown, over, page, height - 46, 26),
     };
   },
@@ -141,7 +141,7 @@ const MEDIUM: Record<WidgetStyle, Layout> = {
 
   photo(sheet) {
     const { inks, height, photoUri: uri } = sheet;
-    const frame = uri ? [] : emptyFrame(inks, { x: SQUARE / 2, y: height / 2, width: 108 });
+    const frame = uri ? [] : emptyFrame({ x: SQUARE / 2, y: height / 2, width: 108 });
     const photo = uri ? { uri, width: SQUARE, shaded: false } : undefined;
     return { ...beside(sheet, frame, MARGIN), photo };
   },

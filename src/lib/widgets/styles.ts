@@ -1,4 +1,4 @@
-/** The five widgets. app.config.ts reads this file too, so it imports nothing. */
+/** The five widgets, as the app and its native configuration both know them. */
 export const WIDGET_STYLES = ['basic', 'cap', 'clock', 'photo', 'distance'] as const;
 export type WidgetStyle = (typeof WIDGET_STYLES)[number];
 
@@ -9,4 +9,13 @@ export const NATIVE_NAMES: Record<WidgetStyle, string> = {
   clock: 'MajungClock',
   photo: 'MajungPhoto',
   distance: 'MajungDistance',
+};
+
+/** The size at which Android places each one. The user can then drag it to the other. */
+export const FIRST_FORMS: Record<WidgetStyle, 'small' | 'medium'> = {
+  basic: 'small',
+  cap: 'small',
+  clock: 'small',
+  photo: 'small',
+  distance: 'medium',
 };
