@@ -16,7 +16,9 @@ const ADVICE = `Start PostgreSQL 15 or later, with a role that may create databa
                   sudo -u postgres createuser --createdb ${USER}
   elsewhere       set DATABASE_URL=postgresql://user:password@host:5432/postgres`;
 
-async function administer<Result>(work: (client: Client) => Promise<Result>): Promise<Result> {
+export async function administer<Result>(
+  work: (client: Client) => Promise<Result>
+): Promise<Result> {
   const client = new Client({ connectionString: ADMIN_URL, connectionTimeoutMillis: 10_000 });
   try {
     await client.connect();

@@ -1,9 +1,12 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+
 import { expect, test } from 'vitest';
 
 import { DAY_MS } from '../../src/lib/dates/day';
 import { linkPartners } from '../../test/server/client';
-import { everythingStored, unbalancedUsers } from '../../test/server/database';
-import { testServer } from '../../test/server/harness';
+import { everythingStored, unbalancedUsers, waitingForLocks } from '../../test/server/database';
+import { eventually, testServer } from '../../test/server/harness';
 import { plainImage } from '../../test/server/images';
 import { sweepExpired } from '../db/sweep';
 
@@ -139,4 +142,19 @@ test('the sweep frees what has expired, and keeps sessions in use and posted pho
   expect((await user.get(unposted.url)).status).toBe(404);
   expect((await user.get(post.imageUrl)).status).toBe(200);
   expect((await user.get('/me')).status).toBe(200);
+});
+
+test('a deletion whose caller hangs up before its body is read does not run with the defaults', async () => {
+  const user = await server.member();
+  await server.db.transaction(async (tx) => {
+    await tx.run('LOCK TABLE rate_limits');
+    const body = JSON.stringify({ deletePosts: true });
+    const headers = { Authorization: `Bearer ${user.token}`, 'Content-Length': body.length };
+    const sending = request(`${server.url}/account`, { method: 'DELETE', headers }).end(body);
+    await eventually(() => waitingForLocks(server.db)).toBe(1);
+    await once(sending.destroy(), 'error');
+    await server.guest.get('/health');
+  });
+  for (const text of ['Still', 'here'])
+    expect((await user.post('/posts', { text })).status).toBe(201);
 });

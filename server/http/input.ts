@@ -1,6 +1,4 @@
 /** Reads and checks what a request carries. */
-import { promisify } from 'node:util';
-
 import express, { type Request, type Response } from 'express';
 import type { z } from 'zod';
 
@@ -14,12 +12,18 @@ export type BodyReader = (request: Request, response: Response) => Promise<void>
 
 /** Reads a body whatever its declared type: ignoring one would silently apply the defaults. */
 export function bodyReader(parser: 'json' | 'raw', limit: number): BodyReader {
-  const parse = promisify(express[parser]({ limit, inflate: false, type: () => true }));
-  return async (request, response) => {
-    // Express would refuse it too, but only after the last byte had arrived.
-    if (Number(request.headers['content-length']) > limit) throw new ApiError('tooLarge');
-    await parse(request, response);
-  };
+  const parse = express[parser]({ limit, inflate: false, type: () => true });
+  return (request, response) =>
+    new Promise((resolve, reject) => {
+      // Once the caller has hung up, Express skips the body as if there had been none.
+      if (!request.socket.readable) return reject(new ApiError('malformed'));
+      parse(request, response, (error) => (error ? reject(error) : resolve()));
+      // Express refuses an oversized body too, but only once its last byte has arrived.
+      let received = 0;
+      request.on('data', ({ length }: Buffer) => {
+        if (received <= limit && (received += length) > limit) reject(new ApiError('tooLarge'));
+      });
+    });
 }
 
 export const readJson = bodyReader('json', JSON_MAX_BYTES);

@@ -73,7 +73,8 @@ async function start(standIns: Partial<Parts>, options: AppOptions, cleanUps: ((
     signIn: (email = freshEmail()) => signInByMail(url, email, (to) => mail.lastTo(to)?.code),
 
     member,
-    members: (count: number) => Promise.all(Array.from({ length: count }, () => member())),
+    members: (count: number, options = {}) =>
+      Promise.all(Array.from({ length: count }, () => member(options))),
 
     /** Another server on the same database, as a real process. Tokens work on both. */
     async spawn(extraSettings = {}) {

@@ -1,8 +1,9 @@
 /** Runs the production entry point as a process of its own, on loopback. */
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
 
 export function testEnvironment(databaseUrl: string, smtpUrl: string) {
   return {
@@ -41,6 +42,11 @@ export async function spawnServer(environment: object, script = 'server/main.ts'
     url: `http://127.0.0.1:${port}`,
     child,
     exited,
+    /** Resident memory, in megabytes. */
+    async memory() {
+      const { stdout } = await promisify(execFile)('ps', ['-o', 'rss=', '-p', String(child.pid)]);
+      return (Number(stdout) * 1024) / 1e6;
+    },
     stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       return exited;
