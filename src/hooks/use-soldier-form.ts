@@ -1,5 +1,5 @@
 /** The form behind onboarding, adding a soldier and editing one. */
-import { nanoid } from '@reduxjs/toolkit';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 
@@ -24,7 +24,7 @@ export interface SoldierForm extends Pick<UseFormReturn<Draft, unknown, Profile>
 export function useSoldierForm(start: Partial<Soldier> = {}): SoldierForm {
   const today = useToday();
   const save = useSave();
-  const [id] = useState(() => start.id ?? nanoid());
+  const [id] = useState(() => start.id ?? randomUUID());
   const { control, handleSubmit, setValue, trigger } = useZodForm(
     draftSchema(today),
     draftOf(start)

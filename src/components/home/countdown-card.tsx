@@ -27,7 +27,14 @@ const STATE_ICONS = {
   discharged: 'home',
 } as const;
 
-export function CountdownCard({ plan, today }: { plan: ServicePlan; today: Day }): ReactNode {
+export interface CountdownProps {
+  plan: ServicePlan;
+  today: Day;
+  /** For a picture or a preview: nothing can be pressed. */
+  still?: boolean;
+}
+
+export function CountdownCard({ plan, today, still }: CountdownProps): ReactNode {
   const t = useWords(homeWords);
   const service = useWords(serviceWords);
   const language = useLanguage();
@@ -40,6 +47,25 @@ export function CountdownCard({ plan, today }: { plan: ServicePlan; today: Day }
   const rank = rankOn(plan, today);
   const start = { event: service(startKey(category)).toLowerCase() };
   const dDay = formatDDay(countdown);
+  const date = (
+    <>
+      <View className="flex-row flex-wrap items-center gap-x-1.5">
+        <Txt kind="label" tone="accent" className="shrink">
+          {endDateName(service, category)} · {service(category)}
+        </Txt>
+        <DischargeTag plan={plan} />
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-1">
+        <Txt kind="hero" size={25 * scale}>
+          {formatDotted(dischargeDate)}
+        </Txt>
+        <Txt kind="tiny" size={13 * scale}>
+          {formatWeekday(dischargeDate, language)}
+        </Txt>
+        {!still && <Icon name="chevron-forward" size={13 * scale} tone="faint" />}
+      </View>
+    </>
+  );
 
   return (
     <Card accent>
@@ -47,27 +73,17 @@ export function CountdownCard({ plan, today }: { plan: ServicePlan; today: Day }
         className="flex-row items-center gap-1"
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
         <View className="flex-1">
-          <Tap
-            testID="discharge"
-            accessibilityHint={t('explain')}
-            onPress={() => router.push('/explain')}
-            className="min-h-11 gap-1">
-            <View className="flex-row flex-wrap items-center gap-x-1.5">
-              <Txt kind="label" tone="accent" className="shrink">
-                {endDateName(service, category)} · {service(category)}
-              </Txt>
-              <DischargeTag plan={plan} />
-            </View>
-            <View className="flex-row flex-wrap items-center gap-x-1">
-              <Txt kind="hero" size={25 * scale}>
-                {formatDotted(dischargeDate)}
-              </Txt>
-              <Txt kind="tiny" size={13 * scale}>
-                {formatWeekday(dischargeDate, language)}
-              </Txt>
-              <Icon name="chevron-forward" size={13 * scale} tone="faint" />
-            </View>
-          </Tap>
+          {still ? (
+            <View className="gap-1">{date}</View>
+          ) : (
+            <Tap
+              testID="discharge"
+              accessibilityHint={t('explain')}
+              onPress={() => router.push('/explain')}
+              className="min-h-11 gap-1">
+              {date}
+            </Tap>
+          )}
           <View testID="countdown" className="flex-row flex-wrap items-baseline gap-x-2">
             {state === 'discharged' ? (
               <>

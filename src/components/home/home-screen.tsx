@@ -15,10 +15,8 @@ import { quoteOn } from '@/lib/quotes';
 import { progressOn } from '@/lib/service';
 import { homeWords } from '@/locales/home';
 
-import { CountdownCard } from './countdown-card';
-import { DayTotals } from './day-totals';
+import { Calculator } from './calculator';
 import { SoldierSwitch } from './soldier-switch';
-import { StepsCard } from './steps-card';
 
 export function HomeScreen(): ReactNode {
   const t = useWords(homeWords);
@@ -42,9 +40,7 @@ export function HomeScreen(): ReactNode {
         </>
       }>
       <View className="gap-3.5">
-        <CountdownCard plan={plan} today={today} />
-        <DayTotals plan={plan} today={today} />
-        <StepsCard plan={plan} today={today} />
+        <Calculator plan={plan} today={today} />
         <Aside>{quoteOn(plan, today, soldier.version, language)}</Aside>
         <View className="flex-row flex-wrap justify-center">
           {!payGap(plan) && (

@@ -27,16 +27,25 @@ const PATCHES: Record<Ladder, Patch> = {
   grade: { cloth: '#54365E', thread: SILVER, mark: (offset, index) => `M${17.5 + offset * 7.5} 25h5v-${7 + index * 4}h-5z` },
 };
 
-/** Decoration, `size` points wide: the rank's name goes beside it. */
-export function Insignia({ rank, size = WIDTH }: { rank: Rank; size?: number }): ReactNode {
+/** The patch alone, 40 by 32 units, for use inside another drawing. */
+export function InsigniaPatch({ rank }: { rank: Rank }): ReactNode {
   const { ladder, rung } = placeOf(rank);
   const { cloth, thread, mark } = PATCHES[ladder];
   const marks = Array.from({ length: rung + 1 }, (_, index) => mark(index - rung / 2, index));
   return (
+    <>
+      <Rect width={WIDTH} height={HEIGHT} rx={1.5} fill={cloth} />
+      <Path d={marks.join('')} fill={thread} />
+    </>
+  );
+}
+
+/** Decoration, `size` points wide: the rank's name goes beside it. */
+export function Insignia({ rank, size = WIDTH }: { rank: Rank; size?: number }): ReactNode {
+  return (
     <View aria-hidden>
       <Svg width={size} height={(size * HEIGHT) / WIDTH} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        <Rect width={WIDTH} height={HEIGHT} rx={1.5} fill={cloth} />
-        <Path d={marks.join('')} fill={thread} />
+        <InsigniaPatch rank={rank} />
       </Svg>
     </View>
   );
