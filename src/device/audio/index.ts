@@ -7,13 +7,16 @@ import {
   setAudioModeAsync,
 } from 'expo-audio';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { deleteFile, fileSource } from '../media/files';
 import { type Audio, VOICE_BITS_PER_SECOND } from './types';
 
-// AAC in an .m4a, which both phones and every browser play.
+// AAC in an .m4a, which both phones and every browser play. The recorder's constructor reads its
+// platform's options from the top level.
 const VOICE = {
   ...RecordingPresets.HIGH_QUALITY,
+  ...RecordingPresets.HIGH_QUALITY[Platform.OS === 'ios' ? 'ios' : 'android'],
   numberOfChannels: 1,
   bitRate: VOICE_BITS_PER_SECOND,
 };
@@ -30,7 +33,7 @@ export const audio: Audio = {
     // eslint-disable-next-line import/namespace -- a native module's members exist only at run time
     const recorder = new AudioModule.AudioRecorder(VOICE);
     try {
-      await recorder.prepareToRecordAsync(VOICE);
+      await recorder.prepareToRecordAsync();
       recorder.record();
     } catch (error) {
       recorder.release();

@@ -1,0 +1,91 @@
+/** Logs a call, or edits the one whose id is in the address. */
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { Platform, View } from 'react-native';
+import { useWatch } from 'react-hook-form';
+
+import { NotFoundScreen } from '@/components/shell/dead-ends';
+import { Button } from '@/components/ui/button';
+import { FormDate, FormText } from '@/components/ui/form';
+import { Screen } from '@/components/ui/screen';
+import { Txt } from '@/components/ui/txt';
+import { useCallForm } from '@/hooks/use-call-form';
+import { useAppSelector } from '@/hooks/use-store';
+import { useLanguage, useWords } from '@/hooks/use-words';
+import type { Call } from '@/lib/calls/call';
+import { MAX_CALL_MEMO } from '@/lib/calls/form';
+import { formatTime, parseTime } from '@/lib/calls/time';
+import { callWords } from '@/locales/calls';
+import { commonWords } from '@/locales/common';
+import { selectCalls } from '@/stores/calls';
+
+import { VoiceField } from './voice-field';
+
+function CallForm({ call }: { call?: Call }): ReactNode {
+  const t = useWords(callWords);
+  const common = useWords(commonWords);
+  const language = useLanguage();
+  const { control, voice, audioName, dropAudio, submit, remove } = useCallForm(call);
+  const time = parseTime(useWatch({ control, name: 'time' }));
+  const bound = { control, problems: callWords };
+
+  return (
+    <Screen
+      title={t(call ? 'form.edit' : 'form.new')}
+      footer={
+        <Button
+          kind="main"
+          label={common('save')}
+          busy={voice.stage.is === 'busy'}
+          onPress={submit}
+        />
+      }>
+      <View className="flex-row flex-wrap gap-x-2 gap-y-5">
+        <FormDate {...bound} name="day" label={t('day')} className="grow basis-44" />
+        <FormText
+          {...bound}
+          optional
+          name="time"
+          label={t('time')}
+          hint={time && formatTime(time, language)}
+          keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'}
+          className="grow basis-24"
+        />
+      </View>
+      <View role="group" aria-label={t('length')} className="gap-1.5">
+        <Txt kind="prose">{t('length')}</Txt>
+        <View className="flex-row gap-2">
+          {(['hours', 'minutes', 'seconds'] as const).map((name) => (
+            <FormText
+              key={name}
+              {...bound}
+              name={name}
+              label={t(name)}
+              keyboardType="number-pad"
+              className="flex-1"
+            />
+          ))}
+        </View>
+      </View>
+      <FormText
+        {...bound}
+        optional
+        multiline
+        name="memo"
+        label={t('memo')}
+        placeholder={t('memo.example')}
+        limit={MAX_CALL_MEMO}
+      />
+      <VoiceField voice={voice} name={audioName} onDrop={dropAudio} />
+      {call && <Button kind="danger" label={t('remove')} onPress={() => remove(call)} />}
+    </Screen>
+  );
+}
+
+export function CallScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const stored = useAppSelector(selectCalls).find((call) => call.id === id);
+  // The form stays, with its text, when another window deletes the call.
+  const [opened] = useState(stored);
+  return id && !opened ? <NotFoundScreen /> : <CallForm call={stored ?? opened} />;
+}

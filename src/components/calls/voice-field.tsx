@@ -1,0 +1,120 @@
+/** The call form's recording: make one, attach one, listen to it or take it off. */
+import { useKeepAwake } from 'expo-keep-awake';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button, IconButton } from '@/components/ui/button';
+import { Field } from '@/components/ui/field';
+import { Icon } from '@/components/ui/icon';
+import { Notice } from '@/components/ui/states';
+import { Txt } from '@/components/ui/txt';
+import { useConfirm } from '@/hooks/use-confirm';
+import { useDevice } from '@/hooks/use-device';
+import type { VoiceMemo } from '@/hooks/use-voice-memo';
+import { useWords } from '@/hooks/use-words';
+import { MAX_AUDIO_BYTES, MAX_RECORDING_SECONDS } from '@/lib/calls/audio-file';
+import { formatClock } from '@/lib/calls/time';
+import { formatSize } from '@/lib/files/bytes';
+import { callWords } from '@/locales/calls';
+import { commonWords } from '@/locales/common';
+
+import { Player } from './player';
+
+const LIMITS = { minutes: MAX_RECORDING_SECONDS / 60, size: formatSize(MAX_AUDIO_BYTES) };
+
+function Recorder({ clock, stop }: { clock: () => number; stop: () => unknown }): ReactNode {
+  const t = useWords(callWords);
+  const [seconds, setSeconds] = useState(0);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  const tick = useEffectEvent(() => {
+    const elapsed = Math.floor(clock());
+    setSeconds(elapsed);
+    if (elapsed >= MAX_RECORDING_SECONDS) stop();
+  });
+
+  useEffect(() => {
+    const timer = setInterval(() => tick(), 250);
+    return () => clearInterval(timer);
+  }, []);
+
+  return (
+    <View className="flex-row flex-wrap items-center gap-3 border border-danger bg-card p-3">
+      <Icon name="mic" tone="danger" size={22} />
+      <View className="grow">
+        <Txt kind="label" tone="danger" aria-live="polite">
+          {t('voice.recording')}
+        </Txt>
+        <Txt kind="figure">{formatClock(seconds)}</Txt>
+      </View>
+      <Button icon="stop" label={t('voice.stop')} onPress={stop} />
+    </View>
+  );
+}
+
+interface VoiceFieldProps {
+  voice: VoiceMemo;
+  name: string;
+  onDrop: () => void;
+}
+
+export function VoiceField({ voice, name, onDrop }: VoiceFieldProps): ReactNode {
+  const t = useWords(callWords);
+  const common = useWords(commonWords);
+  const confirm = useConfirm();
+  const { openSettings } = useDevice().links;
+  const { stage } = voice;
+  const problem = stage.is === 'idle' ? stage.problem : stage.is === 'unkept' && stage.is;
+
+  async function drop(): Promise<void> {
+    const title = t('voice.confirm');
+    if (await confirm({ title, confirm: common('delete'), destructive: true })) onDrop();
+  }
+
+  function controls(): ReactNode {
+    if (name) {
+      const bin = <IconButton icon="trash-outline" label={t('voice.remove')} onPress={drop} />;
+      return <Player key={name} name={name} trailing={bin} />;
+    }
+    if (stage.is === 'recording') {
+      return <Recorder clock={stage.recording.seconds} stop={voice.finish} />;
+    }
+    const buttons =
+      stage.is === 'unkept'
+        ? ([
+            { icon: 'refresh', label: common('retry'), onPress: voice.finish },
+            { icon: 'trash-outline', label: t('voice.remove'), onPress: voice.giveUp },
+          ] as const)
+        : ([
+            { icon: 'mic-outline', label: t('voice.record'), onPress: voice.record },
+            { icon: 'attach', label: t('voice.attach'), onPress: voice.attach },
+          ] as const);
+    return (
+      <View className="flex-row flex-wrap gap-2">
+        {buttons.map((button) => (
+          <Button key={button.icon} className="grow" disabled={stage.is === 'busy'} {...button} />
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <Field
+      optional
+      label={t('voice')}
+      hint={name ? undefined : t('voice.about', LIMITS)}
+      error={problem && problem !== 'denied' ? t(`voice.${problem}`, LIMITS) : undefined}>
+      {controls()}
+      {problem === 'denied' && (
+        <Notice
+          kind="warning"
+          icon="mic-off-outline"
+          text={t('voice.denied')}
+          action={
+            openSettings ? { label: common('openSettings'), onPress: openSettings } : undefined
+          }
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,61 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { type Control, useFormState } from 'react-hook-form';
+
+import type { CycleEntry } from '@/lib/cycle/entry';
+import { type PeriodDetails, type PeriodDraft, periodFormSchema } from '@/lib/cycle/form';
+import { gapsOf } from '@/lib/cycle/gaps';
+import { formatDotted } from '@/lib/dates/format';
+import { byStart } from '@/lib/schedule/span';
+import { commonWords } from '@/locales/common';
+import { periodRemoved, periodSaved, selectPeriods } from '@/stores/cycle';
+
+import { notify } from './notify';
+import { useDiscardGuard, useZodForm } from './use-form';
+import { useSave } from './use-save';
+import { useAppSelector } from './use-store';
+import { useLocalToday } from './use-today';
+import { useWords } from './use-words';
+
+interface PeriodForm {
+  control: Control<PeriodDraft, unknown, PeriodDetails>;
+  entry?: CycleEntry;
+  /** Days since the start before this one. */
+  gapDays?: number;
+  submit(): Promise<void>;
+  remove(entry: CycleEntry): Promise<void>;
+}
+
+/** The form for the period with this id, or else for a new one. */
+export function usePeriodForm(id?: string): PeriodForm {
+  const t = useWords(commonWords);
+  const save = useSave();
+  const entries = useAppSelector(selectPeriods);
+  const [entry] = useState(() => entries.find((each) => each.id === id));
+  const others = entries.filter((each) => each.id !== id);
+  const gap = gapsOf([...entries].sort(byStart)).find((each) => each.entry.id === id);
+  const { control, handleSubmit } = useZodForm(periodFormSchema(others, useLocalToday()), {
+    start: formatDotted(entry?.start ?? ''),
+    end: formatDotted(entry?.end ?? ''),
+    missed: gap?.missed,
+  });
+  const leave = useDiscardGuard(useFormState({ control }).isDirty);
+
+  return {
+    control,
+    entry,
+    gapDays: gap?.days,
+
+    submit: handleSubmit(async ({ start, end, missed }) => {
+      const answer = gap && missed !== undefined ? { days: gap.days, missed } : undefined;
+      const saved = periodSaved({ id: entry?.id ?? randomUUID(), start, end, gap: answer });
+      if (await save(saved)) leave();
+    }),
+
+    async remove(removed) {
+      if (!(await save(periodRemoved(removed.id)))) return;
+      notify(t('deleted'), { label: t('undo'), onPress: () => void save(periodSaved(removed)) });
+      leave();
+    },
+  };
+}

@@ -1,0 +1,89 @@
+/** The period prediction: the last start plus the mean of the last three gaps. */
+import { type Day, daysBetween, plusDays } from '../dates/day';
+import { byStart, lastDay, type Span, spanDays, touches } from '../schedule/span';
+import type { CycleEntry } from './entry';
+import { countedGaps, doubtfulGap, type Gap, gapsOf, USUAL_CYCLE_DAYS } from './gaps';
+
+const USUAL_PERIOD_DAYS = 5;
+/** A period with no end is taken to be going on for this many days, and then to lack its end. */
+const OPEN_DAYS = 10;
+/** Later than this, a forgotten entry is likelier than a late period. */
+const STALE_DAYS = 14;
+const CYCLES_AHEAD = 6;
+
+export interface Forecast {
+  next: Day;
+  cycleDays: number;
+  /** How many gaps the mean is of. With none, `cycleDays` is the usual 28. */
+  basis: number;
+  state: 'ahead' | 'late' | 'stale';
+  /** The period that has started and not yet ended. */
+  ongoing?: CycleEntry;
+  /** The days that were logged, and those that are expected. */
+  logged: Span[];
+  expected: Required<Span>[];
+  question?: Gap;
+}
+
+function mean(values: number[], otherwise: number): number {
+  if (!values.length) return otherwise;
+  return Math.round(values.reduce((sum, value) => sum + value) / values.length);
+}
+
+/** The period without an end that `day` could be the last day of. */
+export function openOn(entries: readonly CycleEntry[], day: Day): CycleEntry | undefined {
+  const latest = entries
+    .filter(({ start }) => start <= day)
+    .sort(byStart)
+    .at(-1);
+  return latest && !latest.end && daysBetween(latest.start, day) < OPEN_DAYS ? latest : undefined;
+}
+
+/** Starts 28, 30 and 29 days apart give the last start plus 29 days. */
+export function forecastOf(entries: readonly CycleEntry[], today: Day): Forecast | undefined {
+  const ordered = [...entries].sort(byStart);
+  const last = ordered.at(-1);
+  if (!last) return undefined;
+
+  const gaps = gapsOf(ordered);
+  const counted = countedGaps(gaps).map(({ days }) => days);
+  const cycleDays = mean(counted, USUAL_CYCLE_DAYS);
+  const ended = ordered.filter(({ end }) => end).slice(-3);
+  const periodDays = mean(ended.map(spanDays), USUAL_PERIOD_DAYS);
+  const next = plusDays(last.start, cycleDays);
+  const late = daysBetween(next, today);
+  const stale = late > STALE_DAYS;
+  const ongoing = openOn(ordered, today);
+
+  return {
+    next,
+    cycleDays,
+    basis: counted.length,
+    state: stale ? 'stale' : late > 0 ? 'late' : 'ahead',
+    ongoing,
+    logged: ordered.map((entry) => (entry === ongoing ? { ...entry, end: today } : entry)),
+    expected: Array.from({ length: stale ? 0 : CYCLES_AHEAD }, (_, index) => {
+      const start = plusDays(next, index * cycleDays);
+      return { start, end: plusDays(start, periodDays - 1) };
+    }),
+    question: doubtfulGap(gaps),
+  };
+}
+
+/** The days, from today on, that an expected period shares with a leave. */
+export function leaveOverlaps<Leave extends Span>(
+  expected: readonly Required<Span>[],
+  leaves: readonly Leave[],
+  today: Day
+): (Required<Span> & { leave: Leave })[] {
+  return expected.flatMap(({ start, end }) =>
+    leaves
+      .filter((leave) => touches(leave, start, end))
+      .map((leave) => ({
+        leave,
+        start: leave.start > start ? leave.start : start,
+        end: lastDay(leave) < end ? lastDay(leave) : end,
+      }))
+      .filter((shared) => shared.end >= today)
+  );
+}
