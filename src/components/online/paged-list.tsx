@@ -1,5 +1,6 @@
 /** A list from the server: its states, pull to refresh, and the next page as the end comes near. */
-import { type ReactNode, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { RuledList } from '@/components/ui/ruled-list';
@@ -19,6 +20,8 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   /** Shown only once the server has said that there is nothing. */
   empty: ReactNode;
+  /** The id of a row to scroll to when it arrives. */
+  reveal?: string;
 }
 
 export function PagedList<Item extends { id: string }>({
@@ -26,12 +29,20 @@ export function PagedList<Item extends { id: string }>({
   renderRow,
   header,
   empty,
+  reveal,
 }: PagedListProps<Item>): ReactNode {
   const t = useWords(onlineWords);
   const online = useOnline();
   const [pulled, setPulled] = useState(false);
   const { loadMore, error } = list;
   const troubled = !online || error !== undefined;
+  const items = list.pages.flatMap((page) => page.items);
+  const scroller = useRef<FlashListRef<Item>>(null);
+  const revealed = reveal ? items.findIndex(({ id }) => id === reveal) : -1;
+
+  useEffect(() => {
+    if (revealed >= 0) void scroller.current?.scrollToIndex({ index: revealed, viewPosition: 0.5 });
+  }, [revealed]);
 
   function pull(): void {
     setPulled(true);
@@ -40,7 +51,8 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <RuledList
-      data={list.pages.flatMap((page) => page.items)}
+      ref={scroller}
+      data={items}
       keyExtractor={({ id }) => id}
       renderRow={renderRow}
       header={

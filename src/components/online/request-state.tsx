@@ -20,7 +20,7 @@ export function RequestNotice({ remote }: { remote?: Remote<unknown> }): ReactNo
   const { apiUrl } = useDevice().network;
   const copy =
     remote?.data !== undefined && remote.fetchedAt
-      ? ` ${t('copy', { when: ago(remote.fetchedAt) })}`
+      ? ` ${t('savedCopy', { when: ago(remote.fetchedAt) })}`
       : '';
 
   if (!apiUrl) return <Notice kind="warning" text={failureText({ code: 'noServer' })} />;

@@ -1,4 +1,4 @@
-/** Calls for signing in and out, and for one's own account. */
+/** Calls for signing in, and for one's own account. */
 import type { Dispatch } from '@reduxjs/toolkit';
 
 import type { ChangeMe, Me, SignedIn } from '@/lib/api/account';
@@ -47,20 +47,8 @@ export const accountApi = api.injectEndpoints({
       },
       onQueryStarted: rememberAccount,
     }),
-    signOut: build.mutation<null, void>({
-      query: () => ({ method: 'POST', url: '/auth/signout' }),
-    }),
-    deleteAccount: build.mutation<null, { deletePosts: boolean }>({
-      query: (data) => ({ method: 'DELETE', url: '/account', data }),
-    }),
   }),
 });
 
-export const {
-  useMeQuery,
-  useChangeMeMutation,
-  useRequestCodeMutation,
-  useVerifyCodeMutation,
-  useSignOutMutation,
-  useDeleteAccountMutation,
-} = accountApi;
+export const { useMeQuery, useChangeMeMutation, useRequestCodeMutation, useVerifyCodeMutation } =
+  accountApi;

@@ -1,0 +1,1 @@
+export { CheersScreen as default } from '@/components/cheers/cheers-screen';

@@ -1,0 +1,14 @@
+import { getLocales } from 'expo-localization';
+
+import { type Language, pickLanguage } from '@/lib/words/define';
+import { savedSettings } from '@/stores/settings';
+import { readEntry, type Shelf } from '@/stores/storage/entries';
+
+/** The user's language, for a task that runs with no store. */
+export async function storedLanguage(shelf: Shelf): Promise<Language> {
+  const entry = await readEntry(shelf, 'settings', savedSettings);
+  const chosen = 'state' in entry ? entry.state.language : 'device';
+  return chosen === 'device'
+    ? pickLanguage(getLocales().map(({ languageTag }) => languageTag))
+    : chosen;
+}

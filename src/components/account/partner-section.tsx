@@ -1,0 +1,165 @@
+/** Linking with a partner: one enters the other's code, and the other accepts. */
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { ShareButtons } from '@/components/online/share-buttons';
+import { Button } from '@/components/ui/button';
+import { Card, Section } from '@/components/ui/card';
+import { FormText } from '@/components/ui/form';
+import { Row } from '@/components/ui/row';
+import { Notice } from '@/components/ui/states';
+import { Txt } from '@/components/ui/txt';
+import { useConfirm } from '@/hooks/use-confirm';
+import { useZodForm } from '@/hooks/use-form';
+import { useFailureText, useOnline, useSend } from '@/hooks/use-online';
+import { useWords } from '@/hooks/use-words';
+import type { Instant, Person } from '@/lib/api/common';
+import { linkSchema, type PartnerStatus } from '@/lib/api/partner';
+import { localDay } from '@/lib/dates/day';
+import { formatDotted } from '@/lib/dates/format';
+import { partnerWords } from '@/locales/partner';
+import { type PartnerStep, useChangePartnerMutation } from '@/stores/api/partner';
+
+const dayOf = (instant: Instant): string => formatDotted(localDay(new Date(instant)));
+
+function useStep(): (step: PartnerStep) => Promise<unknown> {
+  const send = useSend();
+  const [change] = useChangePartnerMutation();
+  return (step) => send(change(step));
+}
+
+function Linked({ partner: { displayName: name } }: { partner: Person }): ReactNode {
+  const t = useWords(partnerWords);
+  const confirm = useConfirm();
+  const take = useStep();
+
+  async function unlink(): Promise<void> {
+    const question = { title: t('unlink.title', { name }), message: t('unlink.message') };
+    if (await confirm({ ...question, confirm: t('unlink'), destructive: true }))
+      await take({ step: 'unlink' });
+  }
+
+  return (
+    <Card ruled>
+      <Row
+        icon="heart"
+        tone="love"
+        title={t('linked', { name })}
+        detail={t('cheer')}
+        onPress={() => router.dismissTo('/cheers')}
+      />
+      <Row icon="unlink-outline" title={t('unlink')} onPress={unlink} />
+    </Card>
+  );
+}
+
+function Incoming({ from: { uid, displayName: name } }: { from: Person }): ReactNode {
+  const t = useWords(partnerWords);
+  const take = useStep();
+  const disabled = !useOnline();
+  return (
+    <Card accent>
+      <Txt kind="prose">{t('incoming', { name })}</Txt>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          className="grow"
+          label={t('decline')}
+          disabled={disabled}
+          onPress={() => take({ step: 'decline', uid })}
+        />
+        <Button
+          className="grow"
+          kind="main"
+          label={t('confirm')}
+          disabled={disabled}
+          onPress={() => take({ step: 'confirm', uid })}
+        />
+      </View>
+    </Card>
+  );
+}
+
+function AskToLink(): ReactNode {
+  const t = useWords(partnerWords);
+  const failureText = useFailureText();
+  const online = useOnline();
+  const [change, { error }] = useChangePartnerMutation();
+  const { control, handleSubmit } = useZodForm(linkSchema, { code: '' });
+  const { isSubmitting } = useFormState({ control });
+  const submit = handleSubmit(({ code }) => change({ step: 'link', code }));
+  return (
+    <>
+      <FormText
+        control={control}
+        name="code"
+        problems={partnerWords}
+        label={t('theirCode')}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={() => void (isSubmitting || submit())}
+      />
+      {error && (
+        <Txt kind="caption" tone="danger" role="alert" className="-mt-1.5">
+          {failureText(error)}
+        </Txt>
+      )}
+      <Button label={t('ask')} busy={isSubmitting} disabled={!online} onPress={submit} />
+    </>
+  );
+}
+
+function Unlinked({ status }: { status: PartnerStatus }): ReactNode {
+  const t = useWords(partnerWords);
+  const take = useStep();
+  const { code, codeExpiresAt, incoming, outgoing } = status;
+  return (
+    <View className="gap-3">
+      {incoming.map((from) => (
+        <Incoming key={from.uid} from={from} />
+      ))}
+      {outgoing && (
+        <Notice
+          icon="hourglass-outline"
+          text={t('waiting', { day: dayOf(outgoing.expiresAt) })}
+          action={{ label: t('withdraw'), onPress: () => take({ step: 'unlink' }) }}
+        />
+      )}
+      <Card ruled>
+        <View className="gap-3 p-4">
+          <View className="gap-1">
+            <Txt kind="label">{t('ownCode')}</Txt>
+            <Txt
+              selectable
+              testID="link-code"
+              kind="hero"
+              size={34}
+              tone="accent"
+              style={{ letterSpacing: 5 }}>
+              {code}
+            </Txt>
+            <Txt kind="caption">{t('ownCode.hint', { day: dayOf(codeExpiresAt) })}</Txt>
+          </View>
+          <ShareButtons text={code} message={t('invitation', { code })} />
+        </View>
+        {!outgoing && (
+          <View className="gap-3 p-4">
+            <AskToLink />
+          </View>
+        )}
+      </Card>
+    </View>
+  );
+}
+
+export function PartnerSection({ status }: { status: PartnerStatus }): ReactNode {
+  const t = useWords(partnerWords);
+  return (
+    <Section title={t('title')}>
+      {status.partner ? <Linked partner={status.partner} /> : <Unlinked status={status} />}
+    </Section>
+  );
+}

@@ -1,0 +1,135 @@
+/** Signs in by a mailed code, and returns to the screen that asked for it. */
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { RequestNotice } from '@/components/online/request-state';
+import { Button } from '@/components/ui/button';
+import { FormText } from '@/components/ui/form';
+import { Screen } from '@/components/ui/screen';
+import { Empty } from '@/components/ui/states';
+import { Txt } from '@/components/ui/txt';
+import { notify } from '@/hooks/notify';
+import { useAccount } from '@/hooks/use-account';
+import { useZodForm } from '@/hooks/use-form';
+import { useSend } from '@/hooks/use-online';
+import { useLanguage, useWords } from '@/hooks/use-words';
+import { CODE_MINUTES, verifySchema } from '@/lib/api/account';
+import { signInWords } from '@/locales/sign-in';
+import { useRequestCodeMutation, useVerifyCodeMutation } from '@/stores/api/account';
+
+const emailStep = verifySchema.pick({ email: true });
+const codeStep = verifySchema.pick({ code: true });
+
+function useRequestCode(): (email: string) => Promise<boolean> {
+  const language = useLanguage();
+  const send = useSend();
+  const [requestCode] = useRequestCodeMutation();
+  return async (email) => Boolean(await send(requestCode({ email, language })));
+}
+
+function EmailStep({ email, onSent }: { email: string; onSent: (to: string) => void }): ReactNode {
+  const t = useWords(signInWords);
+  const requestCode = useRequestCode();
+  const { control, handleSubmit } = useZodForm(emailStep, { email });
+  const { isSubmitting } = useFormState({ control });
+  const submit = handleSubmit(
+    async (typed) => (await requestCode(typed.email)) && onSent(typed.email)
+  );
+
+  return (
+    <>
+      <Txt kind="prose">{t('intro')}</Txt>
+      <FormText
+        control={control}
+        name="email"
+        problems={signInWords}
+        label={t('email')}
+        placeholder="name@example.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={() => void (isSubmitting || submit())}
+      />
+      <Button kind="main" label={t('request')} busy={isSubmitting} onPress={submit} />
+      <View className="flex-row flex-wrap justify-center">
+        <Button kind="quiet" label={t('terms')} onPress={() => router.push('/terms')} />
+        <Button kind="quiet" label={t('privacy')} onPress={() => router.push('/privacy')} />
+      </View>
+    </>
+  );
+}
+
+function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
+  const t = useWords(signInWords);
+  const language = useLanguage();
+  const send = useSend();
+  const requestCode = useRequestCode();
+  const [verifyCode] = useVerifyCodeMutation();
+  const { control, handleSubmit, setError, reset } = useZodForm(codeStep, { code: '' });
+  const { isSubmitting } = useFormState({ control });
+
+  const submit = handleSubmit(async ({ code }) => {
+    const call = verifyCode({ email, code, language });
+    if ((await call).error?.code === 'wrongCode') return setError('code', { message: 'wrongCode' });
+    const sent = await send(call);
+    if (!sent) return;
+    notify(t('welcome', { name: sent.data.displayName }));
+    if (router.canGoBack()) router.back();
+    else router.replace('/account');
+  });
+
+  async function resend(): Promise<void> {
+    if (!(await requestCode(email))) return;
+    reset();
+    notify(t('resent'));
+  }
+
+  return (
+    <>
+      <Txt kind="prose">{t('sent', { email, minutes: CODE_MINUTES })}</Txt>
+      <FormText
+        control={control}
+        name="code"
+        problems={signInWords}
+        label={t('code')}
+        hint={t('code.hint')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={() => void (isSubmitting || submit())}
+      />
+      <Button kind="main" label={t('verify')} busy={isSubmitting} onPress={submit} />
+      <View className="flex-row flex-wrap justify-center">
+        <Button kind="quiet" label={t('resend')} onPress={resend} />
+        <Button kind="quiet" label={t('otherEmail')} onPress={onBack} />
+      </View>
+    </>
+  );
+}
+
+export function SignInScreen(): ReactNode {
+  const t = useWords(signInWords);
+  const me = useAccount();
+  const [{ email, sent }, setStep] = useState({ email: '', sent: false });
+  return (
+    <Screen title={t('title')}>
+      <RequestNotice />
+      {sent ? (
+        <CodeStep email={email} onBack={() => setStep({ email, sent: false })} />
+      ) : me ? (
+        <Empty
+          icon="person-outline"
+          title={t('already')}
+          message={me.email}
+          action={{ label: t('account'), onPress: () => router.replace('/account') }}
+        />
+      ) : (
+        <EmailStep email={email} onSent={(to) => setStep({ email: to, sent: true })} />
+      )}
+    </Screen>
+  );
+}

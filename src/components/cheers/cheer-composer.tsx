@@ -1,0 +1,96 @@
+/** Picks a sticker, takes a few words, and sends them to the linked partner. */
+import type { ReactNode } from 'react';
+import { useController, useFormState } from 'react-hook-form';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Card, Section } from '@/components/ui/card';
+import { FormText } from '@/components/ui/form';
+import { Tap } from '@/components/ui/tap';
+import { Txt } from '@/components/ui/txt';
+import { notify } from '@/hooks/notify';
+import { useDiscardGuard, useZodForm } from '@/hooks/use-form';
+import { useOnline, useSend } from '@/hooks/use-online';
+import { useWords } from '@/hooks/use-words';
+import { CHEER_MAX, newCheerSchema, STICKER_IDS, type StickerId } from '@/lib/api/cheers';
+import { cheerWords } from '@/locales/cheers';
+import { pushWords } from '@/locales/push';
+import { useSendCheerMutation } from '@/stores/api/cheers';
+
+import { Sticker } from './sticker';
+
+interface PickerProps {
+  value: StickerId;
+  onChange: (id: StickerId) => void;
+}
+
+function StickerPicker({ value, onChange }: PickerProps): ReactNode {
+  const t = useWords(cheerWords);
+  const names = useWords(pushWords);
+  const size = Math.min(Math.floor(useWindowDimensions().width / 4) - 26, 84);
+  return (
+    <View role="radiogroup" aria-label={t('sticker')} className="-m-1.5 mb-0 flex-row flex-wrap">
+      {STICKER_IDS.map((id) => (
+        <Tap
+          key={id}
+          role="radio"
+          aria-checked={id === value}
+          onPress={() => onChange(id)}
+          className={`w-1/4 items-center gap-1 border-2 py-1.5 ${id === value ? 'border-accent bg-page' : 'border-card'}`}>
+          <Sticker id={id} size={size} />
+          <Txt kind="tiny" tone={id === value ? 'accent' : 'faint'} className="text-center">
+            {names(id)}
+          </Txt>
+        </Tap>
+      ))}
+    </View>
+  );
+}
+
+export function CheerComposer({ name }: { name: string }): ReactNode {
+  const t = useWords(cheerWords);
+  const names = useWords(pushWords);
+  const online = useOnline();
+  const send = useSend();
+  const [sendCheer] = useSendCheerMutation();
+  const { control, handleSubmit, reset } = useZodForm(newCheerSchema, {
+    stickerId: 'heart',
+    text: '',
+  });
+  const { value: stickerId, onChange } = useController({ control, name: 'stickerId' }).field;
+  const { dirtyFields, isSubmitting } = useFormState({ control });
+  useDiscardGuard(Boolean(dirtyFields.text));
+
+  const submit = handleSubmit(async (cheer) => {
+    if (!(await send(sendCheer(cheer)))) return;
+    reset({ stickerId: cheer.stickerId, text: '' });
+    notify(t('sent', { name }));
+  });
+
+  return (
+    <Section title={t('to', { name })}>
+      <Card>
+        <StickerPicker value={stickerId} onChange={onChange} />
+        <FormText
+          control={control}
+          name="text"
+          optional
+          label={t('text')}
+          placeholder={names(stickerId)}
+          limit={CHEER_MAX}
+          readOnly={isSubmitting}
+          returnKeyType="send"
+          onSubmitEditing={() => void submit()}
+        />
+        <Button
+          kind="main"
+          icon="paper-plane-outline"
+          label={t('send')}
+          busy={isSubmitting}
+          disabled={!online}
+          onPress={submit}
+        />
+      </Card>
+    </Section>
+  );
+}

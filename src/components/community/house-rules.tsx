@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Txt } from '@/components/ui/txt';
+import { useFailureText } from '@/hooks/use-online';
+import { useWords } from '@/hooks/use-words';
+import { communityWords } from '@/locales/community';
+import { useChangeMeMutation } from '@/stores/api/account';
+
+const RULES = [
+  ['units', 'lock-closed-outline'],
+  ['respect', 'heart-outline'],
+  ['review', 'flag-outline'],
+] as const;
+
+/** The terms in brief, which a member accepts before writing for the first time. */
+export function HouseRules({ onLeave }: { onLeave?: () => void }): ReactNode {
+  const t = useWords(communityWords);
+  const failureText = useFailureText();
+  const [changeMe, { error }] = useChangeMeMutation();
+
+  function readTerms(): void {
+    onLeave?.();
+    router.push('/terms');
+  }
+
+  return (
+    <>
+      {RULES.map(([rule, icon]) => (
+        <View key={rule} className="flex-row gap-3">
+          <Icon name={icon} tone="accent" />
+          <Txt className="flex-1">{t(`terms.${rule}`)}</Txt>
+        </View>
+      ))}
+      {error && (
+        <Txt kind="caption" tone="danger" role="alert">
+          {failureText(error)}
+        </Txt>
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <Button className="grow" label={t('terms.read')} onPress={readTerms} />
+        <Button
+          className="grow"
+          kind="main"
+          label={t('terms.accept')}
+          onPress={() => changeMe({ termsAccepted: true })}
+        />
+      </View>
+    </>
+  );
+}

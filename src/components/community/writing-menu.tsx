@@ -1,0 +1,132 @@
+/** Deletes one's own post or comment, and reports or blocks over someone else's. */
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { Divider } from 'react-native-paper';
+
+import { Button, IconButton } from '@/components/ui/button';
+import { Choices } from '@/components/ui/choices';
+import { Dialog } from '@/components/ui/dialog';
+import { Field } from '@/components/ui/field';
+import { Notice } from '@/components/ui/states';
+import { notify } from '@/hooks/notify';
+import { useAccount } from '@/hooks/use-account';
+import { useConfirm } from '@/hooks/use-confirm';
+import { useFailureText, useSend } from '@/hooks/use-online';
+import { useWords } from '@/hooks/use-words';
+import { REPORT_REASONS, type ReportReason, type Target } from '@/lib/api/moderation';
+import type { Writing } from '@/lib/api/posts';
+import { commonWords } from '@/locales/common';
+import { communityWords } from '@/locales/community';
+import { useReportMutation, useSetBlockedMutation } from '@/stores/api/moderation';
+import { useDeleteWritingMutation } from '@/stores/api/posts';
+
+function ReportForm({ target, onSent }: { target: Target; onSent: () => void }): ReactNode {
+  const t = useWords(communityWords);
+  const failureText = useFailureText();
+  const [report, { error }] = useReportMutation();
+  const [reason, setReason] = useState<ReportReason>();
+
+  async function submit(): Promise<void> {
+    if (!reason || (await report({ ...target, reason })).error) return;
+    onSent();
+    notify(t('reported'));
+  }
+
+  return (
+    <>
+      <Field label={t('report.why')}>
+        <Choices
+          label={t('report.why')}
+          options={REPORT_REASONS.map((value) => ({ value, label: t(`reason.${value}`) }))}
+          value={reason}
+          onChange={setReason}
+        />
+      </Field>
+      {error && <Notice kind="error" text={failureText(error)} />}
+      <Button
+        kind="main"
+        icon="flag-outline"
+        label={t('report.send')}
+        disabled={!reason}
+        onPress={submit}
+      />
+    </>
+  );
+}
+
+interface WritingMenuProps {
+  kind: Target['kind'];
+  writing: Writing;
+  /** The author, as shown. */
+  name: string;
+  /** Called once the reader can no longer see it. */
+  onGone?: () => void;
+}
+
+export function WritingMenu({ kind, writing, name, onGone }: WritingMenuProps): ReactNode {
+  const t = useWords(communityWords);
+  const common = useWords(commonWords);
+  const me = useAccount();
+  const confirm = useConfirm();
+  const send = useSend();
+  const [deleteWriting] = useDeleteWritingMutation();
+  const [setBlocked] = useSetBlockedMutation();
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  const target = { kind, targetId: writing.id };
+  const { authorUid } = writing;
+
+  async function remove(): Promise<void> {
+    const question = { title: t(`delete.${kind}`), message: t('delete.message') };
+    const agreed = await confirm({ ...question, confirm: common('delete'), destructive: true });
+    if (!agreed || !(await send(deleteWriting(target)))) return;
+    notify(common('deleted'));
+    onGone?.();
+  }
+
+  async function block(uid: string): Promise<void> {
+    close();
+    const question = { title: t('block', { name }), message: t('block.message') };
+    const agreed = await confirm({ ...question, confirm: t('block.confirm'), destructive: true });
+    if (!agreed || !(await send(setBlocked({ uid, blocked: true })))) return;
+    notify(t('blocked', { name }));
+    onGone?.();
+  }
+
+  if (me && authorUid === me.uid) {
+    return (
+      <IconButton
+        icon="trash-outline"
+        tone="faint"
+        label={`${common('delete')}: ${t(kind)}`}
+        onPress={remove}
+      />
+    );
+  }
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        tone="faint"
+        label={t(`menu.${kind}`, { name })}
+        onPress={() => (me ? setOpen(true) : router.push('/sign-in'))}
+      />
+      {open && (
+        <Dialog title={t('report.title')} onClose={close}>
+          <ReportForm target={target} onSent={close} />
+          {authorUid ? (
+            <>
+              <Divider bold />
+              <Button
+                kind="danger"
+                icon="ban-outline"
+                label={t('block', { name })}
+                onPress={() => block(authorUid)}
+              />
+            </>
+          ) : null}
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+
+import type { BackgroundTasks } from './types';
+
+/** The least that Android allows. iOS takes it as a hint, and may wait for hours. */
+const INTERVAL_MINUTES = 15;
+
+export const backgroundTasks: BackgroundTasks | null = {
+  repeat(name, job) {
+    defineTask(name, async () =>
+      (await job()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed
+    );
+    void registerTaskAsync(name, { minimumInterval: INTERVAL_MINUTES });
+  },
+};

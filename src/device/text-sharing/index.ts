@@ -1,0 +1,10 @@
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
+import { Share } from 'react-native';
+
+import type { TextSharing } from './types';
+
+export const textSharing: TextSharing = {
+  copy: (text) => setStringAsync(text),
+  paste: () => getStringAsync(),
+  share: (message) => Share.share({ message }),
+};

@@ -1,0 +1,11 @@
+import type { Inbox } from '@/lib/api/cheers';
+import { useInboxInfiniteQuery } from '@/stores/api/cheers';
+
+import { useAccount } from './use-account';
+import { type Pages, usePages } from './use-remote';
+
+/** The cheers received, newest first. Nothing is fetched while signed out. */
+export function useInbox(): Pages<Inbox> {
+  const skip = !useAccount();
+  return usePages(useInboxInfiniteQuery(undefined, { skip }), 'inbox');
+}

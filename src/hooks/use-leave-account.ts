@@ -1,0 +1,65 @@
+/** The two ways out of an account. Both end the session here and drop what was kept for it. */
+import type { Failure } from '@/lib/online/failure';
+import { accountWords } from '@/locales/account';
+import { signedOut } from '@/stores/account';
+import { callApi } from '@/stores/api/call';
+import { draftCleared } from '@/stores/draft';
+
+import { notify, notifyError } from './notify';
+import { useDevice } from './use-device';
+import { useAppStore } from './use-store';
+import { useWords } from './use-words';
+
+export interface Deletion {
+  deletePosts: boolean;
+  wipeDevice: boolean;
+}
+
+interface WaysOut {
+  /** Works offline too: the token is then destroyed without the server hearing of it. */
+  signOut(): Promise<void>;
+  deleteAccount(choices: Deletion): Promise<Failure | undefined>;
+}
+
+// These go past RTK Query, which aborts its calls the moment the server's push ends the session.
+export function useLeaveAccount(): WaysOut {
+  const t = useWords(accountWords);
+  const device = useDevice();
+  const { dispatch, keeper } = useAppStore();
+
+  async function forget(): Promise<void> {
+    await device.session.clear();
+    dispatch(signedOut());
+    dispatch(draftCleared());
+  }
+
+  async function wipe(): Promise<boolean> {
+    if (await keeper.wipe()) return false;
+    await Promise.all((await device.media.list()).map(({ name }) => device.media.remove(name)));
+    return true;
+  }
+
+  return {
+    async signOut() {
+      await callApi(device, { method: 'POST', url: '/auth/signout' });
+      await forget();
+      notify(t('signedOut'));
+    },
+
+    async deleteAccount({ deletePosts, wipeDevice }) {
+      const { error } = await callApi(
+        device,
+        { method: 'DELETE', url: '/account', data: { deletePosts } },
+        () => {
+          dispatch(signedOut());
+          notifyError(t('delete.unsure'));
+        }
+      );
+      if (error) return error;
+      await forget();
+      if (!wipeDevice || (await wipe().catch(() => false))) notify(t('deleted'));
+      else notifyError(t('delete.notWiped'));
+      return undefined;
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import { defineWords } from '@/lib/words/define';
+
+export const accountWords = defineWords('account', {
+  ko: {
+    title: '계정',
+    signIn: '응원, 이야기 쓰기, 가족 링크에 계정을 써요. 계산기와 노트는 계정 없이도 그대로예요.',
+    howToDelete:
+      '계정을 삭제하려면 먼저 그 계정으로 로그인해 주세요. 이 화면에서 바로 삭제할 수 있어요.',
+    me: '내 정보',
+    name: '이름',
+    'name.hint': '이야기와 응원에서 다른 사람에게 보여요.',
+    rename: '이름 바꾸기',
+    points: '포인트',
+    operator: '운영자 화면',
+    suspended: '이용이 정지되어 글과 응원을 보낼 수 없어요. 앱 정보의 연락처로 문의해 주세요.',
+    blocked: '차단한 사람',
+    'blocked.none': '차단한 사람이 없어요',
+    unblock: '차단 풀기',
+    terms: '이용 약관',
+    privacy: '개인정보 처리방침',
+    signOut: '로그아웃',
+    'signOut.title': '로그아웃할까요?',
+    'signOut.message':
+      '날짜와 노트는 이 기기에 그대로 남아요. 쓰다 만 글은 지워지고, 가족 링크는 다시 로그인할 때까지 바뀌지 않아요.',
+    signedOut: '로그아웃했어요',
+    delete: '계정 삭제',
+    'delete.title': '계정을 삭제할까요?',
+    'delete.message':
+      '이메일, 포인트, 응원, 연결, 가족 링크, 올린 사진이 지워지고 되돌릴 수 없어요. 글과 댓글은 이름 없이 남아요.',
+    'delete.posts': '내 글과 댓글도 삭제',
+    'delete.wipe': '이 기기의 기록도 모두 지우기',
+    'delete.wipe.detail': '복무 정보, 일정, 노트, 녹음, 사진',
+    'delete.confirm': '영구 삭제',
+    'delete.unsure': '로그인이 풀려 삭제됐는지 확인하지 못했어요. 다시 로그인해서 삭제해 주세요.',
+    'delete.notWiped':
+      '계정은 삭제했지만 이 기기의 기록을 다 지우지 못했어요. 앱을 삭제하면 지워져요.',
+    deleted: '계정을 삭제했어요',
+  },
+  en: {
+    title: 'Account',
+    signIn:
+      'An account is for cheers, posting and the family link. The countdown and notes work without one.',
+    howToDelete:
+      'To delete an account, sign in to it first. You can then delete it on this screen.',
+    me: 'You',
+    name: 'Name',
+    'name.hint': 'Others see it on your posts and cheers.',
+    rename: 'Change name',
+    points: 'Points',
+    operator: 'Operator tools',
+    suspended:
+      'This account is suspended and cannot post or send cheers. The contact is under About.',
+    blocked: 'Blocked people',
+    'blocked.none': 'You have not blocked anyone',
+    unblock: 'Unblock',
+    terms: 'Terms of use',
+    privacy: 'Privacy policy',
+    signOut: 'Sign out',
+    'signOut.title': 'Sign out?',
+    'signOut.message':
+      'Your dates and notes stay on this device. An unsent post is discarded, and your family link stops updating until you sign in again.',
+    signedOut: 'Signed out',
+    delete: 'Delete account',
+    'delete.title': 'Delete your account?',
+    'delete.message':
+      'Your email, points, cheers, partner link, family link and uploaded photos are erased for good. Posts and comments stay without your name.',
+    'delete.posts': 'Delete my posts and comments too',
+    'delete.wipe': 'Erase everything on this device too',
+    'delete.wipe.detail': 'Soldiers, events, notes, recordings and photos',
+    'delete.confirm': 'Delete for good',
+    'delete.unsure':
+      'You were signed out before the deletion was confirmed. Sign in and delete again.',
+    'delete.notWiped':
+      'The account is deleted, but this device could not be fully erased. Removing the app erases it.',
+    deleted: 'Your account is deleted',
+  },
+});

@@ -1,0 +1,46 @@
+import { defineWords } from '@/lib/words/define';
+
+export const partnerWords = defineWords('partner', {
+  ko: {
+    title: '짝꿍 연결',
+    title_parent: '자녀 연결',
+    linked: '{{name}} 님과 연결됐어요',
+    cheer: '응원 보내기',
+    unlink: '연결 끊기',
+    'unlink.title': '{{name}} 님과 연결을 끊을까요?',
+    'unlink.message': '서로 응원을 보낼 수 없게 돼요. 다시 연결하려면 새 코드가 필요해요.',
+    ownCode: '내 연결 코드',
+    'ownCode.hint':
+      '한 사람이 상대의 코드를 입력하고, 상대가 수락하면 연결돼요. 이 코드는 {{day}}까지 쓸 수 있어요.',
+    invitation: '마중에서 연결해요. 더보기 › 계정에 이 코드를 입력해 주세요: {{code}}',
+    theirCode: '상대의 코드',
+    ask: '연결 요청',
+    badLinkCode: '코드는 영문과 숫자 여섯 글자예요.',
+    waiting: '요청을 보냈어요. 상대가 {{day}}까지 수락하면 연결돼요.',
+    withdraw: '요청 취소',
+    incoming: '{{name}} 님이 연결을 요청했어요',
+    confirm: '수락',
+    decline: '거절',
+  },
+  en: {
+    title: 'Your partner',
+    title_parent: 'Your child',
+    linked: 'Linked with {{name}}',
+    cheer: 'Send a cheer',
+    unlink: 'Unlink',
+    'unlink.title': 'Unlink from {{name}}?',
+    'unlink.message': 'Neither of you can send cheers then. Linking again takes a new code.',
+    ownCode: 'Your link code',
+    'ownCode.hint':
+      'One of you enters the other’s code, and the other accepts. This code works until {{day}}.',
+    invitation: 'Link with me on Majung. Enter this code under More › Account: {{code}}',
+    theirCode: 'Their code',
+    ask: 'Ask to link',
+    badLinkCode: 'A code has six letters and digits.',
+    waiting: 'Request sent. They can accept it until {{day}}.',
+    withdraw: 'Withdraw',
+    incoming: '{{name}} asks to link with you',
+    confirm: 'Accept',
+    decline: 'Decline',
+  },
+});

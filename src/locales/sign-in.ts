@@ -1,0 +1,48 @@
+import { defineWords } from '@/lib/words/define';
+
+export const signInWords = defineWords('signIn', {
+  ko: {
+    title: '로그인',
+    intro:
+      '비밀번호는 없어요. 이메일로 여섯 자리 코드를 보내 드려요. 처음이라면 계정이 바로 만들어져요.',
+    email: '이메일',
+    badEmail: '이메일 주소를 확인해 주세요. 예: name@example.com',
+    request: '코드 받기',
+    terms: '이용 약관',
+    privacy: '개인정보 처리방침',
+    sent: '{{email}} 주소로 코드를 보냈어요. {{minutes}}분 안에 입력해 주세요.',
+    code: '여섯 자리 코드',
+    'code.hint': '메일이 보이지 않으면 스팸함도 확인해 주세요.',
+    badSignInCode: '메일에 적힌 숫자 여섯 자리를 입력해 주세요.',
+    wrongCode: '코드가 틀렸거나 만료됐어요. 가장 최근 메일을 확인해 주세요.',
+    verify: '로그인',
+    resend: '코드 다시 받기',
+    resent: '새 코드를 보냈어요',
+    otherEmail: '이메일 바꾸기',
+    welcome: '{{name}} 님, 반가워요',
+    already: '이미 로그인되어 있어요',
+    account: '계정 보기',
+  },
+  en: {
+    title: 'Sign in',
+    intro:
+      'There is no password. We mail you a six-digit code, and make your account if it is your first time.',
+    email: 'Email',
+    badEmail: 'Check the address. It should look like name@example.com.',
+    request: 'Send me a code',
+    terms: 'Terms of use',
+    privacy: 'Privacy policy',
+    sent: 'We sent a code to {{email}}. Enter it within {{minutes}} minutes.',
+    code: 'Six-digit code',
+    'code.hint': 'No mail? Look in your spam folder too.',
+    badSignInCode: 'Enter the six digits from the mail.',
+    wrongCode: 'That code is wrong or has expired. Check the newest mail.',
+    verify: 'Sign in',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way',
+    otherEmail: 'Change email',
+    welcome: 'Welcome, {{name}}',
+    already: 'You are already signed in',
+    account: 'See your account',
+  },
+});

@@ -1,0 +1,48 @@
+/** Calls for the community's posts and comments. */
+import type { Page } from '@/lib/api/common';
+import type { Target } from '@/lib/api/moderation';
+import type { Comment, NewPost, Post, Rewarded, Thread } from '@/lib/api/posts';
+
+import { api, BY_CURSOR } from './client';
+
+const AFTER_WRITING = ['Posts', 'Me', 'Points'] as const;
+
+const postsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    feed: build.infiniteQuery<Page<Post>, void, string | null>({
+      infiniteQueryOptions: BY_CURSOR,
+      query: ({ pageParam: cursor }) => ({ url: '/posts', params: { cursor } }),
+      providesTags: ['Posts'],
+    }),
+    thread: build.infiniteQuery<Page<Comment> & { post: Post }, string, string | null>({
+      infiniteQueryOptions: BY_CURSOR,
+      query: ({ queryArg: id, pageParam: cursor }) => ({ url: `/posts/${id}`, params: { cursor } }),
+      transformResponse: ({ post, comments }: Thread) => ({ post, ...comments }),
+      providesTags: ['Posts'],
+    }),
+    writePost: build.mutation<Rewarded<Post>, NewPost & { key: string }>({
+      query: ({ key, ...data }) => ({ method: 'POST', url: '/posts', data, key }),
+      invalidatesTags: (post) => (post ? AFTER_WRITING : []),
+    }),
+    writeComment: build.mutation<Rewarded<Comment>, { postId: string; text: string }>({
+      query: ({ postId, text }) => ({
+        method: 'POST',
+        url: `/posts/${postId}/comments`,
+        data: { text },
+      }),
+      invalidatesTags: (comment) => (comment ? AFTER_WRITING : []),
+    }),
+    deleteWriting: build.mutation<null, Target>({
+      query: ({ kind, targetId }) => ({ method: 'DELETE', url: `/${kind}s/${targetId}` }),
+      invalidatesTags: ['Posts'],
+    }),
+  }),
+});
+
+export const {
+  useFeedInfiniteQuery,
+  useThreadInfiniteQuery,
+  useWritePostMutation,
+  useWriteCommentMutation,
+  useDeleteWritingMutation,
+} = postsApi;
