@@ -1,7 +1,11 @@
 /** The real device services. Only an entry point imports this value; the app is handed it. */
+import { audio } from './audio';
+import { backgroundTasks } from './background-tasks';
+import { cipher } from './cipher';
 import { desktop } from './desktop';
 import { documents } from './documents';
 import { gallery } from './gallery';
+import { homeWidgets } from './home-widgets';
 import { links } from './links';
 import { location } from './location';
 import { media } from './media';
@@ -11,13 +15,18 @@ import { pictures } from './pictures';
 import { push } from './push';
 import { session } from './session';
 import { storage } from './storage';
+import { textSharing } from './text-sharing';
 import { unlock } from './unlock';
 import { vault } from './vault';
 
 export const device = {
+  audio,
+  backgroundTasks,
+  cipher,
   desktop,
   documents,
   gallery,
+  homeWidgets,
   links,
   location,
   media,
@@ -27,6 +36,7 @@ export const device = {
   push,
   session,
   storage,
+  textSharing,
   unlock,
   vault,
 };

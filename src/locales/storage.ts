@@ -38,6 +38,7 @@ export const storageWords = defineWords('storage', {
     'part.family': '가족 링크',
     'part.account': '계정',
     'part.cache': '받아 둔 글',
+    'part.draft': '쓰던 글',
   },
   en: {
     title: 'Saved data could not be read',
@@ -75,5 +76,6 @@ export const storageWords = defineWords('storage', {
     'part.family': 'Family link',
     'part.account': 'Account',
     'part.cache': 'Downloaded posts',
+    'part.draft': 'Unsent post',
   },
 });

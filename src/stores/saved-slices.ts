@@ -4,6 +4,7 @@ import { savedAppearance } from './appearance';
 import { savedCache } from './cache';
 import { savedCalls } from './calls';
 import { savedCycle } from './cycle';
+import { savedDraft } from './draft';
 import { savedEvents } from './events';
 import { savedGames } from './games';
 import { savedLeave } from './leave';
@@ -13,6 +14,7 @@ import type { SavedSlice } from './saved-slice';
 import { savedSavings } from './savings';
 import { savedSettings } from './settings';
 import { savedSoldiers } from './soldiers';
+import { savedWidgets } from './widgets';
 
 export const SAVED_SLICES = {
   soldiers: savedSoldiers,
@@ -21,6 +23,7 @@ export const SAVED_SLICES = {
   cache: savedCache,
   calls: savedCalls,
   cycle: savedCycle,
+  draft: savedDraft,
   events: savedEvents,
   games: savedGames,
   leave: savedLeave,
@@ -28,6 +31,7 @@ export const SAVED_SLICES = {
   reminders: savedReminders,
   savings: savedSavings,
   settings: savedSettings,
+  widgets: savedWidgets,
 };
 
 export type SliceName = keyof typeof SAVED_SLICES;

@@ -5,15 +5,13 @@ import { type PersistedState, persistReducer, persistStore } from 'redux-persist
 import type { Device } from '@/device';
 
 import { api, apiMiddleware } from './api/client';
-import type { SavedSlice } from './saved-slice';
-import { SAVED_SLICES, type SavedState } from './saved-slices';
+import type { SavedState } from './saved-slices';
+import { SLICE_TABLE } from './slice-table';
 import { createKeeper, type Keeper } from './storage/keeper';
 import { replaceable, storageStatus } from './storage/status';
 
-const slices = SAVED_SLICES as Record<string, unknown> as Record<string, SavedSlice<unknown>>;
-
 const savedReducers = Object.fromEntries(
-  Object.entries(slices).map(([name, slice]) => [name, replaceable(name, slice)])
+  Object.entries(SLICE_TABLE).map(([name, slice]) => [name, replaceable(name, slice)])
 ) as ReducersMapObject<SavedState>;
 
 const rootReducer = combineReducers({
@@ -23,7 +21,7 @@ const rootReducer = combineReducers({
 });
 
 export function createAppStore(device: Device) {
-  const keeper: Keeper = createKeeper(device, slices, {
+  const keeper: Keeper = createKeeper(device, SLICE_TABLE, {
     getState: () => ({ ...store.getState() }),
     dispatch: (action) => store.dispatch(action),
   });
@@ -33,7 +31,7 @@ export function createAppStore(device: Device) {
   const reducer = persistReducer(
     {
       key: 'majung',
-      whitelist: Object.keys(slices),
+      whitelist: Object.keys(SLICE_TABLE),
       timeout: 0,
       serialize: false,
       getStoredState: () => keeper.open() as Promise<unknown> as Promise<PersistedState>,

@@ -1,6 +1,10 @@
+import { fakeAudio } from './audio';
+import { fakeBackgroundTasks } from './background-tasks';
+import { fakeCipher } from './cipher';
 import { fakeDesktop } from './desktop';
 import { fakeDocuments } from './documents';
 import { fakeGallery } from './gallery';
+import { fakeHomeWidgets } from './home-widgets';
 import { fakeLinks } from './links';
 import { fakeLocation } from './location';
 import { fakeMedia } from './media';
@@ -10,14 +14,19 @@ import { fakePictures } from './pictures';
 import { fakePush } from './push';
 import { fakeSession } from './session';
 import { fakeStorage } from './storage';
+import { fakeTextSharing } from './text-sharing';
 import { fakeUnlock } from './unlock';
 import { fakeVault } from './vault';
 
 export function fakeDevice(own = {}) {
   return {
+    audio: fakeAudio(),
+    backgroundTasks: fakeBackgroundTasks(),
+    cipher: fakeCipher(),
     desktop: fakeDesktop(),
     documents: fakeDocuments(),
     gallery: fakeGallery(),
+    homeWidgets: fakeHomeWidgets(),
     links: fakeLinks(),
     location: fakeLocation(),
     media: fakeMedia(),
@@ -27,6 +36,7 @@ export function fakeDevice(own = {}) {
     push: fakePush(),
     session: fakeSession(),
     storage: fakeStorage(),
+    textSharing: fakeTextSharing(),
     unlock: fakeUnlock(),
     vault: fakeVault(),
     ...own,

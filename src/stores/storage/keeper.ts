@@ -6,7 +6,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { currentKey, nextKey, setAsideKeys, sliceOfKey } from '@/lib/saved/keys';
 
-import type { SavedSlice } from '../saved-slice';
+import type { Slices, States } from '../slice-table';
 import {
   emptyState,
   type Entry,
@@ -27,7 +27,6 @@ import {
   type WriteProblem,
 } from './status';
 
-type States = Record<string, unknown>;
 /** `null` when all went well. */
 type Outcome = Promise<WriteProblem | null>;
 
@@ -55,7 +54,7 @@ export const SLOW_READ_MS = 3000;
 
 export function createKeeper(
   shelf: Shelf,
-  slices: Record<string, SavedSlice<unknown>>,
+  slices: Slices,
   store: { getState(): States; dispatch(action: UnknownAction): unknown }
 ): Keeper {
   const { storage } = shelf;
