@@ -1,6 +1,7 @@
 /** A leave, visit, pass or event of the user's own, as it is stored and shared. */
 import { z } from 'zod';
 
+import type { Day } from '../dates/day';
 import { daySchema } from '../dates/schema';
 import { LEAVE_KINDS } from '../leave/grant';
 import { optionalText } from '../text/fields';
@@ -42,3 +43,8 @@ export const eventSchema = sharedEventSchema.safeExtend({
 
 export type SharedEvent = z.infer<typeof sharedEventSchema>;
 export type ScheduleEvent = z.infer<typeof eventSchema>;
+
+/** A leave that has begun took place, whether or not anyone marked it as confirmed. */
+export function isTentative(leave: Pick<SharedEvent, 'start' | 'confirmed'>, today: Day): boolean {
+  return !leave.confirmed && leave.start > today;
+}

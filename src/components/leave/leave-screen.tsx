@@ -1,0 +1,116 @@
+/** The leave balance, over the grants and the leave that it is made of. */
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { BesideList } from '@/components/timeline/beside-list';
+import { EntryRow } from '@/components/timeline/entry-row';
+import { Button } from '@/components/ui/button';
+import { Choices } from '@/components/ui/choices';
+import { RuledList } from '@/components/ui/ruled-list';
+import { Screen } from '@/components/ui/screen';
+import { Empty, Notice } from '@/components/ui/states';
+import { useLeave } from '@/hooks/use-leave';
+import { useSoldier } from '@/hooks/use-soldier';
+import { useToday } from '@/hooks/use-today';
+import { useWords } from '@/hooks/use-words';
+import { daysDrawn, leaveBalance } from '@/lib/leave/balance';
+import { type Grant, LEAVE_KINDS } from '@/lib/leave/grant';
+import { usualGrantId, usualRegularDays } from '@/lib/leave/usual';
+import type { ScheduleEvent } from '@/lib/schedule/event';
+import { commonWords } from '@/locales/common';
+import { leaveWords } from '@/locales/leave';
+
+import { BalanceTable } from './balance-table';
+import { GrantRow } from './grant-row';
+import { LeaveSummary } from './leave-summary';
+import { Overdrawn } from './overdrawn';
+
+const LISTS = {
+  grants: { form: '/grant', add: 'addGrant', empty: 'noGrants' },
+  leaves: { form: '/event', add: 'addLeave', empty: 'noLeaves' },
+} as const;
+type ListName = keyof typeof LISTS;
+
+export function LeaveScreen(): ReactNode {
+  const t = useWords(leaveWords);
+  const common = useWords(commonWords);
+  const today = useToday();
+  const serving = useSoldier();
+  const { soldier, plan } = serving;
+  const own = !soldier.followedToken;
+  const { grants, leaves } = useLeave(serving);
+  const balance = leaveBalance(grants, leaves, today);
+  const [chosen, setChosen] = useState<ListName>('grants');
+  const list = own ? chosen : 'leaves';
+  const { form, add, empty } = LISTS[list];
+
+  function renderRow(row: Grant | ScheduleEvent): ReactNode {
+    if ('kind' in row) {
+      const assumed = row.id === usualGrantId(soldier.id) && row.days === usualRegularDays(plan);
+      const unspent = balance.unspent.get(row.id) ?? 0;
+      return <GrantRow grant={row} {...{ unspent, assumed, today }} />;
+    }
+    const draws = LEAVE_KINDS.filter((kind) => own && daysDrawn(row, kind) > 0);
+    const note = draws.map((kind) => `${t(kind)} ${daysDrawn(row, kind)}`).join(' + ');
+    return <EntryRow entry={row} {...{ serving, today, note }} />;
+  }
+
+  const left = own && grants.length ? balance.total.left : undefined;
+  const summary = (
+    <>
+      <LeaveSummary {...{ plan, leaves, left, today }} />
+      {own && <Overdrawn balance={balance} kinds={LEAVE_KINDS} advice={t('shortAdvice')} />}
+      {own ? (
+        <BalanceTable balance={balance} />
+      ) : (
+        <Notice icon="link-outline" text={t('followed')} />
+      )}
+    </>
+  );
+  const tabs = own && (
+    <Choices
+      tabs
+      fill
+      label={t('lists')}
+      options={(['grants', 'leaves'] as const).map((value) => ({ value, label: t(value) }))}
+      value={list}
+      onChange={setChosen}
+    />
+  );
+  const addButton = own && (
+    <Button
+      kind="main"
+      icon="add"
+      label={common('add')}
+      spoken={t(add)}
+      onPress={() => router.push(form)}
+    />
+  );
+
+  return (
+    <Screen wide scroll={false} title={t('title')} actions={addButton}>
+      <BesideList lead={summary}>
+        {(above) => (
+          <RuledList<Grant | ScheduleEvent>
+            data={{ grants, leaves }[list]}
+            keyExtractor={({ id }) => id}
+            renderRow={renderRow}
+            header={
+              <>
+                {above}
+                {tabs}
+              </>
+            }
+            empty={
+              <Empty
+                icon="ticket-outline"
+                title={t(empty)}
+                message={own ? t(`${empty}Detail`) : undefined}
+              />
+            }
+          />
+        )}
+      </BesideList>
+    </Screen>
+  );
+}

@@ -1,0 +1,142 @@
+/** Turns reminders on, chooses them, and shows the next few as they will read. */
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Aside, Card, Section } from '@/components/ui/card';
+import { CheckRow, Row, SwitchRow } from '@/components/ui/row';
+import { Screen } from '@/components/ui/screen';
+import { Select } from '@/components/ui/select';
+import { Empty, Notice } from '@/components/ui/states';
+import { useDevice } from '@/hooks/use-device';
+import { useReminders } from '@/hooks/use-reminders';
+import { useLocalToday } from '@/hooks/use-today';
+import { useLanguage, useWords } from '@/hooks/use-words';
+import { localDay } from '@/lib/dates/day';
+import { formatDay } from '@/lib/dates/format';
+import { LEAD_DAYS, TOPICS } from '@/lib/reminders/choices';
+import { commonWords } from '@/locales/common';
+import { remindersWords } from '@/locales/reminders';
+
+const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+
+interface ChecklistProps<Value> {
+  title: string;
+  all: readonly Value[];
+  chosen: readonly Value[];
+  nameOf: (value: Value) => string;
+  onChange: (chosen: Value[]) => unknown;
+}
+
+function Checklist<Value extends string | number>({
+  title,
+  all,
+  chosen,
+  nameOf,
+  onChange,
+}: ChecklistProps<Value>): ReactNode {
+  return (
+    <Section title={title}>
+      <Card ruled>
+        {all.map((value) => (
+          <CheckRow
+            key={value}
+            title={nameOf(value)}
+            value={chosen.includes(value)}
+            onChange={(on) =>
+              onChange(all.filter((each) => (each === value ? on : chosen.includes(each))))
+            }
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function ReminderSettings(): ReactNode {
+  const t = useWords(remindersWords);
+  const common = useWords(commonWords);
+  const language = useLanguage();
+  const today = useLocalToday();
+  const { openSettings } = useDevice().links;
+  const { on, blocked, choices, next, turn, change } = useReminders();
+  const hourName = (hour: number): string => t(hour < 12 ? 'am' : 'pm', { hour: hour % 12 || 12 });
+
+  return (
+    <>
+      <Card ruled>
+        <SwitchRow title={t('switch')} detail={t('switchDetail')} value={on} onChange={turn} />
+      </Card>
+      {blocked && (
+        <Notice
+          kind="warning"
+          text={t('blocked')}
+          action={
+            openSettings ? { label: common('openSettings'), onPress: openSettings } : undefined
+          }
+        />
+      )}
+      {on ? (
+        <>
+          <Checklist
+            title={t('topics')}
+            all={TOPICS}
+            chosen={choices.topics}
+            nameOf={(topic) => t(`topic.${topic}`)}
+            onChange={(topics) => change({ topics })}
+          />
+          <Checklist
+            title={t('leads')}
+            all={LEAD_DAYS}
+            chosen={choices.leadDays}
+            nameOf={(days) => t(`lead.${days}`)}
+            onChange={(leadDays) => change({ leadDays })}
+          />
+          <Select
+            label={t('hour')}
+            hint={t('hourHint')}
+            options={HOURS.map((hour) => ({ value: String(hour), label: hourName(hour) }))}
+            value={String(choices.hour)}
+            onChange={(hour) => change({ hour: Number(hour) })}
+          />
+          <Section title={t('next')}>
+            {next.length ? (
+              <Card ruled>
+                {next.map(({ id, title, at }) => (
+                  <Row
+                    key={id}
+                    icon="notifications-outline"
+                    title={title}
+                    detail={`${formatDay(localDay(at), language, today)} · ${hourName(choices.hour)}`}
+                  />
+                ))}
+              </Card>
+            ) : (
+              <Empty title={t('none')} message={t('noneDetail')} />
+            )}
+          </Section>
+        </>
+      ) : (
+        <Aside>{t('intro')}</Aside>
+      )}
+    </>
+  );
+}
+
+export function RemindersScreen(): ReactNode {
+  const t = useWords(remindersWords);
+  const { canSchedule } = useDevice().notifications;
+  return (
+    <Screen title={t('title')}>
+      {canSchedule ? (
+        <ReminderSettings />
+      ) : (
+        <Empty
+          icon="notifications-off-outline"
+          title={t('browser')}
+          message={t('browserDetail')}
+          action={{ label: t('backup'), onPress: () => router.push('/backup') }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+/** An entry in a list. An event is deleted by a swipe, the Delete key or a screen reader's action. */
+import { type ReactNode, useState } from 'react';
+import { Animated, Platform, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { Icon } from '@/components/ui/icon';
+import { Txt } from '@/components/ui/txt';
+import { useDeleteEvent } from '@/hooks/use-events';
+import { useWords } from '@/hooks/use-words';
+import { isEvent } from '@/lib/schedule/entry';
+import type { ScheduleEvent } from '@/lib/schedule/event';
+import { commonWords } from '@/locales/common';
+
+import { type EntryProps, EntryRow } from './entry-row';
+
+const STARTS_AT = 14;
+const DELETES_AT = 112;
+const inBrowser = Platform.OS === 'web';
+
+function EventRow({ entry, ...row }: EntryProps & { entry: ScheduleEvent }): ReactNode {
+  const t = useWords(commonWords);
+  const deleteEvent = useDeleteEvent();
+  const [shift] = useState(() => new Animated.Value(0));
+  const [swipe, setSwipe] = useState<'near' | 'far'>();
+  const remove = (): Promise<boolean> => deleteEvent(entry);
+
+  const pan = Gesture.Pan()
+    .withTestId(`swipe:${entry.id}`)
+    .runOnJS(true)
+    .activeOffsetX(-STARTS_AT)
+    .failOffsetY([-STARTS_AT, STARTS_AT])
+    .onUpdate(({ translationX }) => {
+      shift.setValue(Math.min(translationX, 0));
+      setSwipe(translationX < -DELETES_AT ? 'far' : 'near');
+    })
+    .onEnd(async ({ translationX }, released) => {
+      if (released && translationX < -DELETES_AT) await remove();
+      const back = { toValue: 0, duration: 140, useNativeDriver: !inBrowser };
+      Animated.timing(shift, back).start(() => setSwipe(undefined));
+    });
+
+  const deleteKey = inBrowser && {
+    'aria-keyshortcuts': 'Delete',
+    onKeyUp: ({ key }: KeyboardEvent) => ['Delete', 'Backspace'].includes(key) && remove(),
+  };
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false} className="overflow-hidden">
+        {swipe && (
+          <View
+            aria-hidden
+            className={`absolute inset-0 flex-row items-center justify-end gap-1.5 px-5 ${swipe === 'far' ? 'bg-danger' : 'bg-faint'}`}>
+            <Icon name="trash-outline" tone="card" />
+            <Txt kind="strong" tone="card">
+              {t('delete')}
+            </Txt>
+          </View>
+        )}
+        <Animated.View style={{ transform: [{ translateX: shift }] }}>
+          <View className="bg-card">
+            <EntryRow
+              {...row}
+              {...deleteKey}
+              entry={entry}
+              note={entry.memo}
+              // A mouse that lets go after a swipe also clicks.
+              disabled={swipe !== undefined}
+              accessibilityActions={[{ name: 'delete', label: t('delete') }]}
+              onAccessibilityAction={({ nativeEvent }) =>
+                nativeEvent.actionName === 'delete' && remove()
+              }
+            />
+          </View>
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+/** Needs a `GestureHandlerRootView` around its list. */
+export function ListRow({ entry, ...row }: EntryProps): ReactNode {
+  // The key keeps a recycled row from carrying one event's swipe over to the next.
+  return isEvent(entry) && !row.serving.soldier.followedToken ? (
+    <EventRow key={entry.id} entry={entry} {...row} />
+  ) : (
+    <EntryRow entry={entry} {...row} />
+  );
+}

@@ -1,0 +1,56 @@
+/** The user's choice of reminders, together with what the system allows. */
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import type { NotificationPermission } from '@/device/notifications/types';
+import type { ReminderChoices } from '@/lib/reminders/choices';
+import { planReminders, type Reminder } from '@/lib/reminders/plan';
+import { remindersChanged } from '@/stores/reminders';
+
+import { useDevice } from './use-device';
+import { useReminderChannel, useReminderSources } from './use-reminder-sync';
+import { useSave } from './use-save';
+
+const PREVIEWED = 5;
+
+interface Reminders {
+  /** Chosen by the user and allowed by the system. */
+  on: boolean;
+  /** The system refuses, and only its Settings can change that. */
+  blocked: boolean;
+  choices: ReminderChoices;
+  next: Reminder[];
+  turn: (on: boolean) => Promise<void>;
+  change: (choices: Partial<ReminderChoices>) => Promise<boolean>;
+}
+
+export function useReminders(): Reminders {
+  const { notifications } = useDevice();
+  const save = useSave();
+  const sources = useReminderSources();
+  const channel = useReminderChannel();
+  const [seen, setSeen] = useState<{ permission: NotificationPermission; at: Date }>();
+
+  useEffect(() => {
+    const look = async (): Promise<void> =>
+      setSeen({ permission: await notifications.permission(), at: new Date() });
+    void look();
+    const returning = AppState.addEventListener('change', look);
+    return () => returning.remove();
+  }, [notifications]);
+
+  const on = sources.choices.enabled && seen?.permission === 'granted';
+  const change: Reminders['change'] = (choices) => save(remindersChanged(choices));
+  return {
+    on,
+    blocked: seen?.permission === 'denied',
+    choices: sources.choices,
+    next: on ? planReminders(sources, seen.at, PREVIEWED) : [],
+    change,
+    async turn(enabled) {
+      if (enabled) setSeen({ permission: await notifications.ask(channel), at: new Date() });
+      // The wish is kept even when refused, so that allowing it in Settings is enough.
+      await change({ enabled });
+    },
+  };
+}

@@ -1,0 +1,54 @@
+/** An entry in words: what it is, and when. */
+import { type Day, dayParts } from '../dates/day';
+import { formatRange } from '../dates/format';
+import { endKey, promotionName, serviceWords, startKey } from '../service/words';
+import type { Language } from '../words/define';
+import { translator } from '../words/translate';
+import { type Entry, isEvent, type Serving } from './entry';
+import { lastDay, type Span, spanDays } from './span';
+import { eventName, type ScheduleTranslate, scheduleWords } from './words';
+
+/** `상병 휴가`, `병장 진급` or `만난 지 700일` */
+export function entryName(entry: Entry, { soldier, plan }: Serving, language: Language): string {
+  const t = translator(scheduleWords, language, soldier.version);
+  if (isEvent(entry)) return eventName(t, entry);
+  const service = translator(serviceWords, language);
+  switch (entry.type) {
+    case 'enlistment':
+      return service(startKey(plan.category));
+    case 'discharge':
+      return service(endKey(plan.category));
+    case 'promotion':
+      return promotionName(service, entry.promotion.rank);
+    case 'served':
+      return t('served', { event: service(startKey(plan.category)), count: entry.count });
+    case 'left':
+      return t('left', { event: service(endKey(plan.category)), count: entry.count });
+    case 'halfway':
+      return t('halfway');
+    case 'birthday':
+      return t('birthdayOf', { name: soldier.nickname });
+    default:
+      return t(entry.type, { count: entry.count });
+  }
+}
+
+/** `4박 5일`, or nothing for a single day. */
+export function stayText(t: ScheduleTranslate, span: Span): string | undefined {
+  const count = spanDays(span);
+  return count > 1 ? t('stay', { count, nights: count - 1 }) : undefined;
+}
+
+/** `1월 22일 금 – 26일 화 · 4박 5일` or `5월 27일 토 · 음력 4월 8일` */
+export function entryDates(
+  entry: Entry,
+  { soldier: { birthday, birthdayCalendar } }: Serving,
+  language: Language,
+  today: Day
+): string {
+  const t = translator(scheduleWords, language);
+  const range = formatRange(entry.start, lastDay(entry), language, today);
+  const lunar = entry.type === 'birthday' && birthdayCalendar === 'lunar' && birthday;
+  const more = lunar ? t('lunar', dayParts(lunar)) : stayText(t, entry);
+  return more ? `${range} · ${more}` : range;
+}
