@@ -16,3 +16,7 @@ export const placesSchema = z.object({
   own: pinSchema.extend({ byHand: z.boolean() }).nullable(),
 });
 export type Places = z.infer<typeof placesSchema>;
+
+/** The two ends of the line. */
+export const ENDS = ['own', 'unit'] as const;
+export type End = (typeof ENDS)[number];
