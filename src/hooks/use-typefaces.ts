@@ -1,28 +1,57 @@
-/** Loads the app's typefaces. A browser shows system text meanwhile; a phone waits on its splash. */
-import { FontDisplay, useFonts } from 'expo-font';
+/**
+ * Loads the chosen font, and no other. A browser shows system text meanwhile. A phone waits on its
+ * splash for the first font, and keeps showing one until the next has loaded.
+ */
+import { FontDisplay, loadAsync } from 'expo-font';
+import { useEffect, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { FONT_FILES } from '@/constants/font-files';
+import { FONTS } from '@/constants/fonts';
 import type { Face } from '@/constants/tokens';
+import type { FontId } from '@/lib/appearance/schema';
+
+import { useAppSelector } from './use-store';
 
 const inBrowser = Platform.OS === 'web';
 
-const family = (name: keyof typeof FONT_FILES, fallback: string): string =>
-  inBrowser ? `${name}, ${fallback}` : name;
+function load(id: FontId): Promise<void> {
+  const sources = Object.values(FONTS[id]).map((family) => [
+    family,
+    { uri: FONT_FILES[family], display: FontDisplay.SWAP },
+  ]);
+  return loadAsync(Object.fromEntries(sources));
+}
 
-const FACES: Record<Face, string> = {
-  plain: family('Pretendard-Regular', 'sans-serif'),
-  strong: family('Pretendard-SemiBold', 'sans-serif'),
-  prose: family('GowunBatang-Regular', 'serif'),
-  digits: family('IBMPlexMono-Regular', 'Pretendard-Regular, monospace'),
-  strongDigits: family('IBMPlexMono-SemiBold', 'Pretendard-SemiBold, monospace'),
-};
-
-const SOURCES = Object.fromEntries(
-  Object.entries(FONT_FILES).map(([name, uri]) => [name, { uri, display: FontDisplay.SWAP }])
-);
+function facesOf(id: FontId): Record<Face, string> {
+  const font = FONTS[id];
+  if (!inBrowser) return font;
+  return {
+    plain: `${font.plain}, sans-serif`,
+    strong: `${font.strong}, sans-serif`,
+    prose: `${font.prose}, ${id === 'notebook' ? 'serif' : 'sans-serif'}`,
+    digits: `${font.digits}, ${font.plain}, monospace`,
+    strongDigits: `${font.strongDigits}, ${font.strong}, monospace`,
+  };
+}
 
 export function useTypefaces(): { faces: Record<Face, string>; ready: boolean } {
-  const [loaded, error] = useFonts(SOURCES);
-  return { faces: FACES, ready: inBrowser || loaded || error !== null };
+  const chosen = useAppSelector((state) => state.appearance.fontId);
+  const [loaded, setLoaded] = useState<FontId>();
+
+  useEffect(() => {
+    let wanted = true;
+    // A font that fails to load gives way to the system's.
+    const show = (): void => {
+      if (wanted && !inBrowser) setLoaded(chosen);
+    };
+    load(chosen).then(show, show);
+    return () => {
+      wanted = false;
+    };
+  }, [chosen]);
+
+  const shown = loaded ?? chosen;
+  const faces = useMemo(() => facesOf(shown), [shown]);
+  return { faces, ready: inBrowser || loaded !== undefined };
 }

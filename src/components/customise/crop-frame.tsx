@@ -1,0 +1,107 @@
+/** A square window on a photo that is dragged and pinched, with buttons that do the same. */
+import { type Dispatch, type ReactNode, type SetStateAction, useState } from 'react';
+import { Image, Platform, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { IconButton } from '@/components/ui/button';
+import type { Picture } from '@/device/pictures/types';
+import { useWords } from '@/hooks/use-words';
+import { centred, dragged, type Framing, zoomed } from '@/lib/pictures/framing';
+import { pictureWords } from '@/locales/pictures';
+
+const NUDGE = 0.08;
+const ZOOM_STEP = 1.25;
+const WHEEL_PIXELS_TO_DOUBLE = 400;
+
+interface CropFrameProps {
+  picture: Picture;
+  framing: Framing;
+  onChange: Dispatch<SetStateAction<Framing>>;
+  overlay?: ReactNode;
+}
+
+export function CropFrame({ picture, framing, onChange, overlay }: CropFrameProps): ReactNode {
+  const t = useWords(pictureWords);
+  const [room, setRoom] = useState(264);
+  const size = Math.min(room, useWindowDimensions().height / 2);
+
+  const drag = (right: number, down: number): void =>
+    onChange((from) => dragged(picture, from, right, down));
+  const zoom = (factor: number): void => onChange((from) => zoomed(picture, from, factor));
+
+  const gesture = Gesture.Simultaneous(
+    Gesture.Pan()
+      .runOnJS(true)
+      .minDistance(0)
+      .averageTouches(true)
+      .onChange(({ changeX, changeY }) => drag(changeX / size, changeY / size)),
+    Gesture.Pinch()
+      .runOnJS(true)
+      .onChange(({ scaleChange }) => zoom(scaleChange || 1))
+  );
+  const wheel = Platform.OS === 'web' && {
+    onWheel: ({ deltaY }: WheelEvent) => zoom(2 ** (-deltaY / WHEEL_PIXELS_TO_DOUBLE)),
+  };
+
+  // The image is laid out once, centred and covering the frame; only its transform changes.
+  const rest = centred(picture);
+  const laid = size / rest.side;
+  const shown = size / framing.side;
+  const placement = {
+    left: -rest.x * laid,
+    top: -rest.y * laid,
+    width: picture.width * laid,
+    height: picture.height * laid,
+    transform: [
+      { translateX: ((picture.width - framing.side) / 2 - framing.x) * shown },
+      { translateY: ((picture.height - framing.side) / 2 - framing.y) * shown },
+      { scale: shown / laid },
+    ],
+  };
+
+  return (
+    <View
+      className="items-center gap-1"
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+      <GestureHandlerRootView style={{ width: size, height: size }}>
+        <GestureDetector gesture={gesture}>
+          <View
+            accessible
+            role="img"
+            aria-label={t('crop.frame')}
+            collapsable={false}
+            className="flex-1 overflow-hidden bg-sunk web:cursor-move"
+            {...wheel}>
+            <View pointerEvents="none" className="flex-1">
+              <Image
+                source={{ uri: picture.uri }}
+                resizeMethod="none"
+                className="absolute"
+                style={placement}
+              />
+              {overlay}
+              <View className="absolute inset-y-0 left-1/3 w-1/3 border-x border-white/50" />
+              <View className="absolute inset-x-0 top-1/3 h-1/3 border-y border-white/50" />
+            </View>
+          </View>
+        </GestureDetector>
+      </GestureHandlerRootView>
+      <View className="flex-row flex-wrap justify-center">
+        <IconButton
+          icon="remove-circle-outline"
+          label={t('crop.out')}
+          onPress={() => zoom(1 / ZOOM_STEP)}
+        />
+        <IconButton
+          icon="add-circle-outline"
+          label={t('crop.in')}
+          onPress={() => zoom(ZOOM_STEP)}
+        />
+        <IconButton icon="arrow-back" label={t('crop.left')} onPress={() => drag(-NUDGE, 0)} />
+        <IconButton icon="arrow-up" label={t('crop.up')} onPress={() => drag(0, -NUDGE)} />
+        <IconButton icon="arrow-down" label={t('crop.down')} onPress={() => drag(0, NUDGE)} />
+        <IconButton icon="arrow-forward" label={t('crop.right')} onPress={() => drag(NUDGE, 0)} />
+      </View>
+    </View>
+  );
+}
