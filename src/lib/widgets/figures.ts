@@ -75,12 +75,12 @@ export function dial(fraction: number, { text, love }: Inks, at: Place): Shape[]
 /** Thrown around a cap of the same place. */
 export function confetti({ love, accent }: Inks, at: Place): Shape[] {
   const pieces = [
-    [-54, -6, 20],
-    [-44, -28, -35],
-    [-26, -40, 60],
-    [28, -39, -50],
-    [46, -26, 30],
-    [54, -3, -20],
+    [-54, -22, 35],
+    [-38, -36, 65],
+    [4, -39, -70],
+    [25, -31, -40],
+    [44, -21, 25],
+    [38, -4, -20],
   ] as const;
   return placed(
     pieces.map(([x, y, turn], index) => ({
