@@ -47,6 +47,7 @@ interface Call<User, Body, Query, Params> {
 }
 
 export interface Route {
+  name: string;
   method: Lowercase<Method>;
   path: string;
   access: Access;
@@ -122,6 +123,7 @@ export function route<
   }
 
   return {
+    name,
     method: method.toLowerCase() as Lowercase<Method>,
     path,
     access: rules.access,
