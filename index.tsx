@@ -2,7 +2,11 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
+import { checkInboxWhileClosed } from '@/background/inbox';
+import { redrawWidgetsWhileClosed } from '@/background/widgets';
 import { Majung } from '@/components/shell/majung';
 import { device } from '@/device';
 
+checkInboxWhileClosed(device);
+redrawWidgetsWhileClosed(device);
 registerRootComponent(() => <Majung device={device} />);

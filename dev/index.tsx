@@ -2,13 +2,20 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
+import { checkInboxWhileClosed } from '@/background/inbox';
+import { redrawWidgetsWhileClosed } from '@/background/widgets';
 import { Majung } from '@/components/shell/majung';
 import { device as real, type Device } from '@/device';
+
+import { scriptedPush } from './scripted-push';
 
 const device: Device = {
   ...real,
   // Metro serves no service worker.
   desktop: real.desktop && { ...real.desktop, keepOffline: async () => {} },
+  push: process.env.EXPO_PUBLIC_SCRIPTED_CHEERS ? scriptedPush() : real.push,
 };
 
+checkInboxWhileClosed(device);
+redrawWidgetsWhileClosed(device);
 registerRootComponent(() => <Majung device={device} />);
