@@ -37,6 +37,8 @@ const app = spawn(
       ...process.env,
       ...EXPO_ENV,
       EXPO_NO_TYPESCRIPT_SETUP: '1',
+      // Metro cannot serve a lazy chunk from outside this folder, where all of the app is.
+      EXPO_NO_METRO_LAZY: '1',
       EXPO_PUBLIC_API_URL: `http://${host}:${DEV_API_PORT}`,
       EXPO_PUBLIC_SCRIPTED_CHEERS: flags['scripted-cheers'] ? '1' : '',
     },
