@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { DischargeTag } from '@/components/service/discharge-tag';
 import { Insignia } from '@/components/service/insignia';
-import { Card } from '@/components/ui/card';
+import { CountdownFrame } from '@/components/themes/calculator-theme';
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
@@ -68,7 +68,7 @@ export function CountdownCard({ plan, today, still }: CountdownProps): ReactNode
   );
 
   return (
-    <Card accent>
+    <CountdownFrame>
       <View
         className="flex-row items-center gap-1"
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
@@ -120,6 +120,6 @@ export function CountdownCard({ plan, today, still }: CountdownProps): ReactNode
           )}
         </Ring>
       </View>
-    </Card>
+    </CountdownFrame>
   );
 }

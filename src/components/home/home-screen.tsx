@@ -1,37 +1,75 @@
 /** How long is left, and when do we next meet? */
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { lazy, type ReactNode, Suspense } from 'react';
 import { View } from 'react-native';
 
+import { CaptureButton } from '@/components/capture/capture-button';
+import { CheerButton } from '@/components/cheers/cheer-button';
+import { NextMeetings } from '@/components/timeline/next-meetings';
 import { Button, IconButton } from '@/components/ui/button';
 import { Aside } from '@/components/ui/card';
-import { Screen } from '@/components/ui/screen';
+import { Panes, Screen } from '@/components/ui/screen';
+import { useIsDesktop } from '@/hooks/use-look';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useToday } from '@/hooks/use-today';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { formatDay } from '@/lib/dates/format';
 import { payGap } from '@/lib/pay/pay';
 import { quoteOn } from '@/lib/quotes';
-import { progressOn } from '@/lib/service';
+import { progressOn, type ServicePlan } from '@/lib/service';
 import { homeWords } from '@/locales/home';
 
 import { Calculator } from './calculator';
 import { SoldierSwitch } from './soldier-switch';
 
+// It brings the lunar calendar, which a phone's Home never needs.
+const TimelinePane = lazy(async () => ({
+  default: (await import('@/components/timeline/timeline-pane')).TimelinePane,
+}));
+
+function Shortcuts({ plan }: { plan: ServicePlan }): ReactNode {
+  const t = useWords(homeWords);
+  return (
+    <View className="flex-row flex-wrap justify-center">
+      {!payGap(plan) && (
+        <Button
+          kind="quiet"
+          icon="wallet-outline"
+          label={t('pay')}
+          onPress={() => router.push('/pay')}
+        />
+      )}
+      <Button
+        kind="quiet"
+        icon="person-add-outline"
+        label={t('add')}
+        onPress={() => router.push('/soldier-new')}
+      />
+    </View>
+  );
+}
+
 export function HomeScreen(): ReactNode {
   const t = useWords(homeWords);
   const language = useLanguage();
   const today = useToday();
+  const desktop = useIsDesktop();
   const { soldier, plan } = useSoldier();
+  const title = t(`title.${progressOn(plan, today).state}`, { name: soldier.nickname });
+  const quote = quoteOn(plan, today, soldier.version, language);
 
   return (
     <Screen
       tab
+      wide
       eyebrow={t('today', { day: formatDay(today, language, today) })}
-      title={t(`title.${progressOn(plan, today).state}`, { name: soldier.nickname })}
+      title={title}
       actions={
         <>
           <SoldierSwitch activeId={soldier.id} today={today} />
+          <CaptureButton title={title} quote={quote}>
+            <Calculator still plan={plan} today={today} />
+          </CaptureButton>
           <IconButton
             icon="create-outline"
             label={t('edit')}
@@ -39,26 +77,18 @@ export function HomeScreen(): ReactNode {
           />
         </>
       }>
-      <View className="gap-3.5">
-        <Calculator plan={plan} today={today} />
-        <Aside>{quoteOn(plan, today, soldier.version, language)}</Aside>
-        <View className="flex-row flex-wrap justify-center">
-          {!payGap(plan) && (
-            <Button
-              kind="quiet"
-              icon="wallet-outline"
-              label={t('pay')}
-              onPress={() => router.push('/pay')}
-            />
-          )}
-          <Button
-            kind="quiet"
-            icon="person-add-outline"
-            label={t('add')}
-            onPress={() => router.push('/soldier-new')}
-          />
+      <Panes>
+        <View className="gap-3.5">
+          <Calculator plan={plan} today={today} />
+          <NextMeetings />
+          <Aside>{quote}</Aside>
+          <View className="gap-1">
+            <CheerButton />
+            <Shortcuts plan={plan} />
+          </View>
         </View>
-      </View>
+        <Suspense>{desktop && <TimelinePane />}</Suspense>
+      </Panes>
     </Screen>
   );
 }
