@@ -39,6 +39,7 @@ export const storageWords = defineWords('storage', {
     'part.account': '계정',
     'part.cache': '받아 둔 글',
     'part.draft': '쓰던 글',
+    'part.redeeming': '진행 중인 교환',
   },
   en: {
     title: 'Saved data could not be read',
@@ -77,5 +78,6 @@ export const storageWords = defineWords('storage', {
     'part.account': 'Account',
     'part.cache': 'Downloaded posts',
     'part.draft': 'Unsent post',
+    'part.redeeming': 'Redemptions under way',
   },
 });

@@ -9,6 +9,7 @@ import { savedEvents } from './events';
 import { savedGames } from './games';
 import { savedLeave } from './leave';
 import { savedPlaces } from './places';
+import { savedRedeeming } from './redeeming';
 import { savedReminders } from './reminders';
 import type { SavedSlice } from './saved-slice';
 import { savedSavings } from './savings';
@@ -28,6 +29,7 @@ export const SAVED_SLICES = {
   games: savedGames,
   leave: savedLeave,
   places: savedPlaces,
+  redeeming: savedRedeeming,
   reminders: savedReminders,
   savings: savedSavings,
   settings: savedSettings,

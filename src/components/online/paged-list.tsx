@@ -22,6 +22,7 @@ interface PagedListProps<Item> {
   empty: ReactNode;
   /** The id of a row to scroll to when it arrives. */
   reveal?: string;
+  cardsAcross?: 1 | 2;
 }
 
 export function PagedList<Item extends { id: string }>({
@@ -30,6 +31,7 @@ export function PagedList<Item extends { id: string }>({
   header,
   empty,
   reveal,
+  cardsAcross,
 }: PagedListProps<Item>): ReactNode {
   const t = useWords(onlineWords);
   const online = useOnline();
@@ -55,6 +57,7 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={({ id }) => id}
       renderRow={renderRow}
+      cardsAcross={cardsAcross}
       header={
         (troubled || header) && (
           <>

@@ -10,14 +10,19 @@ interface RuledListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem' |
   header?: ReactNode;
   footer?: ReactNode;
   empty?: ReactNode;
+  /** Sets the items apart as cards of their own, so many to a line. */
+  cardsAcross?: 1 | 2;
   ref?: Ref<FlashListRef<Item>>;
 }
+
+const GUTTERS = { 1: [''], 2: ['mr-2', 'ml-2'] };
 
 export function RuledList<Item>({
   renderRow,
   header,
   footer,
   empty,
+  cardsAcross,
   ...list
 }: RuledListProps<Item>): ReactNode {
   return (
@@ -29,11 +34,19 @@ export function RuledList<Item>({
       ListHeaderComponent={header ? <View className="gap-4 pb-4">{header}</View> : null}
       ListFooterComponent={<View className="gap-4 pb-8 pt-4">{footer}</View>}
       ListEmptyComponent={<>{empty}</>}
-      renderItem={({ item, index }) => (
-        <View className={`bg-rule px-px pb-px ${index === 0 ? 'pt-px' : ''}`}>
-          <View className="bg-card">{renderRow(item)}</View>
-        </View>
-      )}
+      numColumns={cardsAcross}
+      renderItem={({ item, index }) =>
+        cardsAcross ? (
+          <View
+            className={`mb-4 grow border border-rule bg-card ${GUTTERS[cardsAcross][index % cardsAcross]}`}>
+            {renderRow(item)}
+          </View>
+        ) : (
+          <View className={`bg-rule px-px pb-px ${index === 0 ? 'pt-px' : ''}`}>
+            <View className="bg-card">{renderRow(item)}</View>
+          </View>
+        )
+      }
       {...list}
     />
   );

@@ -1,13 +1,15 @@
 /** Discounts on other people's sites. */
 import { z } from 'zod';
 
-import { type Day, koreanDay, koreanMidnight, plusDays } from '../dates/day';
+import { type Day, daysBetween, koreanDay, koreanMidnight, plusDays } from '../dates/day';
 import { daySchema } from '../dates/schema';
 import { requiredText } from '../text/fields';
 import type { Instant } from './common';
 import { imageIdSchema } from './images';
 
 export const DEAL_TITLE_MAX = 60;
+/** Width ÷ height of the frame that a deal's picture fills. */
+export const DEAL_PICTURE_RATIO = 2;
 const ADDRESS_MAX = 2000;
 
 export interface Deal {
@@ -21,6 +23,12 @@ export interface Deal {
 
 export const endOfDeal = (lastDay: Day): Date => koreanMidnight(plusDays(lastDay, 1));
 export const lastDayOf = ({ endsAt }: Deal): Day => koreanDay(new Date(Date.parse(endsAt) - 1));
+/** 0 on its last day, and negative once it has ended. */
+export const daysLeftOf = (deal: Deal, today: Day): number => daysBetween(today, lastDayOf(deal));
+
+/** `example.com` for `https://www.example.com/sale`. */
+export const siteOf = ({ url }: Deal): string =>
+  /^https?:\/\/(?:www\.)?([^/?#]+)/i.exec(url)?.[1] ?? '';
 
 /** `example.com/sale` is taken as https. A name before an `@` would disguise the site. */
 export const dealAddressSchema = requiredText(ADDRESS_MAX)

@@ -1,0 +1,1 @@
+export { DealsScreen as default } from '@/components/deals/deals-screen';

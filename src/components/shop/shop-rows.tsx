@@ -1,0 +1,119 @@
+/** The rows of the shop's three lists. */
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Bar } from '@/components/ui/bar';
+import type { IconName } from '@/components/ui/icon';
+import { Row } from '@/components/ui/row';
+import { Tag } from '@/components/ui/tag';
+import { Tap } from '@/components/ui/tap';
+import { Txt } from '@/components/ui/txt';
+import type { Tone } from '@/constants/tokens';
+import { useAgo } from '@/hooks/use-ago';
+import { useWords } from '@/hooks/use-words';
+import type { PointsEntry, PointsReason } from '@/lib/api/points';
+import type { Redemption, RedemptionStatus, ShopItem } from '@/lib/api/shop';
+import { formatPoints, formatPointsChange } from '@/lib/shop/points';
+import { shopWords } from '@/locales/shop';
+
+import { ItemLine } from './item-line';
+
+/** At this stock or less, the shelf says how many are left. */
+const FEW = 10;
+
+interface ItemRowProps {
+  item: ShopItem;
+  /** Absent when signed out. */
+  balance: number | undefined;
+  onPress: () => void;
+}
+
+export function ItemRow({ item, balance, onPress }: ItemRowProps): ReactNode {
+  const t = useWords(shopWords);
+  const { costPoints, stock } = item;
+  const soldOut = stock === 0;
+  const short = balance === undefined || soldOut ? undefined : costPoints - balance;
+  return (
+    <Tap disabled={soldOut} onPress={onPress} className="p-3">
+      <ItemLine item={item}>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Txt kind="number" tone={soldOut ? 'faint' : 'text'}>
+            {formatPoints(costPoints)}
+          </Txt>
+          {soldOut && <Tag label={t('soldOut')} />}
+          {!soldOut && stock <= FEW && <Tag tone="leave" label={t('fewLeft', { count: stock })} />}
+        </View>
+        {short !== undefined && (
+          <>
+            <View aria-hidden>
+              <Bar
+                share={1 - short / costPoints}
+                label={t('balance')}
+                tone={short > 0 ? 'faint' : 'accent'}
+              />
+            </View>
+            <Txt kind={short > 0 ? 'caption' : 'label'} tone={short > 0 ? 'faint' : 'accent'}>
+              {short > 0 ? t('toGo', { points: formatPoints(short) }) : t('affordable')}
+            </Txt>
+          </>
+        )}
+      </ItemLine>
+    </Tap>
+  );
+}
+
+const STATUS_TONES: Record<RedemptionStatus, Tone> = {
+  pending: 'leave',
+  sent: 'accent',
+  cancelled: 'faint',
+};
+
+interface RedemptionRowProps {
+  redemption: Redemption;
+  /** Takes the place of the line that tells a member what the status means. */
+  children?: ReactNode;
+}
+
+export function RedemptionRow({ redemption, children }: RedemptionRowProps): ReactNode {
+  const t = useWords(shopWords);
+  const ago = useAgo();
+  const { itemName, cost, status, createdAt } = redemption;
+  return (
+    <View testID="redemption" className="gap-1 px-4 py-3">
+      <View className="flex-row items-center gap-3">
+        <Txt kind="prose" className="flex-1">
+          {itemName}
+        </Txt>
+        <Tag label={t(status)} tone={STATUS_TONES[status]} />
+      </View>
+      <Txt kind="caption">
+        <Txt kind="digits">{formatPoints(cost)}</Txt> · {ago(createdAt)}
+      </Txt>
+      {children ?? <Txt kind="caption">{t(`${status}.detail`)}</Txt>}
+    </View>
+  );
+}
+
+const REASON_ICONS: Record<PointsReason, IconName> = {
+  post: 'create-outline',
+  comment: 'chatbubble-outline',
+  redeem: 'gift-outline',
+  refund: 'arrow-undo-outline',
+};
+
+export function PointsRow({ amount, reason, createdAt }: PointsEntry): ReactNode {
+  const t = useWords(shopWords);
+  const ago = useAgo();
+  return (
+    <Row
+      icon={REASON_ICONS[reason]}
+      title={t(`reason.${reason}`)}
+      detail={ago(createdAt)}
+      trailing={
+        <Txt kind="number" tone={amount > 0 ? 'accent' : 'faint'}>
+          {formatPointsChange(amount)}
+        </Txt>
+      }
+    />
+  );
+}

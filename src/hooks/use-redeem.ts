@@ -1,0 +1,43 @@
+/** Redeems an item. Until the server's answer is known, every try repeats the same stored request. */
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import type { Redeemed, ShopItem } from '@/lib/api/shop';
+import { settlesAttempt } from '@/lib/shop/attempts';
+import { useRedeemMutation } from '@/stores/api/shop';
+import { attemptMade, attemptSettled, selectAttempt } from '@/stores/redeeming';
+
+import type { CallError } from './use-online';
+import { useAppSelector, useAppStore } from './use-store';
+
+interface Redeeming {
+  redeem(): Promise<void>;
+  sending: boolean;
+  /** An earlier try went unanswered, and may have gone through. */
+  inDoubt: boolean;
+  /** The last try repeated an earlier one. */
+  repeated: boolean;
+  receipt: Redeemed | undefined;
+  error: CallError | undefined;
+}
+
+export function useRedeem(item: ShopItem): Redeeming {
+  const { dispatch, keeper } = useAppStore();
+  const earlier = useAppSelector((state) => selectAttempt(state, item.id));
+  const [send, { data: receipt, error }] = useRedeemMutation();
+  const [sending, setSending] = useState(false);
+  const [repeated, setRepeated] = useState(false);
+
+  async function redeem(): Promise<void> {
+    const attempt = earlier ?? { itemId: item.id, cost: item.costPoints, key: randomUUID() };
+    setSending(true);
+    setRepeated(earlier !== undefined);
+    if (!earlier) dispatch(attemptMade(attempt));
+    await keeper.flush();
+    if (settlesAttempt((await send(attempt)).error)) dispatch(attemptSettled(attempt));
+    setSending(false);
+  }
+
+  const inDoubt = sending ? repeated : earlier !== undefined;
+  return { redeem, sending, inDoubt, repeated, receipt, error };
+}

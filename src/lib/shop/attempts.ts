@@ -1,0 +1,23 @@
+/** Redemptions that were sent, and of which it is not yet known whether they went through. */
+import { z } from 'zod';
+
+export const MOST_ATTEMPTS = 50;
+
+const attemptSchema = z.object({ itemId: z.string(), cost: z.number(), key: z.string() });
+export type Attempt = z.infer<typeof attemptSchema>;
+
+export const attemptsSchema = z.array(attemptSchema);
+
+/** The server gives these only after it has looked for the key, so no earlier try went through. */
+const FINAL_REFUSALS: unknown[] = [
+  'notEnoughPoints',
+  'soldOut',
+  'priceChanged',
+  'notFound',
+  'keyReused',
+];
+
+/** Whether a call's outcome ends the doubt. Silence, a busy server or a lapsed session does not. */
+export function settlesAttempt(error: { code?: string } | undefined): boolean {
+  return !error || FINAL_REFUSALS.includes(error.code);
+}
