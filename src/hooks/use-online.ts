@@ -36,7 +36,7 @@ export function useFailureText(): (error: CallError) => string {
   };
 }
 
-type Sent<Data> = { data: Data; error?: undefined } | { error: CallError };
+type Sent<Data> = { data: Data; error?: undefined } | { data?: undefined; error: CallError };
 
 /** `await send(redeem(item))` gives `{ data }`, or tells the user why not and gives `undefined`. */
 export function useSend(): <Data>(
