@@ -1,9 +1,10 @@
 /** A square window on a photo that is dragged and pinched, with buttons that do the same. */
 import { type Dispatch, type ReactNode, type SetStateAction, useState } from 'react';
 import { Image, Platform, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { IconButton } from '@/components/ui/button';
+import type { Motion } from '@/components/ui/gesture';
+import { GestureArea } from '@/components/ui/gesture-area';
 import type { Picture } from '@/device/pictures/types';
 import { useWords } from '@/hooks/use-words';
 import { centred, dragged, type Framing, zoomed } from '@/lib/pictures/framing';
@@ -29,16 +30,10 @@ export function CropFrame({ picture, framing, onChange, overlay }: CropFrameProp
     onChange((from) => dragged(picture, from, right, down));
   const zoom = (factor: number): void => onChange((from) => zoomed(picture, from, factor));
 
-  const gesture = Gesture.Simultaneous(
-    Gesture.Pan()
-      .runOnJS(true)
-      .minDistance(0)
-      .averageTouches(true)
-      .onChange(({ changeX, changeY }) => drag(changeX / size, changeY / size)),
-    Gesture.Pinch()
-      .runOnJS(true)
-      .onChange(({ scaleChange }) => zoom(scaleChange || 1))
-  );
+  function follow(_: Motion, { dx, dy, scale }: Motion): void {
+    drag(dx / size, dy / size);
+    zoom(scale);
+  }
   const wheel = Platform.OS === 'web' && {
     onWheel: ({ deltaY }: WheelEvent) => zoom(2 ** (-deltaY / WHEEL_PIXELS_TO_DOUBLE)),
   };
@@ -63,29 +58,27 @@ export function CropFrame({ picture, framing, onChange, overlay }: CropFrameProp
     <View
       className="items-center gap-1"
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
-      <GestureHandlerRootView style={{ width: size, height: size }}>
-        <GestureDetector gesture={gesture}>
-          <View
-            accessible
-            role="img"
-            aria-label={t('crop.frame')}
-            collapsable={false}
-            className="flex-1 overflow-hidden bg-sunk web:cursor-move"
-            {...wheel}>
-            <View pointerEvents="none" className="flex-1">
-              <Image
-                source={{ uri: picture.uri }}
-                resizeMethod="none"
-                className="absolute"
-                style={placement}
-              />
-              {overlay}
-              <View className="absolute inset-y-0 left-1/3 w-1/3 border-x border-white/50" />
-              <View className="absolute inset-x-0 top-1/3 h-1/3 border-y border-white/50" />
-            </View>
-          </View>
-        </GestureDetector>
-      </GestureHandlerRootView>
+      <GestureArea
+        testID="crop"
+        onMove={follow}
+        style={{ width: size, height: size }}
+        accessible
+        role="img"
+        aria-label={t('crop.frame')}
+        className="overflow-hidden bg-sunk web:cursor-move"
+        {...wheel}>
+        <View pointerEvents="none" className="flex-1">
+          <Image
+            source={{ uri: picture.uri }}
+            resizeMethod="none"
+            className="absolute"
+            style={placement}
+          />
+          {overlay}
+          <View className="absolute inset-y-0 left-1/3 w-1/3 border-x border-white/50" />
+          <View className="absolute inset-x-0 top-1/3 h-1/3 border-y border-white/50" />
+        </View>
+      </GestureArea>
       <View className="flex-row flex-wrap justify-center">
         <IconButton
           icon="remove-circle-outline"

@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 
 import { ConfirmProvider } from '@/components/ui/confirm-provider';
+import { GestureRoot } from '@/components/ui/gesture-area';
 import { Toasts } from '@/components/ui/toasts';
 import type { Device } from '@/device';
 import { DeviceContext } from '@/hooks/use-device';
@@ -45,7 +46,9 @@ export function AppProviders({ device, store, children }: AppProvidersProps): Re
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <WhenRead>
             <LookProvider>
-              <ConfirmProvider>{children}</ConfirmProvider>
+              <GestureRoot>
+                <ConfirmProvider>{children}</ConfirmProvider>
+              </GestureRoot>
               <Toasts />
             </LookProvider>
           </WhenRead>

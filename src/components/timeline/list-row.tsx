@@ -1,8 +1,9 @@
 /** An entry in a list. An event is deleted by a swipe, the Delete key or a screen reader's action. */
 import { type ReactNode, useState } from 'react';
 import { Animated, Platform, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import type { Motion } from '@/components/ui/gesture';
+import { GestureArea } from '@/components/ui/gesture-area';
 import { Icon } from '@/components/ui/icon';
 import { Txt } from '@/components/ui/txt';
 import { useDeleteEvent } from '@/hooks/use-events';
@@ -13,7 +14,6 @@ import { commonWords } from '@/locales/common';
 
 import { type EntryProps, EntryRow } from './entry-row';
 
-const STARTS_AT = 14;
 const DELETES_AT = 112;
 const inBrowser = Platform.OS === 'web';
 
@@ -24,20 +24,16 @@ function EventRow({ entry, ...row }: EntryProps & { entry: ScheduleEvent }): Rea
   const [swipe, setSwipe] = useState<'near' | 'far'>();
   const remove = (): Promise<boolean> => deleteEvent(entry);
 
-  const pan = Gesture.Pan()
-    .withTestId(`swipe:${entry.id}`)
-    .runOnJS(true)
-    .activeOffsetX(-STARTS_AT)
-    .failOffsetY([-STARTS_AT, STARTS_AT])
-    .onUpdate(({ translationX }) => {
-      shift.setValue(Math.min(translationX, 0));
-      setSwipe(translationX < -DELETES_AT ? 'far' : 'near');
-    })
-    .onEnd(async ({ translationX }, released) => {
-      if (released && translationX < -DELETES_AT) await remove();
-      const back = { toValue: 0, duration: 140, useNativeDriver: !inBrowser };
-      Animated.timing(shift, back).start(() => setSwipe(undefined));
-    });
+  function follow({ dx }: Motion): void {
+    shift.setValue(Math.min(dx, 0));
+    setSwipe(dx < -DELETES_AT ? 'far' : 'near');
+  }
+
+  async function release({ dx }: Motion): Promise<void> {
+    if (dx < -DELETES_AT) await remove();
+    const back = { toValue: 0, duration: 140, useNativeDriver: !inBrowser };
+    Animated.timing(shift, back).start(() => setSwipe(undefined));
+  }
 
   const deleteKey = inBrowser && {
     'aria-keyshortcuts': 'Delete',
@@ -45,40 +41,42 @@ function EventRow({ entry, ...row }: EntryProps & { entry: ScheduleEvent }): Rea
   };
 
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false} className="overflow-hidden">
-        {swipe && (
-          <View
-            aria-hidden
-            className={`absolute inset-0 flex-row items-center justify-end gap-1.5 px-5 ${swipe === 'far' ? 'bg-danger' : 'bg-faint'}`}>
-            <Icon name="trash-outline" tone="card" />
-            <Txt kind="strong" tone="card">
-              {t('delete')}
-            </Txt>
-          </View>
-        )}
-        <Animated.View style={{ transform: [{ translateX: shift }] }}>
-          <View className="bg-card">
-            <EntryRow
-              {...row}
-              {...deleteKey}
-              entry={entry}
-              note={entry.memo}
-              // A mouse that lets go after a swipe also clicks.
-              disabled={swipe !== undefined}
-              accessibilityActions={[{ name: 'delete', label: t('delete') }]}
-              onAccessibilityAction={({ nativeEvent }) =>
-                nativeEvent.actionName === 'delete' && remove()
-              }
-            />
-          </View>
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <GestureArea
+      sideways
+      testID={`swipe:${entry.id}`}
+      onMove={follow}
+      onEnd={release}
+      className="overflow-hidden">
+      {swipe && (
+        <View
+          aria-hidden
+          className={`absolute inset-0 flex-row items-center justify-end gap-1.5 px-5 ${swipe === 'far' ? 'bg-danger' : 'bg-faint'}`}>
+          <Icon name="trash-outline" tone="card" />
+          <Txt kind="strong" tone="card">
+            {t('delete')}
+          </Txt>
+        </View>
+      )}
+      <Animated.View style={{ transform: [{ translateX: shift }] }}>
+        <View className="bg-card">
+          <EntryRow
+            {...row}
+            {...deleteKey}
+            entry={entry}
+            note={entry.memo}
+            // A mouse that lets go after a swipe also clicks.
+            disabled={swipe !== undefined}
+            accessibilityActions={[{ name: 'delete', label: t('delete') }]}
+            onAccessibilityAction={({ nativeEvent }) =>
+              nativeEvent.actionName === 'delete' && remove()
+            }
+          />
+        </View>
+      </Animated.View>
+    </GestureArea>
   );
 }
 
-/** Needs a `GestureHandlerRootView` around its list. */
 export function ListRow({ entry, ...row }: EntryProps): ReactNode {
   // The key keeps a recycled row from carrying one event's swipe over to the next.
   return isEvent(entry) && !row.serving.soldier.followedToken ? (

@@ -2,7 +2,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Choices } from '@/components/ui/choices';
 import { Icon } from '@/components/ui/icon';
@@ -76,26 +75,24 @@ export function TimelineList({ serving, today, above }: TimelineListProps): Reac
   }
 
   return (
-    <GestureHandlerRootView>
-      <RuledList
-        data={lines}
-        keyExtractor={(line) => (typeof line === 'string' ? line : line.id)}
-        getItemType={(line) => (typeof line === 'string' ? line : 'entry')}
-        renderRow={renderLine}
-        header={
-          <>
-            {above}
-            {!own && <Notice icon="link-outline" text={t('followed')} />}
-            <Choices
-              label={t('filter')}
-              options={FILTERS.map((value) => ({ value, label: t(`filter.${value}`) }))}
-              value={filter}
-              onChange={setFilter}
-            />
-          </>
-        }
-        footer={!coming.length && <NothingComing filter={filter} own={own} />}
-      />
-    </GestureHandlerRootView>
+    <RuledList
+      data={lines}
+      keyExtractor={(line) => (typeof line === 'string' ? line : line.id)}
+      getItemType={(line) => (typeof line === 'string' ? line : 'entry')}
+      renderRow={renderLine}
+      header={
+        <>
+          {above}
+          {!own && <Notice icon="link-outline" text={t('followed')} />}
+          <Choices
+            label={t('filter')}
+            options={FILTERS.map((value) => ({ value, label: t(`filter.${value}`) }))}
+            value={filter}
+            onChange={setFilter}
+          />
+        </>
+      }
+      footer={!coming.length && <NothingComing filter={filter} own={own} />}
+    />
   );
 }

@@ -7,6 +7,7 @@ import { useWords } from '@/hooks/use-words';
 import { commonWords } from '@/locales/common';
 
 import { IconButton } from './button';
+import { GestureRoot } from './gesture-area';
 import { PaletteScope } from './palette-scope';
 import { Txt } from './txt';
 
@@ -31,34 +32,36 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}>
-      <PaletteScope palette={palette} className="flex-1">
-        <View
-          aria-hidden
-          className="absolute inset-0 bg-black/60"
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <KeyboardAvoidingView
-          behavior="padding"
-          pointerEvents="box-none"
-          className="flex-1 items-center justify-center px-3">
+      <GestureRoot>
+        <PaletteScope palette={palette} className="flex-1">
           <View
-            className="w-full max-w-md shrink border border-rule bg-card"
-            style={{ marginTop: top + 12, marginBottom: bottom + 12 }}>
-            <View className="flex-row items-start pl-4 pr-1 pt-1">
-              <Txt kind="heading" role="heading" aria-level={2} className="flex-1 py-2.5">
-                {title}
-              </Txt>
-              <IconButton icon="close" label={t('close')} tone="faint" onPress={onClose} />
+            aria-hidden
+            className="absolute inset-0 bg-black/60"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <KeyboardAvoidingView
+            behavior="padding"
+            pointerEvents="box-none"
+            className="flex-1 items-center justify-center px-3">
+            <View
+              className="w-full max-w-md shrink border border-rule bg-card"
+              style={{ marginTop: top + 12, marginBottom: bottom + 12 }}>
+              <View className="flex-row items-start pl-4 pr-1 pt-1">
+                <Txt kind="heading" role="heading" aria-level={2} className="flex-1 py-2.5">
+                  {title}
+                </Txt>
+                <IconButton icon="close" label={t('close')} tone="faint" onPress={onClose} />
+              </View>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-4 p-4 pt-1">
+                {children}
+              </ScrollView>
             </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-4 p-4 pt-1">
-              {children}
-            </ScrollView>
-          </View>
-        </KeyboardAvoidingView>
-      </PaletteScope>
+          </KeyboardAvoidingView>
+        </PaletteScope>
+      </GestureRoot>
     </Modal>
   );
 }
