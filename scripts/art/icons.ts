@@ -1,5 +1,5 @@
 /** Every icon and the splash, from the two drawings in assets/art. */
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type OverlayOptions, type Sharp } from 'sharp';
 
 interface Icon {
   side: number;
@@ -34,7 +34,7 @@ const square = (side: number, corner: number): Buffer =>
 
 export async function renderIcons(): Promise<void> {
   for (const [file, { side, lantern, corner, white }] of Object.entries(ICONS)) {
-    const layers: sharp.OverlayOptions[] = [];
+    const layers: OverlayOptions[] = [];
     if (corner !== undefined) {
       const glow = await drawing('glow', side).toBuffer();
       layers.push({ input: square(side, corner) }, { input: glow, blend: 'in' });

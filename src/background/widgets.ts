@@ -1,29 +1,23 @@
 /** Lets the system redraw a widget while the app is closed, straight from what is stored. */
-import { getLocales } from 'expo-localization';
-
 import type { Device } from '@/device';
 import type { WidgetSource } from '@/lib/widgets/draw';
-import { pickLanguage } from '@/lib/words/define';
 import type { SavedSlice } from '@/stores/saved-slice';
-import { savedSettings } from '@/stores/settings';
 import { savedSoldiers } from '@/stores/soldiers';
-import { emptyState, readEntry } from '@/stores/storage/entries';
+import { readEntry } from '@/stores/storage/entries';
 import { savedWidgets, selectWidgetPhoto } from '@/stores/widgets';
+
+import { storedLanguage } from './stored-language';
 
 async function storedSource(device: Device): Promise<WidgetSource> {
   async function read<State>(name: string, slice: SavedSlice<State>): Promise<State | undefined> {
     const entry = await readEntry(device, name, slice);
     return 'state' in entry ? entry.state : undefined;
   }
-  const [soldiers, widgets, settings = emptyState(savedSettings)] = await Promise.all([
+  const [soldiers, widgets, language] = await Promise.all([
     read('soldiers', savedSoldiers),
     read('widgets', savedWidgets),
-    read('settings', savedSettings),
+    storedLanguage(device),
   ]);
-  const language =
-    settings.language === 'device'
-      ? pickLanguage(getLocales().map(({ languageTag }) => languageTag))
-      : settings.language;
   // Without the setups a widget might show the wrong soldier, so it asks for the app instead.
   if (!soldiers || !widgets) return { soldiers: [], setups: [], language };
 
