@@ -2,46 +2,77 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Icon, type IconName } from '@/components/ui/icon';
 import { Txt } from '@/components/ui/txt';
 import { ENTRY_TONES } from '@/constants/schedule-colours';
-import { useIsDesktop, usePalette } from '@/hooks/use-look';
+import { useLook } from '@/hooks/use-look';
 import type { CalendarItem } from '@/hooks/use-month';
 import type { Day } from '@/lib/dates/day';
 import { isTentative } from '@/lib/schedule/event';
+import { fittingLabel } from '@/lib/schedule/labels';
 import type { Band, DayLayout } from '@/lib/schedule/month-layout';
+
+/** For a band too short for any of its labels. */
+const ICONS: Record<CalendarItem['type'], IconName> = {
+  holiday: 'flag',
+  leave: 'home',
+  visit: 'people',
+  overnight: 'moon',
+  daypass: 'walk',
+  custom: 'bookmark',
+  birthday: 'gift',
+  together: 'heart',
+  anniversary: 'heart',
+  enlistment: 'enter',
+  served: 'footsteps',
+  promotion: 'chevron-up',
+  halfway: 'hourglass',
+  left: 'hourglass',
+  discharge: 'ribbon',
+};
+
+/** From this width of a day, the bands are set larger. */
+const ROOMY = 64;
+/** A band's margins and borders. */
+const EDGES = 4;
 
 interface DayBandsProps {
   layout: DayLayout<CalendarItem>;
-  nameOf: (item: CalendarItem) => string;
+  labelsOf: (item: CalendarItem) => string[];
+  /** 0 until the calendar has been measured. */
+  dayWidth: number;
   today: Day;
 }
 
-export function DayBands({ layout: { bands, hidden }, nameOf, today }: DayBandsProps): ReactNode {
-  const palette = usePalette();
-  // Lanes must line up from day to day, so their text keeps its size. The day's list scales.
-  const height = useIsDesktop() ? 20 : 15;
-  const text = { fontSize: height / 2 + 2.5, lineHeight: height - 2 };
+export function DayBands({ layout, labelsOf, dayWidth, today }: DayBandsProps): ReactNode {
+  const { palette, textScale } = useLook();
+  // Lanes must line up from day to day, so the system's text size leaves them alone.
+  const fontSize = Math.floor((dayWidth < ROOMY ? 10 : 12) * textScale);
+  const height = fontSize + 7;
+  const text = { fontSize, lineHeight: height - 2 };
 
   function band({ item, days }: Band<CalendarItem>): ReactNode {
-    const tone = item.type === 'holiday' ? 'danger' : ENTRY_TONES[item.type];
-    const hollow = item.type === 'holiday' || (item.type === 'leave' && isTentative(item, today));
+    const holiday = item.type === 'holiday';
+    const tone = holiday ? 'danger' : ENTRY_TONES[item.type];
+    const hollow = holiday || (item.type === 'leave' && isTentative(item, today));
+    const ink = hollow ? tone : 'card';
+    const label = fittingLabel(labelsOf(item), (days * dayWidth - EDGES) / fontSize);
     return (
-      <View className="px-px" style={{ width: `${days * 100}%` }}>
+      <View testID="band" className="px-px" style={{ width: `${days * 100}%` }}>
         <View
-          className="border px-0.5"
+          className="items-center justify-center border"
           style={{
-            borderColor: item.type === 'holiday' ? 'transparent' : palette[tone],
+            height,
+            borderColor: holiday ? 'transparent' : palette[tone],
             backgroundColor: hollow ? undefined : palette[tone],
           }}>
-          <Txt
-            kind="tiny"
-            tone={hollow ? tone : 'card'}
-            numberOfLines={1}
-            allowFontScaling={false}
-            className={days === 1 ? 'text-center' : ''}
-            style={text}>
-            {nameOf(item)}
-          </Txt>
+          {label ? (
+            <Txt kind="tiny" tone={ink} numberOfLines={1} allowFontScaling={false} style={text}>
+              {label}
+            </Txt>
+          ) : (
+            dayWidth > 0 && <Icon name={ICONS[item.type]} size={fontSize} tone={ink} />
+          )}
         </View>
       </View>
     );
@@ -49,14 +80,14 @@ export function DayBands({ layout: { bands, hidden }, nameOf, today }: DayBandsP
 
   return (
     <View aria-hidden className="gap-0.5" style={{ pointerEvents: 'none', minHeight: height }}>
-      {bands.map((each, lane) => (
+      {layout.bands.map((each, lane) => (
         <View key={lane} style={{ height }}>
           {each && band(each)}
         </View>
       ))}
-      {hidden > 0 && (
+      {layout.hidden > 0 && (
         <Txt kind="tiny" tone="faint" allowFontScaling={false} className="text-center" style={text}>
-          +{hidden}
+          +{layout.hidden}
         </Txt>
       )}
     </View>

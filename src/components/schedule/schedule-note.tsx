@@ -2,7 +2,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { BesideList } from '@/components/timeline/beside-list';
 import { ListRow } from '@/components/timeline/list-row';
@@ -35,7 +34,8 @@ export function ScheduleNote(): ReactNode {
   const own = !serving.soldier.followedToken;
   const [picked, setPicked] = useState<Day>();
   const day = picked ?? today;
-  const { days, holidaysKnown, nameOf } = useMonth(serving, monthStart(day));
+  const [dayWidth, setDayWidth] = useState(0);
+  const { days, holidaysKnown, nameOf, labelsOf } = useMonth(serving, monthStart(day));
   const items = days.get(day)?.items ?? [];
   const holiday = items.find((item) => item.type === 'holiday');
 
@@ -47,21 +47,23 @@ export function ScheduleNote(): ReactNode {
     return {
       tone: layout.items.some(({ type }) => type === 'holiday') ? 'danger' : undefined,
       spoken: count > 0 ? t('andMore', { names, count }) : names,
-      below: <DayBands {...{ layout, nameOf, today }} />,
+      below: <DayBands {...{ layout, labelsOf, dayWidth, today }} />,
     };
   }
 
   const calendar = (
     <>
       <View className="border border-rule bg-card px-1 pb-1">
-        <MonthGrid
-          month={day}
-          onMonthChange={(month) => setPicked(month === monthStart(today) ? undefined : month)}
-          today={today}
-          selected={day}
-          onSelect={setPicked}
-          marksOf={marksOf}
-        />
+        <View onLayout={({ nativeEvent }) => setDayWidth(nativeEvent.layout.width / 7)}>
+          <MonthGrid
+            month={day}
+            onMonthChange={(month) => setPicked(month === monthStart(today) ? undefined : month)}
+            today={today}
+            selected={day}
+            onSelect={setPicked}
+            marksOf={marksOf}
+          />
+        </View>
       </View>
       {!holidaysKnown && <Notice text={t('noHolidays', { year: dayParts(day).year })} />}
     </>
@@ -95,25 +97,21 @@ export function ScheduleNote(): ReactNode {
   );
 
   return (
-    <GestureHandlerRootView>
-      <BesideList lead={calendar}>
-        {(above) => (
-          <RuledList
-            data={items.filter((item) => item.type !== 'holiday')}
-            keyExtractor={({ id }) => id}
-            renderRow={(entry) => <ListRow {...{ entry, serving, today }} />}
-            header={
-              <>
-                {above}
-                {heading}
-              </>
-            }
-            empty={
-              <Empty title={t('freeDay')} message={timeline(own ? 'empty.all' : 'followed')} />
-            }
-          />
-        )}
-      </BesideList>
-    </GestureHandlerRootView>
+    <BesideList lead={calendar}>
+      {(above) => (
+        <RuledList
+          data={items.filter((item) => item.type !== 'holiday')}
+          keyExtractor={({ id }) => id}
+          renderRow={(entry) => <ListRow {...{ entry, serving, today }} />}
+          header={
+            <>
+              {above}
+              {heading}
+            </>
+          }
+          empty={<Empty title={t('freeDay')} message={timeline(own ? 'empty.all' : 'followed')} />}
+        />
+      )}
+    </BesideList>
   );
 }

@@ -8,6 +8,8 @@ export interface Holiday {
   type: 'holiday';
   start: Day;
   name: string;
+  /** The name and shorter ways to say it, longest first. */
+  labels: string[];
 }
 
 const YEARS: Partial<Record<string, Record<Day, readonly string[]>>> = { ...gazette };
@@ -31,26 +33,46 @@ const ENGLISH = Object.entries({
   기독탄신일: 'Christmas',
 });
 
-const EVERYDAY: Partial<Record<string, string>> = {
+const BRIEF_KOREAN = Object.entries({
+  대체: '대체휴일',
+  선거: '선거일',
+  임시: '임시휴일',
+  '설날 ': '설 연휴',
+  '추석 ': '추석 연휴',
+  부처님: '초파일',
+});
+
+const EVERYDAY_KOREAN = Object.entries({
   '1월 1일': '신정',
   '3ㆍ1절': '삼일절',
   기독탄신일: '성탄절',
-};
+});
+
+const ANY_HOLIDAY = { ko: '휴일', en: 'Holiday' };
+
+function lookUp(names: [string, string][], official: string): string | undefined {
+  return names.find(([part]) => official.includes(part))?.[1];
+}
 
 function nameIn(language: Language, official: string): string {
-  if (language === 'ko') return EVERYDAY[official] ?? official;
-  return ENGLISH.find(([part]) => official.includes(part))?.[1] ?? 'Public holiday';
+  if (language === 'en') return lookUp(ENGLISH, official) ?? 'Public holiday';
+  return EVERYDAY_KOREAN.reduce((name, [formal, usual]) => name.replace(formal, usual), official);
+}
+
+function holidayOn(start: Day, officials: readonly string[], language: Language): Holiday {
+  const names = officials.map((official) => nameIn(language, official));
+  const name = names.join(', ');
+  const brief = language === 'ko' ? names.flatMap((each) => lookUp(BRIEF_KOREAN, each) ?? []) : [];
+  return {
+    type: 'holiday',
+    start,
+    name,
+    labels: [name, ...names, ...brief, ANY_HOLIDAY[language]],
+  };
 }
 
 /** Undefined for a year that the data does not cover. */
 export function holidaysOf(year: number, language: Language): Holiday[] | undefined {
   const days = YEARS[`y${year}`];
-  return (
-    days &&
-    Object.entries(days).map(([start, names]) => ({
-      type: 'holiday',
-      start,
-      name: names.map((name) => nameIn(language, name)).join(', '),
-    }))
-  );
+  return days && Object.entries(days).map(([day, names]) => holidayOn(day, names, language));
 }
