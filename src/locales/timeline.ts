@@ -4,7 +4,6 @@ export const timelineWords = defineWords('timeline', {
   ko: {
     progress: '{{total}}일 중 {{served}}일',
     addEvent: '일정 추가',
-    leaveBalance: '휴가 일수',
     grid: '복무 전체를 하루 한 칸으로 그린 그림. {{total}}일 중 {{served}}일을 복무했어요.',
     'layer.served': '복무',
     'layer.leave': '휴가',
@@ -31,7 +30,6 @@ export const timelineWords = defineWords('timeline', {
   en: {
     progress: '{{served}} of {{total}} days',
     addEvent: 'Add an event',
-    leaveBalance: 'Leave balance',
     grid: 'The whole service, one square a day. {{served}} of {{total}} days are served.',
     'layer.served': 'Served',
     'layer.leave': 'Leave',
@@ -39,9 +37,9 @@ export const timelineWords = defineWords('timeline', {
     'layer.today': 'Today',
     filter: 'Kinds of date',
     'filter.all': 'All',
-    'filter.meetings': 'Meetings',
+    'filter.meetings': 'Meet-ups',
     'filter.service': 'Service',
-    'filter.special': 'Special',
+    'filter.special': 'Occasions',
     'filter.special_parent': 'Birthdays',
     past_one: '{{count}} past date',
     past_other: '{{count}} past dates',

@@ -10,6 +10,15 @@ import { leaveWords } from '@/locales/leave';
 
 const FIGURES = ['granted', 'used', 'planned', 'left'] as const;
 
+/** Shares of the width, by how long each heading is. */
+const COLUMNS = {
+  kind: 'flex-[7]',
+  granted: 'flex-[6] text-right',
+  used: 'flex-[5] text-right',
+  planned: 'flex-[7] text-right',
+  left: 'flex-[4] text-right',
+};
+
 function TallyRow({ name, tally }: { name: LeaveKind | 'total'; tally: Tally }): ReactNode {
   const t = useWords(leaveWords);
   const spoken = [t(name), ...FIGURES.map((figure) => `${t(figure)} ${tally[figure]}`)];
@@ -18,8 +27,8 @@ function TallyRow({ name, tally }: { name: LeaveKind | 'total'; tally: Tally }):
       accessible
       role="row"
       aria-label={spoken.join(', ')}
-      className={`flex-row items-center border-t border-rule px-4 py-2 ${name === 'total' ? 'bg-page' : ''}`}>
-      <Txt role="rowheader" kind="tiny" size={14} className="flex-1">
+      className={`flex-row items-center border-t border-rule px-3 py-2 ${name === 'total' ? 'bg-page' : ''}`}>
+      <Txt role="rowheader" kind="tiny" size={13} className={COLUMNS.kind}>
         {t(name)}
       </Txt>
       {FIGURES.map((figure) => (
@@ -29,7 +38,8 @@ function TallyRow({ name, tally }: { name: LeaveKind | 'total'; tally: Tally }):
           kind={figure === 'left' ? 'number' : 'digits'}
           size={15}
           tone={tally[figure] < 0 ? 'danger' : 'text'}
-          className="flex-1 text-right">
+          maxFontSizeMultiplier={1.4}
+          className={COLUMNS[figure]}>
           {tally[figure]}
         </Txt>
       ))}
@@ -44,7 +54,7 @@ export function BalanceTable({ balance: { kinds, total } }: { balance: Balance }
   return (
     <View className="gap-1.5">
       <View role="table" aria-label={t('title')} className="border border-rule bg-card">
-        <View role="row" className="flex-row px-4 py-2">
+        <View role="row" className="flex-row px-3 py-2">
           {(['kind', ...FIGURES] as const).map((column) => (
             <Txt
               key={column}
@@ -52,7 +62,7 @@ export function BalanceTable({ balance: { kinds, total } }: { balance: Balance }
               kind="tiny"
               size={12}
               tone="faint"
-              className={column === 'kind' ? 'flex-1' : 'flex-1 text-right'}>
+              className={COLUMNS[column]}>
               {t(column)}
             </Txt>
           ))}

@@ -81,7 +81,7 @@ export function DrawFields({ serving, id, span, shares, onChange }: DrawFieldsPr
 
   function leftOf(kind: LeaveKind): string {
     const count = balance.kinds[kind].left;
-    if (count <= 0) return t('noneLeft');
+    if (count <= 0) return t('spent');
     return t(draws[kind] ? 'leftAfter' : 'unspent', { count });
   }
 

@@ -9,11 +9,12 @@ import { Choices } from '@/components/ui/choices';
 import { RuledList } from '@/components/ui/ruled-list';
 import { Screen } from '@/components/ui/screen';
 import { Empty, Notice } from '@/components/ui/states';
-import { useLeave } from '@/hooks/use-leave';
+import { useBalance, useLeave } from '@/hooks/use-leave';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useToday } from '@/hooks/use-today';
-import { useWords } from '@/hooks/use-words';
-import { daysDrawn, leaveBalance } from '@/lib/leave/balance';
+import { useLanguage, useWords } from '@/hooks/use-words';
+import { formatDay } from '@/lib/dates/format';
+import { daysDrawn, expiringSoon } from '@/lib/leave/balance';
 import { type Grant, LEAVE_KINDS } from '@/lib/leave/grant';
 import { usualGrantId, usualRegularDays } from '@/lib/leave/usual';
 import type { ScheduleEvent } from '@/lib/schedule/event';
@@ -34,12 +35,13 @@ type ListName = keyof typeof LISTS;
 export function LeaveScreen(): ReactNode {
   const t = useWords(leaveWords);
   const common = useWords(commonWords);
+  const language = useLanguage();
   const today = useToday();
   const serving = useSoldier();
   const { soldier, plan } = serving;
   const own = !soldier.followedToken;
   const { grants, leaves } = useLeave(serving);
-  const balance = leaveBalance(grants, leaves, today);
+  const balance = useBalance(serving, today);
   const [chosen, setChosen] = useState<ListName>('grants');
   const list = own ? chosen : 'leaves';
   const { form, add, empty } = LISTS[list];
@@ -47,7 +49,7 @@ export function LeaveScreen(): ReactNode {
   function renderRow(row: Grant | ScheduleEvent): ReactNode {
     if ('kind' in row) {
       const assumed = row.id === usualGrantId(soldier.id) && row.days === usualRegularDays(plan);
-      const unspent = balance.unspent.get(row.id) ?? 0;
+      const unspent = balance?.unspent.get(row.id) ?? 0;
       return <GrantRow grant={row} {...{ unspent, assumed, today }} />;
     }
     const draws = LEAVE_KINDS.filter((kind) => own && daysDrawn(row, kind) > 0);
@@ -55,16 +57,22 @@ export function LeaveScreen(): ReactNode {
     return <EntryRow entry={row} {...{ serving, today, note }} />;
   }
 
-  const left = own && grants.length ? balance.total.left : undefined;
+  const expiring = balance && expiringSoon(grants, balance, today);
   const summary = (
     <>
-      <LeaveSummary {...{ plan, leaves, left, today }} />
-      {own && <Overdrawn balance={balance} kinds={LEAVE_KINDS} advice={t('shortAdvice')} />}
-      {own ? (
-        <BalanceTable balance={balance} />
-      ) : (
-        <Notice icon="link-outline" text={t('followed')} />
+      <LeaveSummary left={balance?.total.left} {...{ plan, leaves, today }} />
+      {balance && <Overdrawn balance={balance} kinds={LEAVE_KINDS} advice={t('shortAdvice')} />}
+      {expiring && (
+        <Notice
+          icon="hourglass-outline"
+          text={t('expiring', {
+            count: expiring.days,
+            day: formatDay(expiring.first, language, today),
+          })}
+        />
       )}
+      {balance && <BalanceTable balance={balance} />}
+      {!own && <Notice icon="link-outline" text={t('followed')} />}
     </>
   );
   const tabs = own && (

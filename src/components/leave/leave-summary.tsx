@@ -7,10 +7,17 @@ import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
 import type { Day } from '@/lib/dates/day';
 import { type Leave, timeOnBase } from '@/lib/leave/balance';
-import type { ServicePlan } from '@/lib/service';
+import { endKey, type ServicePlan } from '@/lib/service';
 import { leaveWords } from '@/locales/leave';
 
-function Figure({ name, days }: { name: 'leaveLeft' | 'onBase'; days: number }): ReactNode {
+type FigureName = 'leaveLeft' | 'onBase' | 'onDuty';
+
+/** Whoever is released, not discharged, serves somewhere other than a base. */
+function dutyName({ category }: ServicePlan): FigureName {
+  return endKey(category) === 'discharge' ? 'onBase' : 'onDuty';
+}
+
+function Figure({ name, days }: { name: FigureName; days: number }): ReactNode {
   const t = useWords(leaveWords);
   return (
     <View accessible className="grow basis-28">
@@ -49,7 +56,7 @@ export function LeaveSummary({ plan, leaves, left, today }: LeaveSummaryProps): 
     <Card accent>
       <View className="flex-row flex-wrap gap-3">
         {left !== undefined && <Figure name="leaveLeft" days={left} />}
-        <Figure name="onBase" days={onBase} />
+        <Figure name={dutyName(plan)} days={onBase} />
       </View>
       {working.length > 0 && <Txt kind="caption">{working.join(' ')}</Txt>}
     </Card>

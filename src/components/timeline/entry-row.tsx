@@ -72,8 +72,8 @@ export function EntryRow({ entry, serving, today, note, ...press }: EntryRowProp
         {now && away < 0 ? t('nthDay', { count: 1 - away }) : formatDDay(away)}
       </Txt>
       <View className="shrink grow basis-40">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Txt kind="prose" tone={past ? 'faint' : 'text'} className="shrink">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Txt kind="prose" tone={past ? 'faint' : 'text'} className="shrink grow basis-24">
             {entryName(entry, serving, language)}
           </Txt>
           <EntryTag {...{ entry, serving, today }} />

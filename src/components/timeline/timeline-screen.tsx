@@ -1,8 +1,9 @@
 /** What comes next, and how far have we come? */
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Button, IconButton } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useToday } from '@/hooks/use-today';
@@ -12,6 +13,7 @@ import { commonWords } from '@/locales/common';
 import { timelineWords } from '@/locales/timeline';
 
 import { BesideList } from './beside-list';
+import { LeaveLink } from './leave-link';
 import { ServiceGrid } from './service-grid';
 import { TimelineList } from './timeline-list';
 
@@ -23,20 +25,19 @@ export function TimelineScreen(): ReactNode {
   const { soldier, plan } = serving;
 
   const actions = !soldier.followedToken && (
-    <>
-      <IconButton
-        icon="ticket-outline"
-        label={t('leaveBalance')}
-        onPress={() => router.push('/leave')}
-      />
-      <Button
-        kind="main"
-        icon="add"
-        label={common('add')}
-        spoken={t('addEvent')}
-        onPress={() => router.push('/event')}
-      />
-    </>
+    <Button
+      kind="main"
+      icon="add"
+      label={common('add')}
+      spoken={t('addEvent')}
+      onPress={() => router.push('/event')}
+    />
+  );
+  const overview = (
+    <View>
+      <ServiceGrid serving={serving} today={today} />
+      <LeaveLink serving={serving} today={today} />
+    </View>
   );
 
   return (
@@ -47,7 +48,7 @@ export function TimelineScreen(): ReactNode {
       eyebrow={t('progress', { total: plan.totalDays, served: progressOn(plan, today).servedDays })}
       title={common('tab.timeline')}
       actions={actions}>
-      <BesideList lead={<ServiceGrid serving={serving} today={today} />}>
+      <BesideList lead={overview}>
         {(above) => <TimelineList key={soldier.id} {...{ serving, today, above }} />}
       </BesideList>
     </Screen>

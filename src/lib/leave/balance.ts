@@ -80,6 +80,26 @@ export function leaveBalance(
   return { kinds: Object.fromEntries(tallies) as Balance['kinds'], total, unspent };
 }
 
+const WARNING_DAYS = 30;
+
+/** The days that no leave draws on and that expire within a month, with the first such expiry. */
+export function expiringSoon(
+  grants: readonly Grant[],
+  { unspent }: Balance,
+  today: Day
+): { days: number; first: Day } | undefined {
+  const horizon = plusDays(today, WARNING_DAYS);
+  let days = 0;
+  let first = horizon;
+  for (const { id, expires = NEVER } of grants) {
+    const rest = unspent.get(id);
+    if (!rest || expires < today || expires > horizon) continue;
+    days += rest;
+    if (expires < first) first = expires;
+  }
+  return days ? { days, first } : undefined;
+}
+
 export interface TimeOnBase {
   /** Days of service after today. */
   remaining: number;
