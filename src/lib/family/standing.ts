@@ -1,0 +1,25 @@
+/** How a link on the server stands to what one device holds. */
+import type { Countdown, OwnLink } from '../api/family';
+import type { Soldier } from '../service/soldier';
+import type { Publication } from './state';
+
+export interface Writing {
+  /** What this device published for the account that is signed in. */
+  publication?: Publication;
+  soldier?: Soldier;
+  /** What the link should hold by now. */
+  countdown?: Countdown;
+}
+
+/**
+ * `behind` and `ending` wait for this device to send an edit or the revocation. A soldier who is
+ * missing without having been deleted, as after a restore, leaves the link as it is.
+ */
+export function standingOf(
+  link: OwnLink,
+  { publication, countdown }: Writing
+): 'current' | 'behind' | 'ending' | 'elsewhere' {
+  if (publication?.writerId !== link.writerId) return 'elsewhere';
+  if (!countdown) return publication.soldierId === null ? 'ending' : 'elsewhere';
+  return JSON.stringify(countdown) === JSON.stringify(link.countdown) ? 'current' : 'behind';
+}
