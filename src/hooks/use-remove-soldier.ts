@@ -1,6 +1,7 @@
 import type { Soldier } from '@/lib/service/soldier';
 import { commonWords } from '@/locales/common';
 import { profileWords } from '@/locales/profile';
+import { selectPublication } from '@/stores/family';
 import { selectSoldiers, soldierRemoved } from '@/stores/soldiers';
 
 import { notify } from './notify';
@@ -22,11 +23,12 @@ export function useRemoveSoldier(
   const confirm = useConfirm();
   const save = useSave();
   const last = useAppSelector(selectSoldiers).length === 1;
+  const published = useAppSelector(selectPublication)?.soldierId === id;
 
   return async () => {
     const agreed = await confirm({
       title: t('remove.title', { name }),
-      message: t('remove.message'),
+      message: t('remove.message') + (published ? ` ${t('remove.link')}` : ''),
       confirm: common('delete'),
       destructive: true,
     });

@@ -56,7 +56,12 @@ export const profileWords = defineWords('profile', {
 
     followed:
       '가족 링크로 함께 보는 중이에요. 복무 정보와 일정은 링크를 만든 사람만 고칠 수 있어요.',
+    ended: '가족 링크가 닫혀서 함께 보던 일정을 지웠어요. 날짜는 더 이상 새로 받지 않아요.',
+    followAnew: '새 링크 넣기',
+    keepCounting: '내가 직접 세기',
+    'keepCounting.detail': '복무 정보와 일정을 직접 고칠 수 있게 돼요',
     remove: '{{name}} 삭제',
+    'remove.link': '가족 링크도 닫혀요.',
     'remove.title': '{{name, 을}} 삭제할까요?',
     'remove.message':
       '복무 정보와 함께 이 사람의 일정, 휴가 일수, 통화 기록과 녹음, 위젯, 부대 위치, 적금 설정이 지워져요. 되돌릴 수 없어요.',
@@ -124,7 +129,12 @@ export const profileWords = defineWords('profile', {
 
     followed:
       'You follow this soldier through a family link. Only the person who made it can change his profile and events.',
+    ended: 'His family link has ended, so its events are gone and his dates no longer update.',
+    followAnew: 'Follow a new link',
+    keepCounting: 'Keep counting on my own',
+    'keepCounting.detail': 'His profile and events become yours to edit',
     remove: 'Delete {{name}}',
+    'remove.link': 'His family link ends too.',
     'remove.title': 'Delete {{name}}?',
     'remove.message':
       'His events, leave, call notes and recordings, widgets, unit position and savings settings go with his profile. This cannot be undone.',

@@ -6,6 +6,7 @@ import { savedCalls } from './calls';
 import { savedCycle } from './cycle';
 import { savedDraft } from './draft';
 import { savedEvents } from './events';
+import { savedFamily } from './family';
 import { savedGames } from './games';
 import { savedLeave } from './leave';
 import { savedPlaces } from './places';
@@ -26,6 +27,7 @@ export const SAVED_SLICES = {
   cycle: savedCycle,
   draft: savedDraft,
   events: savedEvents,
+  family: savedFamily,
   games: savedGames,
   leave: savedLeave,
   places: savedPlaces,

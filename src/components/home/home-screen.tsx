@@ -9,8 +9,10 @@ import { NextMeetings } from '@/components/timeline/next-meetings';
 import { Button, IconButton } from '@/components/ui/button';
 import { Aside } from '@/components/ui/card';
 import { Panes, Screen } from '@/components/ui/screen';
+import { Notice } from '@/components/ui/states';
 import { useIsDesktop } from '@/hooks/use-look';
 import { useSoldier } from '@/hooks/use-soldier';
+import { useAppSelector } from '@/hooks/use-store';
 import { useToday } from '@/hooks/use-today';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { formatDay } from '@/lib/dates/format';
@@ -18,6 +20,7 @@ import { payGap } from '@/lib/pay/pay';
 import { quoteOn } from '@/lib/quotes';
 import { progressOn, type ServicePlan } from '@/lib/service';
 import { homeWords } from '@/locales/home';
+import { selectFollowEnded } from '@/stores/family';
 
 import { Calculator } from './calculator';
 import { SoldierSwitch } from './soldier-switch';
@@ -26,6 +29,8 @@ import { SoldierSwitch } from './soldier-switch';
 const TimelinePane = lazy(async () => ({
   default: (await import('@/components/timeline/timeline-pane')).TimelinePane,
 }));
+
+const openProfile = (): void => router.push('/profile');
 
 function Shortcuts({ plan }: { plan: ServicePlan }): ReactNode {
   const t = useWords(homeWords);
@@ -55,6 +60,7 @@ export function HomeScreen(): ReactNode {
   const today = useToday();
   const desktop = useIsDesktop();
   const { soldier, plan } = useSoldier();
+  const linkEnded = useAppSelector((state) => selectFollowEnded(state, soldier));
   const title = t(`title.${progressOn(plan, today).state}`, { name: soldier.nickname });
   const quote = quoteOn(plan, today, soldier.version, language);
 
@@ -71,12 +77,20 @@ export function HomeScreen(): ReactNode {
             <Calculator still plan={plan} today={today} />
           </CaptureButton>
           <IconButton
-            icon="create-outline"
-            label={t('edit')}
-            onPress={() => router.push('/profile')}
+            icon={soldier.followedToken ? 'link-outline' : 'create-outline'}
+            label={t(soldier.followedToken ? 'following' : 'edit')}
+            onPress={openProfile}
           />
         </>
       }>
+      {linkEnded && (
+        <Notice
+          kind="warning"
+          icon="unlink-outline"
+          text={t('linkEnded')}
+          action={{ label: t('whatNext'), onPress: openProfile }}
+        />
+      )}
       <Panes>
         <View className="gap-3.5">
           <Calculator plan={plan} today={today} />

@@ -1,43 +1,24 @@
-/** Edits or deletes the soldier on screen. One followed through a family link can only be deleted. */
+/** Edits or deletes the soldier on screen. */
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '@/components/ui/button';
 import { Panes, Screen } from '@/components/ui/screen';
-import { Notice } from '@/components/ui/states';
-import { goBack } from '@/hooks/go-back';
 import { useDiscardGuard } from '@/hooks/use-form';
-import { useRemoveSoldier } from '@/hooks/use-remove-soldier';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useSoldierForm } from '@/hooks/use-soldier-form';
+import { useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import type { Soldier } from '@/lib/service/soldier';
 import { commonWords } from '@/locales/common';
 import { profileWords } from '@/locales/profile';
+import { selectSoldiers } from '@/stores/soldiers';
 
+import { FollowedProfile } from './followed-profile';
 import { FormFooter } from './form-footer';
 import { OverrideFields } from './override-fields';
 import { PersonalFields } from './personal-fields';
+import { RemoveButton } from './remove-button';
 import { ServiceFields } from './service-fields';
-
-function RemoveButton({
-  soldier,
-  onRemoved,
-}: {
-  soldier: Soldier;
-  onRemoved: () => void;
-}): ReactNode {
-  const t = useWords(profileWords);
-  const remove = useRemoveSoldier(soldier, onRemoved);
-  return (
-    <Button
-      kind="danger"
-      icon="trash-outline"
-      label={t('remove', { name: soldier.nickname })}
-      onPress={remove}
-    />
-  );
-}
 
 function ProfileForm({ soldier }: { soldier: Soldier }): ReactNode {
   const t = useWords(profileWords);
@@ -70,14 +51,12 @@ function ProfileForm({ soldier }: { soldier: Soldier }): ReactNode {
 }
 
 export function ProfileScreen(): ReactNode {
-  const t = useWords(profileWords);
   // The form stays with the soldier it opened on, even if another window switches to someone else.
-  const [soldier] = useState(useSoldier().soldier);
-  if (!soldier.followedToken) return <ProfileForm soldier={soldier} />;
-  return (
-    <Screen title={soldier.nickname}>
-      <Notice icon="link-outline" text={t('followed')} />
-      <RemoveButton soldier={soldier} onRemoved={goBack} />
-    </Screen>
+  const [opened] = useState(useSoldier().soldier);
+  const soldier = useAppSelector(selectSoldiers).find(({ id }) => id === opened.id) ?? opened;
+  return soldier.followedToken ? (
+    <FollowedProfile soldier={soldier} />
+  ) : (
+    <ProfileForm soldier={soldier} />
   );
 }

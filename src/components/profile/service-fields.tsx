@@ -16,8 +16,9 @@ import {
 } from '@/lib/service';
 import { MAX_NICKNAME } from '@/lib/service/soldier';
 import { serviceWords, startDateName } from '@/lib/service/words';
-import { VERSIONS } from '@/lib/words/define';
 import { profileWords } from '@/locales/profile';
+
+import { VersionField } from './version-field';
 
 const GROUPS = Object.keys(CATEGORY_GROUPS) as CategoryGroup[];
 
@@ -42,15 +43,7 @@ export function ServiceFields({
 
   return (
     <>
-      <Field label={t('version')}>
-        <Choices
-          fill
-          label={t('version')}
-          options={VERSIONS.map((value) => ({ value, label: t(`version.${value}`) }))}
-          value={version}
-          onChange={(value) => change({ version: value })}
-        />
-      </Field>
+      <VersionField value={version} onChange={(value) => change({ version: value })} />
       <FormText
         control={control}
         name="nickname"

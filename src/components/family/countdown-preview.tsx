@@ -1,0 +1,82 @@
+/** Everything that a family link holds: for its writer before sharing, and for a follower before following. */
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Insignia } from '@/components/service/insignia';
+import { Card } from '@/components/ui/card';
+import { Txt } from '@/components/ui/txt';
+import { useToday } from '@/hooks/use-today';
+import { useLanguage, useWords } from '@/hooks/use-words';
+import type { Countdown } from '@/lib/api/family';
+import { formatDDay, formatDotted } from '@/lib/dates/format';
+import { openCountdown } from '@/lib/family/share';
+import { entryDates } from '@/lib/schedule/describe';
+import { eventName, scheduleWords } from '@/lib/schedule/words';
+import { progressOn, rankOn } from '@/lib/service';
+import { endDateName, promotionName, serviceWords, startDateName } from '@/lib/service/words';
+import { familyWords } from '@/locales/family';
+
+function Line({ name, children }: { name: string; children: ReactNode }): ReactNode {
+  return (
+    <View accessible className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <Txt className="shrink">{name}</Txt>
+      {children}
+    </View>
+  );
+}
+
+export function CountdownPreview({ countdown }: { countdown: Countdown }): ReactNode {
+  const t = useWords(familyWords);
+  const service = useWords(serviceWords);
+  const schedule = useWords(scheduleWords);
+  const language = useLanguage();
+  const today = useToday();
+  const { serving, events } = openCountdown(countdown);
+  const { soldier, plan } = serving;
+  const rank = rankOn(plan, today);
+  const dates = [
+    { name: startDateName(service, plan.category), date: plan.enlistmentDate },
+    ...plan.promotions.map(({ rank: next, date }) => ({
+      name: promotionName(service, next),
+      date,
+    })),
+    { name: endDateName(service, plan.category), date: plan.dischargeDate },
+  ];
+
+  return (
+    <Card ruled testID="link-preview">
+      <View className="flex-row flex-wrap items-center gap-x-3 p-4">
+        {rank && <Insignia rank={rank} />}
+        <View className="shrink grow basis-24">
+          <Txt kind="heading">{soldier.nickname}</Txt>
+          <Txt kind="caption">
+            {service(plan.category)}
+            {rank && ` · ${service(rank)}`}
+          </Txt>
+        </View>
+        <Txt kind="figure" size={26} tone="accent">
+          {formatDDay(progressOn(plan, today).countdown)}
+        </Txt>
+      </View>
+      <View className="gap-1.5 px-4 py-3">
+        {dates.map(({ name, date }) => (
+          <Line key={name} name={name}>
+            <Txt kind="digits" tone="faint">
+              {formatDotted(date)}
+            </Txt>
+          </Line>
+        ))}
+      </View>
+      <View className="gap-1.5 px-4 py-3">
+        {events.map((event) => (
+          <Line key={event.id} name={eventName(schedule, event)}>
+            <Txt kind="caption" className="shrink">
+              {entryDates(event, serving, language, today)}
+            </Txt>
+          </Line>
+        ))}
+        {!events.length && <Txt tone="faint">{t('noneShared')}</Txt>}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,91 @@
+/** A link that is out: its address, how current it is, and the way to end it. */
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ShareButtons } from '@/components/online/share-buttons';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Tap } from '@/components/ui/tap';
+import { Txt } from '@/components/ui/txt';
+import { notify } from '@/hooks/notify';
+import { useAgo } from '@/hooks/use-ago';
+import { useConfirm } from '@/hooks/use-confirm';
+import { useDevice } from '@/hooks/use-device';
+import { useOnline, useSend } from '@/hooks/use-online';
+import { useAppDispatch } from '@/hooks/use-store';
+import { useWords } from '@/hooks/use-words';
+import { useWriting } from '@/hooks/use-writing';
+import type { OwnLink } from '@/lib/api/family';
+import { standingOf } from '@/lib/family/standing';
+import { familyWords } from '@/locales/family';
+import { useChangeLinkMutation } from '@/stores/api/family';
+import { publicationDropped } from '@/stores/family';
+
+const MARKS = {
+  current: { name: 'checkmark-circle-outline', tone: 'accent' },
+  behind: { name: 'hourglass-outline', tone: 'leave' },
+  ending: { name: 'hourglass-outline', tone: 'leave' },
+  elsewhere: { name: 'phone-portrait-outline', tone: 'leave' },
+} as const;
+
+export function LinkCard({ link }: { link: OwnLink }): ReactNode {
+  const t = useWords(familyWords);
+  const ago = useAgo();
+  const { links } = useDevice();
+  const standing = standingOf(link, useWriting());
+  const { url } = link;
+  const name = link.countdown.soldier.nickname;
+
+  return (
+    <Card accent>
+      <View>
+        <Txt kind="heading">{t('link', { name })}</Txt>
+        <Txt kind="caption">{t('anyone')}</Txt>
+      </View>
+      <Tap
+        role="link"
+        onPress={() => links.openPage(url)}
+        className="min-h-11 flex-row items-center gap-2 bg-sunk px-3 py-2">
+        <Txt kind="digits" testID="family-link" className="flex-1">
+          {url}
+        </Txt>
+        <Icon name="open-outline" size={18} tone="faint" />
+      </Tap>
+      <ShareButtons text={url} message={t('invitation', { name, url })} />
+      <View aria-live="polite" className="flex-row items-center gap-2">
+        <Icon {...MARKS[standing]} size={18} />
+        <Txt kind="caption" testID="link-standing" className="flex-1">
+          {t(standing, { when: ago(link.updatedAt) })}
+        </Txt>
+      </View>
+    </Card>
+  );
+}
+
+export function RevokeButton({ link }: { link: OwnLink }): ReactNode {
+  const t = useWords(familyWords);
+  const confirm = useConfirm();
+  const dispatch = useAppDispatch();
+  const send = useSend();
+  const online = useOnline();
+  const [change] = useChangeLinkMutation();
+
+  async function revoke(): Promise<void> {
+    const question = { title: t('revoke.title'), message: t('revoke.message') };
+    if (!(await confirm({ ...question, confirm: t('revoke'), destructive: true }))) return;
+    if (!(await send(change({ method: 'DELETE' })))) return;
+    dispatch(publicationDropped(link.writerId));
+    notify(t('revoked'));
+  }
+
+  return (
+    <Button
+      kind="danger"
+      icon="unlink-outline"
+      label={t('revoke')}
+      disabled={!online}
+      onPress={revoke}
+    />
+  );
+}
