@@ -27,15 +27,20 @@ const PATCHES: Record<Ladder, Patch> = {
   grade: { cloth: '#54365E', thread: SILVER, mark: (offset, index) => `M${17.5 + offset * 7.5} 25h5v-${7 + index * 4}h-5z` },
 };
 
+/** The path of a rank's marks, within 40 by 32 units. */
+export function marksOf(rank: Rank): string {
+  const { ladder, rung } = placeOf(rank);
+  const { mark } = PATCHES[ladder];
+  return Array.from({ length: rung + 1 }, (_, index) => mark(index - rung / 2, index)).join('');
+}
+
 /** The patch alone, 40 by 32 units, for use inside another drawing. */
 export function InsigniaPatch({ rank }: { rank: Rank }): ReactNode {
-  const { ladder, rung } = placeOf(rank);
-  const { cloth, thread, mark } = PATCHES[ladder];
-  const marks = Array.from({ length: rung + 1 }, (_, index) => mark(index - rung / 2, index));
+  const { cloth, thread } = PATCHES[placeOf(rank).ladder];
   return (
     <>
       <Rect width={WIDTH} height={HEIGHT} rx={1.5} fill={cloth} />
-      <Path d={marks.join('')} fill={thread} />
+      <Path d={marksOf(rank)} fill={thread} />
     </>
   );
 }
