@@ -34,3 +34,9 @@ export async function openApp(page, path = '/', { saved = withSoldier(), now = M
   await page.goto(path);
   await page.getByRole('heading', { level: 1 }).first().waitFor();
 }
+
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+/** Of two controls with one name it takes the later, which is the one in a dialog. */
+export const press = (page, name, role = 'button') =>
+  page.getByRole(role, { name, exact: true }).last().click();
