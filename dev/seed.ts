@@ -10,6 +10,7 @@ import { insertReport } from '../server/moderation/queries';
 import { insertLink } from '../server/partner/queries';
 import { earnPoints } from '../server/points/ledger';
 import { insertComment, insertPost } from '../server/posts/queries';
+import { saveScore } from '../server/scores/queries';
 import { seedShop } from './seed-shop';
 
 const NAMES = { partner: '곰신', soldier: '군화', parent: '부모님', operator: '운영자' };
@@ -108,4 +109,7 @@ export async function seed(db: Db, now: Date): Promise<void> {
   await insertLink(db, [partner, soldier]);
   await insertCheer(db, partner, soldier, { stickerId: 'heart', text: '오늘도 고생했어!' }, now);
   await insertCheer(db, soldier, partner, { stickerId: 'salute', text: '저녁에 전화할게.' }, now);
+  await saveScore(db, soldier, { game: 'dig', score: 1840 }, now);
+  await saveScore(db, uids.parent, { game: 'dig', score: 760 }, now);
+  await saveScore(db, partner, { game: '2048', score: 7212 }, now);
 }

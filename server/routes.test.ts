@@ -55,7 +55,9 @@ describe.each(routes)('$name', ({ name, method, path, access, bodySchema }) => {
         expectRefusal(await call(operator, body), /malformed|invalid|badImage/);
       }
       const limit = path === '/images' ? IMAGE_MAX_BYTES : JSON_MAX_BYTES;
-      expectRefusal(await call(operator, Buffer.alloc(limit + 1, ' ')), 'tooLarge');
+      // Another caller, since the refusals above use up the tightest rate limit.
+      const caller = await server.member({ operator: true });
+      expectRefusal(await call(caller, Buffer.alloc(limit + 1, ' ')), 'tooLarge');
     });
 
     test('never fails on fields of the wrong kind', async () => {

@@ -4,6 +4,7 @@ import { authRoutes } from './auth/routes';
 import { blockRoutes } from './blocks/routes';
 import { cheerRoutes } from './cheers/routes';
 import { dealRoutes } from './deals/routes';
+import { familyRoutes } from './family/routes';
 import { type Route, route } from './http/route';
 import { imageRoutes } from './images/routes';
 import { moderationRoutes } from './moderation/routes';
@@ -11,6 +12,7 @@ import { partnerRoutes } from './partner/routes';
 import { pointsRoutes } from './points/routes';
 import { postRoutes } from './posts/routes';
 import { pushRoutes } from './push/routes';
+import { scoreRoutes } from './scores/routes';
 import { shopRoutes } from './shop/routes';
 import { weatherRoutes } from './weather/routes';
 
@@ -27,6 +29,7 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...partnerRoutes,
   ...cheerRoutes,
+  ...familyRoutes,
   ...pushRoutes,
   ...blockRoutes,
   ...moderationRoutes,
@@ -34,4 +37,5 @@ export const routes: Route[] = [
   ...shopRoutes,
   ...dealRoutes,
   ...weatherRoutes,
+  ...scoreRoutes,
 ];

@@ -4,8 +4,9 @@ import { z } from 'zod';
 export const GAME_IDS = ['dig', '2048'] as const;
 export type GameId = (typeof GAME_IDS)[number];
 
-/** Up, down, left and right. */
-export type Move = 'U' | 'D' | 'L' | 'R';
+/** Left, up, down and right. */
+export const MOVES = ['L', 'U', 'D', 'R'] as const;
+export type Move = (typeof MOVES)[number];
 
 /** A game ends here. Reaching the 2048 tile takes about a thousand moves. */
 export const MAX_MOVES = 50_000;

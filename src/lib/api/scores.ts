@@ -1,0 +1,24 @@
+/** The games' leaderboards. A score is posted with the moves that earned it. */
+import { z } from 'zod';
+
+import { GAME_IDS, runSchema } from '../games/schema';
+
+export const gameParamsSchema = z.object({ game: z.enum(GAME_IDS) });
+
+export const newScoreSchema = runSchema.extend(gameParamsSchema.shape);
+export type NewScore = z.infer<typeof newScoreSchema>;
+
+/** Equal scores share a place. */
+export interface Placing {
+  place: number;
+  score: number;
+  uid: string;
+  /** Null for someone who is suspended, or whom the reader has blocked. */
+  displayName: string | null;
+}
+
+export interface Leaderboard {
+  top: Placing[];
+  own: Placing | null;
+  players: number;
+}
