@@ -1,0 +1,103 @@
+/** A game's best players and the reader's own place, with the way onto the board and off it. */
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RequestState } from '@/components/online/request-state';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Empty } from '@/components/ui/states';
+import { Tag } from '@/components/ui/tag';
+import { Txt } from '@/components/ui/txt';
+import { useBestScore } from '@/hooks/use-best-score';
+import { useConfirm } from '@/hooks/use-confirm';
+import { useOnline, useSend } from '@/hooks/use-online';
+import { useRemote } from '@/hooks/use-remote';
+import { useWords } from '@/hooks/use-words';
+import type { Placing } from '@/lib/api/scores';
+import type { GameId } from '@/lib/games/schema';
+import { gameWords } from '@/locales/games';
+import { useLeaderboardQuery, useWithdrawScoreMutation } from '@/stores/api/scores';
+
+const PODIUM = 3;
+/** One's own place is repeated above the list unless it is among this many first rows. */
+const ROWS_IN_SIGHT = 5;
+
+function PlacingRow({ place, score, displayName, own }: Placing & { own: boolean }): ReactNode {
+  const t = useWords(gameWords);
+  return (
+    <View
+      accessible
+      testID={own ? 'own-place' : undefined}
+      className="min-h-12 flex-row items-center gap-3 px-4 py-2">
+      <Txt kind="number" tone={place <= PODIUM ? 'leave' : 'faint'} className="min-w-6">
+        {t('figure', { value: place })}
+      </Txt>
+      <View className="flex-1 flex-row items-center gap-2">
+        <Txt
+          kind="prose"
+          tone={displayName ? 'text' : 'faint'}
+          numberOfLines={1}
+          className="shrink">
+          {displayName ?? t('board.unnamed')}
+        </Txt>
+        {own && <Tag tone="accent" label={t('board.you')} />}
+      </View>
+      <Txt kind="number">{t('figure', { value: score })}</Txt>
+    </View>
+  );
+}
+
+export function Leaderboard({ game }: { game: GameId }): ReactNode {
+  const t = useWords(gameWords);
+  const online = useOnline();
+  const confirm = useConfirm();
+  const send = useSend();
+  const remote = useRemote(useLeaderboardQuery(game), `scores/${game}`);
+  const [withdrawScore] = useWithdrawScoreMutation();
+  const { best, post } = useBestScore(game);
+
+  async function withdraw(): Promise<void> {
+    const question = { title: t('withdraw.title'), message: t('withdraw.message') };
+    if (await confirm({ ...question, confirm: t('withdraw.confirm'), destructive: true })) {
+      await send(withdrawScore(game));
+    }
+  }
+
+  return (
+    <RequestState remote={remote}>
+      {({ top, own, players }) => (
+        <>
+          {best && best.score > (own?.score ?? 0) && (
+            <Button
+              kind="main"
+              label={t('post.score', { score: best.score })}
+              disabled={!online}
+              onPress={post}
+            />
+          )}
+          {own && !top.slice(0, ROWS_IN_SIGHT).some(({ uid }) => uid === own.uid) && (
+            <Card ruled accent>
+              <PlacingRow {...own} own />
+            </Card>
+          )}
+          {top.length === 0 ? (
+            <Empty icon="trophy-outline" title={t('board.empty')} message={t('board.first')} />
+          ) : (
+            <Card ruled>
+              {top.map((placing) => (
+                <PlacingRow key={placing.uid} {...placing} own={placing.uid === own?.uid} />
+              ))}
+            </Card>
+          )}
+          <Txt kind="caption">
+            {players > 0 && `${t('board.players', { count: players })} · `}
+            {t('board.note')}
+          </Txt>
+          {own && (
+            <Button kind="quiet" label={t('withdraw')} disabled={!online} onPress={withdraw} />
+          )}
+        </>
+      )}
+    </RequestState>
+  );
+}
