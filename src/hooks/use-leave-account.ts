@@ -3,7 +3,7 @@ import type { Failure } from '@/lib/online/failure';
 import { accountWords } from '@/locales/account';
 import { signedOut } from '@/stores/account';
 import { callApi } from '@/stores/api/call';
-import { draftCleared } from '@/stores/draft';
+import { draftsDiscarded } from '@/stores/draft';
 
 import { notify, notifyError } from './notify';
 import { useDevice } from './use-device';
@@ -30,7 +30,7 @@ export function useLeaveAccount(): WaysOut {
   async function forget(): Promise<void> {
     await device.session.clear();
     dispatch(signedOut());
-    dispatch(draftCleared());
+    dispatch(draftsDiscarded());
   }
 
   async function wipe(): Promise<boolean> {

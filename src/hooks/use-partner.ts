@@ -1,9 +1,11 @@
 import type { PartnerStatus } from '@/lib/api/partner';
 import { usePartnerQuery } from '@/stores/api/partner';
 
+import { useAccount } from './use-account';
 import { type Remote, useRemote } from './use-remote';
 
-/** For a screen that is shown only to someone signed in. */
+/** The link, or the requests for one. Nothing is fetched while signed out. */
 export function usePartner(): Remote<PartnerStatus> {
-  return useRemote(usePartnerQuery(), 'partner');
+  const skip = !useAccount();
+  return useRemote(usePartnerQuery(undefined, { skip }), 'partner');
 }

@@ -7,7 +7,7 @@ import type { Draft } from '@/lib/online/draft';
 import { communityWords } from '@/locales/community';
 import { useUploadImageMutation } from '@/stores/api/images';
 import { useWritePostMutation } from '@/stores/api/posts';
-import { draftChanged, draftCleared } from '@/stores/draft';
+import { photoSet, postSent, postTried } from '@/stores/draft';
 
 import { notifyError } from './notify';
 import { useDevice } from './use-device';
@@ -42,7 +42,7 @@ export function usePostDraft(): PostDraft {
       .catch(() => undefined);
     if (!bytes) return void notifyError(t('photo.lost'));
     const uploadedId = (await send(uploadImage(bytes)))?.data.id;
-    dispatch(draftChanged({ photo: { ...photo, uploadedId } }));
+    dispatch(photoSet({ ...photo, uploadedId }));
     return uploadedId;
   }
 
@@ -53,12 +53,12 @@ export function usePostDraft(): PostDraft {
       const picked = await pick(IMAGE_SIDE);
       if (!picked) return;
       await media.keep(picked.uri, 'jpg').then(
-        (name) => dispatch(draftChanged({ photo: { name } })),
+        (name) => dispatch(photoSet({ name })),
         () => notifyError(t('photo.notKept'))
       );
     },
 
-    removePhoto: () => void dispatch(draftChanged({ photo: null })),
+    removePhoto: () => void dispatch(photoSet(null)),
 
     async publish(text) {
       const { photo, tried } = draft;
@@ -66,13 +66,13 @@ export function usePostDraft(): PostDraft {
       if (photo && !imageId) return undefined;
 
       const key = tried?.text === text && tried.imageId === imageId ? tried.key : randomUUID();
-      dispatch(draftChanged({ text, tried: { key, text, imageId } }));
+      dispatch(postTried({ key, text, imageId }));
       await keeper.flush();
       const call = writePost({ text, imageId, key });
       const sent = await send(call);
-      if (sent) dispatch(draftCleared());
+      if (sent) dispatch(postSent());
       else if (photo && (await call).error?.code === 'imageExpired') {
-        dispatch(draftChanged({ photo: { ...photo, uploadedId: undefined } }));
+        dispatch(photoSet({ name: photo.name }));
       }
       return sent?.data;
     },

@@ -12,7 +12,6 @@ export const accountWords = defineWords('account', {
     rename: '이름 바꾸기',
     points: '포인트',
     operator: '운영자 화면',
-    suspended: '이용이 정지되어 글과 응원을 보낼 수 없어요. 앱 정보의 연락처로 문의해 주세요.',
     blocked: '차단한 사람',
     'blocked.none': '차단한 사람이 없어요',
     unblock: '차단 풀기',
@@ -21,7 +20,7 @@ export const accountWords = defineWords('account', {
     signOut: '로그아웃',
     'signOut.title': '로그아웃할까요?',
     'signOut.message':
-      '날짜와 노트는 이 기기에 그대로 남아요. 쓰다 만 글은 지워지고, 가족 링크는 다시 로그인할 때까지 바뀌지 않아요.',
+      '날짜와 노트는 이 기기에 그대로 남아요. 쓰다 만 글과 댓글은 지워지고, 가족 링크는 다시 로그인할 때까지 바뀌지 않아요.',
     signedOut: '로그아웃했어요',
     delete: '계정 삭제',
     'delete.title': '계정을 삭제할까요?',
@@ -48,8 +47,6 @@ export const accountWords = defineWords('account', {
     rename: 'Change name',
     points: 'Points',
     operator: 'Operator tools',
-    suspended:
-      'This account is suspended and cannot post or send cheers. The contact is under About.',
     blocked: 'Blocked people',
     'blocked.none': 'You have not blocked anyone',
     unblock: 'Unblock',
@@ -58,7 +55,7 @@ export const accountWords = defineWords('account', {
     signOut: 'Sign out',
     'signOut.title': 'Sign out?',
     'signOut.message':
-      'Your dates and notes stay on this device. An unsent post is discarded, and your family link stops updating until you sign in again.',
+      'Your dates and notes stay on this device. Unsent posts and comments are discarded, and your family link stops updating until you sign in again.',
     signedOut: 'Signed out',
     delete: 'Delete account',
     'delete.title': 'Delete your account?',

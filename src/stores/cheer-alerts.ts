@@ -1,38 +1,56 @@
 /** Raises cheers as notifications, each once, whether the open app or the background check finds it. */
-import type { Notifications } from '@/device/notifications/types';
-import type { Storage } from '@/device/storage/types';
+import type { Device } from '@/device';
 import type { Cheer } from '@/lib/api/cheers';
 import type { Language } from '@/lib/words/define';
 import { translator } from '@/lib/words/translate';
 import { pushWords } from '@/locales/push';
 
+type Services = Pick<Device, 'notifications' | 'storage'>;
+
 // Not a slice: the background check writes it too, and only the store may write a slice.
 const NEWEST_KNOWN = 'majung.newestCheer';
+const MOST_AT_ONCE = 5;
 
-export async function isNewCheer(storage: Storage, cheer: Cheer): Promise<boolean> {
-  return Number(cheer.id) > Number(await storage.read(NEWEST_KNOWN));
-}
-
-/** If this cannot be stored, the worst that follows is a second notification. */
-export async function markCheerKnown(storage: Storage, cheer: Cheer): Promise<void> {
-  const isNew = await isNewCheer(storage, cheer).catch(() => false);
+/** Answers whether it was new. If storage fails, the worst that follows is a second notification. */
+export async function markCheerKnown({ storage }: Services, cheer: Cheer): Promise<boolean> {
+  const isNew = Number(cheer.id) > Number(await storage.read(NEWEST_KNOWN).catch(() => null));
   if (isNew) await storage.write([[NEWEST_KNOWN, cheer.id]]).catch(() => {});
+  return isNew;
 }
 
-/** Answers whether the system showed it. */
-export function showCheer(
-  notifications: Notifications,
+function show({ notifications }: Services, cheer: Cheer, language: Language): Promise<boolean> {
+  const t = translator(pushWords, language);
+  return notifications
+    .show(
+      { id: 'cheers', name: t('channel') },
+      {
+        id: `cheer-${cheer.id}`,
+        title: t('cheer', { name: cheer.fromName }),
+        body: cheer.text || t(cheer.stickerId),
+        opens: { path: '/cheers' },
+      }
+    )
+    .catch(() => false);
+}
+
+/** For a cheer that has just been pushed. Answers whether the system showed it. */
+export async function raiseCheer(
+  services: Services,
   cheer: Cheer,
   language: Language
 ): Promise<boolean> {
-  const t = translator(pushWords, language);
-  return notifications.show(
-    { id: 'cheers', name: t('channel') },
-    {
-      id: `cheer-${cheer.id}`,
-      title: t('cheer', { name: cheer.fromName }),
-      body: cheer.text || t(cheer.stickerId),
-      opens: { path: '/cheers' },
-    }
-  );
+  await markCheerKnown(services, cheer);
+  return show(services, cheer, language);
+}
+
+/** For the inbox as fetched, newest first. */
+export async function raiseNewCheers(
+  services: Services,
+  cheers: readonly Cheer[],
+  language: Language
+): Promise<void> {
+  const unread = cheers.filter(({ read }) => !read).slice(0, MOST_AT_ONCE);
+  for (const cheer of unread.reverse()) {
+    if (await markCheerKnown(services, cheer)) await show(services, cheer, language);
+  }
 }

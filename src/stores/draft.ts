@@ -1,23 +1,34 @@
-/** The community post being written. It outlives a failed send, a restart and an expired session. */
+/** The post and comments being written. They outlive a failed send, a restart and an expired session. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { type Draft, draftSchema } from '@/lib/online/draft';
+import {
+  type Draft,
+  draftSchema,
+  keptText,
+  type UnsentComment,
+  withComment,
+} from '@/lib/online/draft';
 
 import type { SavedSlice } from './saved-slice';
 
-const initialState: Draft = { text: '', photo: null, tried: null };
+const initialState: Draft = { text: '', photo: null, tried: null, comments: [] };
 
 const slice = createSlice({
   name: 'draft',
   initialState,
   reducers: {
-    draftChanged: (draft, { payload }: PayloadAction<Partial<Draft>>) =>
-      void Object.assign(draft, payload),
-    draftCleared: () => initialState,
+    postTyped: (draft, { payload }: PayloadAction<string>) => void (draft.text = keptText(payload)),
+    photoSet: (draft, { payload }: PayloadAction<Draft['photo']>) => void (draft.photo = payload),
+    postTried: (draft, { payload }: PayloadAction<Draft['tried']>) => void (draft.tried = payload),
+    postSent: ({ comments }) => ({ ...initialState, comments }),
+    commentTyped: (draft, { payload }: PayloadAction<UnsentComment>) =>
+      void (draft.comments = withComment(draft.comments, payload)),
+    draftsDiscarded: () => initialState,
   },
 });
 
-export const { draftChanged, draftCleared } = slice.actions;
+export const { postTyped, photoSet, postTried, postSent, commentTyped, draftsDiscarded } =
+  slice.actions;
 
 export const savedDraft: SavedSlice<Draft> = {
   reducer: slice.reducer,

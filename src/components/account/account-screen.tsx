@@ -5,11 +5,12 @@ import { View } from 'react-native';
 
 import { RequestNotice } from '@/components/online/request-state';
 import { SignInPrompt } from '@/components/online/sign-in-prompt';
+import { SuspendedNotice } from '@/components/online/suspended-notice';
 import { Button, IconButton } from '@/components/ui/button';
 import { Aside, Card, Section } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Panes, Screen } from '@/components/ui/screen';
-import { Loading, Notice } from '@/components/ui/states';
+import { Loading } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
 import { useAccount } from '@/hooks/use-account';
 import { useConfirm } from '@/hooks/use-confirm';
@@ -17,6 +18,7 @@ import { useLeaveAccount } from '@/hooks/use-leave-account';
 import { usePartner } from '@/hooks/use-partner';
 import { useWords } from '@/hooks/use-words';
 import type { Me } from '@/lib/api/account';
+import { formatPoints } from '@/lib/shop/points';
 import { accountWords } from '@/locales/account';
 
 import { BlockedSection } from './blocked-section';
@@ -54,7 +56,7 @@ function SignedIn({ me }: { me: Me }): ReactNode {
   return (
     <>
       <RequestNotice remote={status} />
-      {me.suspended && <Notice kind="error" text={t('suspended')} />}
+      {me.suspended && <SuspendedNotice />}
       <Panes>
         <>
           <Section title={t('me')}>
@@ -76,7 +78,7 @@ function SignedIn({ me }: { me: Me }): ReactNode {
               <Row
                 icon="gift-outline"
                 title={t('points')}
-                trailing={<Txt kind="number">{me.points.toLocaleString('en-US')} P</Txt>}
+                trailing={<Txt kind="number">{formatPoints(me.points)}</Txt>}
                 onPress={() => router.push('/shop')}
               />
               {me.operator && (

@@ -11,6 +11,7 @@ import { FormText } from '@/components/ui/form';
 import { Row } from '@/components/ui/row';
 import { Notice } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
+import { useAccount } from '@/hooks/use-account';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useZodForm } from '@/hooks/use-form';
 import { useFailureText, useOnline, useSend } from '@/hooks/use-online';
@@ -20,6 +21,7 @@ import { linkSchema, type PartnerStatus } from '@/lib/api/partner';
 import { localDay } from '@/lib/dates/day';
 import { formatDotted } from '@/lib/dates/format';
 import { partnerWords } from '@/locales/partner';
+import { pushWords } from '@/locales/push';
 import { type PartnerStep, useChangePartnerMutation } from '@/stores/api/partner';
 
 const dayOf = (instant: Instant): string => formatDotted(localDay(new Date(instant)));
@@ -59,9 +61,13 @@ function Incoming({ from: { uid, displayName: name } }: { from: Person }): React
   const t = useWords(partnerWords);
   const take = useStep();
   const disabled = !useOnline();
+  const asks = useWords(pushWords)('asks', { name });
   return (
     <Card accent>
-      <Txt kind="prose">{t('incoming', { name })}</Txt>
+      <View className="gap-1">
+        <Txt kind="prose">{asks}</Txt>
+        <Txt kind="caption">{t('incoming.hint')}</Txt>
+      </View>
       <View className="flex-row flex-wrap gap-2">
         <Button
           className="grow"
@@ -85,6 +91,7 @@ function AskToLink(): ReactNode {
   const t = useWords(partnerWords);
   const failureText = useFailureText();
   const online = useOnline();
+  const name = useAccount()?.displayName ?? '';
   const [change, { error }] = useChangePartnerMutation();
   const { control, handleSubmit } = useZodForm(linkSchema, { code: '' });
   const { isSubmitting } = useFormState({ control });
@@ -96,6 +103,7 @@ function AskToLink(): ReactNode {
         name="code"
         problems={partnerWords}
         label={t('theirCode')}
+        hint={t('theirCode.hint', { name })}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -1,7 +1,7 @@
 /** Signs in by a mailed code, and returns to the screen that asked for it. */
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { RequestNotice } from '@/components/online/request-state';
@@ -13,6 +13,7 @@ import { Txt } from '@/components/ui/txt';
 import { notify } from '@/hooks/notify';
 import { useAccount } from '@/hooks/use-account';
 import { useZodForm } from '@/hooks/use-form';
+import { useLeaveWhenDone } from '@/hooks/use-leave-when-done';
 import { useSend } from '@/hooks/use-online';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { CODE_MINUTES, verifySchema } from '@/lib/api/account';
@@ -68,6 +69,7 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }): Rea
   const language = useLanguage();
   const send = useSend();
   const requestCode = useRequestCode();
+  const leave = useLeaveWhenDone('/account');
   const [verifyCode] = useVerifyCodeMutation();
   const { control, handleSubmit, setError, reset } = useZodForm(codeStep, { code: '' });
   const { isSubmitting } = useFormState({ control });
@@ -78,9 +80,15 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }): Rea
     const sent = await send(call);
     if (!sent) return;
     notify(t('welcome', { name: sent.data.displayName }));
-    if (router.canGoBack()) router.back();
-    else router.replace('/account');
+    leave();
   });
+
+  // A code that is complete goes by itself, whether typed, pasted or filled in by the system.
+  const complete = codeStep.safeParse({ code: useWatch({ control, name: 'code' }) }).data?.code;
+  const submitOnce = useEffectEvent(() => void (isSubmitting || submit()));
+  useEffect(() => {
+    if (complete) submitOnce();
+  }, [complete]);
 
   async function resend(): Promise<void> {
     if (!(await requestCode(email))) return;

@@ -80,7 +80,7 @@ export function CheerComposer({ name }: { name: string }): ReactNode {
           limit={CHEER_MAX}
           readOnly={isSubmitting}
           returnKeyType="send"
-          onSubmitEditing={() => void submit()}
+          onSubmitEditing={() => void (isSubmitting || submit())}
         />
         <Button
           kind="main"

@@ -1,12 +1,14 @@
 /** Send a cheer, and read those received. */
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { PartnerSection } from '@/components/account/partner-section';
 import { RequestNotice } from '@/components/online/request-state';
 import { SignInPrompt } from '@/components/online/sign-in-prompt';
+import { SuspendedNotice } from '@/components/online/suspended-notice';
+import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { Empty, Loading } from '@/components/ui/states';
+import { Loading } from '@/components/ui/states';
 import { useAccount } from '@/hooks/use-account';
 import { useInbox } from '@/hooks/use-inbox';
 import { useIsDesktop } from '@/hooks/use-look';
@@ -23,33 +25,36 @@ import { Sticker } from './sticker';
 
 function Sending(): ReactNode {
   const t = useWords(cheerWords);
+  const me = useAccount();
   const status = usePartner();
   const online = useOnline();
-  const inboxFailed = Boolean(useInbox().error);
+  const inbox = useInbox();
+  const desktop = useIsDesktop();
+  // On a phone the stickers would push new cheers out of sight, so they wait for a tap.
+  const [folded, setFolded] = useState(!desktop && Boolean(inbox.data?.unread));
 
+  if (me?.suspended) return <SuspendedNotice />;
   if (!status.data) {
     if (status.fetching) return <Loading />;
     // Otherwise the inbox's own notice already says it.
-    return online && !inboxFailed && <RequestNotice remote={status} />;
+    return online && !inbox.error && <RequestNotice remote={status} />;
   }
-  const { partner, incoming } = status.data;
-  if (partner) {
-    return (
-      <>
-        <CheerComposer name={partner.displayName} />
-        <AlertsOffer />
-      </>
-    );
-  }
+  const { partner } = status.data;
+  if (!partner) return <PartnerSection status={status.data} />;
   return (
-    <Empty
-      icon="people-outline"
-      title={t('unlinked.title')}
-      message={
-        incoming[0] ? t('unlinked.asked', { name: incoming[0].displayName }) : t('unlinked.message')
-      }
-      action={{ label: t('link'), onPress: () => router.push('/account') }}
-    />
+    <>
+      {folded ? (
+        <Button
+          kind="main"
+          icon="heart-outline"
+          label={t('reply')}
+          onPress={() => setFolded(false)}
+        />
+      ) : (
+        <CheerComposer name={partner.displayName} />
+      )}
+      <AlertsOffer />
+    </>
   );
 }
 
@@ -76,7 +81,9 @@ export function CheersScreen(): ReactNode {
       {desktop ? (
         <View className="flex-1 flex-row gap-8">
           <View className="flex-1">
-            <ScrollView contentContainerClassName="gap-4 pb-8 pt-1">
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-4 pb-8 pt-1">
               <Sending />
             </ScrollView>
           </View>

@@ -19,11 +19,16 @@ function Face({ x, y, asleep }: { x: number; y: number; asleep?: boolean }): Rea
       <Ellipse cx={-10} cy={4} rx={2.8} ry={1.9} fill={BLUSH} stroke="none" />
       <Ellipse cx={10} cy={4} rx={2.8} ry={1.9} fill={BLUSH} stroke="none" />
       {asleep ? (
-        <Path d="M-8.5 -1q2.5 3 5 0M3.5 -1q2.5 3 5 0" />
+        <>
+          <Path d="M-9 -1.5q2.75 3.2 5.5 0M3.5 -1.5q2.75 3.2 5.5 0" />
+          <Ellipse cx={0} cy={5} rx={1.4} ry={1.7} fill={INK} stroke="none" />
+        </>
       ) : (
-        <Path d="M-6 -.8v1M6 -.8v1" strokeWidth={3.2} />
+        <>
+          <Path d="M-6 -.8v1M6 -.8v1" strokeWidth={3.2} />
+          <Path d="M-2.5 3.5q2.5 3 5 0" />
+        </>
       )}
-      <Path d="M-2.5 3.5q2.5 3 5 0" />
     </G>
   );
 }
@@ -76,13 +81,15 @@ export const STICKER_ART: Record<StickerId, { ground: string; picture: ReactNode
         <Path d="M44 70l9 8 9-8M53 78v9" strokeWidth={1.7} />
         <Circle cx={33} cy={29} r={7} fill={FUR} />
         <Circle cx={73} cy={29} r={7} fill={FUR} />
+        <Path d="M32.5 29h.1M73.4 29h.1" stroke={BLUSH} strokeWidth={6} />
         <Ellipse cx={53} cy={50} rx={23} ry={21} fill={FUR} />
         <Path d="M35 35l2-15q16-7 32 0l2 15Z" fill={OLIVE} />
         <Path d="M30 40q23-15 46 0-23-3-46 0Z" fill={INK} />
         <Path d="M49 22.5h8M49 26.5h8" stroke={GOLD} strokeLinecap="butt" />
         <Ellipse cx={53} cy={58} rx={8} ry={6.5} fill={PAPER} stroke="none" />
+        <Path d="M39 55h2M65 55h2" stroke={BLUSH} strokeWidth={3.8} />
         <Path d="M44 48v1M62 48v1M52 55h2" strokeWidth={3.4} />
-        <Path d="M49.5 59.5q3.5 3 7 0" strokeWidth={1.7} />
+        <Path d="M49.5 60q2.5 2 3.5-1.5 1 3.5 3.5 1.5M53 56v2.5" strokeWidth={1.4} />
         <Path d="M37 73Q22 70 15 60q-2-4 1-7l6-6 8 7-4 4 14 9Z" fill={OLIVE} />
         <Path d="M22 47l10-8c5-3 9 2 5 6l-8 8Z" fill={FUR} />
       </>
@@ -92,7 +99,7 @@ export const STICKER_ART: Record<StickerId, { ground: string; picture: ReactNode
     ground: '#FBEBC0',
     picture: (
       <>
-        <Path d="M48 60v23" />
+        <Path d="M48 60v21" />
         <Path d="M48 81q-14 1-18-11 14-2 18 11ZM48 81q14 1 18-11-14-2-18 11Z" fill={LEAF} />
         {around(5).map((turn) => (
           <Path
@@ -103,7 +110,9 @@ export const STICKER_ART: Record<StickerId, { ground: string; picture: ReactNode
           />
         ))}
         <Circle cx={48} cy={42} r={14} fill={GOLD} />
-        <Face x={48} y={40.5} />
+        <G transform="translate(48 40.5) scale(.85)">
+          <Face x={0} y={0} />
+        </G>
       </>
     ),
   },
@@ -131,7 +140,7 @@ export const STICKER_ART: Record<StickerId, { ground: string; picture: ReactNode
     picture: (
       <>
         <Path d="M35 9h26v15L48 34 35 24Z" fill={RED} />
-        <Path d="M48 10.200v21" stroke={PAPER} strokeWidth={6} strokeLinecap="butt" />
+        <Path d="M48 10.2v21" stroke={PAPER} strokeWidth={6} strokeLinecap="butt" />
         <Path d="M48 29l10 16 18 5-12 14 1 18-17-6-17 6 1-18-12-14 18-5Z" fill={GOLD} />
         <Face x={48} y={57} />
         <Spark x={75} y={31} size={1.2} />
@@ -174,7 +183,7 @@ export const STICKER_ART: Record<StickerId, { ground: string; picture: ReactNode
         <Path d="M48 50q-1 22 9 32" strokeWidth={3} />
         {around(4).map((turn) => (
           <G key={turn} transform={`translate(48 45) rotate(${turn + 45})`}>
-            <Path d="M0 0C-26 -19 -11 -39 0 -26 11 -39 26 -19 0 0Z" fill={LEAF} />
+            <Path d="M0 0L-10 -11C-21 -24 -9 -37 0 -27 9 -37 21 -24 10 -11Z" fill={LEAF} />
             <Path d="M0 -8v-10" stroke={PAPER} strokeWidth={1.7} />
           </G>
         ))}

@@ -1,69 +1,55 @@
 /** The foot of a post: the comment field, or the step that stands before it. */
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 
+import { SuspendedNotice } from '@/components/online/suspended-notice';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { FormText } from '@/components/ui/form';
 import { useAccount } from '@/hooks/use-account';
-import { useDiscardGuard, useZodForm } from '@/hooks/use-form';
+import { useZodForm } from '@/hooks/use-form';
 import { useGoingPublic } from '@/hooks/use-going-public';
 import { useOnline, useSend } from '@/hooks/use-online';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
-import { COMMENT_MAX, newCommentSchema } from '@/lib/api/posts';
+import { type Comment, COMMENT_MAX, newCommentSchema } from '@/lib/api/posts';
 import { communityWords } from '@/locales/community';
 import { useWriteCommentMutation } from '@/stores/api/posts';
+import { commentTyped } from '@/stores/draft';
 
 import { HouseRules } from './house-rules';
 
 interface CommentBoxProps {
   postId: string;
-  onPosted: (commentId: string) => void;
+  onPosted: (comment: Comment) => void;
 }
 
-export function CommentBox({ postId, onPosted }: CommentBoxProps): ReactNode {
+function CommentForm({ postId, onPosted }: CommentBoxProps): ReactNode {
   const t = useWords(communityWords);
-  const me = useAccount();
+  const dispatch = useAppDispatch();
   const online = useOnline();
   const send = useSend();
   const { mayPost, tellPosted } = useGoingPublic();
   const [writeComment] = useWriteCommentMutation();
-  const [rulesOpen, setRulesOpen] = useState(false);
-  const closeRules = (): void => setRulesOpen(false);
-  // The form lives above the sign-in step, so a session that ends in mid-comment loses no text.
-  const { control, handleSubmit, reset } = useZodForm(newCommentSchema, { text: '' });
-  const { isDirty, isSubmitting } = useFormState({ control });
-  useDiscardGuard(isDirty);
+  const unsent = useAppSelector(
+    ({ draft }) => draft.comments.find((each) => each.postId === postId)?.text ?? ''
+  );
+  const { control, handleSubmit, reset } = useZodForm(newCommentSchema, { text: unsent });
+  const { isSubmitting } = useFormState({ control });
+  const typed = useWatch({ control, name: 'text' });
+  useEffect(() => void dispatch(commentTyped({ postId, text: typed })), [dispatch, postId, typed]);
 
   const submit = handleSubmit(async ({ text }) => {
     const sent = (await mayPost(text)) && (await send(writeComment({ postId, text })));
     if (!sent) return;
-    reset();
+    // The form may be gone by now, and its draft must go all the same.
+    dispatch(commentTyped({ postId, text: '' }));
+    reset({ text: '' });
     tellPosted(sent.data);
-    onPosted(sent.data.id);
+    onPosted(sent.data);
   });
 
-  if (!me)
-    return (
-      <Button
-        label={t('comment.signIn')}
-        disabled={!online}
-        onPress={() => router.push('/sign-in')}
-      />
-    );
-  if (!me.termsAccepted) {
-    return (
-      <>
-        <Button label={t('comment.terms')} disabled={!online} onPress={() => setRulesOpen(true)} />
-        {rulesOpen && (
-          <Dialog title={t('terms.title')} onClose={closeRules}>
-            <HouseRules onLeave={closeRules} />
-          </Dialog>
-        )}
-      </>
-    );
-  }
   return (
     <FormText
       control={control}
@@ -79,4 +65,33 @@ export function CommentBox({ postId, onPosted }: CommentBoxProps): ReactNode {
       }
     />
   );
+}
+
+function RulesFirst(): ReactNode {
+  const t = useWords(communityWords);
+  const online = useOnline();
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <Button label={t('comment.terms')} disabled={!online} onPress={() => setOpen(true)} />
+      {open && (
+        <Dialog title={t('terms.title')} onClose={close}>
+          <HouseRules onLeave={close} />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+export function CommentBox(props: CommentBoxProps): ReactNode {
+  const t = useWords(communityWords);
+  const me = useAccount();
+  const online = useOnline();
+  if (!me) {
+    const signIn = (): void => router.push('/sign-in');
+    return <Button label={t('comment.signIn')} disabled={!online} onPress={signIn} />;
+  }
+  if (me.suspended) return <SuspendedNotice />;
+  return me.termsAccepted ? <CommentForm {...props} /> : <RulesFirst />;
 }

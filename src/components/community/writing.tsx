@@ -1,5 +1,4 @@
 /** How posts and comments are drawn. */
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -13,6 +12,7 @@ import { useWords } from '@/hooks/use-words';
 import type { Comment, Post, Writing } from '@/lib/api/posts';
 import { communityWords } from '@/locales/community';
 
+import { Monogram } from './monogram';
 import { WritingMenu } from './writing-menu';
 
 /** A taller or wider photo is fitted inside a frame of this shape. */
@@ -27,7 +27,8 @@ function Byline({ writing, menu }: { writing: Writing; menu?: ReactNode }): Reac
   const ago = useAgo();
   const name = useAuthor(writing);
   return (
-    <View className="z-10 flex-row items-center">
+    <View className="z-10 flex-row items-center gap-2">
+      <Monogram uid={writing.authorUid} name={name} />
       <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
         <Txt kind="label" tone={writing.authorUid ? 'text' : 'faint'} className="shrink">
           {name}
@@ -39,14 +40,23 @@ function Byline({ writing, menu }: { writing: Writing; menu?: ReactNode }): Reac
   );
 }
 
-export function PostRow({ post }: { post: Post }): ReactNode {
+interface PostRowProps {
+  post: Post;
+  /** It is the one shown in the pane beside the list. */
+  open: boolean;
+  onPress: () => void;
+}
+
+export function PostRow({ post, open, onPress }: PostRowProps): ReactNode {
   const t = useWords(communityWords);
   const name = useAuthor(post);
   return (
     <Tap
       testID="post"
-      onPress={() => router.push(`/post/${post.id}`)}
+      aria-current={open || undefined}
+      onPress={onPress}
       className="flex-row gap-3 p-4">
+      {open && <View className="absolute inset-y-0 left-0 w-1 bg-accent" />}
       <View className="flex-1 gap-2">
         <Byline writing={post} />
         <Txt kind="prose" size={16} numberOfLines={4}>
@@ -91,10 +101,18 @@ export function WholePost({ post, onGone }: { post: Post; onGone: () => void }):
   );
 }
 
-export function CommentRow({ comment }: { comment: Comment }): ReactNode {
+export function CommentRow({
+  comment,
+  onGone,
+}: {
+  comment: Comment;
+  onGone?: () => void;
+}): ReactNode {
   const name = useAuthor(comment);
   // Keyed, because the list hands a row's components on to another comment.
-  const menu = <WritingMenu key={comment.id} kind="comment" writing={comment} name={name} />;
+  const menu = (
+    <WritingMenu key={comment.id} kind="comment" writing={comment} name={name} onGone={onGone} />
+  );
   return (
     <View testID="comment" className="gap-1.5 px-4 py-3">
       <Byline writing={comment} menu={menu} />

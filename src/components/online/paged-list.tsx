@@ -5,6 +5,7 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { RuledList } from '@/components/ui/ruled-list';
 import { Loading } from '@/components/ui/states';
+import { Txt } from '@/components/ui/txt';
 import { useOnline } from '@/hooks/use-online';
 import type { Pages } from '@/hooks/use-remote';
 import { useWords } from '@/hooks/use-words';
@@ -69,12 +70,20 @@ export function PagedList<Item extends { id: string }>({
       empty={list.data ? empty : list.fetching && <Loading />}
       footer={
         loadMore && (
-          <Button
-            label={t('loadMore')}
-            busy={list.fetching}
-            disabled={!online}
-            onPress={loadMore}
-          />
+          <>
+            {/* The notice is a whole list away by now. */}
+            {troubled && (
+              <Txt kind="caption" className="text-center">
+                {t('notLoaded')}
+              </Txt>
+            )}
+            <Button
+              label={t('loadMore')}
+              busy={list.fetching}
+              disabled={!online}
+              onPress={loadMore}
+            />
+          </>
         )
       }
       refreshing={pulled}

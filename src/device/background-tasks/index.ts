@@ -11,6 +11,7 @@ export const backgroundTasks: BackgroundTasks | null = {
     defineTask(name, async () =>
       (await job()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed
     );
-    void registerTaskAsync(name, { minimumInterval: INTERVAL_MINUTES });
+    // A refusal must not stop the app from opening, and the next start asks again.
+    registerTaskAsync(name, { minimumInterval: INTERVAL_MINUTES }).catch(() => {});
   },
 };

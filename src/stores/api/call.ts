@@ -23,7 +23,10 @@ export interface Line {
 export type Outcome<Data = unknown> =
   { data: Data; error?: undefined } | { error: Failure; data?: undefined };
 
-const writeKeys = createWriteKeys(() => randomUUID());
+const writeKeys = createWriteKeys(
+  () => randomUUID(),
+  () => Date.now()
+);
 
 export async function callApi(
   line: Line,

@@ -11,8 +11,17 @@ import { type ApiRequest, callApi, type Line } from './call';
 
 const FRESH_SECONDS = 30;
 
-const baseQuery: BaseQueryFn<ApiRequest, unknown, Failure> = (request, { extra, dispatch }) =>
-  callApi(extra as Line, request, () => dispatch(signedOut()));
+/** These refusals mean that the account is no longer as this device last heard of it. */
+const ACCOUNT_CHANGED: unknown[] = ['suspended', 'termsRequired'];
+
+const baseQuery: BaseQueryFn<ApiRequest, unknown, Failure> = async (
+  request,
+  { extra, dispatch }
+) => {
+  const outcome = await callApi(extra as Line, request, () => dispatch(signedOut()));
+  if (ACCOUNT_CHANGED.includes(outcome.error?.code)) dispatch(api.util.invalidateTags(['Me']));
+  return outcome;
+};
 
 export const api = createApi({
   baseQuery,

@@ -5,7 +5,7 @@ import type { Comment, NewPost, Post, Rewarded, Thread } from '@/lib/api/posts';
 
 import { api, BY_CURSOR } from './client';
 
-const AFTER_WRITING = ['Posts', 'Me', 'Points'] as const;
+const EARNINGS = ['Me', 'Points'] as const;
 
 const postsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -18,11 +18,22 @@ const postsApi = api.injectEndpoints({
       infiniteQueryOptions: BY_CURSOR,
       query: ({ queryArg: id, pageParam: cursor }) => ({ url: `/posts/${id}`, params: { cursor } }),
       transformResponse: ({ post, comments }: Thread) => ({ post, ...comments }),
-      providesTags: ['Posts'],
+      providesTags: (_, __, id) => [{ type: 'Posts', id }],
+      // The feed takes the post from here, so that a comment does not fetch all its pages again.
+      async onQueryStarted(id, { dispatch, queryFulfilled }): Promise<void> {
+        const fresh = (await queryFulfilled.catch(() => undefined))?.data.pages[0]?.post;
+        if (!fresh) return;
+        dispatch(
+          postsApi.util.updateQueryData('feed', undefined, ({ pages }) => {
+            const listed = pages.flatMap(({ items }) => items).find((post) => post.id === id);
+            if (listed) Object.assign(listed, fresh);
+          })
+        );
+      },
     }),
     writePost: build.mutation<Rewarded<Post>, NewPost & { key: string }>({
       query: ({ key, ...data }) => ({ method: 'POST', url: '/posts', data, key }),
-      invalidatesTags: (post) => (post ? AFTER_WRITING : []),
+      invalidatesTags: (post) => (post ? ['Posts', ...EARNINGS] : []),
     }),
     writeComment: build.mutation<Rewarded<Comment>, { postId: string; text: string }>({
       query: ({ postId, text }) => ({
@@ -30,7 +41,8 @@ const postsApi = api.injectEndpoints({
         url: `/posts/${postId}/comments`,
         data: { text },
       }),
-      invalidatesTags: (comment) => (comment ? AFTER_WRITING : []),
+      invalidatesTags: (comment, _, { postId: id }) =>
+        comment ? [{ type: 'Posts', id }, ...EARNINGS] : [],
     }),
     deleteWriting: build.mutation<null, Target>({
       query: ({ kind, targetId }) => ({ method: 'DELETE', url: `/${kind}s/${targetId}` }),
