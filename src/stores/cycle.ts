@@ -35,5 +35,4 @@ export const savedCycle: SavedSlice<CycleState> = {
   reducer: slice.reducer,
   schema: cycleSchema,
   keeping: 'sealed',
-  isBlank: ({ entries }) => entries.length === 0,
 };

@@ -14,6 +14,4 @@ export interface SavedSlice<State> extends SavedFormat<State> {
   keeping: 'record' | 'sealed' | 'local';
   /** The names of the files in the media store that this state refers to. */
   mediaNames?: (state: State) => string[];
-  /** Whether the state holds nothing worth a backup. By default, whether it is the empty state. */
-  isBlank?: (state: State) => boolean;
 }

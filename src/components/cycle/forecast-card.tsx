@@ -55,7 +55,7 @@ export function ForecastCard({ forecast, today }: { forecast: Forecast; today: D
 export function GapQuestion({ gap }: { gap: Gap }): ReactNode {
   const t = useWords(cycleWords);
   const save = useSave();
-  const [from, to] = [gap.from, gap.entry.start].map(formatDotted);
+  const [from, to] = [formatDotted(gap.from), formatDotted(gap.entry.start)];
   const answer = (missed: boolean) => () => save(periodSaved(withAnswer(gap, missed)));
   return (
     <Card>

@@ -21,6 +21,10 @@ export type Fill = (append: Append) => Promise<void>;
 
 export const MB = 1_000_000;
 
+export function totalSize(files: readonly { size: number }[]): number {
+  return files.reduce((sum, { size }) => sum + size, 0);
+}
+
 /** `1 KB`, `12.3 MB`, `2 GB`: decimal units, as phones show them. */
 export function formatSize(bytes: number): string {
   if (bytes <= 999_000) return `${Math.ceil(bytes / 1000)} KB`;

@@ -25,3 +25,7 @@ export const mediaNameSchema = z
 export function mediaType(name: string): string {
   return MEDIA_TYPES[name.slice(name.lastIndexOf('.') + 1) as MediaExtension];
 }
+
+export function isRecording(name: string): boolean {
+  return mediaType(name).startsWith('audio/');
+}

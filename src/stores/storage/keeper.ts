@@ -36,8 +36,8 @@ export interface Keeper {
   start(): void;
   /** Stores the result of the actions and only then dispatches them: all of them, or none. */
   save(actions: UnknownAction[]): Outcome;
-  /** Saves `first` and then whole slices, setting aside in the same write any that are unread. */
-  restore(states: States, first?: UnknownAction[]): Outcome;
+  /** Saves whole slices made from the latest state, setting aside any of them that are unread. */
+  restore(make: (present: States) => States): Outcome;
   /** Stores whatever plain dispatches have changed. */
   flush(): Promise<void>;
   retry(name: string): Promise<void>;
@@ -171,10 +171,11 @@ export function createKeeper(
 
     save: (actions) => inTurn(() => commit(actions)),
 
-    restore: (states, first = []) =>
+    restore: (make) =>
       inTurn(() => {
+        const states = make(store.getState());
         const unread = Object.keys(states).filter((name) => !known.has(name));
-        return commit([...first, slicesReplaced(states)], unread);
+        return commit([slicesReplaced(states)], unread);
       }),
 
     async flush() {
