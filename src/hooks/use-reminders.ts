@@ -5,10 +5,11 @@ import { AppState } from 'react-native';
 import type { NotificationPermission } from '@/device/notifications/types';
 import type { ReminderChoices } from '@/lib/reminders/choices';
 import { planReminders, type Reminder } from '@/lib/reminders/plan';
+import { reminderChannel } from '@/stores/reminder-schedule';
 import { remindersChanged } from '@/stores/reminders';
 
 import { useDevice } from './use-device';
-import { useReminderChannel, useReminderSources } from './use-reminder-sync';
+import { useReminderSources } from './use-reminder-sync';
 import { useSave } from './use-save';
 
 const PREVIEWED = 5;
@@ -16,7 +17,7 @@ const PREVIEWED = 5;
 interface Reminders {
   /** Chosen by the user and allowed by the system. */
   on: boolean;
-  /** The system refuses, and only its Settings can change that. */
+  /** The system refuses, which its Settings can change. */
   blocked: boolean;
   choices: ReminderChoices;
   next: Reminder[];
@@ -28,7 +29,7 @@ export function useReminders(): Reminders {
   const { notifications } = useDevice();
   const save = useSave();
   const sources = useReminderSources();
-  const channel = useReminderChannel();
+  const [asked, setAsked] = useState(false);
   const [seen, setSeen] = useState<{ permission: NotificationPermission; at: Date }>();
 
   useEffect(() => {
@@ -43,12 +44,17 @@ export function useReminders(): Reminders {
   const change: Reminders['change'] = (choices) => save(remindersChanged(choices));
   return {
     on,
-    blocked: seen?.permission === 'denied',
+    // Android can refuse and still say that it may be asked again.
+    blocked: asked ? seen?.permission !== 'granted' : seen?.permission === 'denied',
     choices: sources.choices,
     next: on ? planReminders(sources, seen.at, PREVIEWED) : [],
     change,
     async turn(enabled) {
-      if (enabled) setSeen({ permission: await notifications.ask(channel), at: new Date() });
+      if (enabled) {
+        const permission = await notifications.ask(reminderChannel(sources.language));
+        setSeen({ permission, at: new Date() });
+        setAsked(true);
+      }
       // The wish is kept even when refused, so that allowing it in Settings is enough.
       await change({ enabled });
     },
