@@ -6,6 +6,8 @@ import { View } from 'react-native';
 import { BesideList } from '@/components/timeline/beside-list';
 import { ListRow } from '@/components/timeline/list-row';
 import { Button } from '@/components/ui/button';
+import type { Motion } from '@/components/ui/gesture';
+import { GestureArea } from '@/components/ui/gesture-area';
 import { type DayMarks, MonthGrid } from '@/components/ui/month-grid';
 import { RuledList } from '@/components/ui/ruled-list';
 import { Empty, Notice } from '@/components/ui/states';
@@ -14,7 +16,7 @@ import { useMonth } from '@/hooks/use-month';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useToday } from '@/hooks/use-today';
 import { useLanguage, useWords } from '@/hooks/use-words';
-import { type Day, dayParts, monthStart } from '@/lib/dates/day';
+import { type Day, dayParts, monthStart, plusMonths } from '@/lib/dates/day';
 import { formatDay } from '@/lib/dates/format';
 import { commonWords } from '@/locales/common';
 import { notesHubWords } from '@/locales/notes-hub';
@@ -23,6 +25,7 @@ import { timelineWords } from '@/locales/timeline';
 import { DayBands } from './day-bands';
 
 const MOST_SPOKEN = 3;
+const TURNS_AT = 56;
 
 export function ScheduleNote(): ReactNode {
   const t = useWords(notesHubWords);
@@ -51,19 +54,31 @@ export function ScheduleNote(): ReactNode {
     };
   }
 
+  function turnTo(month: Day): void {
+    setPicked(month === monthStart(today) ? undefined : month);
+  }
+
+  function swiped({ dx }: Motion): void {
+    if (Math.abs(dx) > TURNS_AT) turnTo(plusMonths(monthStart(day), -Math.sign(dx)));
+  }
+
   const calendar = (
     <>
       <View className="border border-rule bg-card px-1 pb-1">
-        <View onLayout={({ nativeEvent }) => setDayWidth(nativeEvent.layout.width / 7)}>
+        <GestureArea
+          sideways
+          testID="calendar"
+          onEnd={swiped}
+          onLayout={({ nativeEvent }) => setDayWidth(nativeEvent.layout.width / 7)}>
           <MonthGrid
             month={day}
-            onMonthChange={(month) => setPicked(month === monthStart(today) ? undefined : month)}
+            onMonthChange={turnTo}
             today={today}
             selected={day}
             onSelect={setPicked}
             marksOf={marksOf}
           />
-        </View>
+        </GestureArea>
       </View>
       {!holidaysKnown && <Notice text={t('noHolidays', { year: dayParts(day).year })} />}
     </>
