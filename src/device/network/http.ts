@@ -3,7 +3,7 @@ import axios, { isAxiosError } from 'axios';
 
 import type { HttpAnswer, HttpRequest } from './types';
 
-export const TIMEOUT_MS = 15_000;
+const TIMEOUT_MS = 15_000;
 
 export async function exchange(apiUrl: string | null, request: HttpRequest): Promise<HttpAnswer> {
   if (!apiUrl) return { silence: 'unreachable' };
