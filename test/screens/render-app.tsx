@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/shell/app-providers';
 import { slicesReplaced } from '@/stores/storage/status';
@@ -10,6 +10,14 @@ import { MID_SERVICE, withSoldier } from '../helpers/soldiers';
 
 /** Lets timers and promises run for a moment of the fake clock. */
 export const settle = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+/** Of two controls with one name it takes the later, which is the one in a dialog. */
+export async function press(name, role = 'button') {
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  await settle();
+}
 
 /**
  * Renders `routes` ({ index: HomeScreen, … }) in the real providers, over fake device services
