@@ -4,6 +4,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { withPhoneBackup } from './plugins/backup';
+import { APP_ID, identity, MAP_KEY } from './plugins/identity';
 import { withPermissions } from './plugins/permissions';
 import { withHomeWidgets } from './plugins/widgets';
 import { androidWidgetStrings, APP_NAMES, PERMISSION_TEXTS } from './plugins/words';
@@ -15,18 +16,10 @@ const image = (name: string): string => `./assets/images/${name}.png`;
 
 /** docs/phones.md describes the settings. */
 export default function appConfig({ config: base }: { config: Partial<ExpoConfig> }): ExpoConfig {
-  const appId = process.env.APP_ID || 'app.majung';
-  const build = Number(process.env.BUILD_NUMBER || 1);
-  const mapKey = process.env.GOOGLE_MAPS_API_KEY;
-
+  const shared = identity();
   const config: ExpoConfig = {
     ...base,
-    name: APP_NAMES.en,
-    slug: 'majung',
-    scheme: 'majung',
-    orientation: 'portrait',
-    userInterfaceStyle: 'automatic',
-    platforms: ['ios', 'android', 'web'],
+    ...shared,
     icon: image('icon'),
     locales: Object.fromEntries(
       LANGUAGES.map((language) => [
@@ -37,14 +30,8 @@ export default function appConfig({ config: base }: { config: Partial<ExpoConfig
         },
       ])
     ),
-    ios: {
-      bundleIdentifier: appId,
-      buildNumber: String(build),
-      appleTeamId: process.env.APPLE_TEAM_ID,
-    },
     android: {
-      package: appId,
-      versionCode: build,
+      ...shared.android,
       allowBackup: true,
       adaptiveIcon: {
         foregroundImage: image('adaptive-foreground'),
@@ -52,7 +39,7 @@ export default function appConfig({ config: base }: { config: Partial<ExpoConfig
         monochromeImage: image('adaptive-monochrome'),
       },
     },
-    web: { bundler: 'metro', output: 'single', favicon: image('favicon') },
+    web: { ...shared.web, favicon: image('favicon') },
     plugins: [
       ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
       [
@@ -66,10 +53,9 @@ export default function appConfig({ config: base }: { config: Partial<ExpoConfig
       ],
       ['expo-notifications', { icon: image('notification'), color: day.accent }],
       ['expo-localization', { supportedLocales: [...LANGUAGES], supportsRTL: false }],
-      ['react-native-maps', { androidGoogleMapsApiKey: mapKey }],
+      ['react-native-maps', { androidGoogleMapsApiKey: MAP_KEY }],
     ],
-    experiments: { typedRoutes: true, reactCompiler: true },
-    extra: { hasMapKey: Boolean(mapKey) },
+    experiments: { ...shared.experiments, typedRoutes: true },
   };
-  return withHomeWidgets(withPhoneBackup(withPermissions(config)), appId);
+  return withHomeWidgets(withPhoneBackup(withPermissions(config)), APP_ID);
 }

@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { galleryWords } from '../../plugins/words';
+import { NATIVE_NAMES, WIDGET_STYLES } from '../../src/lib/widgets/styles';
+
+const ASKS_FOR = ['FaceID', 'LocationWhenInUse', 'Microphone', 'PhotoLibraryAdd', 'PhotoLibrary'];
+/** The development client's. A build phase takes it out of a release. */
+const DEBUG_ONLY = 'NSLocalNetworkUsageDescription';
+
+const all = (text: string, pattern: RegExp): string[] =>
+  [...text.matchAll(pattern)].map((match) => match[1]!);
+const keysOf = (plist: string): string[] => all(plist, /<key>(.*?)<\/key>/g);
+
+/** The strings under a key of a property list, whether it holds one or an array of them. */
+function stringsAt(plist: string, key: string): string[] {
+  const value = new RegExp(`<key>${key}</key>\\s*<(array|string)>.*?</\\1>`, 's').exec(plist);
+  return all(value?.[0] ?? '', /<string>(.*?)<\/string>/g);
+}
+
+export function checkIos(folder: string, appId: string): void {
+  const read = (file: string): string => readFileSync(path.join(folder, file), 'utf8');
+  const info = read('Majung/Info.plist');
+
+  const bundled = all(read('ExpoWidgetsTarget/index.swift'), /(Majung\w+)\(\)/g);
+  assert.equal(bundled.length, 5);
+  const { strings } = JSON.parse(read('ExpoWidgetsTarget/Localizable.xcstrings'));
+  for (const style of WIDGET_STYLES) {
+    const source = read(`ExpoWidgetsTarget/${NATIVE_NAMES[style]}.swift`);
+    assert.match(source, /\[\.systemSmall, \.systemMedium, \.accessoryRectangular\]/);
+    const english = all(source, /\.(?:configurationDisplayName|description)\("(.*)"\)/g);
+    assert.deepEqual(
+      english.map((text) => strings[text]?.localizations.ko.stringUnit.value),
+      Object.values(galleryWords(style, 'ko'))
+    );
+  }
+  assert.match(read('Majung.xcodeproj/project.pbxproj'), /Localizable\.xcstrings in Resources/);
+
+  for (const target of ['Majung', 'ExpoWidgetsTarget']) {
+    const groups = 'com.apple.security.application-groups';
+    const entitlements = read(`${target}/${target}.entitlements`);
+    assert.deepEqual(keysOf(entitlements), [groups]);
+    assert.deepEqual(stringsAt(entitlements, groups), [`group.${appId}`]);
+    assert.deepEqual(stringsAt(read(`${target}/Info.plist`), 'ExpoWidgetsAppGroupIdentifier'), [
+      `group.${appId}`,
+    ]);
+  }
+
+  const reasons = ASKS_FOR.map((what) => `NS${what}UsageDescription`);
+  const asked = keysOf(info).filter(
+    (key) => key.endsWith('UsageDescription') && key !== DEBUG_ONLY
+  );
+  assert.deepEqual(asked.sort(), reasons);
+  for (const reason of reasons) {
+    const texts = (language: string): string =>
+      read(`Majung/Supporting/${language}.lproj/InfoPlist.strings`);
+    assert.match(texts('ko'), new RegExp(`${reason} = ".*[가-힣].*";`));
+    assert.ok(texts('en').includes(`${reason} = "${stringsAt(info, reason)[0]}";`), reason);
+  }
+  assert.deepEqual(stringsAt(info, 'UIBackgroundModes'), ['processing']);
+  assert.match(info, /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
+}
