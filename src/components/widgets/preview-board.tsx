@@ -99,9 +99,8 @@ export function PreviewBoard({
             <View className={`py-1 ${style === chosen ? 'bg-text' : 'bg-page'}`}>
               <Txt
                 kind="tiny"
-                size={12}
+                size={Math.min(thumbnail / 5, 13)}
                 tone={style === chosen ? 'card' : 'text'}
-                numberOfLines={1}
                 className="text-center">
                 {name(style)}
               </Txt>

@@ -61,7 +61,7 @@ export function WidgetsScreen(): ReactNode {
   }
 
   const footer = (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-2 lg:w-1/2 lg:self-end lg:pl-4">
       {homeWidgets?.pin && <Button className="grow" label={t('pin')} onPress={() => keep(pin)} />}
       <Button
         kind="main"

@@ -34,7 +34,8 @@ export interface WidgetContent {
   end: Fact;
   /** The enlistment or the next promotion, while one is to come. */
   next?: Fact;
-  percent: string;
+  /** Goes with the bar: `복무율` and `55.55%`, or the day on which it starts to fill. */
+  progress: Fact;
   /** Days served ÷ all days. */
   fraction: number;
   rank: Rank | null;
@@ -63,7 +64,7 @@ export function widgetContent(
   const t = translator(faceWords, language, soldier.version);
   const service = translator(serviceWords, language);
 
-  const titles = { clock: t('clock'), distance: t('distance') };
+  const titles = { clock: t('clock'), distance: t('distance'), served: t('served') };
   const goals = {
     before: t('until', { event: service(startKey(category)) }),
     serving: t('until', { event: service(endKey(category)) }),
@@ -74,6 +75,7 @@ export function widgetContent(
     label: startDateName(service, category),
     value: formatDotted(plan.enlistmentDate),
   };
+  const waiting = { label: service(startKey(category)), value: start.value.slice('YYYY.'.length) };
   const end = { label: endDateName(service, category), value: formatDotted(plan.dischargeDate) };
   const ranks = [plan.firstRank ?? [], promotions.map(({ rank }) => rank)].flat();
   const rankNames = new Map(ranks.map((rank) => [rank, service(rank)]));
@@ -91,6 +93,10 @@ export function widgetContent(
       distance: { label: titles.distance, value: `${remainingDays}m` },
     };
     const main = own[style];
+    const home = remainingDays === 0;
+    const served = home
+      ? { label: goal, value: '100%' }
+      : { label: titles.served, value: `${formatPercent(percent)}%` };
     return {
       main: main ?? { label: who, value: dDay },
       who,
@@ -103,10 +109,10 @@ export function widgetContent(
               label: promotionNames.get(promotion.rank)!,
               value: formatDDay(daysBetween(day, promotion.date)),
             },
-      percent: `${formatPercent(percent)}%`,
+      progress: state === 'before' ? waiting : served,
       fraction: percent / 100,
       rank,
-      home: remainingDays === 0,
+      home,
       spoken: `${main ? `${main.label} ${main.value}, ` : ''}${who}, ${goal} ${dDay}`,
     };
   };

@@ -25,14 +25,13 @@ const from = (x: number, { width }: Canvas): Column => ({ x, width: width - MARG
 
 /** Name, D-day and bar, down the whole height of a column. */
 function countdown({ content, inks, height }: Sheet, column: Column, top = column): Drawing {
-  const { main, countdown: goal, percent, fraction, home } = content;
-  const foot = { label: goal.label, value: home ? '100%' : percent };
+  const { main, progress, fraction } = content;
   return {
     shapes: bar(fraction, inks, { ...column, y: height - 21 }),
     lines: [
       words(main.label, inks.faint, top, 25, 13),
       digits(main.value, inks.accent, top, height / 2 - 10, 56),
-      ...spread(foot, inks, column, height - 37),
+      ...spread(progress, inks, column, height - 37),
     ],
   };
 }

@@ -60,4 +60,4 @@ export interface Scene extends Canvas, Drawing {
 }
 
 /** The opacity of the black over a shaded photo, at even steps from top to bottom. */
-export const PHOTO_SHADE = [0, 0, 0, 0, 0.04, 0.2, 0.5, 0.62, 0.66, 0.7];
+export const PHOTO_SHADE = [0, 0, 0, 0, 0.08, 0.3, 0.55, 0.63, 0.67, 0.7];

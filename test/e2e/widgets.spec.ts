@@ -1,0 +1,42 @@
+import sharp from 'sharp';
+
+import { expect, field, openApp, press, test } from './app';
+
+test('check 6: with 120 days left the distance widget reads 120m', async ({ page }) => {
+  await openApp(page, '/widgets');
+  await press(page, 'Distance', 'radio');
+  for (const size of ['small', 'medium', 'lock']) {
+    await expect(page.getByTestId(`widget-${size}`).getByText('120m')).toBeVisible();
+  }
+  await page.clock.fastForward('12:00:00');
+  await expect(page.getByTestId('widget-medium').getByText('119m')).toBeVisible();
+});
+
+test('a typed colour shows at once under readable text, and is kept', async ({ page }) => {
+  await openApp(page, '/widgets');
+  const metres = page.getByTestId('widget-small').getByText('120m');
+  await expect(metres).toHaveCSS('color', 'rgb(26, 28, 22)');
+  await field(page, 'Colour code').fill('03a');
+  await expect(metres.locator('..')).toHaveCSS('background-color', 'rgb(0, 51, 170)');
+  await expect(metres).toHaveCSS('color', 'rgb(250, 248, 241)');
+  await press(page, 'Save');
+  await expect(page.getByRole('alert')).toHaveText('Saved');
+
+  await page.reload();
+  await expect(field(page, 'Colour code')).toHaveValue('#0033AA');
+});
+
+test('an 8000 × 6000 photo is shrunk before a widget gets it', async ({ page }) => {
+  const create = { width: 8000, height: 6000, channels: 3, background: '#4488CC' };
+  const buffer = await sharp({ create }).jpeg().toBuffer();
+  await openApp(page, '/widgets');
+  await press(page, 'Photo', 'radio');
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Choose a photo');
+  await (await chooser).setFiles({ name: 'huge.jpg', mimeType: 'image/jpeg', buffer });
+  await press(page, 'Use this');
+
+  const photo = page.getByTestId('widget-small').locator('img');
+  await expect(photo).toHaveJSProperty('naturalWidth', 540);
+  await expect(photo).toHaveJSProperty('naturalHeight', 540);
+});

@@ -1,0 +1,101 @@
+import { act, screen, within } from 'expo-router/testing-library';
+import { Linking, Platform } from 'react-native';
+
+import { WidgetsScreen } from '@/components/widgets/widgets-screen';
+import { useWidgetSync } from '@/hooks/use-widget-sync';
+import { soldierRemoved, soldierSaved } from '@/stores/soldiers';
+
+import { fakeHomeWidgets } from '../fakes/home-widgets';
+import { aSoldier, withSoldier } from '../helpers/soldiers';
+import { press, renderApp, type } from './render-app';
+
+const brothers = {
+  soldiers: {
+    list: [aSoldier(), aSoldier({ id: 'b', nickname: '서준', enlistmentDate: '2024-03-14' })],
+    activeId: 'a',
+  },
+};
+
+function Synced() {
+  useWidgetSync();
+  return <WidgetsScreen />;
+}
+
+async function open(saved = withSoldier(), system = Platform.OS) {
+  const homeWidgets = fakeHomeWidgets(system);
+  const app = await renderApp({ index: Synced }, { saved, device: { homeWidgets } });
+  return { ...app, homeWidgets, onHomeScreen: () => homeWidgets.shown.at(-1) };
+}
+
+const inPreview = (text) =>
+  within(screen.getByTestId('widget-medium')).queryByText(text, { includeHiddenElements: true });
+
+test('opens on the first widget of the version, with the steps for this system', async () => {
+  await open(withSoldier({ version: 'soldier' }));
+  expect(screen.getByRole('radio', { name: 'Clock' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Olive' })).toBeChecked();
+  expect(inPreview('18:45')).toBeTruthy();
+  const ios = Platform.OS === 'ios';
+  expect(screen.getByText(ios ? /Swipe to Clock/ : /Drag Clock/)).toBeTruthy();
+  expect(Boolean(screen.queryByTestId('widget-lock'))).toBe(ios);
+});
+
+test('changes to several widgets reach the home screen together, once saved', async () => {
+  const { onHomeScreen } = await open(brothers);
+  await press('서준', 'radio');
+  await press('Navy', 'radio');
+  expect(inPreview('130m')).toBeTruthy();
+  await press('Cap', 'radio');
+  type('Colour code', '#12');
+  await press('Save');
+  expect(screen.getAllByText(/Type six or three/)).not.toHaveLength(0);
+  expect(onHomeScreen().setups).toEqual([]);
+
+  type('Colour code', 'f0a');
+  await press('Save');
+  expect(onHomeScreen().setups).toEqual([
+    { style: 'distance', soldierId: 'b', colour: '#1F3A5F' },
+    { style: 'cap', soldierId: 'a', colour: '#FF00AA' },
+  ]);
+});
+
+test('a photo is cropped square and handed to the widget, until it is removed', async () => {
+  const { device, onHomeScreen } = await open();
+  device.pictures.next = { width: 8000, height: 6000 };
+  await press('Photo', 'radio');
+  await press('Choose a photo');
+  await press('Use this');
+  await press('Save');
+  expect(device.pictures.crops).toEqual([{ x: 320, y: 0, width: 1920, height: 1920 }]);
+  expect(onHomeScreen().photoUri).toBe('file:///media/kept-1.jpg');
+
+  await press('Remove photo');
+  await press('Save');
+  expect(onHomeScreen().photoUri).toBeUndefined();
+});
+
+test('where a launcher can place a widget, it is saved first, and a refusal is told', async () => {
+  const { homeWidgets, store } = await open(withSoldier(), 'android');
+  await press('Sky', 'radio');
+  await press('Add to home screen');
+  expect(homeWidgets.pinned).toEqual(['distance']);
+  expect(store.getState().widgets).toMatchObject([{ colour: '#D6E5F0' }]);
+
+  homeWidgets.canPin = false;
+  await press('Add to home screen');
+  expect(screen.getByText(/Please follow the steps/)).toBeTruthy();
+});
+
+test('widgets follow an edited soldier, and a deleted one takes his setups with him', async () => {
+  const widgets = [{ style: 'cap', soldierId: 'b', colour: '#123456' }];
+  const { store, onHomeScreen } = await open({ ...brothers, widgets });
+  const edited = aSoldier({ dischargeOverride: '2025-09-10' });
+  await act(() => store.keeper.save([soldierSaved(edited), soldierRemoved('b')]));
+  expect(onHomeScreen()).toMatchObject({ soldiers: [edited], setups: [] });
+});
+
+test('a tapped widget opens the app on its own soldier', async () => {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue('majung:///?soldier=b');
+  const { store } = await open(brothers);
+  expect(store.getState().soldiers.activeId).toBe('b');
+});
