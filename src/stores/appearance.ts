@@ -15,10 +15,14 @@ const slice = createSlice({
       ...state,
       ...payload,
     }),
+    backgroundRemoved(state) {
+      delete state.backgroundName;
+      if (state.themeId === 'photo') state.themeId = initialState.themeId;
+    },
   },
 });
 
-export const { appearanceChanged } = slice.actions;
+export const { appearanceChanged, backgroundRemoved } = slice.actions;
 
 export const savedAppearance: SavedSlice<Appearance> = {
   reducer: slice.reducer,

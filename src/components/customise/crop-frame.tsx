@@ -1,10 +1,11 @@
-/** A square window on a photo that is dragged and pinched, with buttons that do the same. */
+/** A square window on a photo that is dragged and pinched, or moved by buttons and keys. */
 import { type Dispatch, type ReactNode, type SetStateAction, useState } from 'react';
 import { Image, Platform, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import type { Motion } from '@/components/ui/gesture';
 import { GestureArea } from '@/components/ui/gesture-area';
+import type { IconName } from '@/components/ui/icon';
 import type { Picture } from '@/device/pictures/types';
 import { useWords } from '@/hooks/use-words';
 import { centred, dragged, type Framing, zoomed } from '@/lib/pictures/framing';
@@ -13,6 +14,24 @@ import { pictureWords } from '@/locales/pictures';
 const NUDGE = 0.08;
 const ZOOM_STEP = 1.25;
 const WHEEL_PIXELS_TO_DOUBLE = 400;
+
+interface Step {
+  name: 'out' | 'in' | 'left' | 'up' | 'down' | 'right';
+  icon: IconName;
+  keys: string[];
+  right?: number;
+  down?: number;
+  factor?: number;
+}
+
+const STEPS: Step[] = [
+  { name: 'out', icon: 'remove-circle-outline', keys: ['-'], factor: 1 / ZOOM_STEP },
+  { name: 'in', icon: 'add-circle-outline', keys: ['+', '='], factor: ZOOM_STEP },
+  { name: 'left', icon: 'arrow-back', keys: ['ArrowLeft'], right: -NUDGE },
+  { name: 'up', icon: 'arrow-up', keys: ['ArrowUp'], down: -NUDGE },
+  { name: 'down', icon: 'arrow-down', keys: ['ArrowDown'], down: NUDGE },
+  { name: 'right', icon: 'arrow-forward', keys: ['ArrowRight'], right: NUDGE },
+];
 
 interface CropFrameProps {
   picture: Picture;
@@ -34,7 +53,18 @@ export function CropFrame({ picture, framing, onChange, overlay }: CropFrameProp
     drag(dx / size, dy / size);
     zoom(scale);
   }
-  const wheel = Platform.OS === 'web' && {
+  const step = ({ right = 0, down = 0, factor = 1 }: Step): void => {
+    drag(right, down);
+    zoom(factor);
+  };
+  const wheelAndKeys = Platform.OS === 'web' && {
+    tabIndex: 0 as const,
+    onKeyDown(event: KeyboardEvent): void {
+      const asked = STEPS.find(({ keys }) => keys.includes(event.key));
+      if (!asked || event.ctrlKey || event.metaKey || event.altKey) return;
+      event.preventDefault();
+      step(asked);
+    },
     onWheel: ({ deltaY }: WheelEvent) => zoom(2 ** (-deltaY / WHEEL_PIXELS_TO_DOUBLE)),
   };
 
@@ -66,7 +96,7 @@ export function CropFrame({ picture, framing, onChange, overlay }: CropFrameProp
         role="img"
         aria-label={t('crop.frame')}
         className="overflow-hidden bg-sunk web:cursor-move"
-        {...wheel}>
+        {...wheelAndKeys}>
         <View pointerEvents="none" className="flex-1">
           <Image
             source={{ uri: picture.uri }}
@@ -80,20 +110,14 @@ export function CropFrame({ picture, framing, onChange, overlay }: CropFrameProp
         </View>
       </GestureArea>
       <View className="flex-row flex-wrap justify-center">
-        <IconButton
-          icon="remove-circle-outline"
-          label={t('crop.out')}
-          onPress={() => zoom(1 / ZOOM_STEP)}
-        />
-        <IconButton
-          icon="add-circle-outline"
-          label={t('crop.in')}
-          onPress={() => zoom(ZOOM_STEP)}
-        />
-        <IconButton icon="arrow-back" label={t('crop.left')} onPress={() => drag(-NUDGE, 0)} />
-        <IconButton icon="arrow-up" label={t('crop.up')} onPress={() => drag(0, -NUDGE)} />
-        <IconButton icon="arrow-down" label={t('crop.down')} onPress={() => drag(0, NUDGE)} />
-        <IconButton icon="arrow-forward" label={t('crop.right')} onPress={() => drag(NUDGE, 0)} />
+        {STEPS.map((each) => (
+          <IconButton
+            key={each.name}
+            icon={each.icon}
+            label={t(`crop.${each.name}`)}
+            onPress={() => step(each)}
+          />
+        ))}
       </View>
     </View>
   );

@@ -2,6 +2,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { MessengerRow } from '@/components/messenger/messenger-row';
 import { Card, Section } from '@/components/ui/card';
 import type { IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
@@ -60,6 +61,7 @@ export function MoreScreen(): ReactNode {
           </Group>
           <Group title={t('group.together')}>
             <Place name="cheers" />
+            <MessengerRow />
             <Place name="map" />
             <Place name="family" />
           </Group>

@@ -4,9 +4,8 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { useAppSelector } from '@/hooks/use-store';
-import { characterOn } from '@/lib/appearance/character';
 import type { Day } from '@/lib/dates/day';
-import { progressOn, type ServicePlan } from '@/lib/service';
+import type { ServicePlan } from '@/lib/service';
 
 import { ThemePanel } from './theme-panel';
 
@@ -20,10 +19,7 @@ export function CalculatorTheme({ plan, today, children }: CalculatorThemeProps)
   const id = useAppSelector((state) => state.appearance.themeId);
   if (id === 'notebook') return <View className="gap-3.5">{children}</View>;
   return (
-    <ThemePanel
-      id={id}
-      share={progressOn(plan, today).percent / 100}
-      character={characterOn(plan, today)}>
+    <ThemePanel id={id} plan={plan} today={today}>
       <View className="gap-2.5">{children}</View>
     </ThemePanel>
   );

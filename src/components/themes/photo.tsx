@@ -16,7 +16,7 @@ export function Photo({ uri, onSettled }: PhotoProps): ReactNode {
       fadeDuration={0}
       onLoadEnd={onSettled}
       className="absolute inset-0"
-      testID="theme-photo"
+      testID="photo"
     />
   );
 }

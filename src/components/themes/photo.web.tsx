@@ -11,7 +11,7 @@ export function Photo({ uri, onSettled }: PhotoProps): ReactNode {
       onLoad={onSettled}
       onError={onSettled}
       style={{ position: 'absolute', width: '100%', height: '100%' }}
-      data-testid="theme-photo"
+      data-testid="photo"
     />
   );
 }

@@ -6,6 +6,9 @@ import Svg from 'react-native-svg';
 
 import { PaletteScope } from '@/components/ui/palette-scope';
 import { type DrawnThemeId, THEMES } from '@/constants/themes';
+import { characterOn } from '@/lib/appearance/character';
+import type { Day } from '@/lib/dates/day';
+import { progressOn, type ServicePlan } from '@/lib/service';
 
 import { Ground, PHOTO_WINDOW } from './grounds';
 import { BlossomScene, LetterScene, TagsScene } from './keepsakes';
@@ -27,20 +30,24 @@ const HEIGHT = 100;
 /** A thumbnail shows the middle of the scene, this many times as wide as it is high. */
 export const THUMBNAIL_RATIO = 1.8;
 
-interface ThemePanelProps extends Omit<SceneProps, 'ground'> {
+interface ThemePanelProps {
   id: DrawnThemeId;
+  plan: ServicePlan;
+  today: Day;
   thumbnail?: boolean;
   children: ReactNode;
 }
 
-export function ThemePanel({ id, thumbnail, children, ...scene }: ThemePanelProps): ReactNode {
+export function ThemePanel({ id, plan, today, thumbnail, children }: ThemePanelProps): ReactNode {
   const { palette, ground, sky } = THEMES[id];
   const Scene = SCENES[id];
   const width = thumbnail ? HEIGHT * THUMBNAIL_RATIO : WIDTH;
+  // Halfway through the service, whatever travels is in the middle.
+  const share = thumbnail ? 0.5 : progressOn(plan, today).percent / 100;
   return (
     <PaletteScope
       palette={palette}
-      testID={`theme-${id}`}
+      testID={thumbnail ? undefined : `theme-${id}`}
       className="overflow-hidden"
       style={{ backgroundColor: ground[0] }}>
       <View aria-hidden className="absolute inset-0">
@@ -57,7 +64,7 @@ export function ThemePanel({ id, thumbnail, children, ...scene }: ThemePanelProp
               height="100%"
               viewBox={`${(WIDTH - width) / 2} 0 ${width} ${HEIGHT}`}
               preserveAspectRatio="xMidYMid slice">
-              <Scene {...scene} ground={ground[0]} />
+              <Scene share={share} character={characterOn(plan, today)} ground={ground[0]} />
             </Svg>
           </View>
         )}

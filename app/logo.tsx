@@ -1,0 +1,1 @@
+export { LogoScreen as default } from '@/components/messenger/logo-screen';

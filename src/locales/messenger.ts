@@ -1,0 +1,38 @@
+import { defineWords } from '@/lib/words/define';
+
+export const messengerWords = defineWords('messenger', {
+  ko: {
+    title: '메신저와 로고',
+    'title.detail': '내 사진으로 메신저 버튼을 꾸며요',
+    messenger: '메신저',
+    between: '비트윈',
+    kakaotalk: '카카오톡',
+    open: '{{name}} 열기',
+    'open.detail': '앱이나 스토어 페이지로 이동해요',
+    'open.failed': '{{name, 을}} 열지 못했어요. 스토어에서 직접 찾아 주세요.',
+    button: '더보기에 놓이는 버튼',
+    logo: '내 로고',
+    'logo.none': '아직 로고가 없어요',
+    'logo.hint': '사진을 정사각형으로 자르면 메신저 버튼에 붙고, PNG로 저장할 수도 있어요.',
+    'logo.crop': '로고 자르기',
+    'logo.save': 'PNG로 저장',
+    'logo.remove': '로고 지우기',
+  },
+  en: {
+    title: 'Messenger and logo',
+    'title.detail': 'Put your own photo on the messenger button',
+    messenger: 'Messenger',
+    between: 'Between',
+    kakaotalk: 'KakaoTalk',
+    open: 'Open {{name}}',
+    'open.detail': 'Goes to the app, or its store page',
+    'open.failed': '{{name}} did not open. Please look for it in your app store.',
+    button: 'Your button in More',
+    logo: 'Your logo',
+    'logo.none': 'No logo yet',
+    'logo.hint': 'Crop a photo square to mark the messenger button, and save it as a PNG.',
+    'logo.crop': 'Crop the logo',
+    'logo.save': 'Save as PNG',
+    'logo.remove': 'Remove the logo',
+  },
+});
