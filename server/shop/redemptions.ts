@@ -4,7 +4,7 @@ import type { Order, Redeem, Redeemed, Redemption, RedemptionStatus } from '../.
 import type { Language } from '../../src/lib/words/define';
 import { lockUser } from '../account/lock';
 import type { Db } from '../db/database';
-import { below, PAGE_LIMIT, toPage } from '../db/paging';
+import { above, below, PAGE_LIMIT, toPage } from '../db/paging';
 import { ApiError } from '../http/errors';
 import { refundPoints, spendPoints } from '../points/ledger';
 import { lockItem } from './items';
@@ -52,18 +52,23 @@ export async function listRedemptions(
   );
 }
 
+/** Those who wait are served in turn, so `pending` comes oldest first, and the rest newest first. */
 export async function listOrders(
   db: Db,
   status: RedemptionStatus,
   cursor?: string
 ): Promise<Page<Order>> {
+  const [rest, bound] =
+    status === 'pending'
+      ? ['r.id > $2 ORDER BY r.id', above(cursor)]
+      : ['r.id < $2 ORDER BY r.id DESC', below(cursor)];
   return toPage(
     await db.rows<Order>(
       `SELECT ${REDEMPTION}, u.display_name AS "displayName",
          EXISTS (SELECT FROM suspensions WHERE user_id = u.id) AS suspended
        FROM redemptions r JOIN users u ON u.id = r.user_id
-       WHERE r.status = $1 AND r.id < $2 ORDER BY r.id DESC LIMIT ${PAGE_LIMIT}`,
-      [status, below(cursor)]
+       WHERE r.status = $1 AND ${rest} LIMIT ${PAGE_LIMIT}`,
+      [status, bound]
     )
   );
 }

@@ -103,6 +103,15 @@ describe('settling', () => {
     expect(body.items).toMatchObject([{ id: order.id, displayName: 'Member' }]);
   });
 
+  test('the queue is served in turn, and what is settled is listed newest first', async () => {
+    const [{ order: first }, { order: second }] = [await redeemed(), await redeemed()];
+    const listed = async (status) =>
+      (await operator.get(`/operator/redemptions?status=${status}`)).body.items.map(({ id }) => id);
+    expect((await listed('pending')).slice(-2)).toEqual([first.id, second.id]);
+    await Promise.all([cancel(first), cancel(second)]);
+    expect((await listed('cancelled')).slice(0, 2)).toEqual([second.id, first.id]);
+  });
+
   test('a deleted account returns the stock of what was still pending', async () => {
     const { item, buyer, order } = await redeemed();
     await send(order);

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Divider } from 'react-native-paper';
 
+import { HideButton } from '@/components/operator/hide-button';
 import { Button, IconButton } from '@/components/ui/button';
 import { Choices } from '@/components/ui/choices';
 import { Dialog } from '@/components/ui/dialog';
@@ -125,6 +126,7 @@ export function WritingMenu({ kind, writing, name, onGone }: WritingMenuProps): 
               />
             </>
           ) : null}
+          {me?.operator && <HideButton target={target} onHidden={close} />}
         </Dialog>
       )}
     </>

@@ -7,6 +7,7 @@ import { Card, Section } from '@/components/ui/card';
 import type { IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { Panes, Screen } from '@/components/ui/screen';
+import { useAccount } from '@/hooks/use-account';
 import { useWords } from '@/hooks/use-words';
 import { moreWords } from '@/locales/more';
 
@@ -26,6 +27,7 @@ const ICONS = {
   backup: 'archive-outline',
   settings: 'settings-outline',
   about: 'information-circle-outline',
+  operator: 'key-outline',
 } satisfies Record<string, IconName>;
 
 function Place({ name }: { name: keyof typeof ICONS }): ReactNode {
@@ -50,6 +52,7 @@ function Group({ title, children }: { title: string; children: ReactNode }): Rea
 
 export function MoreScreen(): ReactNode {
   const t = useWords(moreWords);
+  const me = useAccount();
   return (
     <Screen tab wide title={t('title')}>
       <Panes>
@@ -81,6 +84,7 @@ export function MoreScreen(): ReactNode {
             <Place name="backup" />
             <Place name="settings" />
             <Place name="about" />
+            {me?.operator && <Place name="operator" />}
           </Group>
         </>
       </Panes>

@@ -1,0 +1,1 @@
+export { ItemScreen as default } from '@/components/operator/item-screen';

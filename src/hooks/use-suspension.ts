@@ -1,0 +1,28 @@
+import type { Person } from '@/lib/api/common';
+import { operatorWords } from '@/locales/operator';
+import { useSetSuspendedMutation } from '@/stores/api/operator';
+
+import { notify } from './notify';
+import { useConfirm } from './use-confirm';
+import { useSend } from './use-online';
+import { useWords } from './use-words';
+
+/** Asks, then suspends an account or lifts its suspension. */
+export function useSuspension(): (person: Person, suspended: boolean) => Promise<void> {
+  const t = useWords(operatorWords);
+  const confirm = useConfirm();
+  const send = useSend();
+  const [setSuspended] = useSetSuspendedMutation();
+
+  return async ({ uid, displayName: name }, suspended) => {
+    const act = suspended ? 'suspend' : 'lift';
+    const agreed = await confirm({
+      title: t(`${act}.title`, { name }),
+      message: t(`${act}.message`),
+      confirm: t(act),
+      destructive: suspended,
+    });
+    if (agreed && (await send(setSuspended({ uid, suspended }))))
+      notify(t(`${act}.done`, { name }));
+  };
+}
