@@ -58,6 +58,7 @@ function CommentForm({ postId, onPosted }: CommentBoxProps): ReactNode {
       placeholder={t('comment.placeholder')}
       limit={COMMENT_MAX}
       multiline
+      scrollEnabled
       readOnly={isSubmitting}
       style={{ minHeight: 44, maxHeight: 120 }}
       trailing={

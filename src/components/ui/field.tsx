@@ -92,6 +92,8 @@ export function TextField({
           onChangeText={onChange}
           placeholderTextColor={palette.faint}
           cursorColor={palette.accent}
+          // iOS scrolls the screen after the caret only if the field itself does not scroll.
+          scrollEnabled={!input.multiline}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 px-3 py-2.5 ${input.multiline ? 'min-h-28' : 'min-h-11'}`}
           {...input}

@@ -114,7 +114,9 @@ export function MonthGrid({
           aria-label={t('date.jump', { month: title })}
           onPress={() => setJumping(true)}
           className="min-h-11 shrink flex-row items-center gap-1 px-2">
-          <Txt kind="prose">{title}</Txt>
+          <Txt kind="prose" className="shrink text-center">
+            {title}
+          </Txt>
           <Icon name="chevron-down" size={14} tone="faint" />
         </Tap>
         <IconButton

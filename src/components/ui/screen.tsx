@@ -6,6 +6,7 @@ import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/hooks/go-back';
+import { useFieldInView } from '@/hooks/use-keyboard';
 import { useIsDesktop } from '@/hooks/use-look';
 import { useWords } from '@/hooks/use-words';
 import { commonWords } from '@/locales/common';
@@ -81,6 +82,7 @@ export function Screen({
   const column = `w-full self-center ${desktop ? 'px-8' : 'px-4'} ${wide && desktop ? 'max-w-6xl' : 'max-w-2xl'}`;
   // An iOS scroll view makes room for the keyboard and brings the field into view by itself.
   const selfAdjusting = Platform.OS === 'ios' && scroll && !footer;
+  const fieldInView = useFieldInView();
 
   return (
     <View
@@ -95,6 +97,7 @@ export function Screen({
         </View>
         {scroll ? (
           <ScrollView
+            {...fieldInView}
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
             automaticallyAdjustKeyboardInsets={selfAdjusting}
             keyboardShouldPersistTaps="handled">

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import type { ToastAction } from '@/hooks/notify';
+import { useAndroidKeyboardHeight } from '@/hooks/use-keyboard';
 
 import { Tap } from './tap';
 import { Txt } from './txt';
@@ -47,5 +48,9 @@ const CONFIG = { success: slip, info: slip, error: slip };
 
 export function Toasts(): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={CONFIG} position="bottom" bottomOffset={bottom + ABOVE_TAB_BAR} />;
+  // The library keeps clear of the keyboard on iOS only.
+  const keyboard = useAndroidKeyboardHeight();
+  return (
+    <Toast config={CONFIG} position="bottom" bottomOffset={bottom + keyboard + ABOVE_TAB_BAR} />
+  );
 }
