@@ -41,7 +41,7 @@ export default function appConfig({ config: base }: { config: Partial<ExpoConfig
     },
     web: { ...shared.web, favicon: image('favicon') },
     plugins: [
-      ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
+      ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',
         {

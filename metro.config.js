@@ -3,5 +3,10 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('woff2');
+// A release has these settings written into its code, and Metro's cache does not notice a change.
+config.cacheVersion += Object.entries(process.env)
+  .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+  .sort()
+  .join();
 
 module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

@@ -31,10 +31,13 @@ async function main(): Promise<void> {
   expoExport(['--platform', 'web', '--output-dir', DIST], {
     EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
     EXPO_UNSTABLE_TREE_SHAKING: '1',
+    EXPO_PUBLIC_ROUTE_FILES: filesUnder('app')
+      .map((file) => ['.', ...file.split(path.sep).slice(1)].join('/'))
+      .join(),
   });
   moveSourceMaps();
   assertOnlyShippedCode(WEB_MAPS);
-  finishPage(DIST, WEB_MAPS);
+  finishPage(DIST);
   writeManifest(DIST);
   await writeServiceWorker(DIST);
   await Promise.all(

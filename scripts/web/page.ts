@@ -5,40 +5,20 @@ import path from 'node:path';
 import { buildSync } from 'esbuild';
 
 import { PALETTES } from '../../src/constants/tokens';
-import { filesUnder } from '../bundles';
 
 const SCRIPT = /<script src="([^"]+)" defer><\/script>/g;
 const STYLE_PRELOAD = /<link rel="preload" href="[^"]+" as="style">/g;
 const STYLE_SHEET = /<link rel="stylesheet" href="([^"]+)">/g;
 
-/** The router would ask for these one after another; the page asks for them together. */
-const FIRST_ROUTES = {
-  home: ['_layout', '(tabs)/_layout', '(tabs)/index'],
-  other: ['_layout'],
-};
-
-function routeScript(maps: string, route: string): string {
-  const map = filesUnder(maps).find((file) =>
-    readFileSync(file, 'utf8').includes(`"/app/${route}.tsx"`)
-  );
-  if (!map) throw new Error(`No chunk holds the route ${route}`);
-  return `/_expo/static/js/web/${path.basename(map, '.map')}`;
-}
-
-export function finishPage(dist: string, maps: string): void {
+export function finishPage(dist: string): void {
   const file = path.join(dist, 'index.html');
   const page = readFileSync(file, 'utf8');
-  const own = [...page.matchAll(SCRIPT)].map((match) => match[1]!);
-  const entry = own.pop();
-  if (!entry) throw new Error('The exported page names no script');
+  const scripts = [...page.matchAll(SCRIPT)].map((match) => match[1]);
+  if (!scripts.length) throw new Error('The exported page names no script');
 
-  const scripts = Object.entries(FIRST_ROUTES).map(([start, routes]) => [
-    start,
-    [...own, ...routes.map((route) => routeScript(maps, route)), entry],
-  ]);
   const { outputFiles } = buildSync({
     entryPoints: ['src/web/start.ts'],
-    define: { SCRIPTS: JSON.stringify(Object.fromEntries(scripts)) },
+    define: { SCRIPTS: JSON.stringify(scripts) },
     bundle: true,
     minify: true,
     charset: 'utf8',

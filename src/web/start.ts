@@ -1,14 +1,14 @@
 /** The script inside the page: it paints the countdown first and only then starts the app. */
 import { drawSplash } from './splash';
 
-/** Set by the build: the app's scripts, in order, for a start at Home and for any other. */
-declare const SCRIPTS: { home: string[]; other: string[] };
+/** Set by the build: the app's scripts, in order. */
+declare const SCRIPTS: string[];
 
 const splash = document.getElementById('splash')!;
 const root = document.getElementById('root')!;
 
-function load(addresses: string[]): void {
-  for (const src of addresses) {
+function load(): void {
+  for (const src of SCRIPTS) {
     document.body.append(Object.assign(document.createElement('script'), { src, async: false }));
   }
 }
@@ -21,8 +21,8 @@ try {
 }
 
 // A frame's callback runs before its paint, and a hidden window has no frames.
-if (counting && !document.hidden) requestAnimationFrame(() => setTimeout(load, 0, SCRIPTS.home));
-else load(SCRIPTS.other);
+if (counting && !document.hidden) requestAnimationFrame(() => setTimeout(load));
+else load();
 
 new MutationObserver((_, observer) => {
   if (!root.querySelector('h1, button')) return;

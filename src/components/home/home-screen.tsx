@@ -1,10 +1,11 @@
 /** How long is left, and when do we next meet? */
 import { router } from 'expo-router';
-import { lazy, type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CaptureButton } from '@/components/capture/capture-button';
 import { CheerButton } from '@/components/cheers/cheer-button';
+import { useLater } from '@/components/shell/use-later';
 import { NextMeetings } from '@/components/timeline/next-meetings';
 import { Button, IconButton } from '@/components/ui/button';
 import { Aside } from '@/components/ui/card';
@@ -25,10 +26,10 @@ import { selectFollowEnded } from '@/stores/family';
 import { Calculator } from './calculator';
 import { SoldierSwitch } from './soldier-switch';
 
-// It brings the lunar calendar, which a phone's Home never needs.
-const TimelinePane = lazy(async () => ({
-  default: (await import('@/components/timeline/timeline-pane')).TimelinePane,
-}));
+function Timeline(): ReactNode {
+  const { later } = useLater();
+  return later && <later.TimelinePane />;
+}
 
 const openProfile = (): void => router.push('/profile');
 
@@ -101,7 +102,7 @@ export function HomeScreen(): ReactNode {
             <Shortcuts plan={plan} />
           </View>
         </View>
-        <Suspense>{desktop && <TimelinePane />}</Suspense>
+        {desktop && <Timeline />}
       </Panes>
     </Screen>
   );

@@ -21,10 +21,10 @@ export function NotFoundScreen(): ReactNode {
   );
 }
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function CrashScreen({ retry }: Partial<ErrorBoundaryProps>): ReactNode {
   const t = useWords(commonWords);
-  // A browser remembers a route that it failed to fetch until the page is loaded again.
-  const again = Platform.OS === 'web' ? () => window.location.reload() : retry;
+  // Loading the page again also brings a release that has replaced this one.
+  const again = (): unknown => (Platform.OS === 'web' ? window.location.reload() : retry?.());
   return (
     <View className="flex-1 items-center justify-center bg-page p-6">
       <Empty

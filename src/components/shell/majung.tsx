@@ -8,14 +8,9 @@ import { createAppStore } from '@/stores/store';
 
 import '../../../global.css';
 import { AppProviders } from './app-providers';
+import { routes } from './routes';
 
 void preventAutoHideAsync();
-
-// A browser fetches each route of a release when it is first opened.
-const routes =
-  process.env.EXPO_OS === 'web' && process.env.NODE_ENV === 'production'
-    ? require.context('../../../app', true, /\.tsx$/, 'lazy')
-    : require.context('../../../app', true, /\.tsx$/);
 
 export function Majung({ device }: { device: Device }): ReactNode {
   const [store] = useState(() => createAppStore(device));

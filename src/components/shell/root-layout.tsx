@@ -1,7 +1,7 @@
 /** Decides which screens can be reached: recovery, onboarding, or the app. */
 import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { lazy, type ReactNode, Suspense, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { UnsavedBanner } from '@/components/storage/unsaved-banner';
@@ -10,10 +10,7 @@ import { useAppSelector } from '@/hooks/use-store';
 import { useBlockingParts } from '@/hooks/use-unreadable';
 
 import { SideNav } from './side-nav';
-
-const BackgroundWork = lazy(async () => ({
-  default: (await import('./background-work')).BackgroundWork,
-}));
+import { useLater } from './use-later';
 
 /** The routes that mean nothing without a soldier. Any other is open from the start. */
 const SOLDIER_ROUTES = [
@@ -40,6 +37,7 @@ export function RootLayout(): ReactNode {
   const unreadable = useBlockingParts().length > 0;
   const hasSoldier = useAppSelector((state) => state.soldiers.list.length > 0);
   const desktop = useIsDesktop();
+  const { later } = useLater();
   const open = hasSoldier && !unreadable;
 
   useEffect(hideSplash, []);
@@ -64,7 +62,7 @@ export function RootLayout(): ReactNode {
         <UnsavedBanner />
       </View>
       {/* Half-read state must not reach widgets, reminders or a family link. */}
-      <Suspense>{!unreadable && <BackgroundWork />}</Suspense>
+      {later && !unreadable && <later.BackgroundWork />}
     </View>
   );
 }
