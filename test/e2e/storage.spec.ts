@@ -1,0 +1,48 @@
+import { expect, field, openApp, press, test } from './app';
+
+const stored = (page, key) => page.evaluate((name) => localStorage.getItem(name), key);
+
+test('an entry that is cut short is explained and kept, and the rest opens', async ({ page }) => {
+  const cutShort = '{"version":1,"data":[{"id":"first","title":"첫 휴';
+  await page.addInitScript((text) => (localStorage['majung:events'] ??= text), cutShort);
+  await openApp(page);
+  await expect(page.getByText('What was saved is cut short or damaged.')).toBeVisible();
+
+  await press(page, 'Set aside and go on');
+  await press(page, 'Set aside');
+  await expect(page.getByTestId('countdown')).toHaveText('D-120');
+  expect(await stored(page, 'majung:events')).toBe(cutShort);
+});
+
+test('fault: full storage is reported, and the text saves once there is room', async ({ page }) => {
+  await openApp(page, '/event');
+  const soldiers = await stored(page, 'majung:soldiers');
+  await field(page, 'Start date').fill('2025-05-10');
+  await field(page, 'Title').fill('First leave');
+  await page.evaluate(() => {
+    for (let size = 2 ** 23; size >= 1; size /= 2) {
+      try {
+        localStorage.filler = (localStorage.filler ?? '') + 'x'.repeat(size);
+      } catch {
+        // Half as much may still fit.
+      }
+    }
+  });
+
+  await press(page, 'Save');
+  await expect(page.getByText(/Not saved\. Free some storage/).first()).toBeVisible();
+  await expect(field(page, 'Title')).toHaveValue('First leave');
+  expect(await stored(page, 'majung:soldiers')).toBe(soldiers);
+
+  await page.evaluate(() => localStorage.removeItem('filler'));
+  await press(page, 'Save');
+  await expect.poll(() => stored(page, 'majung:events')).toContain('First leave');
+});
+
+test('the page shows the saved countdown before any of the app has loaded', async ({ page }) => {
+  test.skip(Boolean(process.env.E2E_BASE_URL), 'Only a release has the splash');
+  await openApp(page);
+  await page.route('**/_expo/**/*.js', () => {});
+  await page.reload({ waitUntil: 'commit' });
+  await expect(page.locator('#splash')).toHaveText(/민준.*2025\.09\.03.*D-120.*78\.19%/s);
+});
