@@ -4,15 +4,13 @@ import { type Control, useController, useFormState } from 'react-hook-form';
 
 import type { Call } from '@/lib/calls/call';
 import { type CallDetails, type CallDraft, callDraft, callFormSchema } from '@/lib/calls/form';
-import { commonWords } from '@/locales/common';
 import { callRemoved, callSaved } from '@/stores/calls';
 
-import { notify } from './notify';
+import { useDelete } from './use-delete';
 import { useDiscardGuard, useZodForm } from './use-form';
 import { useSave } from './use-save';
 import { useSoldier } from './use-soldier';
 import { useVoiceMemo, type VoiceMemo } from './use-voice-memo';
-import { useWords } from './use-words';
 
 const schema = callFormSchema(() => new Date());
 
@@ -27,8 +25,8 @@ interface CallForm {
 
 /** The form for `call`, or for a new call with the soldier on screen. */
 export function useCallForm(call: Call | undefined): CallForm {
-  const t = useWords(commonWords);
   const save = useSave();
+  const erase = useDelete();
   const { soldier } = useSoldier();
   const [{ id, soldierId }] = useState(() => call ?? { id: randomUUID(), soldierId: soldier.id });
   const [draft] = useState(() => callDraft(call, new Date()));
@@ -51,9 +49,7 @@ export function useCallForm(call: Call | undefined): CallForm {
     },
 
     async remove(removed) {
-      if (!(await save(callRemoved(removed.id)))) return;
-      notify(t('deleted'), { label: t('undo'), onPress: () => void save(callSaved(removed)) });
-      leave();
+      if (await erase(callRemoved(removed.id), callSaved(removed))) leave();
     },
   };
 }

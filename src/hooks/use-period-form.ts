@@ -7,15 +7,13 @@ import { type PeriodDetails, type PeriodDraft, periodFormSchema } from '@/lib/cy
 import { gapsOf } from '@/lib/cycle/gaps';
 import { formatDotted } from '@/lib/dates/format';
 import { byStart } from '@/lib/schedule/span';
-import { commonWords } from '@/locales/common';
 import { periodRemoved, periodSaved, selectPeriods } from '@/stores/cycle';
 
-import { notify } from './notify';
+import { useDelete } from './use-delete';
 import { useDiscardGuard, useZodForm } from './use-form';
 import { useSave } from './use-save';
 import { useAppSelector } from './use-store';
 import { useLocalToday } from './use-today';
-import { useWords } from './use-words';
 
 interface PeriodForm {
   control: Control<PeriodDraft, unknown, PeriodDetails>;
@@ -28,8 +26,8 @@ interface PeriodForm {
 
 /** The form for the period with this id, or else for a new one. */
 export function usePeriodForm(id?: string): PeriodForm {
-  const t = useWords(commonWords);
   const save = useSave();
+  const erase = useDelete();
   const entries = useAppSelector(selectPeriods);
   const [entry] = useState(() => entries.find((each) => each.id === id));
   const others = entries.filter((each) => each.id !== id);
@@ -53,9 +51,7 @@ export function usePeriodForm(id?: string): PeriodForm {
     }),
 
     async remove(removed) {
-      if (!(await save(periodRemoved(removed.id)))) return;
-      notify(t('deleted'), { label: t('undo'), onPress: () => void save(periodSaved(removed)) });
-      leave();
+      if (await erase(periodRemoved(removed.id), periodSaved(removed))) leave();
     },
   };
 }

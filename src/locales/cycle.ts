@@ -33,6 +33,7 @@ export const cycleWords = defineWords('cycle', {
     'history.days': '{{count}}일간',
     'history.noEnd': '끝난 날 없음',
     'history.cycle': '주기 {{days}}일',
+    'estimate.tag': '추정',
     estimate:
       '예정일은 지난 기록으로 어림한 날짜예요. 피임이나 진단에 쓰지 마세요. 기록은 암호화해서 이 기기에만 보관해요.',
     'form.new': '생리 기록',
@@ -90,6 +91,7 @@ export const cycleWords = defineWords('cycle', {
     'history.days_other': '{{count}} days',
     'history.noEnd': 'No end logged',
     'history.cycle': '{{days}}-day cycle',
+    'estimate.tag': 'Estimate',
     estimate:
       'The prediction is an estimate from your entries, and not for contraception or diagnosis. The note is encrypted and stays on this device.',
     'form.new': 'New period',

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 export function sourceOf(bytes) {
   return {
     size: bytes.length,
@@ -9,4 +11,11 @@ export async function bytesOf(fill) {
   const pieces = [];
   await fill((bytes) => pieces.push(Buffer.from(bytes)));
   return Buffer.concat(pieces);
+}
+
+/** The SHA-256 of each of `[name, bytes]`, by name: quick to compare, and short when it differs. */
+export function digests(files) {
+  return Object.fromEntries(
+    [...files].map(([name, bytes]) => [name, createHash('sha256').update(bytes).digest('hex')])
+  );
 }

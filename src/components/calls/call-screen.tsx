@@ -61,6 +61,7 @@ function CallForm({ call }: { call?: Call }): ReactNode {
               {...bound}
               name={name}
               label={t(name)}
+              placeholder="0"
               keyboardType="number-pad"
               className="flex-1"
             />

@@ -76,6 +76,7 @@ function OpenNote(): ReactNode {
     <>
       <CycleCalendar cycle={cycle} />
       <Aside>{t('estimate')}</Aside>
+      <LockSwitch />
     </>
   );
   return (
@@ -94,7 +95,6 @@ function OpenNote(): ReactNode {
               {!desktop && calendar}
             </>
           }
-          footer={<LockSwitch />}
         />
       </View>
     </View>

@@ -24,11 +24,14 @@ export function ForecastCard({ forecast, today }: { forecast: Forecast; today: D
   return (
     <Card accent>
       <View className="gap-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <Txt kind="label">{t(stale ? 'next.stale' : 'next')}</Txt>
+        <View className="flex-row flex-wrap items-center gap-1.5">
+          <Txt kind="label" className="grow">
+            {t(stale ? 'next.stale' : 'next')}
+          </Txt>
           {ongoing && (
             <Tag tone="love" label={t('ongoing', { day: daysBetween(ongoing.start, today) + 1 })} />
           )}
+          <Tag label={t('estimate.tag')} />
         </View>
         <View className="flex-row flex-wrap items-baseline gap-x-1.5">
           <Txt kind="figure" size={24} tone={stale ? 'faint' : 'text'} testID="next-period">

@@ -7,25 +7,24 @@ import { RuledList } from '@/components/ui/ruled-list';
 import { Tag } from '@/components/ui/tag';
 import { Txt } from '@/components/ui/txt';
 import type { Cycle } from '@/hooks/use-cycle';
-import { useLanguage, useWords } from '@/hooks/use-words';
+import { useWords } from '@/hooks/use-words';
 import { gapsOf } from '@/lib/cycle/gaps';
-import { formatRange } from '@/lib/dates/format';
-import { byStart, lastDay, spanDays } from '@/lib/schedule/span';
+import { formatDotted } from '@/lib/dates/format';
+import { byStart, type Span, spanDays } from '@/lib/schedule/span';
 import { cycleWords } from '@/locales/cycle';
+
+/** `2024.12.27 – 01.01` */
+function shortRange({ start, end = start }: Span): string {
+  return formatDotted(start) + (end > start ? ` – ${formatDotted(end).slice(5)}` : '');
+}
 
 interface PeriodListProps {
   cycle: Cycle;
   header: ReactNode;
-  footer: ReactNode;
 }
 
-export function PeriodList({
-  cycle: { entries, today },
-  header,
-  footer,
-}: PeriodListProps): ReactNode {
+export function PeriodList({ cycle: { entries }, header }: PeriodListProps): ReactNode {
   const t = useWords(cycleWords);
-  const language = useLanguage();
   const rows = useMemo(() => {
     const ordered = [...entries].sort(byStart);
     const gaps = gapsOf(ordered);
@@ -46,10 +45,9 @@ export function PeriodList({
           )}
         </>
       }
-      footer={footer}
       renderRow={({ entry, gap }) => (
         <Row
-          title={formatRange(entry.start, lastDay(entry), language, today)}
+          title={shortRange(entry)}
           detail={[
             entry.end ? t('history.days', { count: spanDays(entry) }) : t('history.noEnd'),
             ...(gap ? [t('history.cycle', { days: gap.days })] : []),

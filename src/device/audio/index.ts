@@ -30,7 +30,6 @@ export const audio: Audio = {
   async record() {
     if (!(await requestRecordingPermissionsAsync()).granted) return 'denied';
     await setMode(true);
-    // eslint-disable-next-line import/namespace -- a native module's members exist only at run time
     const recorder = new AudioModule.AudioRecorder(VOICE);
     try {
       await recorder.prepareToRecordAsync();

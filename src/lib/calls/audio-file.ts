@@ -9,7 +9,7 @@ const SIGNATURES: [RegExp, MediaExtension][] = [
   [/^.{4}ftyp3g/s, '3gp'],
   [/^.{4}ftyp(M4[AB]|mp4|iso|dash|MSNV)/s, 'm4a'],
   [/^\xff[\xf0\xf1\xf8\xf9]/, 'aac'],
-  [/^(ID3|\xff[\xe2\xe3\xf2\xf3\xfa\xfb])/, 'mp3'],
+  [/^(ID3[\x02-\x04]|\xff[\xe2\xe3\xf2\xf3\xfa\xfb])/, 'mp3'],
   [/^RIFF.{4}WAVE/s, 'wav'],
   [/^fLaC/, 'flac'],
   [/^OggS/, 'ogg'],

@@ -5,10 +5,9 @@ import { type Day, plusDays } from '../dates/day';
 import { optionalTypedDay, typedDay } from '../dates/fields';
 import { formatDotted } from '../dates/format';
 import { lastDay, type Span, spanDays, touches } from '../schedule/span';
+import { MIN_GAP_DAYS } from './gaps';
 
 const MAX_PERIOD_DAYS = 60;
-/** Two starts closer than this are one period logged twice, which would skew the mean. */
-const MIN_GAP_DAYS = 7;
 
 export interface PeriodProblem {
   field: 'start' | 'end';

@@ -3,6 +3,8 @@ import { type Day, daysBetween } from '../dates/day';
 import type { CycleEntry } from './entry';
 
 export const USUAL_CYCLE_DAYS = 28;
+/** Two starts closer than this are one period logged twice. Only a restore can bring that about. */
+export const MIN_GAP_DAYS = 7;
 const GAPS_COUNTED = 3;
 const GAPS_COMPARED = 12;
 /** A missed entry doubles a gap. This is well past any ordinary lateness, and short of double. */
@@ -26,15 +28,18 @@ export function gapsOf(entries: readonly CycleEntry[]): Gap[] {
   });
 }
 
+const isCycle = ({ days, missed }: Gap): boolean => !missed && days >= MIN_GAP_DAYS;
+
 /** The last three gaps that are real cycles. */
 export function countedGaps(gaps: readonly Gap[]): Gap[] {
-  return gaps.filter(({ missed }) => !missed).slice(-GAPS_COUNTED);
+  return gaps.filter(isCycle).slice(-GAPS_COUNTED);
 }
 
 /** The latest unanswered gap that moves the prediction and is far longer than her others. */
 export function doubtfulGap(gaps: readonly Gap[]): Gap | undefined {
   const trusted = gaps
-    .filter(({ days, missed }) => !(missed ?? days >= USUAL_CYCLE_DAYS * DOUBTFUL_RATIO))
+    .filter(isCycle)
+    .filter(({ days, missed }) => missed === false || days < USUAL_CYCLE_DAYS * DOUBTFUL_RATIO)
     .slice(-GAPS_COMPARED);
   return countedGaps(gaps)
     .reverse()
