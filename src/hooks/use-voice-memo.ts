@@ -79,7 +79,8 @@ export function useVoiceMemo(onKept: (name: string) => void): VoiceMemo {
         .pick('audio/*', MAX_AUDIO_BYTES)
         .catch(() => 'unreadable' as const);
       if (!file || typeof file === 'string') return rest(file ?? undefined);
-      await keep(file, 'notAudio');
+      // A drive lists a file that it has not downloaded as empty.
+      await keep(file, file.size ? 'notAudio' : 'unreadable');
     },
 
     async finish() {

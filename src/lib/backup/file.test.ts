@@ -71,6 +71,16 @@ test('two blocks that changed places are noticed', async () => {
   expect(await problemOf(Buffer.concat(pieces.map((at) => file.subarray(...at))))).toBe('damaged');
 });
 
+test.each([
+  ['CRLF line ends', (text) => Buffer.from(text.replaceAll('\n', '\r\n'), 'latin1')],
+  ['CR line ends', (text) => Buffer.from(text.replaceAll('\n', '\r'), 'latin1')],
+  ['spaces for NULs', (text) => Buffer.from(text.replaceAll('\0', ' '), 'latin1')],
+  ['a byte-order mark', (text) => Buffer.from(`\ufeff${text}`)],
+  ['UTF-16', (text) => Buffer.from(`\ufeff${text}`, 'utf16le')],
+])('a file that an editor saved with %s is called damaged', async (_, saveAgain) => {
+  expect(await problemOf(saveAgain((await small()).toString('latin1')))).toBe('damaged');
+});
+
 test('padding after the end does no harm', async () => {
   expect(await readAll(Buffer.concat([await small(), Buffer.from('\r\n\0')]))).toEqual(SMALL);
 });

@@ -11,10 +11,10 @@ export const MAX_BACKUP_BYTES = 2000 * MB;
 export const HEADER_BYTES = 100;
 
 const FORMAT_VERSION = 1;
-// The first and last bytes do not survive being saved as text, which shows that it has happened.
-const MAGIC = '\x89MAJUNG\n';
+// The bytes around the name do not survive being saved as text, which shows that it has happened.
+const MAGIC = '\x89MAJUNG\n\0';
 const ZIP_OR_GZIP = /^(PK\x03\x04|\x1f\x8b).*majung/is;
-const AT = { version: 8, locked: 10, fileSize: 12, indexSize: 16, salt: 20, slot: 44, sum: 92 };
+const AT = { version: 9, locked: 10, fileSize: 12, indexSize: 16, salt: 20, slot: 44, sum: 92 };
 
 export interface Header extends Lock {
   fileSize: number;
@@ -28,7 +28,7 @@ export function headerBytes({ locked, fileSize, indexSize, salt, slot }: Header)
   const bytes = new Uint8Array(HEADER_BYTES);
   const view = new DataView(bytes.buffer);
   bytes.set(Array.from(MAGIC, (letter) => letter.charCodeAt(0)));
-  view.setUint16(AT.version, FORMAT_VERSION);
+  view.setUint8(AT.version, FORMAT_VERSION);
   view.setUint16(AT.locked, Number(locked));
   view.setUint32(AT.fileSize, fileSize);
   view.setUint32(AT.indexSize, indexSize);
@@ -49,7 +49,7 @@ export async function readHeader(file: ByteSource): Promise<Header> {
   if (bytes.length < HEADER_BYTES) refuse('cutShort');
 
   const view = new DataView(bytes.buffer);
-  if (view.getUint16(AT.version) > FORMAT_VERSION) refuse('newer');
+  if (view.getUint8(AT.version) > FORMAT_VERSION) refuse('newer');
   if (!equalBytes(checksum(bytes), bytes.subarray(AT.sum))) refuse('damaged');
   const fileSize = view.getUint32(AT.fileSize);
   if (fileSize > MAX_BACKUP_BYTES) refuse('tooLarge');

@@ -26,7 +26,7 @@ export function statesToKeep(all: States, locked: boolean): States {
   return Object.fromEntries(
     Object.entries(SLICE_TABLE)
       .filter(([, { keeping }]) => keeping === 'record' || (keeping === 'sealed' && locked))
-      .filter(([name]) => !isBlank(name, all[name]))
+      .filter(([name]) => name in all && !isBlank(name, all[name]))
       .map(([name]) => [name, all[name]])
   );
 }
