@@ -2,7 +2,10 @@ module.exports = (api) => {
   api.cache(true);
   return {
     presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-    // Leaves the Paper components that the app does not use out of a release.
-    env: { production: { plugins: ['react-native-paper/babel'] } },
+    env: {
+      // Leaves the Paper components that the app does not use out of a release.
+      production: { plugins: ['react-native-paper/babel'] },
+      test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+    },
   };
 };

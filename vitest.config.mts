@@ -6,6 +6,7 @@ export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) } },
   test: {
     include: ['{src,server,dev,scripts,test}/**/*.test.ts'],
+    setupFiles: ['test/unit-setup.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
