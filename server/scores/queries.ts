@@ -17,7 +17,7 @@ function listTop(db: Db, game: GameId, readerUid: string | undefined): Promise<P
   );
 }
 
-function findPlacing(db: Db, game: GameId, uid: string): Promise<Placing | undefined> {
+export function findPlacing(db: Db, game: GameId, uid: string): Promise<Placing | undefined> {
   return db.first(
     `SELECT s.score, u.id AS uid, u.display_name AS "displayName", (
        SELECT 1 + coalesce(sum(better.players), 0)::int FROM score_prefixes(s.score) own, LATERAL (

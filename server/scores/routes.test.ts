@@ -21,14 +21,15 @@ test('each game keeps a best score for each player, equals share a place, and no
   );
   for (const run of [POOR, GOOD, POOR, MERGE]) await first.post('/scores', run);
   await second.post('/scores', GOOD);
-  const { body } = await third.post('/scores', POOR);
+  const { body: own } = await third.post('/scores', POOR);
+  const body = await boardFor(third);
 
   expect(names(body)).toEqual([
     [1, 'First'],
     [1, 'Second'],
     [3, 'Third'],
   ]);
-  expect(body).toMatchObject({ own: body.top[2], players: 3 });
+  expect(body).toMatchObject({ top: { 2: own }, own, players: 3 });
   expect(await boardFor(server.guest)).toEqual({ ...body, own: null });
   expect(await boardFor(first, '2048')).toMatchObject({ own: { score: MERGE.score }, players: 1 });
   expect((await first.get('/me')).body.points).toBe(0);
@@ -82,7 +83,7 @@ test('scores go when withdrawn or with the account, and those below move up', as
   for (const player of [withdrawing, leaving]) {
     for (const run of [GOOD, MERGE]) await player.post('/scores', run);
   }
-  expect((await staying.post('/scores', POOR)).body.own.place).toBe(3);
+  expect((await staying.post('/scores', POOR)).body.place).toBe(3);
 
   await withdrawing.delete('/scores/dig');
   await leaving.delete('/account');

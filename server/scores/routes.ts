@@ -4,7 +4,7 @@ import { REPLAYS } from '../../src/lib/games/replay';
 import { ApiError } from '../http/errors';
 import { perHour } from '../http/limits';
 import { route } from '../http/route';
-import { deleteScore, readLeaderboard, saveScore } from './queries';
+import { deleteScore, findPlacing, readLeaderboard, saveScore } from './queries';
 
 export const scoreRoutes = [
   route(
@@ -20,7 +20,8 @@ export const scoreRoutes = [
       const earned = REPLAYS[body.game](body)?.score;
       if (!earned || earned !== body.score) throw new ApiError('impossibleScore');
       await saveScore(db, user.uid, body, now);
-      return readLeaderboard(db, body.game, user.uid);
+      // Not the whole board: an answer is stored, and would keep others' scores past their deletion.
+      return findPlacing(db, body.game, user.uid);
     }
   ),
 

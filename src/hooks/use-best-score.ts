@@ -24,7 +24,7 @@ export function useBestScore(game: GameId): { best?: Best; post(): Promise<void>
     if (!me) return router.push('/sign-in');
     if (!best) return;
     const { seed, moves, score } = best;
-    const own = (await send(postScore({ game, seed, moves, score })))?.data.own;
+    const own = (await send(postScore({ game, seed, moves, score })))?.data;
     if (!own) return;
     dispatch(scorePosted({ game, score, at: new Date().toISOString() }));
     notify(t(own.score > score ? 'post.beaten' : 'post.done', { place: own.place }));

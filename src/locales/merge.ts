@@ -36,7 +36,7 @@ export const mergeWords = defineWords('merge', {
     empty: 'empty',
     row: 'Row {{row}}: {{tiles}}.',
     won: 'You made general!',
-    'won.detail': 'That is one star. Care to try for four?',
+    'won.detail': 'One star. Try for four?',
     'won.continue': 'Keep going',
     over: 'Discharged',
     'over.detail': 'Your final rank: {{rank}}.',

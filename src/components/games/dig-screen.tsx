@@ -9,7 +9,7 @@ import { Txt } from '@/components/ui/txt';
 import { useDigGame } from '@/hooks/use-game';
 import { useWords } from '@/hooks/use-words';
 import { ahead, type DigGame, FULL_STAMINA, isSpent, POINTS_PER_METRE } from '@/lib/games/dig';
-import { layerAt, WIDTH } from '@/lib/games/ground';
+import { type Ground, layerAt, WIDTH } from '@/lib/games/ground';
 import { digWords } from '@/locales/dig';
 
 import { DigField } from './dig-field';
@@ -18,6 +18,8 @@ import { GameFrame } from './game-frame';
 import { MoveButton } from './move-button';
 
 const LOW_STAMINA = 12;
+/** A cost beside a find would read as losing one. */
+const PRICED: Ground[] = ['soil', 'gravel', 'rock'];
 
 function Gauge({ stamina, swings, streak }: DigGame): ReactNode {
   const t = useWords(digWords);
@@ -61,7 +63,7 @@ export function DigScreen(): ReactNode {
             move={each}
             onMove={move}
             disabled={spent || !next}
-            detail={next && t(next.ground) + (next.cost ? ` −${next.cost}` : '')}
+            detail={next && t(next.ground) + (PRICED.includes(next.ground) ? ` −${next.cost}` : '')}
           />
         );
       })}>

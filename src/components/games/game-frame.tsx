@@ -24,6 +24,8 @@ import { type Ending, EndingCard } from './ending-card';
 /** The height of the title, the scores, a gauge and the controls, which a board leaves in sight. */
 const CHROME = 280;
 const BOARD = { least: 288, most: 480 };
+/** A longer reading is set smaller, since a second line would shift the board. */
+const LONGEST_READING = 6;
 // On iOS a swipe to the right would also go back.
 const NO_BACK_SWIPE = { gestureEnabled: false };
 
@@ -43,7 +45,10 @@ function Readings({ of }: { of: Reading[] }): ReactNode {
           accessible
           className={`flex-1 ${index ? 'border-l border-rule pl-3' : ''}`}>
           <Txt kind="label">{label}</Txt>
-          <Txt kind={worded ? 'heading' : 'figure'} size={worded ? 18 : 20} testID={label}>
+          <Txt
+            kind={worded ? 'heading' : 'figure'}
+            size={value.length > LONGEST_READING ? 15 : 19}
+            testID={label}>
             {value}
           </Txt>
         </View>

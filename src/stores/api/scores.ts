@@ -1,5 +1,5 @@
 /** Calls for the games' leaderboards. */
-import type { Leaderboard, NewScore } from '@/lib/api/scores';
+import type { Leaderboard, NewScore, Placing } from '@/lib/api/scores';
 import type { GameId } from '@/lib/games/schema';
 
 import { api } from './client';
@@ -10,7 +10,7 @@ const scoresApi = api.enhanceEndpoints({ addTagTypes: ['Scores'] }).injectEndpoi
       query: (game) => ({ url: `/scores/${game}` }),
       providesTags: ['Scores', 'Blocks'],
     }),
-    postScore: build.mutation<Leaderboard, NewScore>({
+    postScore: build.mutation<Placing, NewScore>({
       query: (data) => ({ method: 'POST', url: '/scores', data }),
       invalidatesTags: ['Scores'],
     }),
