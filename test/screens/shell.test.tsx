@@ -1,14 +1,73 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+/** The whole app as the router finds it under app/: its guards, tabs and background work. */
+import { readdirSync } from 'node:fs';
 
-import { MoreScreen } from '@/components/more/more-screen';
-import { SettingsScreen } from '@/components/more/settings-screen';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
+import { createElement } from 'react';
 
-import { renderApp } from './render-app';
+import { fakeStorage } from '../fakes/storage';
+import { press, renderApp, settle, type } from './render-app';
 
-test('More leads to Settings, where the language changes at once and is stored', async () => {
-  const { device } = await renderApp({ index: MoreScreen, settings: SettingsScreen });
-  fireEvent.press(screen.getByText('Settings'));
-  fireEvent.press(await screen.findByRole('radio', { name: '한국어' }));
-  expect(await screen.findByText('화면 밝기')).toBeOnTheScreen();
+const APP = Object.fromEntries(
+  readdirSync('app', { recursive: true })
+    .filter((file) => file.endsWith('.tsx'))
+    .map((file) => [
+      file.replace('.tsx', ''),
+      () => createElement(require(`../../app/${file}`).default),
+    ])
+);
+
+const title = (name) => screen.getByRole('heading', { name });
+
+test('a new user goes through onboarding to the tabs, and the widgets follow', async () => {
+  const { device } = await renderApp(APP, { saved: {} });
+  type('Nickname', 'Minjun');
+  type('Enlistment date', '240304');
+  await press('Start counting');
+  expect(screen.getByTestId('countdown')).toHaveTextContent('D-120');
+
+  for (const tab of ['Timeline', 'Notes', 'Community', 'More']) {
+    await press(tab, 'tab');
+    expect(title(tab)).toBeOnTheScreen();
+  }
+  await settle(2000);
+  expect(JSON.stringify(device.homeWidgets.shown.at(-1))).toContain('Minjun');
+});
+
+test('the language changes at once in Settings, and is stored', async () => {
+  const { device } = await renderApp(APP, { url: '/more' });
+  await press(/^Settings/);
+  await press('한국어', 'radio');
+  expect(screen.getByText('화면 밝기')).toBeOnTheScreen();
   expect(device.storage.entries.get('majung:settings')).toContain('"language":"ko"');
+});
+
+test('About, the privacy policy and the terms open with no soldier', async () => {
+  await renderApp(APP, { url: '/about', saved: {} });
+  for (const name of [/^Privacy policy/, /^Terms/]) {
+    await press(name);
+    expect(title(name)).toBeOnTheScreen();
+    await press('Back');
+  }
+  act(() => router.push('/nowhere'));
+  expect(title('No such screen')).toBeOnTheScreen();
+});
+
+test('data from a newer version is held, set aside, and brought back once it reads', async () => {
+  const newer = '{"version":99,"data":[]}';
+  const storage = fakeStorage({ 'majung:events': newer });
+  await renderApp(APP, { device: { storage } });
+  expect(screen.getByText(/A newer version of Majung saved this/)).toBeOnTheScreen();
+
+  await press('Set aside and go on');
+  await press('Set aside');
+  expect(screen.getByTestId('countdown')).toHaveTextContent('D-120');
+  expect(storage.entries.get('majung:events')).toBe(newer);
+
+  storage.entries.set('majung:events', newer.replace('99', '1'));
+  act(() => router.push('/settings'));
+  await settle();
+  await press(/^Events/);
+  await press('Open');
+  expect(screen.getByText('The set-aside data is back')).toBeOnTheScreen();
 });
