@@ -15,29 +15,33 @@ interface Watched {
   subscribe(listener: () => void): () => void;
 }
 
-/** What storage itself refers to, set-aside entries included; `null` when that cannot be told. */
+const QUOTED_NAME = /"([\w-]+\.\w+)/g;
+
+/**
+ * What storage itself refers to, or `null` when that cannot be told. Every entry's text is searched
+ * too, which covers those that are set aside, damaged, or written by a newer release.
+ */
 async function readStored(
   shelf: Shelf,
   slices: Slices
-): Promise<{ names: Set<string>; unreadable: string[] } | null> {
+): Promise<{ names: Set<string>; whole: boolean } | null> {
   const keys = await shelf.storage.keys();
   const names = new Set<string>();
-  const unreadable: string[] = [];
-  for (const key of keys) {
-    const owner = sliceOfKey(key) ?? '';
+  let whole = true;
+  for (const key of keys.filter(sliceOfKey)) {
+    const text = await shelf.storage.read(key);
+    if (text === null) return null;
+    for (const [, name] of text.matchAll(QUOTED_NAME)) names.add(name!);
+
+    const owner = sliceOfKey(key)!;
     const slice = slices[owner];
     if (!slice?.mediaNames) continue;
     const reading = await readEntry(shelf, owner, slice, key);
-    if ('state' in reading) {
-      for (const name of slice.mediaNames(reading.state)) names.add(name);
-      continue;
-    }
-    const searchable = slice.keeping !== 'sealed' && key !== currentKey(keys, owner);
-    const text = searchable ? await shelf.storage.read(key) : null;
-    if (text === null) return null;
-    unreadable.push(text);
+    if ('state' in reading) for (const name of slice.mediaNames(reading.state)) names.add(name);
+    else if (slice.keeping === 'sealed' || key === currentKey(keys, owner)) return null;
+    else whole = false;
   }
-  return { names, unreadable };
+  return { names, whole };
 }
 
 /** Sweeps after each change that drops a file, and once for what earlier runs left. Gives `stop`. */
@@ -56,15 +60,10 @@ export function startMediaSweep(
     const heldBefore = await media.held();
     const stored = await readStored(device, slices);
     // A stray may be all that is left of the part of an entry that was cut off.
-    if (!stored || (why === 'stray' && stored.unreadable.length)) return;
+    if (!stored || (why === 'stray' && !stored.whole)) return;
     const held = new Set([...heldBefore, ...(await media.held())]);
     const shown = mediaNamesIn(slices, store.getState());
-    const unneeded = candidates.filter(
-      (name) =>
-        !shown.has(name) &&
-        !stored.names.has(name) &&
-        !stored.unreadable.some((text) => text.includes(name))
-    );
+    const unneeded = candidates.filter((name) => !shown.has(name) && !stored.names.has(name));
     if (stopped) return;
     sweepLater(unneeded.filter((name) => held.has(name)));
     await Promise.all(unneeded.filter((name) => !held.has(name)).map(media.remove));
