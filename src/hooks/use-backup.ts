@@ -7,7 +7,7 @@ import { shallowEqual } from 'react-redux';
 import type { MediaFile } from '@/lib/backup/file';
 import { type BackupChoices, type BackupDraft, backupFormSchema } from '@/lib/backup/form';
 import type { Bytes } from '@/lib/files/bytes';
-import { type MadeBackup, makeBackup, openMedia, statesToKeep } from '@/stores/backup/make';
+import { type MadeBackup, makeBackup, statesToKeep } from '@/stores/backup/make';
 import { mediaNamesIn, SLICE_TABLE, type States } from '@/stores/slice-table';
 
 import { type BackupJob, useBackupJob } from './use-backup-job';
@@ -42,8 +42,12 @@ export function useBackup(): BackupForm {
   const [made, setMade] = useState<MadeBackup>();
 
   useEffect(() => {
-    // These are only for show. Making the file opens them again, and reports a failure.
-    openMedia(device.media, mediaNamesIn(SLICE_TABLE, states)).then(setFiles, () => {});
+    const named = mediaNamesIn(SLICE_TABLE, states);
+    device.media.list().then(
+      (all) => setFiles(all.filter(({ name }) => named.has(name))),
+      // The list is only for show. Making the file opens each one, and reports a failure.
+      () => {}
+    );
   }, [device, states]);
 
   return {

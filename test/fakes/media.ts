@@ -21,7 +21,11 @@ export function fakeMedia(initial = {}) {
     locate: async (name) => (files.has(name) ? `file:///media/${name}` : null),
     open: async (name) => (files.has(name) ? sourceOf(files.get(name)) : null),
     list: async () =>
-      [...files.keys()].map((name) => ({ name, changedAt: changed.get(name) ?? 0 })),
+      [...files].map(([name, { length }]) => ({
+        name,
+        size: length,
+        changedAt: changed.get(name) ?? 0,
+      })),
     remove: async (name) => void files.delete(name),
   };
 }

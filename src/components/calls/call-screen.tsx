@@ -41,7 +41,7 @@ function CallForm({ call }: { call?: Call }): ReactNode {
         />
       }>
       <View className="flex-row flex-wrap gap-x-2 gap-y-5">
-        <FormDate {...bound} name="day" label={t('day')} className="grow basis-44" />
+        <FormDate {...bound} name="day" label={t('day')} className="grow basis-40" />
         <FormText
           {...bound}
           optional
@@ -49,7 +49,7 @@ function CallForm({ call }: { call?: Call }): ReactNode {
           label={t('time')}
           hint={time && formatTime(time, language)}
           keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'}
-          className="grow basis-24"
+          className="grow basis-28"
         />
       </View>
       <View role="group" aria-label={t('length')} className="gap-1.5">

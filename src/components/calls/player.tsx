@@ -13,7 +13,7 @@ const SKIP_SECONDS = 15;
 
 interface PlayerProps {
   name: string;
-  title?: string;
+  title: string;
   atOnce?: boolean;
   /** A button at the end of the controls. */
   trailing: ReactNode;
@@ -42,13 +42,9 @@ export function Player({ name, title, atOnce = false, trailing }: PlayerProps): 
   return (
     <View className="border border-rule bg-card">
       <View className="flex-row items-center pl-4 pr-1 pt-1">
-        <View className="flex-1">
-          {title ? <Txt kind="label">{title}</Txt> : null}
-          <Txt kind="digits">
-            {formatClock(position)}
-            {length ? ` / ${formatClock(length)}` : ''}
-          </Txt>
-        </View>
+        <Txt kind="label" className="flex-1">
+          {title}
+        </Txt>
         <IconButton
           icon="play-back-outline"
           label={t('play.back', skip)}
@@ -67,15 +63,25 @@ export function Player({ name, title, atOnce = false, trailing }: PlayerProps): 
         />
         {trailing}
       </View>
-      <View
-        className="mx-4 h-11 justify-center"
-        onLayout={({ nativeEvent }) => (trackWidth.current = nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => length > 0}
-        onResponderMove={seekToTouch}
-        onResponderRelease={seekToTouch}>
-        <View style={{ pointerEvents: 'none' }}>
-          <Bar share={length ? position / length : 0} label={t('play.position')} />
+      <View className="flex-row items-center gap-3 px-4">
+        <Txt kind="digits" testID="played">
+          {formatClock(position)}
+        </Txt>
+        <View
+          className="h-11 flex-1 justify-center"
+          onLayout={({ nativeEvent }) => (trackWidth.current = nativeEvent.layout.width)}
+          onStartShouldSetResponder={() => length > 0}
+          onResponderMove={seekToTouch}
+          onResponderRelease={seekToTouch}>
+          <View style={{ pointerEvents: 'none' }}>
+            <Bar share={length ? position / length : 0} label={t('play.position')} />
+          </View>
         </View>
+        {length > 0 && (
+          <Txt kind="digits" tone="faint">
+            {formatClock(length)}
+          </Txt>
+        )}
       </View>
     </View>
   );

@@ -47,7 +47,7 @@ function Recorder({ clock, stop }: { clock: () => number; stop: () => unknown })
         </Txt>
         <Txt kind="figure">{formatClock(seconds)}</Txt>
       </View>
-      <Button icon="stop" label={t('voice.stop')} onPress={stop} />
+      <Button icon="stop" label={t('voice.stop')} spoken={t('voice.stop.spoken')} onPress={stop} />
     </View>
   );
 }
@@ -74,7 +74,7 @@ export function VoiceField({ voice, name, onDrop }: VoiceFieldProps): ReactNode 
   function controls(): ReactNode {
     if (name) {
       const bin = <IconButton icon="trash-outline" label={t('voice.remove')} onPress={drop} />;
-      return <Player key={name} name={name} trailing={bin} />;
+      return <Player key={name} name={name} title={t('voice.listen')} trailing={bin} />;
     }
     if (stage.is === 'recording') {
       return <Recorder clock={stage.recording.seconds} stop={voice.finish} />;

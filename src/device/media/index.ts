@@ -43,7 +43,11 @@ export const media: Media = {
     folder()
       .list()
       .filter((entry) => entry instanceof File)
-      .map((file) => ({ name: file.name, changedAt: file.lastModified ?? Date.now() })),
+      .map((file) => ({
+        name: file.name,
+        size: file.size,
+        changedAt: file.lastModified ?? Date.now(),
+      })),
 
   remove: async (name) => deleteFile(new File(folder(), name)),
 };

@@ -35,7 +35,11 @@ export const media: Media = {
   },
 
   list: async () =>
-    (await values<File>(files)).map((file) => ({ name: file.name, changedAt: file.lastModified })),
+    (await values<File>(files)).map((file) => ({
+      name: file.name,
+      size: file.size,
+      changedAt: file.lastModified,
+    })),
 
   async remove(name) {
     await del(name, files);

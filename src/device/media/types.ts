@@ -10,7 +10,7 @@ export interface Media {
   /** An address to show or play, good until the app closes; `null` when there is no such file. */
   locate(name: string): Promise<string | null>;
   open(name: string): Promise<ByteSource | null>;
-  list(): Promise<{ name: string; changedAt: number }[]>;
+  list(): Promise<{ name: string; size: number; changedAt: number }[]>;
   remove(name: string): Promise<void>;
   /** Marks a file as in use, in the sight of every window, until the answer is called. */
   hold(name: string): () => void;

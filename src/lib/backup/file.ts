@@ -11,7 +11,7 @@ import { KEY_BYTES, lockKey, type Report, SALT_BYTES, unlockKey } from './lock';
 import { refuse } from './problem';
 
 /** The index and each slice are read whole. No slice that storage can hold is larger than this. */
-export const MAX_JSON_BYTES = 2 * MB;
+const MAX_JSON_BYTES = 2 * MB;
 
 const listed = (name: z.ZodString) => z.array(z.object({ name, size: z.int().min(0) }));
 const indexSchema = z.object({

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { daySchema } from '../dates/schema';
 
-export const cycleEntrySchema = z
+const cycleEntrySchema = z
   .object({
     id: z.string().min(1),
     start: daySchema,

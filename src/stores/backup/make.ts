@@ -32,7 +32,7 @@ export function statesToKeep(all: States, locked: boolean): States {
 }
 
 /** Those of the named files that are on this device. */
-export async function openMedia(
+async function openMedia(
   media: Media,
   names: Iterable<string>
 ): Promise<(MediaFile & ByteSource)[]> {

@@ -1,0 +1,221 @@
+import { randomBytes } from 'node:crypto';
+
+import { describe, expect, test } from 'vitest';
+
+import { fakeDevice } from '../../../test/fakes/device';
+import { fakeMedia } from '../../../test/fakes/media';
+import { fakeStorage } from '../../../test/fakes/storage';
+import {
+  aCall,
+  backupOf,
+  badBackups,
+  MEDIA,
+  PASSPHRASE,
+  RECORDS,
+  SEALED,
+  withByte,
+} from '../../../test/helpers/backups';
+import { digests, sourceOf } from '../../../test/helpers/bytes';
+import { aSoldier, withSoldier } from '../../../test/helpers/soldiers';
+import { callSaved } from '../calls';
+import { SAVED_SLICES, SLICE_NAMES } from '../saved-slices';
+import { emptyState } from '../storage/entries';
+import { slicesReplaced } from '../storage/status';
+import { createAppStore } from '../store';
+import { joinOf } from './joins';
+import { makeBackup, statesToKeep } from './make';
+import { readBackup, replacedBy, restoreBackup } from './restore';
+
+const EVERYTHING = { ...RECORDS, ...SEALED };
+const quiet = () => {};
+
+async function aPhone(saved = {}, own = {}) {
+  const device = fakeDevice(own);
+  const store = createAppStore(device);
+  expect(await store.keeper.save([slicesReplaced(saved)])).toBeNull();
+  const read = (file, passphrase = undefined) =>
+    readBackup(sourceOf(file), { ...device, passphrase }, quiet);
+  return {
+    device,
+    store,
+    read,
+    holds: () => statesToKeep(store.getState(), true),
+    onDisk: () => [Object.fromEntries(device.storage.entries), digests(device.media.files)],
+    async backUp(choices = {}, onProgress = quiet) {
+      const order = { recordings: true, madeAt: new Date(), random: randomBytes, ...choices };
+      await (await makeBackup(device, store.getState(), order, onProgress)).save();
+      return device.documents.handed.at(-1).bytes;
+    },
+    restore: async (file, { passphrase = undefined, winner = 'file', onProgress = quiet } = {}) =>
+      restoreBackup({ ...device, ...store }, await read(file, passphrase), winner, onProgress),
+  };
+}
+
+const aFullPhone = () => aPhone(EVERYTHING, { media: fakeMedia(MEDIA) });
+
+test('the sample has every slice of the user’s, and every list has a rule for joining', () => {
+  const own = SLICE_NAMES.filter((name) => SAVED_SLICES[name].keeping !== 'local');
+  expect(Object.keys(EVERYTHING).sort()).toEqual(own.sort());
+  const lists = own.filter((name) => Array.isArray(emptyState(SAVED_SLICES[name])));
+  expect(lists.filter((name) => !joinOf(name).rows)).toEqual([]);
+});
+
+test('a locked backup moves everything to a new phone, where it outlives a restart', async () => {
+  const [old, fresh] = [await aFullPhone(), await aPhone()];
+  const reached = {};
+  const file = await old.backUp(
+    { passphrase: PASSPHRASE },
+    (step, share) => (reached[step] = share)
+  );
+  await fresh.restore(file, { passphrase: PASSPHRASE });
+
+  expect(reached).toEqual({ locking: 1, writing: 1 });
+  expect((await aPhone({}, fresh.device)).holds()).toEqual(EVERYTHING);
+  expect(digests(fresh.device.media.files)).toEqual(digests(Object.entries(MEDIA)));
+  expect([...fresh.device.storage.entries.values()].join()).not.toMatch(/2025-04-23|127\.99/);
+  expect(await fresh.device.media.held()).toEqual([]);
+});
+
+test('an open backup leaves out the sealed and local slices, and a restore keeps them', async () => {
+  const draft = { ...emptyState(SAVED_SLICES.draft), text: '쓰던 글' };
+  const phone = await aPhone({ ...EVERYTHING, draft });
+  const file = await phone.backUp();
+  expect((await phone.read(file)).states).toEqual(RECORDS);
+
+  await phone.restore(file);
+  await phone.restore(await backupOf({ draft: { ...draft, text: '남의 글' } }));
+  expect(phone.store.getState()).toMatchObject({ ...SEALED, draft });
+});
+
+test('a backup without recordings keeps the calls, and the recordings already here', async () => {
+  const phone = await aFullPhone();
+  const file = await phone.backUp({ recordings: false });
+  const { states, media } = await phone.read(file);
+  expect(states.calls).toEqual(RECORDS.calls);
+  expect(media.map(({ name }) => name)).toEqual(['ground.jpg', 'logo.png', 'widget.jpg']);
+  await phone.restore(file);
+  expect(digests(phone.device.media.files)).toEqual(digests(Object.entries(MEDIA)));
+});
+
+describe('over a phone that has moved on', () => {
+  const second = aSoldier({ id: 'b', nickname: '지호' });
+  const [edited, later] = [aCall({ memo: '고친 메모' }), aCall({ id: 'c2', soldierId: 'b' })];
+  const best = { dig: { seed: 1, moves: 'D', score: 900 } };
+  const since = {
+    soldiers: { list: [RECORDS.soldiers.list[0], second], activeId: 'b' },
+    calls: [edited, later],
+    games: { playing: {}, best },
+  };
+
+  test('only what both hold is replaced, and that is counted beforehand', async () => {
+    const [phone, file] = [await aPhone(since), await backupOf(RECORDS)];
+    expect(replacedBy(await phone.read(file), phone.holds())).toEqual({ calls: 1 });
+    await phone.restore(file);
+    expect(phone.holds()).toEqual({
+      ...RECORDS,
+      soldiers: { ...since.soldiers, activeId: 'a' },
+      calls: [...RECORDS.calls, later],
+      games: since.games,
+    });
+    expect(replacedBy(await phone.read(file), phone.holds())).toEqual({});
+  });
+
+  test('the phone’s version can stay, while what it lacks still arrives', async () => {
+    const phone = await aPhone(since);
+    await phone.restore(await backupOf(RECORDS), { winner: 'device' });
+    expect(phone.holds()).toEqual({ ...RECORDS, ...since });
+  });
+
+  test('a note saved while the recordings are copied is kept', async () => {
+    const phone = await aPhone(withSoldier());
+    await phone.restore(await backupOf(RECORDS, { media: MEDIA }), {
+      onProgress: () => void phone.store.keeper.save([callSaved(later)]),
+    });
+    expect(phone.holds().calls).toEqual([later, ...RECORDS.calls]);
+  });
+
+  test('a period logged on both is one period, and the note stays locked', async () => {
+    const entries = [
+      { id: 'mine', start: '2025-04-23' },
+      { id: 'next', start: '2025-05-21' },
+    ];
+    const phone = await aPhone({ cycle: { entries, locked: true } });
+    await phone.restore(await backupOf(SEALED));
+    expect(phone.holds().cycle).toEqual({
+      entries: [entries[1], ...SEALED.cycle.entries],
+      locked: true,
+    });
+  });
+});
+
+test('unreadable entries are set aside by a restore, and not overwritten', async () => {
+  const unreadable = {
+    'majung:calls': '{"version":1,"data":[{"memo":"보고',
+    'majung:cycle': 'lost:00',
+  };
+  const phone = await aPhone({}, { storage: fakeStorage(unreadable) });
+  expect(phone.store.getState().storage.problems).toEqual({ calls: 'damaged', cycle: 'noKey' });
+  await phone.restore(await backupOf(EVERYTHING));
+  expect(phone.store.getState().storage.problems).toEqual({});
+  expect(phone.holds()).toEqual(EVERYTHING);
+  expect(phone.onDisk()[0]).toMatchObject(unreadable);
+});
+
+test.each(await badBackups())('a file that is %s is refused as %s', async (_, problem, file) => {
+  await expect((await aPhone()).read(file)).rejects.toMatchObject({ problem });
+});
+
+describe('fault: a restore that fails changes nothing', async () => {
+  const file = await backupOf(EVERYTHING, { media: MEDIA });
+  const crowd = (prefix) =>
+    Array.from({ length: 400 }, (_, at) => aCall({ id: prefix + at, memo: '가'.repeat(1000) }));
+  const cases = {
+    'the last photo is damaged': [
+      'damaged',
+      (phone) => phone.restore(withByte(file, file.length - 1, (byte) => byte ^ 1)),
+    ],
+    'the media folder fills up': [
+      'full',
+      (phone) => {
+        const { write, files } = phone.device.media;
+        phone.device.media.write = (...what) =>
+          files.size > 2 ? Promise.reject(new Error('full')) : write(...what);
+        return phone.restore(file);
+      },
+    ],
+    'storage fills up between two slices': [
+      'noRoom',
+      (phone) => {
+        const { write } = phone.device.storage;
+        phone.device.storage.write = async (entries) => {
+          phone.device.storage.write = write;
+          await write(entries.slice(0, -1));
+          throw new Error('full');
+        };
+        return phone.restore(file);
+      },
+    ],
+    'the joined calls outgrow one entry': [
+      'overfull',
+      async (phone) => phone.restore(await backupOf({ ...RECORDS, calls: crowd('theirs') })),
+    ],
+    'the user cancels': [
+      'stop',
+      (phone) =>
+        phone.restore(file, {
+          onProgress(_, share) {
+            if (share > 0.9) throw new Error('stop');
+          },
+        }),
+    ],
+  };
+
+  test.each(Object.entries(cases))('when %s', async (_, [message, attempt]) => {
+    const saved = { ...withSoldier({ nickname: '그대로' }), calls: crowd('mine') };
+    const phone = await aPhone(saved, { media: fakeMedia({ 'mine.m4a': 'mine' }) });
+    const before = phone.onDisk();
+    await expect(attempt(phone)).rejects.toThrow(message);
+    expect(phone.onDisk()).toEqual(before);
+    expect(phone.holds()).toEqual(saved);
+  });
+});
