@@ -2,6 +2,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
+import { followWhileClosed } from '@/background/family';
 import { checkInboxWhileClosed } from '@/background/inbox';
 import { redrawWidgetsWhileClosed } from '@/background/widgets';
 import { Majung } from '@/components/shell/majung';
@@ -17,5 +18,6 @@ const device: Device = {
 };
 
 checkInboxWhileClosed(device);
+followWhileClosed(device);
 redrawWidgetsWhileClosed(device);
 registerRootComponent(() => <Majung device={device} />);

@@ -8,7 +8,7 @@ import { savedWidgets, selectWidgetPhoto } from '@/stores/widgets';
 
 import { storedLanguage } from './stored-language';
 
-async function storedSource(device: Device): Promise<WidgetSource> {
+export async function storedSource(device: Device): Promise<WidgetSource> {
   async function read<State>(name: string, slice: SavedSlice<State>): Promise<State | undefined> {
     const entry = await readEntry(device, name, slice);
     return 'state' in entry ? entry.state : undefined;

@@ -55,6 +55,14 @@ export function createAppStore(device: Device) {
   return Object.assign(store, { keeper });
 }
 
+const stores = new WeakMap<Device, AppStore>();
+
+/** The device's one store. A background task that writes shares it, or each would overwrite the other. */
+export function storeOf(device: Device): AppStore {
+  if (!stores.has(device)) stores.set(device, createAppStore(device));
+  return stores.get(device)!;
+}
+
 export type AppStore = ReturnType<typeof createAppStore>;
 export type AppState = ReturnType<AppStore['getState']>;
 export type AppDispatch = AppStore['dispatch'];

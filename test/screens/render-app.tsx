@@ -3,7 +3,7 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 
 import { AppProviders } from '@/components/shell/app-providers';
 import { slicesReplaced } from '@/stores/storage/status';
-import { createAppStore } from '@/stores/store';
+import { storeOf } from '@/stores/store';
 
 import { fakeDevice } from '../fakes/device';
 import { MID_SERVICE, withSoldier } from '../helpers/soldiers';
@@ -29,7 +29,7 @@ export async function renderApp(
 ) {
   jest.useFakeTimers({ now: new Date(now) });
   const device = fakeDevice(own);
-  const store = createAppStore(device);
+  const store = storeOf(device);
   const problem = await store.keeper.save([slicesReplaced(saved)]);
   if (problem) throw new Error(`The state given to renderApp does not fit its schemas: ${problem}`);
   await jest.advanceTimersByTimeAsync(100);
