@@ -1,7 +1,5 @@
-import { expect, openApp, test } from './app';
-
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+import { withSoldier } from '../helpers/soldiers';
+import { expect, field, openApp, press, test } from './app';
 
 async function onboard(page, enlistmentDate) {
   await openApp(page, '/', { saved: {} });
@@ -58,6 +56,20 @@ test('check 4: an enlistment two years ago shows Discharged and 100%', async ({ 
   await expect(page.getByTestId('countdown')).toContainText('Discharged');
   await expect(page.getByTestId('percent')).toHaveText('100.00%');
   await expect(page.getByTestId('remaining-days')).toHaveText('0');
+});
+
+test('Home says how long is left and when you next meet, without scrolling', async ({ page }) => {
+  const events = ['visit', 'leave', 'daypass', 'overnight'].map((type, index) => ({
+    id: type,
+    soldierId: 'a',
+    type,
+    title: '',
+    start: `2025-06-0${index + 1}`,
+  }));
+  await page.setViewportSize({ width: 390, height: 844 });
+  await openApp(page, '/', { saved: { ...withSoldier(), events } });
+  await expect(page.getByTestId('countdown')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('entry').nth(3)).toBeInViewport({ ratio: 1 });
 });
 
 test('a second soldier is added and switched to, and deleting both returns to onboarding', async ({

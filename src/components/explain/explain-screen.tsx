@@ -1,5 +1,4 @@
 /** Why the discharge date is what it is, where the rule comes from, and how sure it is. */
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,8 +7,9 @@ import { DischargeTag } from '@/components/service/discharge-tag';
 import { Button } from '@/components/ui/button';
 import { Aside, Card, Section } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
-import { Screen } from '@/components/ui/screen';
+import { Panes, Screen } from '@/components/ui/screen';
 import { Txt } from '@/components/ui/txt';
+import { useDevice } from '@/hooks/use-device';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useWords } from '@/hooks/use-words';
 import { formatDotted } from '@/lib/dates/format';
@@ -23,6 +23,7 @@ import { Working } from './working';
 export function ExplainScreen(): ReactNode {
   const t = useWords(explainWords);
   const service = useWords(serviceWords);
+  const { links } = useDevice();
   const { soldier, plan } = useSoldier();
   const { era, certainty, fullEnd } = plan.term;
   const address = SOURCE_ADDRESSES[era.source];
@@ -33,6 +34,7 @@ export function ExplainScreen(): ReactNode {
 
   return (
     <Screen
+      wide
       title={t('title')}
       footer={
         !soldier.followedToken && (
@@ -43,38 +45,44 @@ export function ExplainScreen(): ReactNode {
           />
         )
       }>
-      <Card accent>
-        <View className="gap-1">
-          <Txt kind="label" tone="accent">
-            {[
-              endDateName(service, plan.category),
-              service(plan.category),
-              service(soldier.ruleSet),
-            ].join(' · ')}
-          </Txt>
-          <View className="flex-row flex-wrap items-center gap-x-3">
-            <Txt kind="hero" size={32}>
-              {formatDotted(plan.dischargeDate)}
-            </Txt>
-            <DischargeTag plan={plan} />
-          </View>
-        </View>
-      </Card>
-      <Working soldier={soldier} plan={plan} />
-      <Section title={t('certainty')}>
-        <Card ruled>
-          <Txt className="px-4 py-3">{t(address ? certainty : era.source, bounds)}</Txt>
-          {address && (
-            <Row
-              icon="open-outline"
-              title={t(era.source)}
-              detail={t('source')}
-              onPress={() => openURL(address)}
-            />
-          )}
-        </Card>
-      </Section>
-      <Aside>{t('caveat')}</Aside>
+      <Panes>
+        <>
+          <Card accent>
+            <View className="gap-1">
+              <Txt kind="label" tone="accent">
+                {[
+                  endDateName(service, plan.category),
+                  service(plan.category),
+                  service(soldier.ruleSet),
+                ].join(' · ')}
+              </Txt>
+              <View className="flex-row flex-wrap items-center gap-x-3">
+                <Txt kind="hero" size={32}>
+                  {formatDotted(plan.dischargeDate)}
+                </Txt>
+                <DischargeTag plan={plan} />
+              </View>
+            </View>
+          </Card>
+          <Working soldier={soldier} plan={plan} />
+        </>
+        <>
+          <Section title={t('certainty')}>
+            <Card ruled>
+              <Txt className="px-4 py-3">{t(address ? certainty : era.source, bounds)}</Txt>
+              {address && (
+                <Row
+                  icon="open-outline"
+                  title={t(era.source)}
+                  detail={t('source')}
+                  onPress={() => links.openPage(address)}
+                />
+              )}
+            </Card>
+          </Section>
+          <Aside>{t('caveat')}</Aside>
+        </>
+      </Panes>
     </Screen>
   );
 }

@@ -46,6 +46,7 @@ export function CountdownCard({ plan, today, still }: CountdownProps): ReactNode
   const { state, countdown, percent } = progressOn(plan, today);
   const rank = rankOn(plan, today);
   const start = { event: service(startKey(category)).toLowerCase() };
+  const rankSize = (language === 'ko' ? 13 : 10) * scale;
   const dDay = formatDDay(countdown);
   const date = (
     <>
@@ -114,7 +115,12 @@ export function CountdownCard({ plan, today, still }: CountdownProps): ReactNode
             <Icon name={STATE_ICONS[state]} size={30 * scale} tone="accent" />
           )}
           {rank && (
-            <Txt kind="tiny" size={(language === 'ko' ? 13 : 10) * scale} className="text-center">
+            // Fitted to the ring. The steps below give the rank in the reader's own size.
+            <Txt
+              kind="tiny"
+              allowFontScaling={false}
+              className="text-center"
+              style={{ fontSize: rankSize, lineHeight: rankSize * 1.25 }}>
               {service(rank)}
             </Txt>
           )}

@@ -11,10 +11,10 @@ const FINE_DIGITS = 5;
 export function LivePercent({ plan }: { plan: ServicePlan }): ReactNode {
   const { percent } = progressAt(plan, useLiveNow());
   return (
-    <Txt kind="digits" size={20} testID="percent">
+    <Txt kind="figure" size={20} testID="percent">
       {formatPercent(percent)}
       {percent > 0 && percent < 100 && (
-        <Txt kind="digits" tone="faint" aria-hidden>
+        <Txt kind="figure" size={13} tone="faint" aria-hidden>
           {formatPercent(percent, 2 + FINE_DIGITS).slice(-FINE_DIGITS)}
         </Txt>
       )}

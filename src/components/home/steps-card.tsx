@@ -1,4 +1,4 @@
-/** The nearer goals: the next pay step and the next promotion. Outside the service, its first day. */
+/** The next pay step and the next promotion. Outside the service, its first day and the reserve. */
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -9,7 +9,14 @@ import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
 import { type Day, daysBetween } from '@/lib/dates/day';
 import { formatDDay, formatDotted } from '@/lib/dates/format';
-import { nextPromotion, payStepOn, rankFractionOn, rankOn, type ServicePlan } from '@/lib/service';
+import {
+  nextPromotion,
+  payStepOn,
+  rankFractionOn,
+  rankOn,
+  reserveOn,
+  type ServicePlan,
+} from '@/lib/service';
 import { promotionName, serviceWords, startDateName } from '@/lib/service/words';
 import { homeWords } from '@/locales/home';
 
@@ -57,6 +64,7 @@ export function StepsCard({ plan, today }: { plan: ServicePlan; today: Day }): R
   const rank = rankOn(plan, today);
   const pay = payStepOn(plan, today);
   const promotion = nextPromotion(plan, today);
+  const reserve = reserveOn(plan, today);
   const unit = rank ? 'Step' : 'Month';
 
   return (
@@ -83,6 +91,14 @@ export function StepsCard({ plan, today }: { plan: ServicePlan; today: Day }): R
           date={promotion.date}
           daysAway={daysBetween(today, promotion.date)}
           share={pay ? rankFractionOn(plan, today) : undefined}
+        />
+      )}
+      {reserve && (
+        <Goal
+          title={t(reserve.year ? 'reserveYear' : 'reserveStart', { year: reserve.year })}
+          note={t('reserveEnd')}
+          date={reserve.end}
+          share={reserve.fraction}
         />
       )}
     </Card>

@@ -3,6 +3,13 @@ export { endKey, followsBranch, startKey } from './categories';
 export { planService, type ServicePlan } from './plan';
 export { formatPercent, type Progress, progressAt, progressOn } from './progress';
 export type { Promotion } from './promotions';
-export { nextPromotion, type PayStep, payStepOn, rankFractionOn, rankOn } from './standing';
+export {
+  nextPromotion,
+  type PayStep,
+  payStepOn,
+  rankFractionOn,
+  rankOn,
+  reserveOn,
+} from './standing';
 export { type Certainty, isEstimate, type Term, termEnd } from './term';
 export * from './terms';

@@ -13,6 +13,7 @@ import {
   progressAt,
   progressOn,
   rankOn,
+  reserveOn,
   RULE_SETS,
 } from '.';
 
@@ -147,5 +148,18 @@ describe('rank and pay step', () => {
           step + 1,
         ]);
     });
+  });
+});
+
+describe('the reserve', () => {
+  it('runs from the day after discharge to the end of the eighth year after it', () => {
+    const days = ['2025-09-03', '2025-09-04', '2026-01-01', '2033-12-31', '2034-01-01'];
+    expect(days.map((day) => reserveOn(army, day)?.year)).toEqual([undefined, 0, 1, 8, undefined]);
+  });
+
+  it('is not counted for an officer or an NCO', () => {
+    for (const category of ['rotc', 'paid_volunteer']) {
+      expect(reserveOn(planService({ ...TERMS, category }), '2028-01-01')).toBeNull();
+    }
   });
 });

@@ -1,5 +1,13 @@
-/** Where a man stands on a given day: his rank, his next promotion and his pay step (호봉). */
-import { type Day, daysBetween, monthsBetween, monthStart, plusDays } from '../dates/day';
+/** Where a man stands on a given day: his rank, next promotion, pay step (호봉) and reserve year. */
+import {
+  type Day,
+  dayParts,
+  daysBetween,
+  makeDay,
+  monthsBetween,
+  monthStart,
+  plusDays,
+} from '../dates/day';
 import type { ServicePlan } from './plan';
 import type { Promotion } from './promotions';
 import { termEnd } from './term';
@@ -89,4 +97,22 @@ export function payStepOn(plan: ServicePlan, day: Day): PayStep | null {
   );
   const next = step !== rule.lastStep && after(step) < until ? after(step) : null;
   return { step, next, fraction: fractionOf(after(step - 1), next ?? until, day) };
+}
+
+const RESERVE_YEARS = 8;
+
+/**
+ * A conscript is in the reserve until the eighth calendar year after his service ends; the year of
+ * discharge is year 0. Null outside that time, and for those without a conscript's rank or grade.
+ */
+export function reserveOn(
+  plan: ServicePlan,
+  day: Day
+): { year: number; end: Day; fraction: number } | null {
+  const rank = rankOn(plan, day);
+  const left = dayParts(plan.dischargeDate).year;
+  const end = makeDay(left + RESERVE_YEARS, 12, 31);
+  if (!rank || isCareerRank(rank) || day <= plan.dischargeDate || day > end) return null;
+  const fraction = daysBetween(plan.dischargeDate, day) / daysBetween(plan.dischargeDate, end);
+  return { year: dayParts(day).year - left, end, fraction };
 }
