@@ -27,7 +27,7 @@ function textSvg({ text, x, y, width, size, colour, face, align }: Line): string
     font-family="${FONTS[face].family}" font-weight="600" font-size="${size}">${text}</text>`;
 }
 
-export function scenePicture(scene: Scene): Sharp {
+function scenePicture(scene: Scene): Sharp {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${scene.width}" height="${scene.height}">
     <rect width="100%" height="100%" rx="${CORNER_RADIUS}" fill="${scene.ground}"/>
     ${shapesSvg(scene)}${scene.lines.map(textSvg).join('')}</svg>`;

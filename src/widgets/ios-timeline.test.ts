@@ -12,7 +12,7 @@ const timeline = (style, own = {}) => {
     language: 'ko',
     photoUri: 'file:///a.jpg',
   };
-  return timelineOf(style, source, '2025-05-06', 1);
+  return [...timelineOf(style, source, '2025-05-06', 1)];
 };
 
 test('has an entry for each Korean midnight, and a last one that asks for the app', () => {

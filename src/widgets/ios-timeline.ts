@@ -91,25 +91,25 @@ export function widgetScale(screenWidth: number): number {
 }
 
 /** Ends on an entry that asks for the app to be opened, so that a stale number is never shown. */
-export function timelineOf(
+export function* timelineOf(
   style: WidgetStyle,
   source: WidgetSource,
   today: Day,
   scale: number
-): { date: Date; props: EntryProps }[] {
+): Generator<{ date: Date; props: EntryProps }> {
   const early = widgetOf(style, source);
   const late = widgetOf(style, { ...source, photoUri: undefined });
   const link = widgetLink(early.soldierId);
   const shade = PHOTO_SHADE.map((opacity) => withOpacity('#000000', opacity));
   const days = early.soldierId ? TIMELINE_DAYS : 0;
 
-  return Array.from({ length: days + 1 }, (_, index) => {
+  for (let index = 0; index <= days; index++) {
     const widget = index < PHOTO_DAYS ? early : late;
     const day = plusDays(today, index);
     const shown = index < days ? day : null;
     const medium = widget.draw(shown, CANVASES.medium);
     const { ground, spoken, photo } = medium;
-    return {
+    yield {
       date: koreanMidnight(day),
       props: {
         small: pack(widget.draw(shown, CANVASES.small)),
@@ -122,5 +122,5 @@ export function timelineOf(
         ...(photo && { photo: { uri: photo.uri, width: photo.width * scale, shade } }),
       },
     };
-  });
+  }
 }

@@ -26,8 +26,10 @@ test('a typed colour shows at once under readable text, and is kept', async ({ p
   await expect(field(page, 'Colour code')).toHaveValue('#0033AA');
 });
 
-test('an 8000 × 6000 photo is shrunk before a widget gets it', async ({ page }) => {
-  const create = { width: 8000, height: 6000, channels: 3, background: '#4488CC' };
+test('an 8000 × 6000 photo is shrunk before a widget gets it, and shaded under the text', async ({
+  page,
+}) => {
+  const create = { width: 8000, height: 6000, channels: 3, background: 'white' };
   const buffer = await sharp({ create }).jpeg().toBuffer();
   await openApp(page, '/widgets');
   await press(page, 'Photo', 'radio');
@@ -39,4 +41,10 @@ test('an 8000 × 6000 photo is shrunk before a widget gets it', async ({ page })
   const photo = page.getByTestId('widget-small').locator('img');
   await expect(photo).toHaveJSProperty('naturalWidth', 540);
   await expect(photo).toHaveJSProperty('naturalHeight', 540);
+  const besideText = await sharp(await photo.screenshot())
+    .resize(100, 100)
+    .extract({ left: 80, top: 80, width: 1, height: 1 })
+    .raw()
+    .toBuffer();
+  expect(besideText[0]).toBeLessThan(110);
 });

@@ -72,7 +72,7 @@ export function PreviewBoard({
   const today = useToday();
   const [width, setWidth] = useState(NARROWEST);
   const scale = Math.min((width - 2 * PADDING) / medium.width, LARGEST_SCALE);
-  const thumbnail = (width - THUMBNAIL_GAP * (styles.length - 1)) / styles.length;
+  const thumbnail = Math.floor((width - 1 + THUMBNAIL_GAP) / styles.length) - THUMBNAIL_GAP;
   const widget = widgetOf(chosen, source);
 
   return (
@@ -82,7 +82,7 @@ export function PreviewBoard({
       <View
         role="radiogroup"
         aria-label={t('style')}
-        className="flex-row"
+        className="flex-row flex-wrap justify-center"
         style={{ gap: THUMBNAIL_GAP }}>
         {styles.map((style) => (
           <Tap
@@ -91,12 +91,12 @@ export function PreviewBoard({
             aria-label={name(style)}
             aria-checked={style === chosen}
             onPress={() => onChoose(style)}
-            className="flex-1 gap-1">
+            className="items-center gap-1">
             <WidgetPreview
               scene={widgetOf(style, source).draw(today, small)}
               scale={thumbnail / small.width}
             />
-            <View className={`py-1 ${style === chosen ? 'bg-text' : 'bg-page'}`}>
+            <View className={`self-stretch py-1 ${style === chosen ? 'bg-text' : 'bg-page'}`}>
               <Txt
                 kind="tiny"
                 size={Math.min(thumbnail / 5, 13)}

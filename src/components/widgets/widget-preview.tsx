@@ -59,7 +59,9 @@ export function WidgetPreview({ scene, scale }: { scene: Scene; scale: number })
             style={{ position: 'absolute', width: photo.width, height }}
           />
         )}
-        <SvgXml xml={shapesSvg(scene)} />
+        <View className="absolute">
+          <SvgXml xml={shapesSvg(scene)} />
+        </View>
         {scene.lines.map((line, index) => (
           <PreviewLine key={index} line={line} loaded={loaded} />
         ))}

@@ -12,6 +12,9 @@ import { timelineOf, widgetScale } from '@/widgets/ios-timeline';
 
 import type { HomeWidgets } from './types';
 
+/** A thousand entries are drawn at each start, so the work pauses to let taps through. */
+const ENTRIES_AT_ONCE = 25;
+
 /** What each timeline was last made from. */
 const shown = new Map<WidgetStyle, string>();
 let lastUpdate: Promise<unknown> = Promise.resolve();
@@ -39,9 +42,12 @@ async function update(source: WidgetSource): Promise<void> {
     const own = setupOf(style, source.setups, source.soldiers);
     const made = JSON.stringify([today, source.language, own, photoUri]);
     if (shown.get(style) === made) continue;
-    // Lets a tap through between one timeline and the next.
-    await new Promise((resolve) => setTimeout(resolve));
-    const entries = timelineOf(style, { ...source, photoUri }, today, scale);
+    const entries = [];
+    for (const entry of timelineOf(style, { ...source, photoUri }, today, scale)) {
+      entries.push(entry);
+      if (entries.length % ENTRIES_AT_ONCE === 0)
+        await new Promise((resolve) => setTimeout(resolve));
+    }
     createWidget(NATIVE_NAMES[style], iosLayout).updateTimeline(entries);
     shown.set(style, made);
   }

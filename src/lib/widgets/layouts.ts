@@ -11,7 +11,7 @@ export const MARGIN = 16;
 const SQUARE = CANVASES.small.width;
 const DASH_STEP = 11;
 
-export interface Sheet extends Canvas {
+interface Sheet extends Canvas {
   content: WidgetContent;
   inks: Inks;
   /** The whole width between the margins. */
@@ -139,7 +139,7 @@ const MEDIUM: Record<WidgetStyle, Layout> = {
   },
 
   photo(sheet) {
-    const { inks, height, photoUri: uri } = sheet;
+    const { height, photoUri: uri } = sheet;
     const frame = uri ? [] : emptyFrame({ x: SQUARE / 2, y: height / 2, width: 108 });
     const photo = uri ? { uri, width: SQUARE, shaded: false } : undefined;
     return { ...beside(sheet, frame, MARGIN), photo };
