@@ -1,7 +1,6 @@
 /** The containers: a ruled card for records, a titled section, and a margin line for prose. */
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import { Icon } from './icon';
 import { Tap } from './tap';
@@ -22,7 +21,7 @@ export function Card({ ruled, accent, className = '', children, ...rest }: CardP
       {ruled
         ? Children.toArray(children).map((child, index) => (
             <Fragment key={isValidElement(child) ? child.key : index}>
-              {index > 0 && <Divider bold />}
+              {index > 0 && <View className="h-px bg-rule" />}
               {child}
             </Fragment>
           ))
