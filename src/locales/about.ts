@@ -13,10 +13,6 @@ export const aboutWords = defineWords('about', {
     noContact: '이 빌드에는 운영자 연락처가 들어 있지 않아요. 앱을 받은 곳에 문의해 주세요.',
     noMailApp: '메일 앱을 열지 못했어요. {{email, 으로}} 보내 주세요.',
     deletion: '계정 삭제',
-    data: '자료',
-    'data.text':
-      '지도의 윤곽은 Natural Earth(퍼블릭 도메인), 날씨는 Open-Meteo(CC BY 4.0) 자료예요. 복무 기간과 진급은 법령과 정부 발표를 따랐어요.',
-    software: '오픈소스 소프트웨어',
   },
   en: {
     title: 'About Majung',
@@ -30,9 +26,5 @@ export const aboutWords = defineWords('about', {
     noContact: 'This build names no operator. Please ask where you got the app.',
     noMailApp: 'No mail app opened. Please write to {{email}}.',
     deletion: 'Delete an account',
-    data: 'Data',
-    'data.text':
-      'Map outlines are from Natural Earth (public domain) and weather from Open-Meteo (CC BY 4.0). Service lengths and promotions follow Korean law and government announcements.',
-    software: 'Open-source software',
   },
 });
