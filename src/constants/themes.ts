@@ -2,7 +2,7 @@
 import type { ThemeId } from '../lib/appearance/schema';
 import { type Palette, PALETTES } from './tokens';
 
-type Stops = readonly [string, string, ...string[]];
+export type Stops = readonly [string, string, ...string[]];
 
 export interface Theme {
   palette: Palette;
@@ -14,8 +14,14 @@ export interface Theme {
 
 export type DrawnThemeId = Exclude<ThemeId, 'notebook'>;
 
-/** The least share of the photo theme's ground that lies between a photo and any text. */
-export const PHOTO_SHADE = 0.68;
+/** The share of the square photo, from its top, that no text covers. */
+export const PHOTO_WINDOW = 0.5;
+
+/** How opaque the ground is over the photo, at each share of the way down it. */
+export const PHOTO_SHADE = {
+  at: [0.24, 0.32, 0.39, 0.45, PHOTO_WINDOW, 0.56, 0.85, 1],
+  opacity: [0, 0.08, 0.28, 0.54, 0.68, 0.72, 0.8, 1],
+} as const;
 
 const { day, night } = PALETTES;
 

@@ -5,15 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { box, repeat } from '@/components/art/shapes';
-import { type DrawnThemeId, PHOTO_SHADE, THEMES } from '@/constants/themes';
+import { type DrawnThemeId, PHOTO_SHADE, type Stops, THEMES } from '@/constants/themes';
 import { useMediaUri } from '@/hooks/use-media-uri';
 import { useAppSelector } from '@/hooks/use-store';
 import { chance } from '@/lib/games/chance';
 
 import { Photo } from './photo';
-
-/** The share of the square photo, from its top, that no text covers. */
-export const PHOTO_WINDOW = 0.5;
 
 /** Lets a capture wait for the photo. */
 export const PhotoSettledContext = createContext<(() => void) | undefined>(undefined);
@@ -24,27 +21,12 @@ const shade = (share: number): string =>
     .toString(16)
     .padStart(2, '0');
 
+const [TOP, NEXT, ...REST] = PHOTO_SHADE.opacity;
+const SHADES: Stops = [shade(TOP), shade(NEXT), ...REST.map(shade)];
+
 export function PhotoShade(): ReactNode {
   return (
-    <LinearGradient
-      colors={[
-        shade(0),
-        shade(0.12),
-        shade(PHOTO_SHADE - 0.12),
-        shade(PHOTO_SHADE),
-        shade(0.8),
-        shade(1),
-      ]}
-      locations={[
-        PHOTO_WINDOW - 0.18,
-        PHOTO_WINDOW - 0.13,
-        PHOTO_WINDOW - 0.04,
-        PHOTO_WINDOW,
-        0.85,
-        1,
-      ]}
-      style={StyleSheet.absoluteFill}
-    />
+    <LinearGradient colors={SHADES} locations={PHOTO_SHADE.at} style={StyleSheet.absoluteFill} />
   );
 }
 

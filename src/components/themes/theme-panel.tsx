@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { PaletteScope } from '@/components/ui/palette-scope';
-import { type DrawnThemeId, THEMES } from '@/constants/themes';
+import { type DrawnThemeId, PHOTO_WINDOW, THEMES } from '@/constants/themes';
 import { characterOn } from '@/lib/appearance/character';
 import type { Day } from '@/lib/dates/day';
 import { progressOn, type ServicePlan } from '@/lib/service';
 
-import { Ground, PHOTO_WINDOW } from './grounds';
+import { Ground } from './grounds';
 import { BlossomScene, LetterScene, TagsScene } from './keepsakes';
 import { BearScene, DawnScene, type SceneProps, SeaScene, StarsScene } from './landscapes';
 

@@ -1,14 +1,23 @@
 import type { Gallery } from './types';
 
+const PIXELS_A_POINT = 3;
+
 const pngFile = (parts: Blob[], name: string): File => new File(parts, name, { type: 'image/png' });
 
 export const gallery: Gallery = {
+  // react-native-view-shot wraps the same library here, but cannot draw finer than the screen.
   async snapshot(view) {
-    const [{ captureRef }] = await Promise.all([
-      import('react-native-view-shot'),
-      document.fonts.ready,
-    ]);
-    return captureRef(view, { format: 'png', result: 'data-uri' });
+    const [{ default: draw }] = await Promise.all([import('html2canvas'), document.fonts.ready]);
+    const target = view as unknown as HTMLElement;
+    const canvas = await draw(target, {
+      scale: PIXELS_A_POINT,
+      logging: false,
+      // Fills the sliver that is left when the view's size is not a whole number.
+      backgroundColor: getComputedStyle(target).backgroundColor,
+      // It copies the page before it draws, so it is spared the screens behind a dialog.
+      ignoreElements: (each) => each.matches('body > div') && !each.contains(target),
+    });
+    return canvas.toDataURL('image/png');
   },
 
   async save(uri, name) {
