@@ -28,7 +28,8 @@ function endless(size, fields = undefined) {
   return { size, read, tally };
 }
 
-const refusal = (use, file) => use(file).catch(({ problem }) => ({ problem, ...file.tally }));
+const refusal = (attempt, file) =>
+  attempt(file).catch(({ problem }) => ({ problem, ...file.tally }));
 
 async function throughDisk(recording) {
   const folder = mkdtempSync(path.join(tmpdir(), 'majung-'));

@@ -13,10 +13,13 @@ export interface CallMonth {
 export function callMonths(calls: readonly Call[]): CallMonth[] {
   const months: CallMonth[] = [];
   const newestFirst = [...calls].sort((a, b) => (a.at < b.at ? -1 : Number(a.at > b.at))).reverse();
+  let month: Day | undefined;
   for (const call of newestFirst) {
-    const month = monthStart(callDay(call));
-    let last = months.at(-1);
-    if (last?.month !== month) months.push((last = { month, calls: [], seconds: 0 }));
+    if (!month || call.at < month) {
+      month = monthStart(callDay(call));
+      months.push({ month, calls: [], seconds: 0 });
+    }
+    const last = months.at(-1)!;
     last.calls.push(call);
     last.seconds += call.durationSec;
   }
