@@ -24,9 +24,9 @@ function outfitOf({ category, firstRank }: ServicePlan): Outfit {
 export function characterOn(plan: ServicePlan, day: Day): Character {
   const { state, percent } = progressOn(plan, day);
   const outfit = outfitOf(plan);
-  if (state !== 'serving') {
-    return { stage: state === 'before' ? 'civilian' : 'free', outfit, rank: null };
-  }
+  if (state === 'before') return { stage: 'civilian', outfit, rank: null };
+  // The last day still counts as service, but it is the one to celebrate.
+  if (day >= plan.dischargeDate) return { stage: 'free', outfit, rank: null };
   const rank = rankOn(plan, day);
   const step = rank && !isCareerRank(rank) ? placeOf(rank).rung : Math.floor(percent / 25);
   return { stage: SERVING[step] ?? 'oldHand', outfit, rank };
