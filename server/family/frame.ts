@@ -34,7 +34,8 @@ h2{margin:1.75rem 0 .5rem}
 .count{display:block;color:var(--accent);font-size:min(5.5rem,20vw);line-height:1.15}
 svg{display:block;width:100%;height:.8rem;margin-top:.9rem;background:var(--sunk);fill:var(--accent)}
 dl{display:flex;flex-wrap:wrap;gap:.5rem 0;margin-top:1rem}
-dl div{flex:auto;padding:0 .6rem;border-left:1px solid var(--rule)}
+dl div{flex:1;overflow-wrap:normal;padding:0 .6rem;display:grid;align-content:space-between;
+border-left:1px solid var(--rule)}
 dl div:first-child{border:0}
 dd{font-size:1.6rem}
 li{display:flex;flex-wrap:wrap;align-items:center;gap:0 .75rem;padding:.75rem 1rem}
@@ -42,6 +43,7 @@ li+li{border-top:1px solid var(--rule)}
 li b{min-width:3.75rem}
 li p{flex:1 9rem}
 small{display:block}
+strong,small span{display:inline-block}
 ul+small,footer{margin-top:.75rem}
 mark{padding:.1rem .4rem;border:1px solid;background:none;color:var(--leave);font-size:1rem;white-space:nowrap}
 mark.visit{color:var(--visit)}

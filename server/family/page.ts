@@ -92,6 +92,8 @@ function entryRow(entry: Entry, serving: Serving, today: Day, language: Language
   const t = translator(scheduleWords, language);
   const away = daysBetween(today, entry.start);
   const name = entryName(entry, serving, language);
+  // A line may break between two dates, and not inside one.
+  const dates = entryDates(entry, serving, language, today).split(/(?<=[–·])\s/);
   const planned = entry.type === 'leave' && isTentative(entry, today);
   const kind =
     isEvent(entry) && entry.type !== 'custom' && t(planned ? 'plannedLeave' : entry.type);
@@ -99,7 +101,7 @@ function entryRow(entry: Entry, serving: Serving, today: Day, language: Language
     <b>${away < 0 ? t('nthDay', { count: 1 - away }) : formatDDay(away)}</b>
     <p>
       ${name} ${kind && kind !== name && html`<mark class="${entry.type}">${kind}</mark>`}
-      <small>${entryDates(entry, serving, language, today)}</small>
+      <small>${dates.map((part) => html`<span>${part}</span> `)}</small>
     </p>
   </li>`;
 }

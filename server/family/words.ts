@@ -38,7 +38,7 @@ export const pageWords = defineWords('familyPage', {
     more: 'The calendar and the app have {{count}} more.',
     keep: 'Keep up to date',
     subscribe: 'Add to my calendar',
-    openApp: 'Follow in the Majung app',
+    openApp: 'Follow in the app',
     openWeb: 'Follow in this browser',
     address: 'Calendar did not open?',
     'address.text':

@@ -1,7 +1,7 @@
 import type { Soldier } from '@/lib/service/soldier';
 import { commonWords } from '@/locales/common';
 import { profileWords } from '@/locales/profile';
-import { selectPublication } from '@/stores/family';
+import { useOwnLinkQuery } from '@/stores/api/family';
 import { selectSoldiers, soldierRemoved } from '@/stores/soldiers';
 
 import { notify } from './notify';
@@ -9,6 +9,7 @@ import { useConfirm } from './use-confirm';
 import { useSave } from './use-save';
 import { useAppSelector } from './use-store';
 import { useWords } from './use-words';
+import { useWriting } from './use-writing';
 
 /**
  * Names what goes with a soldier, asks, and deletes him. `leave` is not called for the last one:
@@ -23,7 +24,10 @@ export function useRemoveSoldier(
   const confirm = useConfirm();
   const save = useSave();
   const last = useAppSelector(selectSoldiers).length === 1;
-  const published = useAppSelector(selectPublication)?.soldierId === id;
+  const { publication } = useWriting();
+  const { data: status } = useOwnLinkQuery(undefined, { skip: !publication });
+  const published =
+    publication?.soldierId === id && (!status || status.link?.writerId === publication.writerId);
 
   return async () => {
     const agreed = await confirm({

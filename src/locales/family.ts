@@ -8,6 +8,7 @@ export const familyWords = defineWords('family', {
     'way.calendar': '휴대폰 달력에 저절로 들어가는 일정',
     'way.app': '마중 앱의 위젯과 알림',
     signIn: '링크를 만들고 닫으려면 계정이 있어야 해요. 받는 사람은 없어도 돼요.',
+    signInAgain: '다시 로그인해야 여기서 고친 날짜가 가족 링크에 반영돼요.',
     followed:
       '{{name, 은}} 다른 사람의 링크로 보는 중이에요. 링크는 직접 등록한 사람으로만 만들 수 있어요.',
     follow: '받은 링크가 있어요',
@@ -67,6 +68,7 @@ export const familyWords = defineWords('family', {
     'way.calendar': 'Dates that appear in their own calendar',
     'way.app': 'Widgets and reminders in Majung',
     signIn: 'You need one to make a link and to end it. Those you send it to do not.',
+    signInAgain: 'Your edits do not reach your family link until you sign in again.',
     followed:
       'You follow {{name}} through someone else’s link. You can make one only for a soldier you entered yourself.',
     follow: 'I was sent a link',

@@ -19,7 +19,7 @@ import { familyWords } from '@/locales/family';
 function Line({ name, children }: { name: string; children: ReactNode }): ReactNode {
   return (
     <View accessible className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-      <Txt className="shrink">{name}</Txt>
+      <Txt className="min-w-0 shrink">{name}</Txt>
       {children}
     </View>
   );

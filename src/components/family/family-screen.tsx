@@ -10,12 +10,14 @@ import { Notice } from '@/components/ui/states';
 import { useAccount } from '@/hooks/use-account';
 import { useRemote } from '@/hooks/use-remote';
 import { useSoldier } from '@/hooks/use-soldier';
+import { useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import { useWriting } from '@/hooks/use-writing';
 import type { OwnLink } from '@/lib/api/family';
 import { standingOf } from '@/lib/family/standing';
 import { familyWords } from '@/locales/family';
 import { useOwnLinkQuery } from '@/stores/api/family';
+import { selectPublication } from '@/stores/family';
 
 import { CountdownPreview } from './countdown-preview';
 import { FamilyIntro } from './family-intro';
@@ -45,6 +47,7 @@ export function FamilyScreen(): ReactNode {
   const uid = useAccount()?.uid;
   const onScreen = useSoldier().soldier;
   const writing = useWriting();
+  const published = useAppSelector(selectPublication) !== null;
   const remote = useRemote(useOwnLinkQuery(undefined, { skip: !uid }), uid && 'family');
   const [takingOver, setTakingOver] = useState(false);
   const own = onScreen.followedToken ? undefined : onScreen;
@@ -84,7 +87,7 @@ export function FamilyScreen(): ReactNode {
       ) : (
         <Panes>
           <FamilyIntro />
-          <SignInPrompt message={t('signIn')} />
+          <SignInPrompt message={t(published ? 'signInAgain' : 'signIn')} />
         </Panes>
       )}
     </Screen>

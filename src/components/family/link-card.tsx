@@ -47,7 +47,7 @@ export function LinkCard({ link }: { link: OwnLink }): ReactNode {
         role="link"
         onPress={() => links.openPage(url)}
         className="min-h-11 flex-row items-center gap-2 bg-sunk px-3 py-2">
-        <Txt kind="digits" testID="family-link" className="flex-1">
+        <Txt kind="digits" testID="family-link" className="min-w-0 flex-1">
           {url}
         </Txt>
         <Icon name="open-outline" size={18} tone="faint" />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
-import { Screen } from '@/components/ui/screen';
+import { Panes, Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
 import { useDiscardGuard } from '@/hooks/use-form';
 import { useSoldierForm } from '@/hooks/use-soldier-form';
@@ -16,7 +16,7 @@ import { selectSoldiers } from '@/stores/soldiers';
 
 import { FormFooter } from './form-footer';
 import { PersonalFields } from './personal-fields';
-import { ServiceFields } from './service-fields';
+import { ServiceFields, WhoFields } from './service-fields';
 
 export function NewSoldierScreen(): ReactNode {
   const t = useWords(profileWords);
@@ -34,6 +34,7 @@ export function NewSoldierScreen(): ReactNode {
   }
   return (
     <Screen
+      wide
       title={t('addTitle')}
       footer={
         <FormFooter
@@ -42,16 +43,23 @@ export function NewSoldierScreen(): ReactNode {
           onSaved={() => leave(() => router.dismissTo('/'))}
         />
       }>
-      <Card ruled>
-        <Row
-          icon="link-outline"
-          title={t('follow')}
-          detail={t('follow.detail')}
-          onPress={() => router.push('/follow')}
-        />
-      </Card>
-      <ServiceFields form={form} />
-      <PersonalFields form={form} />
+      <Panes>
+        <>
+          <Card ruled>
+            <Row
+              icon="link-outline"
+              title={t('follow')}
+              detail={t('follow.detail')}
+              onPress={() => router.push('/follow')}
+            />
+          </Card>
+          <WhoFields form={form} />
+        </>
+        <>
+          <ServiceFields form={form} />
+          <PersonalFields form={form} />
+        </>
+      </Panes>
     </Screen>
   );
 }

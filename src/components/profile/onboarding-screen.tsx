@@ -7,7 +7,7 @@ import { Insignia } from '@/components/service/insignia';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { Screen } from '@/components/ui/screen';
+import { Panes, Screen } from '@/components/ui/screen';
 import { Txt } from '@/components/ui/txt';
 import { useSave } from '@/hooks/use-save';
 import { useSoldierForm } from '@/hooks/use-soldier-form';
@@ -18,7 +18,7 @@ import { settingsChanged } from '@/stores/settings';
 
 import { FormFooter } from './form-footer';
 import { PersonalFields } from './personal-fields';
-import { ServiceFields } from './service-fields';
+import { ServiceFields, WhoFields } from './service-fields';
 
 function RoadHome(): ReactNode {
   return (
@@ -45,6 +45,7 @@ export function OnboardingScreen(): ReactNode {
   return (
     <Screen
       tab
+      wide
       title={t('welcome')}
       actions={
         <Button
@@ -55,30 +56,37 @@ export function OnboardingScreen(): ReactNode {
         />
       }
       footer={<FormFooter form={form} label={t('start')} />}>
-      <Card ruled>
-        <View className="gap-3 p-4">
-          <RoadHome />
-          <Txt kind="prose" size={15}>
-            {t('promise')}
-          </Txt>
-        </View>
-        <View className="flex-row flex-wrap">
-          <Button
-            kind="quiet"
-            className="shrink grow"
-            label={t('restore')}
-            onPress={() => router.push('/restore')}
-          />
-          <Button
-            kind="quiet"
-            className="shrink grow"
-            label={t('follow')}
-            onPress={() => router.push('/follow')}
-          />
-        </View>
-      </Card>
-      <ServiceFields form={form} />
-      <PersonalFields form={form} />
+      <Panes>
+        <>
+          <Card ruled>
+            <View className="gap-3 p-4">
+              <RoadHome />
+              <Txt kind="prose" size={15}>
+                {t('promise')}
+              </Txt>
+            </View>
+            <View className="flex-row flex-wrap">
+              <Button
+                kind="quiet"
+                className="shrink grow"
+                label={t('restore')}
+                onPress={() => router.push('/restore')}
+              />
+              <Button
+                kind="quiet"
+                className="shrink grow"
+                label={t('follow')}
+                onPress={() => router.push('/follow')}
+              />
+            </View>
+          </Card>
+          <WhoFields form={form} />
+        </>
+        <>
+          <ServiceFields form={form} />
+          <PersonalFields form={form} />
+        </>
+      </Panes>
     </Screen>
   );
 }

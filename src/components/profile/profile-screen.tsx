@@ -18,7 +18,7 @@ import { FormFooter } from './form-footer';
 import { OverrideFields } from './override-fields';
 import { PersonalFields } from './personal-fields';
 import { RemoveButton } from './remove-button';
-import { ServiceFields } from './service-fields';
+import { ServiceFields, WhoFields } from './service-fields';
 
 function ProfileForm({ soldier }: { soldier: Soldier }): ReactNode {
   const t = useWords(profileWords);
@@ -28,6 +28,7 @@ function ProfileForm({ soldier }: { soldier: Soldier }): ReactNode {
   const leave = useDiscardGuard(form.dirty);
   const details = (
     <>
+      <WhoFields form={form} />
       <ServiceFields form={form} />
       <PersonalFields form={form} />
     </>

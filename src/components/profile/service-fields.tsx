@@ -22,6 +22,25 @@ import { VersionField } from './version-field';
 
 const GROUPS = Object.keys(CATEGORY_GROUPS) as CategoryGroup[];
 
+export function WhoFields({ form: { control, draft, change } }: { form: SoldierForm }): ReactNode {
+  const { version } = draft;
+  const t = useWords(profileWords, version);
+  return (
+    <>
+      <VersionField value={version} onChange={(value) => change({ version: value })} />
+      <FormText
+        control={control}
+        name="nickname"
+        label={t('nickname')}
+        placeholder={t('nickname.example')}
+        limit={MAX_NICKNAME}
+        autoComplete="off"
+        autoCorrect={false}
+      />
+    </>
+  );
+}
+
 export function ServiceFields({
   form: { control, draft, change },
 }: {
@@ -43,16 +62,6 @@ export function ServiceFields({
 
   return (
     <>
-      <VersionField value={version} onChange={(value) => change({ version: value })} />
-      <FormText
-        control={control}
-        name="nickname"
-        label={t('nickname')}
-        placeholder={t('nickname.example')}
-        limit={MAX_NICKNAME}
-        autoComplete="off"
-        autoCorrect={false}
-      />
       <Select
         label={t('category')}
         options={categories}

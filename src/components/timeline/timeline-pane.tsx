@@ -9,7 +9,7 @@ import { useSoldier } from '@/hooks/use-soldier';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
 import { allEntries } from '@/lib/schedule/milestones';
-import { splitAtToday } from '@/lib/schedule/timeline';
+import { nextMeetings, splitAtToday } from '@/lib/schedule/timeline';
 import { commonWords } from '@/locales/common';
 import { timelineWords } from '@/locales/timeline';
 
@@ -23,7 +23,10 @@ export function TimelinePane(): ReactNode {
   const common = useWords(commonWords);
   const today = useToday();
   const serving = useSoldier();
-  const { coming } = splitAtToday(allEntries(serving, useEvents(serving), today), today);
+  const events = useEvents(serving);
+  const onHome = nextMeetings(events, today);
+  const others = events.filter((event) => !onHome.includes(event));
+  const { coming } = splitAtToday(allEntries(serving, others, today), today);
   return (
     <View className="gap-3.5">
       <ServiceGrid serving={serving} today={today} />
