@@ -16,6 +16,11 @@ export const gallery: Gallery = {
       backgroundColor: getComputedStyle(target).backgroundColor,
       // It copies the page before it draws, so it is spared the screens behind a dialog.
       ignoreElements: (each) => each.matches('body > div') && !each.contains(target),
+      // A canvas has no tabular digits, and would leave gaps in numbers laid out with them.
+      onclone: (_, copy) =>
+        copy.querySelectorAll('div, span').forEach((text) => {
+          (text as HTMLElement).style.fontVariant = 'normal';
+        }),
     });
     return canvas.toDataURL('image/png');
   },

@@ -1,0 +1,242 @@
+/** The screens run over the phone's real picture, gallery and link services, with Expo mocked. */
+import { loadAsync } from 'expo-font';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { openApplication } from 'expo-intent-launcher';
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
+import { Linking, Platform } from 'react-native';
+
+import { CustomiseScreen } from '@/components/customise/customise-screen';
+import { HomeScreen } from '@/components/home/home-screen';
+import { LicencesScreen } from '@/components/licences/licences-screen';
+import { LogoScreen } from '@/components/messenger/logo-screen';
+import { MoreScreen } from '@/components/more/more-screen';
+import { THEMES } from '@/constants/themes';
+import { gallery } from '@/device/gallery';
+import { links } from '@/device/links';
+import { pictures } from '@/device/pictures';
+import { customiseWords } from '@/locales/customise';
+
+import { fakeMedia } from '../fakes/media';
+import { withSoldier } from '../helpers/soldiers';
+import { press, renderApp, settle } from './render-app';
+
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  isLoaded: () => true,
+  loadAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { PNG: 'png', JPEG: 'jpeg' },
+}));
+jest.mock('expo-intent-launcher', () => ({ openApplication: jest.fn() }));
+jest.mock('expo-media-library', () => ({
+  Asset: { create: jest.fn() },
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
+jest.mock('expo-sharing', () => ({
+  isAvailableAsync: async () => true,
+  shareAsync: jest.fn(async () => {}),
+}));
+jest.mock('react-native-view-shot', () => ({
+  captureRef: async () =>
+    require('react-native').Platform.OS === 'ios' ? '/cache/shot.png' : 'file:///cache/shot.png',
+}));
+
+const SHOT = 'file:///cache/shot.png';
+const HIDDEN = { includeHiddenElements: true };
+const ROUTES = {
+  index: HomeScreen,
+  more: MoreScreen,
+  customise: CustomiseScreen,
+  logo: LogoScreen,
+};
+
+const open = (url, saved = withSoldier(), own = {}) =>
+  renderApp(ROUTES, { url, saved, device: { gallery, links, pictures, ...own } });
+
+/** A file's name tells its size and where it was cut: `file:///1536x1536+512+192.jpeg`. */
+function manipulate(uri) {
+  let [width, height] = uri.match(/\d+/g).map(Number);
+  let corner = '';
+  const context = {
+    crop(area) {
+      corner = `+${area.originX}+${area.originY}`;
+      return context.resize(area);
+    },
+    resize(size) {
+      ({ width, height } = size);
+      return context;
+    },
+    renderAsync: async () => ({
+      width,
+      height,
+      saveAsync: async ({ format }) => ({
+        width,
+        height,
+        uri: `file:///${width}x${height}${corner}.${format}`,
+      }),
+      release() {},
+    }),
+    release() {},
+  };
+  return context;
+}
+
+const willPick = (width, height) =>
+  launchImageLibraryAsync.mockResolvedValueOnce({
+    assets: [{ width, height, uri: `file:///${width}x${height}.heic` }],
+  });
+
+async function capture() {
+  await press('Save the calculator as a picture');
+  await settle(1000);
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  ImageManipulator.manipulate.mockImplementation(manipulate);
+});
+
+test('each theme is previewed when chosen, and a font loads only when chosen', async () => {
+  await open('/customise');
+  for (const id of Object.keys(THEMES).filter((each) => each !== 'photo')) {
+    fireEvent.press(screen.getByLabelText(customiseWords.tables.en[`theme.${id}`]));
+    await settle();
+    expect(within(screen.getByTestId(`theme-${id}`)).getByText('D-120')).toBeOnTheScreen();
+  }
+
+  const loaded = () => loadAsync.mock.calls.flatMap(([families]) => Object.keys(families));
+  expect(loaded()).not.toContain('Jua-Regular');
+  await press('Jua', 'radio');
+  expect(loaded()).toContain('Jua-Regular');
+  expect(screen.getByText('Customise')).toHaveStyle({ fontFamily: 'Jua-Regular' });
+});
+
+test('a huge photo is shrunk, cropped and made the theme, and its removal can be undone', async () => {
+  const { device, store } = await open('/customise');
+  willPick(8000, 6000);
+  await press('My photo', 'radio');
+  await press('Zoom in');
+
+  jest.spyOn(device.media, 'keep').mockRejectedValueOnce(new Error('ENOSPC'));
+  await press('Use this');
+  expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+  await press('Use this');
+  const { backgroundName } = store.getState().appearance;
+  expect(String(device.media.files.get(backgroundName))).toBe('file:///1440x1440+512+192.jpeg');
+  expect(screen.getByTestId('theme-photo')).toBeOnTheScreen();
+
+  await press('Remove the background photo');
+  expect(screen.getByLabelText('Notebook')).toBeChecked();
+  await press('Undo');
+  expect(store.getState().appearance).toMatchObject({ themeId: 'photo', backgroundName });
+});
+
+test('a photo that is too large or does not decode is refused with the reason', async () => {
+  await open('/logo');
+  willPick(16_320, 12_240);
+  await press('Choose a photo');
+  expect(screen.getByText(/up to 120 megapixels/)).toBeOnTheScreen();
+  expect(ImageManipulator.manipulate).not.toHaveBeenCalled();
+
+  willPick(0, 0);
+  ImageManipulator.manipulate.mockReturnValueOnce({
+    renderAsync: () => Promise.reject(new Error('Could not load the image')),
+    release() {},
+  });
+  await press('Choose a photo');
+  expect(screen.getByText(/does not open as a picture/)).toBeOnTheScreen();
+});
+
+test('a logo is saved as a square PNG and marks the messenger button', async () => {
+  const { device } = await open('/more');
+  await press('Messenger and logo');
+  willPick(900, 1200);
+  await press('Choose a photo');
+  await press('Use this');
+  await press('Save as PNG');
+  expect(String(device.media.files.get('kept-1.png'))).toBe('file:///512x512+0+150.png');
+  expect(Asset.create).toHaveBeenCalledWith('file:///media/kept-1.png');
+
+  await press('Back');
+  const button = screen.getByRole('button', { name: /Open Between/ });
+  expect(within(button).getByTestId('photo', HIDDEN)).toHaveProp('source', {
+    uri: 'file:///media/kept-1.png',
+  });
+});
+
+test('the messenger opens, or else its store page, or else the user is told', async () => {
+  const ios = Platform.OS === 'ios';
+  const launch = ios ? Linking.openURL : openApplication;
+  const refuse = () => {
+    throw new Error('Not installed');
+  };
+  await open('/logo', withSoldier({ version: 'parent' }));
+
+  await press(/Open KakaoTalk/);
+  expect(launch.mock.calls).toEqual([[ios ? 'kakaotalk://' : 'com.kakao.talk']]);
+
+  launch.mockImplementationOnce(refuse);
+  await press(/Open KakaoTalk/);
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    ios
+      ? 'https://apps.apple.com/app/id362057947'
+      : 'https://play.google.com/store/apps/details?id=com.kakao.talk'
+  );
+
+  await press('Between', 'radio');
+  if (!ios) openApplication.mockImplementationOnce(refuse);
+  Linking.openURL.mockImplementationOnce(refuse);
+  await press(/Open Between/);
+  expect(screen.getByText(/Between did not open/)).toBeOnTheScreen();
+});
+
+test('check 11: with permission to add photos, the calculator is saved and can be shared', async () => {
+  await open('/');
+  await capture();
+  const picture = within(screen.getByTestId('capture'));
+  expect(picture.getByText('D-120')).toBeOnTheScreen();
+  expect(picture.queryAllByRole('button')).toEqual([]);
+  expect(requestPermissionsAsync.mock.calls).toEqual([[true, []]]);
+  expect(Asset.create.mock.calls).toEqual([[SHOT]]);
+  expect(screen.getByText('Saved to your photos')).toBeOnTheScreen();
+
+  await press('Share');
+  expect(shareAsync).toHaveBeenCalledWith(SHOT, expect.objectContaining({ mimeType: 'image/png' }));
+});
+
+test('a denied capture saves nothing, leads to Settings, and works once allowed', async () => {
+  await open('/');
+  requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await capture();
+  expect(screen.getByText(/allow Majung to add photos in Settings/)).toBeOnTheScreen();
+  expect(Asset.create).not.toHaveBeenCalled();
+
+  await press('Open Settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  await press('Try again');
+  expect(screen.getByText('Saved to your photos')).toBeOnTheScreen();
+});
+
+test('a capture waits for the background photo', async () => {
+  const appearance = { themeId: 'photo', fontId: 'notebook', backgroundName: 'us.jpg' };
+  await open('/', { ...withSoldier(), appearance }, { media: fakeMedia({ 'us.jpg': 'photo' }) });
+  await capture();
+  expect(Asset.create).not.toHaveBeenCalled();
+  fireEvent(within(screen.getByTestId('capture')).getByTestId('photo', HIDDEN), 'loadEnd');
+  await settle(1000);
+  expect(Asset.create).toHaveBeenCalledTimes(1);
+});
+
+test('licences open in full with no soldier', async () => {
+  await renderApp({ index: LicencesScreen }, { saved: {} });
+  expect(screen.getByText(/Natural Earth/)).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('react'));
+  expect(screen.getByText(/Copyright .* Meta Platforms/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Permission is hereby granted/)).toBeOnTheScreen();
+});
