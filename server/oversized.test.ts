@@ -1,4 +1,4 @@
-/** Requests that would exhaust memory, sent to a server process whose heap is capped. */
+/** Requests that would exhaust memory, sent to a server process under the heap cap of `npm start`. */
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
@@ -15,7 +15,7 @@ const server = testServer();
 let capped, token, user;
 
 beforeAll(async () => {
-  capped = await server.spawn({ NODE_OPTIONS: '--max-old-space-size=96' });
+  capped = await server.spawn();
   ({ token } = await server.member());
   user = apiClient(capped.url, token);
 });
@@ -76,6 +76,18 @@ test.each([
   [1_000_000, 10],
 ])('fault: an image of %i × %i pixels is refused from its header', async (width, height) => {
   expect((await user.post('/images', await pngClaiming(width, height))).code).toBe('imageTooLarge');
+});
+
+test('fault: an interlaced image, which is decoded whole, may have a quarter of the pixels', async () => {
+  const upload = async (...size) =>
+    user.post(
+      '/images',
+      await plainImage(...size)
+        .jpeg({ progressive: true })
+        .toBuffer()
+    );
+  expect((await upload(2048, 1536)).status).toBe(201);
+  expect((await upload(2048, 1537)).code).toBe('imageTooLarge');
 });
 
 test('fault: uploads past the memory set aside for them are told to wait, until others break off', async () => {

@@ -22,8 +22,10 @@ function unreadable(): never {
 export async function reencode(file: Buffer): Promise<Picture> {
   // Reads only the header, so enormous dimensions cost nothing.
   const header = await sharp(file, { limitInputPixels: false }).metadata().catch(unreadable);
+  // An interlaced image is decoded whole, which at full size takes up to 140 MB.
+  const mostPixels = header.isProgressive ? IMAGE_MAX_PIXELS / 4 : IMAGE_MAX_PIXELS;
   if (
-    header.width * header.height > IMAGE_MAX_PIXELS ||
+    header.width * header.height > mostPixels ||
     Math.max(header.width, header.height) > LONGEST_SIDE
   ) {
     throw new ApiError('imageTooLarge');

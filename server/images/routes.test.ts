@@ -16,7 +16,7 @@ const pixelOf = async (jpeg, left, top) => [
 ];
 const near = (colour) => colour.map((channel) => expect.closeTo(channel, -1.5));
 
-test('a photo with GPS tags and a rotation flag is stored upright, with no metadata', async () => {
+test('fault: a photo with GPS tags and a rotation flag is stored upright, with no metadata', async () => {
   const redHalf = await plainImage(40, 40, 'red').png().toBuffer();
   const photo = await plainImage(80, 40, 'blue')
     .composite([{ input: redHalf, left: 0, top: 0 }])

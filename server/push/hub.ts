@@ -18,6 +18,7 @@ const HELLO_MS = 10_000;
 const HELLO_MAX_BYTES = 1024;
 const HEARTBEAT_MS = 30_000;
 const SOCKETS_PER_USER = 20;
+const UNREAD_MAX_BYTES = 64 * 1024;
 const CLOSE = { refused: 1008, tryAgain: 1013 };
 const READY = JSON.stringify({ type: 'ready' } satisfies PushMessage);
 
@@ -86,6 +87,8 @@ export async function openPushHub(parts: Parts, server: Server): Promise<() => P
     socket.on('close', () => clearTimeout(deadline));
     // `ws` closes the socket itself after a bad or oversized frame.
     socket.on('error', () => {});
+    // Each ping is answered, and the answers would pile up for a peer that reads none.
+    socket.on('ping', () => socket.bufferedAmount > UNREAD_MAX_BYTES && socket.terminate());
     socket.once('message', (hello) => {
       clearTimeout(deadline);
       greet(socket, hello).catch(() => socket.close(CLOSE.tryAgain));

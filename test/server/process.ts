@@ -5,6 +5,8 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 
+import { scripts } from '../../package.json';
+
 export function testEnvironment(databaseUrl: string, smtpUrl: string) {
   return {
     DATABASE_URL: databaseUrl,
@@ -16,9 +18,10 @@ export function testEnvironment(databaseUrl: string, smtpUrl: string) {
   };
 }
 
-/** Runs a TypeScript file with no settings but the given ones. */
+/** Runs a TypeScript file as `npm start` runs the server, with no settings but the given ones. */
 export function spawnScript(script: string, environment: object, args: string[] = []) {
-  const child = spawn(process.execPath, ['--import', 'tsx', script, ...args], {
+  const command = scripts.start.replace('server/main.ts', '"$@"');
+  const child = spawn('sh', ['-c', command, 'sh', script, ...args], {
     cwd: path.join(__dirname, '../..'),
     env: { PATH: process.env.PATH, ...environment },
   });
