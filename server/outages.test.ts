@@ -1,4 +1,4 @@
-/** Servers, database connections and SMTP are taken away while users write. */
+/** Servers, database connections, SMTP and the weather source are taken away while users write. */
 import { randomUUID } from 'node:crypto';
 
 import { expect, onTestFinished, test } from 'vitest';
@@ -9,6 +9,7 @@ import { apiClient, freshEmail, linkPartners } from '../test/server/client';
 import { unbalancedUsers } from '../test/server/database';
 import { eventually, testServer } from '../test/server/harness';
 import { listen } from '../test/server/push';
+import { startWeatherSource } from '../test/server/weather';
 
 const server = testServer();
 const [USERS, ROUNDS, STOCK, STARTING_POINTS, COST] = [6, 6, 100, 100, 2];
@@ -22,10 +23,9 @@ const cutConnections = () =>
     )
   );
 
-const allowConnections = (allowed) =>
-  administer((admin) =>
-    admin.query(`ALTER DATABASE ${server.database.name} ALLOW_CONNECTIONS ${allowed}`)
-  );
+const alterDatabase = (change) =>
+  administer((admin) => admin.query(`ALTER DATABASE ${server.database.name} ${change}`));
+const allowConnections = (allowed) => alterDatabase(`ALLOW_CONNECTIONS ${allowed}`);
 
 /**
  * Users post, comment and redeem at `url`, and `strike` comes in the middle of it. Every write that
@@ -142,4 +142,37 @@ test('fault: while SMTP is down sign-in says so, and afterwards nobody is locked
   onTestFinished(restarted.stop);
   await request(retrying);
   expect((await verify(retrying, restarted)).status).toBe(200);
+});
+
+test('fault: while the weather source is down only uncached weather fails, and it comes back', async () => {
+  const source = await startWeatherSource();
+  const user = apiClient(
+    (await server.spawn({ WEATHER_URL: source.url })).url,
+    (await server.member()).token
+  );
+  const weatherAt = (lat) => user.get(`/weather?lat=${lat}&lng=127`);
+  const { body: cached } = await weatherAt(37.6);
+
+  await source.stop();
+  expect(await weatherAt(38.1)).toMatchObject({ status: 503, code: 'weatherUnavailable' });
+  expect(await weatherAt(37.6)).toMatchObject({ status: 200, body: cached });
+  expect((await user.post('/posts', { text: 'A post' })).status).toBe(201);
+
+  onTestFinished((await startWeatherSource(source.port)).stop);
+  expect((await weatherAt(38.1)).body).toMatchObject({ tempC: 3, condition: 'clear' });
+});
+
+test('fault: a database that has turned read-only is an outage, which ends when it takes writes', async () => {
+  const user = await server.member();
+  const post = async () => (await user.post('/posts', { text: 'A post' })).status;
+  await alterDatabase('SET default_transaction_read_only = on');
+  onTestFinished(() => alterDatabase('RESET ALL'));
+  await cutConnections();
+  await eventually(() => server.db.one('SHOW transaction_read_only').catch(String)).toEqual({
+    transaction_read_only: 'on',
+  });
+  expect(await post()).toBe(503);
+
+  await alterDatabase('RESET ALL');
+  await eventually(post).toBe(201);
 });

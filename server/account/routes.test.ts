@@ -42,7 +42,7 @@ test.each([
   expect(body.error.fields).toEqual({ displayName: problem });
 });
 
-test("deleting an account leaves no trace of it, and the other user's data whole", async () => {
+test("fault: deleting an account leaves no trace of it, and the other user's data whole", async () => {
   const [leaver, stayer] = [await server.member({ displayName: 'Leaver' }), await server.member()];
   const otherDevice = await server.signIn(leaver.email);
   await linkPartners(leaver, stayer);

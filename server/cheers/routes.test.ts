@@ -65,7 +65,7 @@ test('the inbox pages newest first, and only its owner marks it read, up to a ch
   );
 });
 
-test('app and server count a cheer that ends in a family emoji alike', async () => {
+test('fault: app and server count a cheer that ends in a family emoji alike', async () => {
   const [sender] = await couple();
   const family = '👨‍👩‍👧‍👦';
   const [fits, over] = ['가'.repeat(53) + family, '가'.repeat(59) + family];

@@ -33,8 +33,8 @@ export const CONNECTION_OPTIONS = {
 const ATTEMPTS = 3;
 // A deadlock, or a row that was deleted between being read and being referred to.
 const LOST_RACE = ['40P01', '23503'];
-// The classes for a broken connection, exhausted resources and a shutdown or time-out.
-const OUTAGE = /^(08|53|57)/;
+// A broken connection, exhausted resources, a shutdown or time-out, and a demoted primary.
+const OUTAGE = /^(08|53|57|25006)/;
 
 /** Rows come as the API sends them: instants in ISO 8601, and days as `YYYY-MM-DD`. */
 function textualTimes(): TypeOverrides {

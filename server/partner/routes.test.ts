@@ -76,7 +76,7 @@ test('calls at the same moment show the same new code', async () => {
   ]);
 });
 
-test('link codes guessed in a loop are refused after five tries, even the right one', async () => {
+test('fault: link codes guessed in a loop are refused after five tries, even the right one', async () => {
   const [guesser, target] = await server.members(2);
   for (let guess = 0; guess < 5; guess++) {
     expect((await guesser.post('/partner/link', { code: `00000${guess}` })).code).toBe(

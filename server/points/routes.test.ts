@@ -13,7 +13,7 @@ const comment = async (user, { id }) =>
   (await user.post(`/posts/${id}/comments`, { text: 'Hi' })).body;
 const pointsOf = async (user) => (await user.get('/points')).body;
 
-test('with 45 points earned today, 20 posts at once all succeed and make it 50', async () => {
+test('fault: with 45 points earned today, 20 posts at once all succeed and make it 50', async () => {
   server.clock.set('2024-03-04T12:00:00+09:00');
   const user = await server.member();
   await postAtOnce(user, 9);

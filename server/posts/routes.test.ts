@@ -68,7 +68,7 @@ test.each([
   ['half an emoji', 'cut \ud83d', 'badCharacter'],
   ['only spaces', ' \n ', 'required'],
   ['1,001 characters', '가'.repeat(1001), 'tooLong:1000'],
-])('a post with %s gets a 400 that names the cause', async (_, text, problem) => {
+])('fault: a post with %s gets a 400 that names the cause', async (_, text, problem) => {
   const answer = await (await server.member()).post('/posts', { text });
   expect(answer).toMatchObject({ status: 400, body: { error: { fields: { text: problem } } } });
 });
