@@ -4,6 +4,8 @@ import { readdirSync } from 'node:fs';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { createElement } from 'react';
+import { DeviceEventEmitter, Platform, ScrollView, TextInput } from 'react-native';
+import Toast from 'react-native-toast-message';
 
 import { fakeStorage } from '../fakes/storage';
 import { press, renderApp, settle, type } from './render-app';
@@ -70,4 +72,24 @@ test('data from a newer version is held, set aside, and brought back once it rea
   await press(/^Events/);
   await press('Open');
   expect(screen.getByText('The set-aside data is back')).toBeOnTheScreen();
+});
+
+test('the keyboard hides neither the focused field on iOS nor a toast on Android', async () => {
+  await renderApp(APP, { saved: {} });
+  if (Platform.OS === 'android') {
+    const offset = () => screen.UNSAFE_getByType(Toast).props.bottomOffset;
+    const resting = offset();
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+    expect(offset()).toBe(resting + 300);
+    act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+    expect(offset()).toBe(resting);
+  } else {
+    const field = { measureLayout: (_content, report) => report(0, 600, 358, 44) };
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(field);
+    const form = screen.UNSAFE_getByType(ScrollView);
+    form.props.onLayout({ nativeEvent: { layout: { height: 300 } } });
+    const [{ y }] = form.instance.scrollTo.mock.lastCall;
+    expect(y).toBeGreaterThanOrEqual(644 - 300);
+    expect(y).toBeLessThanOrEqual(600);
+  }
 });
