@@ -15,12 +15,12 @@ import { TOWNS } from '../src/lib/map/towns';
 const OUTPUT = 'assets/map/outline.json';
 const ANTARCTICA = '010';
 /** How far the drawn line may stray, in degrees. */
-const STRAY = { korea: 0.005, city: 0.02, elsewhere: 0.4 };
+const STRAY = { korea: 0.005, city: 0.006, elsewhere: 0.4 };
 
 function strayAt({ lat, lng }: Point): number {
   if (lat > 33 && lat < 43.1 && lng > 124 && lng < 132) return STRAY.korea;
   const toTown = Math.min(...TOWNS.map((town) => Math.hypot(town.lat - lat, town.lng - lng)));
-  return Math.min(STRAY.city + toTown / 25, STRAY.elsewhere);
+  return Math.min(STRAY.city + toTown ** 2 / 120, STRAY.elsewhere);
 }
 
 function offLine(point: Point, from: Point, to: Point): number {

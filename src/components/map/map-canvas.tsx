@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { useScheme } from '@/hooks/use-look';
 import { cameraFor } from '@/lib/map/camera';
 
 import type { CanvasProps } from './canvas-props';
@@ -14,8 +15,10 @@ const WIDEST_SYSTEM_ZOOM = 2;
 
 export function MapCanvas(props: CanvasProps): ReactNode {
   const { route, frame } = props;
+  // Android's map reads its colour scheme only when it is made.
+  const scheme = useScheme();
   // Google's map crashes an Android build that has no key.
   const allowed = Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasMapKey === true;
   const fits = route.length === 0 || cameraFor(route, frame).zoom >= WIDEST_SYSTEM_ZOOM;
-  return allowed && fits ? <SystemMap {...props} /> : <OutlineMap {...props} />;
+  return allowed && fits ? <SystemMap key={scheme} {...props} /> : <OutlineMap {...props} />;
 }

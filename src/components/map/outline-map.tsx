@@ -1,7 +1,7 @@
 /** The bundled outline in SVG, for a phone that cannot use the system's map. */
 import { type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path, Polyline } from 'react-native-svg';
 
 import { useLanguage } from '@/hooks/use-words';
@@ -21,13 +21,17 @@ function Anchored({ x, y, children }: Pixel & { children: ReactNode }): ReactNod
   );
 }
 
+interface Grip {
+  move(from: Camera, change: (camera: Camera) => Camera): void;
+  release(settle: (camera: Camera) => void): void;
+}
+
 /** The view while fingers are on the map. Gestures can report twice between two renders. */
-function createGrip(show: (camera?: Camera) => void) {
+function createGrip(show: (camera?: Camera) => void): Grip {
   let held: Camera | undefined;
   return {
-    move: (from: Camera, change: (camera: Camera) => Camera): void =>
-      show((held = change(held ?? from))),
-    release(settle: (camera: Camera) => void): void {
+    move: (from, change) => show((held = change(held ?? from))),
+    release(settle) {
       if (held) settle(held);
       show((held = undefined));
     },
@@ -86,7 +90,7 @@ export function OutlineMap({
   const scale = 2 ** (live.zoom - camera.zoom);
 
   return (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+    <View className="absolute inset-0">
       <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)}>
         <View
           testID="outline-map"
@@ -125,6 +129,6 @@ export function OutlineMap({
         </View>
       </GestureDetector>
       <MapCredit text={OUTLINE_CREDIT} />
-    </GestureHandlerRootView>
+    </View>
   );
 }

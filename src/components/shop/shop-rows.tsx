@@ -21,6 +21,24 @@ import { ItemLine } from './item-line';
 /** At this stock or less, the shelf says how many are left. */
 const FEW = 10;
 
+function Reach({ balance, cost }: { balance: number; cost: number }): ReactNode {
+  const t = useWords(shopWords);
+  if (balance >= cost)
+    return (
+      <Txt kind="label" tone="accent">
+        {t('affordable')}
+      </Txt>
+    );
+  return (
+    <>
+      <View aria-hidden>
+        <Bar share={balance / cost} label={t('balance')} />
+      </View>
+      <Txt kind="caption">{t('toGo', { points: formatPoints(cost - balance) })}</Txt>
+    </>
+  );
+}
+
 interface ItemRowProps {
   item: ShopItem;
   /** Absent when signed out. */
@@ -32,7 +50,6 @@ export function ItemRow({ item, balance, onPress }: ItemRowProps): ReactNode {
   const t = useWords(shopWords);
   const { costPoints, stock } = item;
   const soldOut = stock === 0;
-  const short = balance === undefined || soldOut ? undefined : costPoints - balance;
   return (
     <Tap disabled={soldOut} onPress={onPress} className="p-3">
       <ItemLine item={item}>
@@ -43,20 +60,7 @@ export function ItemRow({ item, balance, onPress }: ItemRowProps): ReactNode {
           {soldOut && <Tag label={t('soldOut')} />}
           {!soldOut && stock <= FEW && <Tag tone="leave" label={t('fewLeft', { count: stock })} />}
         </View>
-        {short !== undefined && (
-          <>
-            <View aria-hidden>
-              <Bar
-                share={1 - short / costPoints}
-                label={t('balance')}
-                tone={short > 0 ? 'faint' : 'accent'}
-              />
-            </View>
-            <Txt kind={short > 0 ? 'caption' : 'label'} tone={short > 0 ? 'faint' : 'accent'}>
-              {short > 0 ? t('toGo', { points: formatPoints(short) }) : t('affordable')}
-            </Txt>
-          </>
-        )}
+        {balance !== undefined && !soldOut && <Reach balance={balance} cost={costPoints} />}
       </ItemLine>
     </Tap>
   );

@@ -20,15 +20,15 @@ export interface Pixel {
 export const ZOOM = { least: 0, most: 12 };
 export const EDGE_LATITUDE = 85;
 const LONE_POINT_ZOOM = 8;
-/** Room around fitted points, for the pins that stand on them. */
-const MARGIN = 62;
+/** Room around fitted points, so that their pins stand clear of the edges and the map's buttons. */
+const MARGIN = { x: 78, y: 56 };
 
 const clamp = (value: number, least: number, most: number): number =>
   Math.min(Math.max(value, least), most);
 const worldSize = (zoom: number): number => 256 * 2 ** zoom;
 
 /** In world widths east and south of 0°, 0°. */
-export function project({ lat, lng }: Point): Pixel {
+function project({ lat, lng }: Point): Pixel {
   const north = clamp(lat, -EDGE_LATITUDE, EDGE_LATITUDE) * DEGREE;
   return { x: lng / 360, y: -Math.asinh(Math.tan(north)) / (2 * Math.PI) };
 }
@@ -56,7 +56,8 @@ export function cameraFor(points: readonly Point[], frame: Frame): Camera {
   const [across, down] = (['x', 'y'] as const).map((axis) => {
     const values = projected.map((each) => each[axis]);
     const [least, most] = [Math.min(...values), Math.max(...values)];
-    const room = Math.max((axis === 'x' ? frame.width : frame.height) - 2 * MARGIN, MARGIN);
+    const side = axis === 'x' ? frame.width : frame.height;
+    const room = Math.max(side - 2 * MARGIN[axis], MARGIN[axis]);
     return { middle: (least + most) / 2, zoom: Math.log2(room / worldSize(0) / (most - least)) };
   });
   const zoom = points.length === 1 ? LONE_POINT_ZOOM : Math.min(across!.zoom, down!.zoom);
@@ -75,7 +76,9 @@ export function dragged({ centre, zoom }: Camera, by: Pixel): Camera {
 /** `about` is the pixel that stays put, counted from the frame's middle. */
 export function zoomed(camera: Camera, levels: number, about: Pixel = { x: 0, y: 0 }): Camera {
   const { centre } = dragged(camera, { x: -about.x, y: -about.y });
-  return dragged({ centre, zoom: clamp(camera.zoom + levels, ZOOM.least, ZOOM.most) }, about);
+  // The system's map can be pinched closer than `ZOOM.most`, and zooming in must not pull it back.
+  const most = Math.max(ZOOM.most, camera.zoom);
+  return dragged({ centre, zoom: clamp(camera.zoom + levels, ZOOM.least, most) }, about);
 }
 
 /** How many degrees of longitude a width shows. */

@@ -1,11 +1,11 @@
-/** Points as people read them. The space before the unit never breaks. */
+/** Points as people read them. */
 
-/** `1,500 P` */
+/** `1,500P` */
 export function formatPoints(points: number): string {
-  return `${points.toLocaleString('en-US')}\u00a0P`;
+  return `${points.toLocaleString('en-US')}P`;
 }
 
-/** `+5 P` or `−300 P` */
+/** `+5P` or `−300P` */
 export function formatPointsChange(amount: number): string {
   return (amount < 0 ? '−' : '+') + formatPoints(Math.abs(amount));
 }
