@@ -1,8 +1,9 @@
 /** Everything that a family link holds: for its writer before sharing, and for a follower before following. */
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Insignia } from '@/components/service/insignia';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Txt } from '@/components/ui/txt';
 import { useToday } from '@/hooks/use-today';
@@ -15,6 +16,8 @@ import { eventName, scheduleWords } from '@/lib/schedule/words';
 import { progressOn, rankOn } from '@/lib/service';
 import { endDateName, promotionName, serviceWords, startDateName } from '@/lib/service/words';
 import { familyWords } from '@/locales/family';
+
+const FIRST_LINES = 20;
 
 function Line({ name, children }: { name: string; children: ReactNode }): ReactNode {
   return (
@@ -32,6 +35,8 @@ export function CountdownPreview({ countdown }: { countdown: Countdown }): React
   const language = useLanguage();
   const today = useToday();
   const { serving, events } = openCountdown(countdown);
+  const [whole, setWhole] = useState(false);
+  const shown = whole ? events : events.slice(0, FIRST_LINES);
   const { soldier, plan } = serving;
   const rank = rankOn(plan, today);
   const dates = [
@@ -68,7 +73,7 @@ export function CountdownPreview({ countdown }: { countdown: Countdown }): React
         ))}
       </View>
       <View className="gap-1.5 px-4 py-3">
-        {events.map((event) => (
+        {shown.map((event) => (
           <Line key={event.id} name={eventName(schedule, event)}>
             <Txt kind="caption" className="shrink">
               {entryDates(event, serving, language, today)}
@@ -77,6 +82,13 @@ export function CountdownPreview({ countdown }: { countdown: Countdown }): React
         ))}
         {!events.length && <Txt tone="faint">{t('noneShared')}</Txt>}
       </View>
+      {shown.length < events.length && (
+        <Button
+          kind="quiet"
+          label={t('moreEvents', { count: events.length - shown.length })}
+          onPress={() => setWhole(true)}
+        />
+      )}
     </Card>
   );
 }

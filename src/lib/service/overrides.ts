@@ -1,6 +1,5 @@
 /** Dates set by hand in the profile: which there are, their rules, and moving later ones along. */
 import { type Day, daysBetween, monthsBetween, plusDays, plusMonths } from '../dates/day';
-import { formatDotted } from '../dates/format';
 import { parseDay } from '../dates/parse-day';
 import { duePromotions } from './promotions';
 import { workOutTerm } from './term';
