@@ -37,7 +37,7 @@ dl{display:flex;flex-wrap:wrap;gap:.5rem 0;margin-top:1rem}
 dl div{flex:1;overflow-wrap:normal;padding:0 .6rem;display:grid;align-content:space-between;
 border-left:1px solid var(--rule)}
 dl div:first-child{border:0}
-dd{font-size:1.6rem}
+dd{font-size:min(1.6rem,7vw)}
 li{display:flex;flex-wrap:wrap;align-items:center;gap:0 .75rem;padding:.75rem 1rem}
 li+li{border-top:1px solid var(--rule)}
 li b{min-width:3.75rem}

@@ -14,6 +14,7 @@ import { ProfileScreen } from '@/components/profile/profile-screen';
 import { useFamilySync } from '@/hooks/use-family-sync';
 import { useVersion } from '@/hooks/use-words';
 import { USUAL_REMINDERS } from '@/lib/reminders/choices';
+import { appearanceChanged } from '@/stores/appearance';
 import { eventSaved } from '@/stores/events';
 import { soldierSaved } from '@/stores/soldiers';
 
@@ -103,6 +104,16 @@ test('moving one promotion offers to move the later ones', async () => {
     sergeant: '2025-07-01',
   });
   expect(screen.getByText('Adjusted')).toBeOnTheScreen();
+});
+
+test('a new theme and then a new nickname keep a sailor’s category and override', async () => {
+  const saved = withSoldier({ category: 'navy', dischargeOverride: '2025-11-10' });
+  const { store } = await renderApp(ROUTES, { url: '/profile', saved });
+  act(() => void store.dispatch(appearanceChanged({ themeId: 'sea' })));
+  type('Nickname', 'Jiho');
+  await press('Save');
+  expect(screen.getByText('Waiting for Jiho')).toBeOnTheScreen();
+  expect(screen.getByTestId('discharge')).toHaveTextContent(/Navy.*Adjusted.*2025\.11\.10/);
 });
 
 test('pay and savings add up, and a deposit past the limit changes nothing', async () => {

@@ -88,7 +88,7 @@ export function CountdownCard({ plan, today, still }: CountdownProps): ReactNode
           <View testID="countdown" className="flex-row flex-wrap items-baseline gap-x-2">
             {state === 'discharged' ? (
               <>
-                <Txt kind="title" tone="accent" size={32 * scale} className="shrink py-1">
+                <Txt kind="title" tone="accent" size={27 * scale} className="min-w-0 shrink py-1">
                   {service(`${endKey(category)}Done`)}
                 </Txt>
                 <Txt kind="number" tone="accent">

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
-import { Panes, Screen } from '@/components/ui/screen';
+import { Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
 import { useDiscardGuard } from '@/hooks/use-form';
 import { useSoldierForm } from '@/hooks/use-soldier-form';
@@ -15,8 +15,7 @@ import { profileWords } from '@/locales/profile';
 import { selectSoldiers } from '@/stores/soldiers';
 
 import { FormFooter } from './form-footer';
-import { PersonalFields } from './personal-fields';
-import { ServiceFields, WhoFields } from './service-fields';
+import { NewSoldierFields } from './new-soldier-fields';
 
 export function NewSoldierScreen(): ReactNode {
   const t = useWords(profileWords);
@@ -43,23 +42,16 @@ export function NewSoldierScreen(): ReactNode {
           onSaved={() => leave(() => router.dismissTo('/'))}
         />
       }>
-      <Panes>
-        <>
-          <Card ruled>
-            <Row
-              icon="link-outline"
-              title={t('follow')}
-              detail={t('follow.detail')}
-              onPress={() => router.push('/follow')}
-            />
-          </Card>
-          <WhoFields form={form} />
-        </>
-        <>
-          <ServiceFields form={form} />
-          <PersonalFields form={form} />
-        </>
-      </Panes>
+      <NewSoldierFields form={form}>
+        <Card ruled>
+          <Row
+            icon="link-outline"
+            title={t('follow')}
+            detail={t('follow.detail')}
+            onPress={() => router.push('/follow')}
+          />
+        </Card>
+      </NewSoldierFields>
     </Screen>
   );
 }

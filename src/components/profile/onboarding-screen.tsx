@@ -7,7 +7,7 @@ import { Insignia } from '@/components/service/insignia';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { Panes, Screen } from '@/components/ui/screen';
+import { Screen } from '@/components/ui/screen';
 import { Txt } from '@/components/ui/txt';
 import { useSave } from '@/hooks/use-save';
 import { useSoldierForm } from '@/hooks/use-soldier-form';
@@ -17,8 +17,7 @@ import { profileWords } from '@/locales/profile';
 import { settingsChanged } from '@/stores/settings';
 
 import { FormFooter } from './form-footer';
-import { PersonalFields } from './personal-fields';
-import { ServiceFields, WhoFields } from './service-fields';
+import { NewSoldierFields } from './new-soldier-fields';
 
 function RoadHome(): ReactNode {
   return (
@@ -56,37 +55,30 @@ export function OnboardingScreen(): ReactNode {
         />
       }
       footer={<FormFooter form={form} label={t('start')} />}>
-      <Panes>
-        <>
-          <Card ruled>
-            <View className="gap-3 p-4">
-              <RoadHome />
-              <Txt kind="prose" size={15}>
-                {t('promise')}
-              </Txt>
-            </View>
-            <View className="flex-row flex-wrap">
-              <Button
-                kind="quiet"
-                className="shrink grow"
-                label={t('restore')}
-                onPress={() => router.push('/restore')}
-              />
-              <Button
-                kind="quiet"
-                className="shrink grow"
-                label={t('follow')}
-                onPress={() => router.push('/follow')}
-              />
-            </View>
-          </Card>
-          <WhoFields form={form} />
-        </>
-        <>
-          <ServiceFields form={form} />
-          <PersonalFields form={form} />
-        </>
-      </Panes>
+      <NewSoldierFields form={form}>
+        <Card ruled>
+          <View className="gap-3 p-4">
+            <RoadHome />
+            <Txt kind="prose" size={15}>
+              {t('promise')}
+            </Txt>
+          </View>
+          <View className="flex-row flex-wrap">
+            <Button
+              kind="quiet"
+              className="shrink grow"
+              label={t('restore')}
+              onPress={() => router.push('/restore')}
+            />
+            <Button
+              kind="quiet"
+              className="shrink grow"
+              label={t('follow')}
+              onPress={() => router.push('/follow')}
+            />
+          </View>
+        </Card>
+      </NewSoldierFields>
     </Screen>
   );
 }
