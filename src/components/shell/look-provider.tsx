@@ -5,7 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ComponentProps, type ReactNode, useEffect, useMemo } from 'react';
 import { Appearance, Platform } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme, PaperProvider } from 'react-native-paper';
+import { DefaultTheme as PaperTheme, type MD3Theme, PaperProvider } from 'react-native-paper';
 
 import type { IconName } from '@/components/ui/icon';
 import { PaletteScope } from '@/components/ui/palette-scope';
@@ -20,13 +20,13 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
 };
 
 function paperTheme(scheme: Scheme): MD3Theme {
-  const base = scheme === 'night' ? MD3DarkTheme : MD3LightTheme;
   const { page, card, sunk, rule, text, faint, accent, danger } = PALETTES[scheme];
   return {
-    ...base,
+    ...PaperTheme,
+    dark: scheme === 'night',
     roundness: 0,
     colors: {
-      ...base.colors,
+      ...PaperTheme.colors,
       primary: accent,
       onPrimary: card,
       background: page,
