@@ -14,7 +14,7 @@ export const dealWords = defineWords('deals', {
   },
   en: {
     title: 'Deals',
-    intro: 'A deal opens on the partner’s own site, where you buy and pay.',
+    intro: 'A deal opens on the seller’s own site, where you buy and pay.',
     'empty.title': 'No deals right now',
     'empty.message': 'New ones will appear here as they start.',
     daysLeft_one: '1 day left',

@@ -50,7 +50,7 @@ export function DealCard({ deal }: { deal: Deal }): ReactNode {
             {t('until', { day: formatDotted(lastDayOf(deal)) })}
           </Txt>
           <View className="max-w-full flex-row items-center gap-1">
-            <Txt kind="caption" className="shrink">
+            <Txt kind="caption" className="min-w-0 shrink">
               {siteOf(deal)}
             </Txt>
             <Icon name="open-outline" size={14} tone="faint" />

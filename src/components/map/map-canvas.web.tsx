@@ -4,6 +4,7 @@ import 'leaflet/dist/leaflet.css';
 import L from 'leaflet';
 import { type ReactNode, useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { createPortal } from 'react-dom';
+import { View } from 'react-native';
 
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { EDGE_LATITUDE, ZOOM } from '@/lib/map/camera';
@@ -137,6 +138,7 @@ export function MapCanvas(props: CanvasProps): ReactNode {
   const t = useWords(mapWords);
   const { sea } = useMapColours();
   const [map, setMap] = useState<L.Map>();
+  const [ringed, setRinged] = useState(false);
   const takesKeys = onEnter !== undefined;
 
   const mount = useCallback((element: HTMLDivElement) => {
@@ -165,9 +167,13 @@ export function MapCanvas(props: CanvasProps): ReactNode {
         onKeyDown={({ key, repeat }) =>
           key === 'Enter' && !repeat && map && onEnter?.(map.getCenter())
         }
-        style={{ position: 'absolute', inset: 0, zIndex: 0, background: sea, outlineOffset: -2 }}
+        onFocus={({ target }) => setRinged(target.matches(':focus-visible'))}
+        onBlur={() => setRinged(false)}
+        style={{ position: 'absolute', inset: 0, zIndex: 0, background: sea }}
       />
       {map && <Layers map={map} {...props} />}
+      {/* The land would cover the browser's own focus ring. */}
+      {ringed && <View pointerEvents="none" className="absolute inset-0 border-2 border-text" />}
     </>
   );
 }

@@ -48,7 +48,7 @@ export function PlacingPanel({
     <Card accent>
       <View className="gap-1">
         <View className="flex-row items-center">
-          <Txt kind="heading" role="heading" aria-level={2} className="flex-1">
+          <Txt kind="heading" role="heading" aria-level={2} className="min-w-0 flex-1">
             {question}
           </Txt>
           {onRemove && (

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { notify } from '@/hooks/notify';
 import { useDiscardGuard } from '@/hooks/use-form';
+import { useLeaveWhenDone } from '@/hooks/use-leave-when-done';
 import { useOnline } from '@/hooks/use-online';
 import { useWords } from '@/hooks/use-words';
 import { commonWords } from '@/locales/common';
@@ -31,11 +32,12 @@ export function FormScreen<Typed extends FieldValues, Clean>({
   const t = useWords(commonWords);
   const online = useOnline();
   const leave = useDiscardGuard(useFormState({ control }).isDirty);
+  const goBack = useLeaveWhenDone('/operator');
 
   const submit = handleSubmit(async (clean) => {
     if (!(await onSave(clean))) return;
     notify(t('saved'));
-    leave();
+    leave(goBack);
   });
 
   return (

@@ -77,7 +77,10 @@ export function RedeemDialog({ item, purse, onClose, onSeeStatus }: RedeemDialog
       ) : (
         <>
           {inDoubt ? (
-            <Txt>{t('redeem.inDoubt')}</Txt>
+            <>
+              <Sum label={t('redeem.cost')} points={item.costPoints} />
+              <Txt>{t('redeem.inDoubt')}</Txt>
+            </>
           ) : (
             <Bill balance={purse.balance} cost={item.costPoints} />
           )}

@@ -85,7 +85,7 @@ export function RedemptionRow({ redemption, children }: RedemptionRowProps): Rea
   return (
     <View testID="redemption" className="gap-1 px-4 py-3">
       <View className="flex-row items-center gap-3">
-        <Txt kind="prose" className="flex-1">
+        <Txt kind="prose" className="min-w-0 flex-1">
           {itemName}
         </Txt>
         <Tag label={t(status)} tone={STATUS_TONES[status]} />
