@@ -4,9 +4,12 @@ import type { ListedPerson } from '../../src/lib/api/moderation';
 import type { Db } from '../db/database';
 import { below, PAGE_LIMIT, toPage } from '../db/paging';
 
-/** SQL that is true when the user in `blocker` has blocked the one in `blocked`. */
+/**
+ * SQL that is true when the user in `blocker` has blocked the one in `blocked`. It looks up that one
+ * pair, where EXISTS would be planned as a join that reads every block of the user's.
+ */
 export const blockExists = (blocker: string, blocked: string): string =>
-  `EXISTS (SELECT FROM blocks WHERE user_id = ${blocker} AND blocked_id = ${blocked})`;
+  `((SELECT true FROM blocks WHERE user_id = ${blocker} AND blocked_id = ${blocked}) IS TRUE)`;
 
 export async function hasBlocked(db: Db, uid: string, otherUid: string): Promise<boolean> {
   return (await db.run(`SELECT WHERE ${blockExists('$1', '$2')}`, [uid, otherUid])) === 1;

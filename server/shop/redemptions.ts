@@ -65,7 +65,7 @@ export async function listOrders(
   return toPage(
     await db.rows<Order>(
       `SELECT ${REDEMPTION}, u.display_name AS "displayName",
-         EXISTS (SELECT FROM suspensions WHERE user_id = u.id) AS suspended
+         (SELECT count(*) > 0 FROM suspensions WHERE user_id = u.id) AS suspended
        FROM redemptions r JOIN users u ON u.id = r.user_id
        WHERE r.status = $1 AND ${rest} LIMIT ${PAGE_LIMIT}`,
       [status, bound]
