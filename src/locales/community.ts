@@ -48,7 +48,7 @@ export const communityWords = defineWords('community', {
     'terms.units': '부대 이름, 위치, 훈련 일정은 올리지 않아요.',
     'terms.respect': '욕설, 괴롭힘, 성적인 내용, 광고는 허용하지 않아요.',
     'terms.review': '신고된 글은 운영자가 검토해서 가리고, 쓴 사람의 이용을 정지할 수 있어요.',
-    'terms.read': '이용 약관 읽기',
+    'terms.read': '이용약관 읽기',
     'terms.accept': '약관에 동의해요',
     'menu.post': '{{name}} 님의 글 메뉴',
     'menu.comment': '{{name}} 님의 댓글 메뉴',

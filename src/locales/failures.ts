@@ -17,7 +17,7 @@ export const failureWords = defineWords('failures', {
     wrongCode: '코드가 틀렸거나 만료됐어요.',
     forbidden: '이 계정으로는 할 수 없어요.',
     suspended: '이용이 정지된 계정이에요. 운영자에게 문의해 주세요.',
-    termsRequired: '먼저 이용 약관에 동의해 주세요.',
+    termsRequired: '먼저 이용약관에 동의해 주세요.',
     notFound: '삭제됐거나 찾을 수 없어요.',
     unknownLinkCode: '연결 코드가 틀렸거나 만료됐어요.',
     noLinkRequest: '연결 요청이 취소됐거나 만료됐어요.',

@@ -10,7 +10,7 @@ export const onlineWords = defineWords('online', {
     signIn: '로그인',
     'signIn.title': '로그인이 필요해요',
     suspended:
-      '이용이 정지되어 글과 응원을 보낼 수 없어요. 이용 약관에 적힌 운영자에게 문의해 주세요.',
+      '이용이 정지되어 글과 응원을 보낼 수 없어요. 이용약관에 적힌 운영자에게 문의해 주세요.',
     imageFailed: '사진을 불러오지 못했어요',
     copy: '복사',
     copied: '복사했어요',

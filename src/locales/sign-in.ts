@@ -8,7 +8,7 @@ export const signInWords = defineWords('signIn', {
     email: '이메일',
     badEmail: '이메일 주소를 확인해 주세요. 예: name@example.com',
     request: '코드 받기',
-    terms: '이용 약관',
+    terms: '이용약관',
     privacy: '개인정보 처리방침',
     sent: '{{email}} 주소로 코드를 보냈어요. {{minutes}}분 안에 입력해 주세요.',
     code: '여섯 자리 코드',
