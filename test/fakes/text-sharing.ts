@@ -3,7 +3,6 @@ export function fakeTextSharing(clipboard = '') {
   return {
     shared,
     copy: async (text) => Boolean((clipboard = text)),
-    paste: async () => clipboard,
     share: async (text) => shared.push(text),
   };
 }

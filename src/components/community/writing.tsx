@@ -29,8 +29,12 @@ function Byline({ writing, menu }: { writing: Writing; menu?: ReactNode }): Reac
   return (
     <View className="z-10 flex-row items-center gap-2">
       <Monogram uid={writing.authorUid} name={name} />
-      <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
-        <Txt kind="label" tone={writing.authorUid ? 'text' : 'faint'} className="shrink">
+      <View className="flex-1 flex-row items-baseline gap-2">
+        <Txt
+          kind="label"
+          tone={writing.authorUid ? 'text' : 'faint'}
+          numberOfLines={1}
+          className="shrink">
           {name}
         </Txt>
         <Txt kind="caption">{ago(writing.createdAt)}</Txt>

@@ -43,8 +43,14 @@ export function PagedList<Item extends { id: string }>({
   const scroller = useRef<FlashListRef<Item>>(null);
   const revealed = reveal ? items.findIndex(({ id }) => id === reveal) : -1;
 
+  // `scrollToIndex` works in timed steps, and throws if the list is hidden between two of them.
   useEffect(() => {
-    if (revealed >= 0) void scroller.current?.scrollToIndex({ index: revealed, viewPosition: 0.5 });
+    if (revealed < 0) return;
+    const frame = requestAnimationFrame(() => {
+      const offset = scroller.current?.getLayout(revealed)?.y ?? 0;
+      scroller.current?.scrollToOffset({ offset, animated: true, skipFirstItemOffset: false });
+    });
+    return () => cancelAnimationFrame(frame);
   }, [revealed]);
 
   function pull(): void {

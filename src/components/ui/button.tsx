@@ -74,7 +74,7 @@ export function Button({
         <View
           className={`min-h-11 flex-row items-center justify-center gap-2 px-4 py-2 ${working ? 'opacity-0' : ''}`}>
           {icon && <Icon name={icon} size={18} tone={tone} />}
-          <Txt kind="strong" tone={tone} className="shrink text-center">
+          <Txt kind="strong" tone={tone} className="min-w-0 shrink text-center">
             {label}
           </Txt>
         </View>

@@ -1,10 +1,9 @@
-import { getStringAsync, setStringAsync } from 'expo-clipboard';
+import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 
 import type { TextSharing } from './types';
 
 export const textSharing: TextSharing = {
   copy: (text) => setStringAsync(text),
-  paste: () => getStringAsync(),
   share: (message) => Share.share({ message }),
 };

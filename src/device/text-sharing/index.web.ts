@@ -9,7 +9,6 @@ export const textSharing: TextSharing = {
       () => true,
       () => false
     ) ?? false,
-  paste: async () => clipboard?.readText().catch(() => '') ?? '',
   // Closing the sheet without choosing rejects.
   share: 'share' in navigator ? (text) => navigator.share({ text }).catch(() => {}) : null,
 };

@@ -2,8 +2,6 @@
 export interface TextSharing {
   /** Answers whether the clipboard took the text. */
   copy(text: string): Promise<boolean>;
-  /** Empty when the clipboard holds no text or may not be read. */
-  paste(): Promise<string>;
   /** Opens the system's share sheet. Null in a browser that has none. */
   share: ((text: string) => Promise<unknown>) | null;
 }

@@ -4,8 +4,6 @@ import { fakeNetwork, refused, silent } from '../../../test/fakes/network';
 import { fakeSession } from '../../../test/fakes/session';
 import { type ApiRequest, callApi } from './call';
 
-vi.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
-
 function connect(routes: object) {
   const line = { network: fakeNetwork(routes), session: fakeSession('first') };
   const signedOut = vi.fn();
