@@ -3,9 +3,10 @@ import { useInboxInfiniteQuery } from '@/stores/api/cheers';
 
 import { useAccount } from './use-account';
 import { type Pages, usePages } from './use-remote';
+import { INBOX_COPY } from './use-unread-cheers';
 
 /** The cheers received, newest first. Nothing is fetched while signed out. */
 export function useInbox(): Pages<Inbox> {
   const skip = !useAccount();
-  return usePages(useInboxInfiniteQuery(undefined, { skip }), 'inbox');
+  return usePages(useInboxInfiniteQuery(undefined, { skip }), INBOX_COPY);
 }

@@ -1,7 +1,7 @@
 /** Joins a query to its saved copy, so that a screen has something to show offline. */
 import { useEffect, useMemo } from 'react';
 
-import { copyDropped, copyKept } from '@/stores/cache';
+import { copyDropped, copyKept, selectCopy } from '@/stores/cache';
 
 import type { CallError } from './use-online';
 import { useAppDispatch, useAppSelector } from './use-store';
@@ -34,7 +34,7 @@ const WITHDRAWN: unknown[] = ['notFound', 'forbidden'];
  */
 export function useRemote<Data>(query: Query<Data>, name?: string): Remote<Data> {
   const dispatch = useAppDispatch();
-  const copy = useAppSelector((state) => state.cache.find((each) => each.name === name));
+  const copy = useAppSelector((state) => selectCopy(state, name));
   const { currentData: fresh, fulfilledTimeStamp: at, error } = query;
   const withdrawn = WITHDRAWN.includes(error?.code);
 

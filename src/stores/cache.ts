@@ -17,10 +17,15 @@ const slice = createSlice({
     copyDropped: (copies, { payload }: PayloadAction<string>) =>
       copies.filter(({ name }) => name !== payload),
   },
+  selectors: {
+    selectCopy: (copies, name?: string): Copy | undefined =>
+      copies.find((each) => each.name === name),
+  },
   extraReducers: (builder) => builder.addCase(signedOut, () => []),
 });
 
 export const { copyKept, copyDropped } = slice.actions;
+export const { selectCopy } = slice.selectors;
 
 export const savedCache: SavedSlice<Copy[]> = {
   reducer: slice.reducer,

@@ -1,10 +1,17 @@
 /** Builds the Redux store over a set of device services. */
-import { combineReducers, configureStore, type ReducersMapObject } from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  configureStore,
+  createDynamicMiddleware,
+  type Middleware,
+  type Reducer,
+  type ReducersMapObject,
+  type Store,
+} from '@reduxjs/toolkit';
 import { type PersistedState, persistReducer, persistStore } from 'redux-persist';
 
 import type { Device } from '@/device';
 
-import { api, apiMiddleware } from './api/client';
 import type { SavedState } from './saved-slices';
 import { SLICE_TABLE } from './slice-table';
 import { createKeeper, type Keeper } from './storage/keeper';
@@ -14,11 +21,20 @@ const savedReducers = Object.fromEntries(
   Object.entries(SLICE_TABLE).map(([name, slice]) => [name, replaceable(name, slice)])
 ) as ReducersMapObject<SavedState>;
 
-const rootReducer = combineReducers({
-  ...savedReducers,
-  storage: storageStatus.reducer,
-  [api.reducerPath]: api.reducer,
-});
+const rootReducer = combineSlices({ ...savedReducers, storage: storageStatus.reducer });
+const lateMiddleware = createDynamicMiddleware();
+let running: Pick<Store, 'dispatch'> | undefined;
+
+/** Adds a part that the first screen does without, whether or not the store has been built yet. */
+export function joinStore(
+  part: { reducerPath: string; reducer: Reducer },
+  ...middleware: Middleware[]
+): void {
+  rootReducer.inject(part);
+  lateMiddleware.addMiddleware(...middleware);
+  // A reducer has no state until it has seen an action.
+  running?.dispatch({ type: 'store/joined' });
+}
 
 export function createAppStore(device: Device) {
   const keeper: Keeper = createKeeper(device, SLICE_TABLE, {
@@ -49,8 +65,9 @@ export function createAppStore(device: Device) {
         thunk: { extraArgument: device },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(...apiMiddleware),
+      }).concat(lateMiddleware.middleware),
   });
+  running = store;
   persistStore(store, null, keeper.start);
   return Object.assign(store, { keeper });
 }

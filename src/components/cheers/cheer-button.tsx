@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { useInbox } from '@/hooks/use-inbox';
+import { useUnreadCheers } from '@/hooks/use-unread-cheers';
 import { useWords } from '@/hooks/use-words';
 import { pushWords } from '@/locales/push';
 
 /** Home's main action, which also tells of cheers that wait unread. */
 export function CheerButton(): ReactNode {
   const t = useWords(pushWords);
-  const count = useInbox().data?.unread ?? 0;
+  const count = useUnreadCheers();
   return (
     <Button
       kind="main"

@@ -7,6 +7,7 @@ import type { AccountState } from '@/lib/online/account';
 import type { Failure } from '@/lib/online/failure';
 
 import { selectUid, signedOut } from '../account';
+import { joinStore } from '../store';
 import { type ApiRequest, callApi, type Line } from './call';
 
 const FRESH_SECONDS = 30;
@@ -51,4 +52,4 @@ const forgetOnAccountChange: Middleware<object, { account: AccountState }> =
     return result;
   };
 
-export const apiMiddleware = [api.middleware, forgetOnAccountChange] as const;
+joinStore(api, api.middleware, forgetOnAccountChange);
