@@ -75,7 +75,7 @@ test('an operator stocks the shop, mails one voucher and refunds another', async
   await press(page, new RegExp(name));
   await press(page, 'Add 10 more');
   const { id: itemId } = await stored();
-  for (const _ of [1, 2]) await buyer.post('/shop/redeem', { itemId });
+  await Promise.all([1, 2].map(() => buyer.post('/shop/redeem', { itemId })));
   await press(page, 'Save');
   await expect(page.getByRole('button', { name })).toContainText('11 in stock');
 

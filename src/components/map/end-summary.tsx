@@ -58,7 +58,7 @@ export function EndSummary({ end, label, pin, lack, onPlace }: EndSummaryProps):
     <View testID={`end-${end}`} className="flex-1 pb-3 pl-3">
       <View className="min-h-11 flex-row items-center gap-1.5">
         <PinPicture end={end} height={20} />
-        <Txt kind="prose" numberOfLines={2} className="flex-1">
+        <Txt kind="prose" numberOfLines={2} className="min-w-0 flex-1 py-1.5">
           {label}
         </Txt>
         {pin && (

@@ -23,7 +23,7 @@ export function MemberLine({ uid, displayName, suspended }: MemberLineProps): Re
   return (
     <View className="min-h-11 flex-row items-center gap-2">
       <Icon name="person-outline" size={16} tone="faint" />
-      <Txt kind="strong" className="min-w-0 flex-1">
+      <Txt kind="strong" className="min-w-0 flex-1 py-1.5">
         {displayName}
       </Txt>
       {suspended && <Tag tone="danger" label={t('suspended.tag')} />}
