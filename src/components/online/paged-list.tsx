@@ -43,7 +43,7 @@ export function PagedList<Item extends { id: string }>({
   const scroller = useRef<FlashListRef<Item>>(null);
   const revealed = reveal ? items.findIndex(({ id }) => id === reveal) : -1;
 
-  // `scrollToIndex` works in timed steps, and throws if the list is hidden between two of them.
+  // A new row has its place in the list only after the next frame.
   useEffect(() => {
     if (revealed < 0) return;
     const frame = requestAnimationFrame(() => {

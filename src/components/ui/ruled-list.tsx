@@ -1,7 +1,7 @@
 /** A ruled card of any length: only the rows in sight are drawn. */
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, type Ref, useLayoutEffect, useRef } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 interface RuledListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem' | 'data'> {
   data: readonly Item[];
@@ -17,6 +17,16 @@ interface RuledListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem' |
 
 const GUTTERS = { 1: [''], 2: ['mr-2', 'ml-2'] };
 
+/**
+ * A browser reports a row's size a moment late, to the handler that the row had then. FlashList
+ * throws if that handler's index has gone from the list meanwhile, so the present one is called.
+ */
+function Cell({ onLayout, ...view }: ViewProps): ReactNode {
+  const present = useRef(onLayout);
+  useLayoutEffect(() => void (present.current = onLayout), [onLayout]);
+  return <View {...view} onLayout={(event) => present.current?.(event)} />;
+}
+
 export function RuledList<Item>({
   renderRow,
   header,
@@ -27,6 +37,7 @@ export function RuledList<Item>({
 }: RuledListProps<Item>): ReactNode {
   return (
     <FlashList
+      CellRendererComponent={Cell}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       // On by default, which would leave a new first row above the top of the screen.
