@@ -90,3 +90,14 @@ test('an unknown call and a bad idempotency key are refused in the same shape', 
     'invalid'
   );
 });
+
+test.each(['UTC', 'Asia/Seoul'])('instants read alike from a database set to %s', async (zone) => {
+  const instants = ['05', '05.1', '05.12', '05.123', '59.999999'].map(
+    (end) => `2027-01-07T23:04:${end}Z`
+  );
+  const rows = await server.db.transaction(async (db) => {
+    await db.run(`SET LOCAL TIME ZONE '${zone}'`);
+    return db.rows('SELECT unnest($1::timestamptz[]) AS at', [instants]);
+  });
+  expect(rows).toEqual(instants.map((at) => ({ at: new Date(at).toISOString() })));
+});

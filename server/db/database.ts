@@ -1,8 +1,9 @@
 /** The connection pool, and the few ways in which query modules run SQL on it. */
-import { DatabaseError, Pool, type PoolClient, type QueryResult, TypeOverrides, types } from 'pg';
+import { DatabaseError, Pool, type PoolClient, type QueryResult } from 'pg';
 import type { Logger } from 'pino';
 
 import { ApiError } from '../http/errors';
+import { textualTimes } from './times';
 
 /** The pool or one transaction. `sql` is always fixed text, since each text is prepared once. */
 export interface Db {
@@ -35,15 +36,6 @@ const ATTEMPTS = 3;
 const LOST_RACE = ['40P01', '23503'];
 // A broken connection, exhausted resources, a shutdown or time-out, and a demoted primary.
 const OUTAGE = /^(08|53|57|25006)/;
-
-/** Rows come as the API sends them: instants in ISO 8601, and days as `YYYY-MM-DD`. */
-function textualTimes(): TypeOverrides {
-  const overrides = new TypeOverrides();
-  const parseInstant = types.getTypeParser(types.builtins.TIMESTAMPTZ);
-  overrides.setTypeParser(types.builtins.TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
-  overrides.setTypeParser(types.builtins.DATE, (text) => text);
-  return overrides;
-}
 
 function unavailable(cause: unknown): never {
   throw new ApiError('unavailable', { cause });
@@ -94,7 +86,7 @@ async function transact<Result>(db: Db, work: (db: Db) => Promise<Result>): Prom
 }
 
 export function openDatabase(connectionString: string, log: Logger): Database {
-  const pool = new Pool({ ...CONNECTION_OPTIONS, connectionString, types: textualTimes() });
+  const pool = new Pool({ ...CONNECTION_OPTIONS, connectionString, types: textualTimes });
   pool.on('error', (err) => log.warn({ err }, 'idle database connection lost'));
   // A borrowed connection reports its loss through its next query, but also emits it.
   pool.on('connect', (client) => client.on('error', () => {}));
