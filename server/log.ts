@@ -15,6 +15,10 @@ function describeError(error: unknown): object {
   };
 }
 
-export function createLog(destination?: DestinationStream): Logger {
+/** Many lines to a write, and none that a request waits for. pino writes what is left at exit. */
+const bufferedOutput = (): DestinationStream =>
+  pino.destination({ sync: false, minLength: 8192, periodicFlush: 100 });
+
+export function createLog(destination: DestinationStream = bufferedOutput()): Logger {
   return pino({ serializers: { err: describeError } }, destination);
 }
