@@ -56,6 +56,9 @@ function EmailStep({ email, onSent }: { email: string; onSent: (to: string) => v
         onSubmitEditing={() => void (isSubmitting || submit())}
       />
       <Button kind="main" label={t('request')} busy={isSubmitting} onPress={submit} />
+      <Txt kind="caption" className="-mb-4 text-center">
+        {t('conditions')}
+      </Txt>
       <View className="flex-row flex-wrap justify-center">
         <Button kind="quiet" label={t('terms')} onPress={() => router.push('/terms')} />
         <Button kind="quiet" label={t('privacy')} onPress={() => router.push('/privacy')} />
