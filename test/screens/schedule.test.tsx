@@ -17,7 +17,7 @@ import { USUAL_REMINDERS } from '@/lib/reminders/choices';
 import { fakeNotifications } from '../fakes/notifications';
 import { anEvent } from '../helpers/schedule';
 import { aSoldier, withSoldier } from '../helpers/soldiers';
-import { renderApp, settle } from './render-app';
+import { press, renderApp, settle, type } from './render-app';
 
 function SyncedReminders() {
   useReminderSync();
@@ -39,13 +39,7 @@ const HIDDEN = { includeHiddenElements: true };
 
 const open = (url, { soldier, events = [LEAVE], saved, ...rest } = {}) =>
   renderApp(ROUTES, { url, saved: { ...withSoldier(soldier), events, ...saved }, ...rest });
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const sees = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
-}
 
 async function go(path) {
   act(() => router.push(path));
@@ -148,7 +142,7 @@ test('the usual regular leave can be edited, and a grant near its expiry is poin
   type('Expires', '2025.05.31');
   await press('Save');
   expect(screen.getByTestId('leaveLeft')).toHaveTextContent('28');
-  sees(/3 unused days expire soon, starting on Sat, May 31/);
+  sees(/3 unused days expire soon, starting on 2025\.05\.31/);
 });
 
 test('nothing of a followed soldier can be added, edited or deleted', async () => {

@@ -12,8 +12,8 @@ import { Empty, Notice } from '@/components/ui/states';
 import { useBalance, useLeave } from '@/hooks/use-leave';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useToday } from '@/hooks/use-today';
-import { useLanguage, useWords } from '@/hooks/use-words';
-import { formatDay } from '@/lib/dates/format';
+import { useWords } from '@/hooks/use-words';
+import { formatDotted } from '@/lib/dates/format';
 import { daysDrawn, expiringSoon } from '@/lib/leave/balance';
 import { type Grant, LEAVE_KINDS } from '@/lib/leave/grant';
 import { usualGrantId, usualRegularDays } from '@/lib/leave/usual';
@@ -35,7 +35,6 @@ type ListName = keyof typeof LISTS;
 export function LeaveScreen(): ReactNode {
   const t = useWords(leaveWords);
   const common = useWords(commonWords);
-  const language = useLanguage();
   const today = useToday();
   const serving = useSoldier();
   const { soldier, plan } = serving;
@@ -67,7 +66,7 @@ export function LeaveScreen(): ReactNode {
           icon="hourglass-outline"
           text={t('expiring', {
             count: expiring.days,
-            day: formatDay(expiring.first, language, today),
+            day: formatDotted(expiring.first),
           })}
         />
       )}

@@ -10,7 +10,7 @@ import type { CalendarItem } from '@/hooks/use-month';
 import type { Day } from '@/lib/dates/day';
 import { isTentative } from '@/lib/schedule/event';
 import { fittingLabel } from '@/lib/schedule/labels';
-import type { Band, DayLayout } from '@/lib/schedule/month-layout';
+import { type Band, type DayLayout, LANES } from '@/lib/schedule/month-layout';
 
 /** For a band too short for any of its labels. */
 const ICONS: Record<CalendarItem['type'], IconName> = {
@@ -31,7 +31,7 @@ const ICONS: Record<CalendarItem['type'], IconName> = {
   discharge: 'ribbon',
 };
 
-/** From this width of a day, the bands are set larger. */
+/** From this width of a day, the bands are set larger and every lane keeps its room. */
 const ROOMY = 64;
 /** A band's margins and borders. */
 const EDGES = 4;
@@ -46,9 +46,11 @@ interface DayBandsProps {
 
 export function DayBands({ layout, labelsOf, dayWidth, today }: DayBandsProps): ReactNode {
   const { palette, textScale } = useLook();
+  const roomy = dayWidth >= ROOMY;
   // Lanes must line up from day to day, so the system's text size leaves them alone.
-  const fontSize = Math.floor((dayWidth < ROOMY ? 10 : 12) * textScale);
+  const fontSize = Math.floor((roomy ? 12 : 10) * textScale);
   const height = fontSize + 7;
+  const minHeight = roomy ? LANES * (height + 2) : height;
   const text = { fontSize, lineHeight: height - 2 };
 
   function band({ item, days }: Band<CalendarItem>): ReactNode {
@@ -79,7 +81,7 @@ export function DayBands({ layout, labelsOf, dayWidth, today }: DayBandsProps): 
   }
 
   return (
-    <View aria-hidden className="gap-0.5" style={{ pointerEvents: 'none', minHeight: height }}>
+    <View aria-hidden className="gap-0.5" style={{ pointerEvents: 'none', minHeight }}>
       {layout.bands.map((each, lane) => (
         <View key={lane} style={{ height }}>
           {each && band(each)}

@@ -1,7 +1,7 @@
 /** An event as it is typed into its form, and the way from there to the stored one. */
 import { z } from 'zod';
 
-import { type Day, plusDays } from '../dates/day';
+import { plusDays } from '../dates/day';
 import { optionalTypedDay, typedDay } from '../dates/fields';
 import { formatDotted } from '../dates/format';
 import { optionalText } from '../text/fields';

@@ -1,0 +1,91 @@
+import { aGrant, anEvent } from '../helpers/schedule';
+import { withSoldier } from '../helpers/soldiers';
+import { expect, field, openApp, press, test } from './app';
+
+const LEAVE = anEvent('leave', '2025-05-22/2025-05-26', { title: 'Spring leave' });
+const saved = { ...withSoldier({ anniversary: '2025-03-01' }), events: [LEAVE] };
+
+const entries = (page, hasText) => page.getByTestId('entry').filter({ visible: true, hasText });
+
+test('check 5: a leave that ends before it starts is blocked with a message', async ({ page }) => {
+  await openApp(page, '/timeline');
+  await press(page, 'Add an event');
+  await field(page, 'Start date').fill('2025-05-22');
+  await field(page, 'End date').fill('2025-05-21');
+  await field(page, 'Title').fill('Spring leave');
+  await press(page, 'Save');
+  await expect(page.getByRole('alert')).toHaveText('The end date is before the start date.');
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Spring leave');
+
+  await field(page, 'End date').fill('2025-05-26');
+  await press(page, 'Save');
+  await expect(entries(page, 'Spring leave')).toHaveText(/D-16.*May 22 – Mon, May 26 · 5 days/);
+  await page.goto('/');
+  await expect(page.getByTestId('next-meetings')).toHaveText(/D-16Spring leave/);
+});
+
+test('the timeline folds the past, filters, and undoes a delete by swipe or key', async ({
+  page,
+}) => {
+  await openApp(page, '/timeline', { saved });
+  await expect(entries(page).first()).toContainText('Spring leave');
+  await press(page, '5 past dates');
+  await expect(entries(page, 'Enlistment')).toContainText('D+428');
+  await press(page, 'Occasions', 'radio');
+  await expect(entries(page, '100 days together')).toContainText('D-33');
+  await press(page, 'Meet-ups', 'radio');
+  await expect(entries(page)).toHaveText([/Spring leave/]);
+
+  await entries(page).hover({ position: { x: 300, y: 20 } });
+  const { y } = await entries(page).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(100, y + 20, { steps: 6 });
+  await page.mouse.up();
+  await expect(page.getByText('Nothing is coming up')).toBeVisible();
+  await press(page, 'Undo');
+  await entries(page).press('Delete');
+  await expect(entries(page)).toHaveCount(0);
+});
+
+test('a leave draws on two kinds, and overdrawing warns and still saves', async ({ page }) => {
+  await openApp(page, '/leave', { saved: { ...saved, leave: [aGrant('reward', 1)] } });
+  await press(page, 'Leave dates', 'tab');
+  await entries(page).click();
+  await press(page, 'Reward: one day more');
+  await press(page, 'Reward: one day more');
+  await expect(page.getByRole('alert')).toContainText('overdrawn by 1 day. You can still save.');
+  await press(page, 'Save');
+
+  await expect(entries(page)).toContainText('Regular 3 + Reward 2');
+  await expect(page.getByRole('row', { name: /^Reward/ }).getByRole('cell')).toHaveText([
+    '1',
+    '0',
+    '2',
+    '-1',
+  ]);
+  await expect(page.getByTestId('leaveLeft')).toHaveText('20');
+  await expect(page.getByTestId('onBase')).toHaveText('115');
+});
+
+test('desktop: the calendar stands beside its day, with ranges and holidays', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  const events = [anEvent('leave', '2027-12-23/2027-12-27', { title: 'Winter leave' })];
+  const now = '2027-12-01T12:00:00+09:00';
+  await openApp(page, '/notes', {
+    now,
+    saved: { ...withSoldier({ enlistmentDate: '2027-01-04' }), events },
+  });
+  const christmas = page.getByRole('radio', { name: /Dec 25, 2027, Winter leave, Christmas/ });
+  await christmas.click();
+  await expect(entries(page)).toHaveText([/D-22Winter leave/]);
+
+  const band = page.getByTestId('band').filter({ hasText: 'Winter leave' }).first();
+  const day = await christmas.boundingBox();
+  expect((await band.boundingBox()).width).toBeCloseTo(3 * day.width, 0);
+  expect((await entries(page).boundingBox()).x).toBeGreaterThan(day.x + day.width);
+
+  await press(page, 'Today');
+  await page.clock.setSystemTime('2049-12-01T12:00:00+09:00');
+  await page.clock.fastForward('01:00');
+  await expect(page.getByText('no list of public holidays for 2049')).toBeVisible();
+});
