@@ -41,7 +41,7 @@ test('the mail is in the language asked for', async () => {
   await request(email, 'en');
   expect(server.mail.lastTo(email).text).toContain('within 10 minutes');
   await request(email, 'ko');
-  expect(server.mail.lastTo(email).subject).toBe('[마중] 로그인 인증번호');
+  expect(server.mail.lastTo(email).subject).toBe('[마중] 로그인 코드');
 });
 
 test('case, spaces and full-width characters do not matter', async () => {

@@ -10,6 +10,6 @@ export const voucherMailWords = defineWords('voucherMail', {
   en: {
     subject: 'Your Majung voucher is here',
     opening: 'Here is the voucher for the item you redeemed.',
-    closing: 'The app cannot show the voucher again, so please keep this mail.',
+    closing: 'The app cannot show the voucher again, so please keep this email.',
   },
 });

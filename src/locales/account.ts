@@ -3,7 +3,8 @@ import { defineWords } from '@/lib/words/define';
 export const accountWords = defineWords('account', {
   ko: {
     title: '계정',
-    signIn: '응원, 이야기 쓰기, 가족 링크에 계정을 써요. 계산기와 노트는 계정 없이도 그대로예요.',
+    signIn:
+      '응원, 글쓰기, 가족 링크에는 계정이 필요해요. 계산기와 노트는 계정 없이도 쓸 수 있어요.',
     howToDelete:
       '계정을 삭제하려면 먼저 그 계정으로 로그인해 주세요. 이 화면에서 바로 삭제할 수 있어요.',
     me: '내 정보',
@@ -25,7 +26,7 @@ export const accountWords = defineWords('account', {
     delete: '계정 삭제',
     'delete.title': '계정을 삭제할까요?',
     'delete.message':
-      '이메일, 포인트와 아직 받지 않은 교환, 응원, 연결, 가족 링크, 올린 점수와 사진이 지워지고 되돌릴 수 없어요. 글과 댓글은 이름 없이 남아요.',
+      '이메일, 포인트와 아직 받지 않은 교환권, 응원, 연결, 가족 링크, 올린 점수와 사진이 지워지고 되돌릴 수 없어요. 글과 댓글은 이름 없이 남아요.',
     'delete.posts': '내 글과 댓글도 삭제',
     'delete.wipe': '이 기기의 기록도 모두 지우기',
     'delete.wipe.detail': '복무 정보, 일정, 노트, 녹음, 사진',

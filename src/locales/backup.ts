@@ -68,8 +68,7 @@ export const backupWords = defineWords('backup', {
     'made.save': 'Save the file',
     'made.share': 'Send to another app',
     'made.again': 'Make another',
-    'made.failed':
-      'The file could not be handed over. Check for free space, or pick another place.',
+    'made.failed': 'The file could not be exported. Check for free space, or pick another place.',
     contents: 'What goes in',
     count: '{{count, number}}',
     recordings: 'Recordings',

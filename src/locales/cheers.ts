@@ -3,8 +3,8 @@ import { defineWords } from '@/lib/words/define';
 export const cheerWords = defineWords('cheers', {
   ko: {
     title: '응원',
-    signIn: '로그인하고 짝꿍과 연결하면 우표 한 장에 한마디를 담아 보낼 수 있어요.',
-    signIn_parent: '로그인하고 자녀와 연결하면 그림과 한마디를 보낼 수 있어요.',
+    signIn: '로그인하고 짝꿍과 연결하면 스티커 한 장에 한마디를 담아 보낼 수 있어요.',
+    signIn_parent: '로그인하고 자녀와 연결하면 스티커와 한마디를 보낼 수 있어요.',
     to: '{{name}} 님에게',
     sticker: '스티커',
     text: '한마디',
@@ -22,8 +22,8 @@ export const cheerWords = defineWords('cheers', {
   },
   en: {
     title: 'Cheers',
-    signIn: 'Sign in and link with your partner to send a stamp and a few words.',
-    signIn_parent: 'Sign in and link with your child to send a picture and a few words.',
+    signIn: 'Sign in and link with your partner to send a sticker and a few words.',
+    signIn_parent: 'Sign in and link with your child to send a sticker and a few words.',
     to: 'To {{name}}',
     sticker: 'Sticker',
     text: 'A few words',

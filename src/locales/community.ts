@@ -75,7 +75,7 @@ export const communityWords = defineWords('community', {
     eyebrow: 'Others who are waiting',
     write: 'Write',
     'empty.title': 'No posts yet',
-    'empty.message': 'Be the first to tell about your day.',
+    'empty.message': 'Be the first to share your day.',
     formerMember: 'Former member',
     photoBy: 'Photo posted by {{name}}',
     comments_one: '{{count}} comment',

@@ -42,7 +42,7 @@ export const cycleWords = defineWords('cycle', {
     end: '끝난 날',
     remove: '이 기록 삭제',
     notYet: '아직 오지 않은 날이에요.',
-    endBeforeStart: '끝난 날이 시작한 날보다 앞이에요.',
+    endBeforeStart: '끝난 날이 시작한 날보다 빨라요.',
     tooManyDays: '한 번에 {{limit}}일까지 기록할 수 있어요.',
     clash: '{{limit}}에 시작한 기록과 겹치거나 너무 가까워요. 그 기록을 고쳐 주세요.',
     lock: '노트 잠금',

@@ -22,7 +22,7 @@ export const eventWords = defineWords('event', {
     planned: '계획 중',
     confirmed: '확정',
     savedInPast: '지난 일정에 저장했어요',
-    gone: '이미 삭제했거나 다른 군인의 일정이에요.',
+    gone: '이미 삭제했거나 다른 사람의 일정이에요.',
     endBeforeStart: '종료일이 시작일보다 빨라요.',
     tooManyDays: '일정 하나는 {{limit}}일까지예요. 연도를 확인해 주세요.',
     overShared: '아래에서 고른 {{limit}}일보다 휴가가 짧아요. 날짜나 일수를 고쳐 주세요.',
@@ -51,6 +51,7 @@ export const eventWords = defineWords('event', {
     gone: 'This event has been deleted, or belongs to another soldier.',
     endBeforeStart: 'The end date is before the start date.',
     tooManyDays: 'An event lasts at most {{limit}} days. Check the year.',
-    overShared: 'The leave is shorter than the {{limit}} days chosen below. Change either.',
+    overShared:
+      'The leave is shorter than the {{limit}} days chosen below. Change the dates or the days.',
   },
 });

@@ -4,7 +4,7 @@ export const explainWords = defineWords('explain', {
   ko: {
     title: '왜 이 날짜인가요?',
     working: '계산 과정',
-    dayOne: '이날을 1일째로 세요.',
+    dayOne: '이날이 1일째예요.',
     term: '복무 기간 {{months}}',
     termEve: '{{months}} 뒤 같은 날짜의 전날에 끝나요. 주말이어도 그대로예요.',
     termMonthEnd: '끝나는 달에 같은 날짜가 없어서 그달 말일에 끝나요.',
@@ -16,7 +16,7 @@ export const explainWords = defineWords('explain', {
     'noCut.current': '기간을 차츰 줄이던 때가 아니라서 정해진 기간을 그대로 채워요.',
     'noCut.legacy': '2018년 단축을 빼고 계산했어요.',
     extension: '하사로 {{months}} 연장',
-    'extension.detail': '병 복무가 끝난 다음 날부터 세요.',
+    'extension.detail': '병 복무가 끝난 다음 날부터 계산해요.',
     override: '직접 조정한 날짜',
     later: '계산한 날짜보다 {{count}}일 늦어요.',
     sooner: '계산한 날짜보다 {{count}}일 빨라요.',
@@ -34,7 +34,7 @@ export const explainWords = defineWords('explain', {
       '추정한 날짜예요. 이 복무 형태는 그 전에 선발이 끝나서, 같은 기간을 복무하던 군의 기준을 따랐어요.',
     ownTerm: '직접 입력한 기간으로 계산했어요.',
     caveat:
-      '군기교육처럼 복무에 들어가지 않는 날이 있거나 복무를 연장하면 달라져요. 소속 기관이 알려 준 날짜가 가장 정확해요.',
+      '군기교육처럼 복무 기간에 들어가지 않는 날이 있거나 복무를 연장하면 달라져요. 소속 기관이 알려 준 날짜가 가장 정확해요.',
     adjust: '날짜 직접 조정하기',
     source: '출처 열기',
     cut1993: '1993년 복무 기간 단축 보도',

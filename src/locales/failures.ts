@@ -22,7 +22,7 @@ export const failureWords = defineWords('failures', {
     unknownLinkCode: '연결 코드가 틀렸거나 만료됐어요.',
     noLinkRequest: '연결 요청이 취소됐거나 만료됐어요.',
     alreadyLinked: '두 사람 중 한 명이 이미 다른 사람과 연결되어 있어요.',
-    notLinked: '먼저 짝꿍과 연결해 주세요.',
+    notLinked: '먼저 상대와 연결해 주세요.',
     notEnoughPoints: '포인트가 부족해요.',
     soldOut: '품절됐어요.',
     priceChanged: '필요한 포인트가 바뀌었어요. 다시 확인해 주세요.',
@@ -74,7 +74,7 @@ export const failureWords = defineWords('failures', {
     waitHours: 'Too many tries. Try again in {{count}} hours.',
     serverFault: 'The server has a problem. Try again shortly.',
     unavailable: 'The server is busy for a moment. Try again shortly.',
-    mailUnavailable: 'The mail could not be sent. Try again shortly.',
+    mailUnavailable: 'The email could not be sent. Try again shortly.',
     weatherUnavailable: 'Weather is unavailable right now.',
   },
 });

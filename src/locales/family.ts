@@ -14,7 +14,7 @@ export const familyWords = defineWords('family', {
     follow: '받은 링크가 있어요',
 
     name: '링크에 보일 이름',
-    'name.hint': '둘만 아는 애칭이라면 바꿔 적어 주세요.',
+    'name.hint': '애칭 대신 가족이 알아볼 이름으로 바꿔도 돼요.',
     events: '함께 볼 일정',
     pickAll: '모두 고르기',
     pickNone: '모두 빼기',
@@ -41,10 +41,10 @@ export const familyWords = defineWords('family', {
     behind: '아직 보내지 못한 내용이 있어요. 연결되는 대로 보내요.',
     ending: '삭제한 사람의 링크예요. 연결되는 대로 닫아요.',
     elsewhere: '다른 기기에서 고치는 링크예요. 이 기기에서 바꾼 내용은 반영되지 않아요.',
-    takeOver: '이 기기에서 이어 쓰기',
+    takeOver: '이 기기에서 관리하기',
     'takeOver.text':
       '주소는 그대로 두고 내용을 이 기기의 기록으로 바꿔요. 다른 기기는 더 이상 링크를 고치지 않아요.',
-    'takeOver.confirm': '이 내용으로 이어 쓰기',
+    'takeOver.confirm': '이 내용으로 바꾸기',
     revoke: '링크 닫기',
     'revoke.title': '가족 링크를 닫을까요?',
     'revoke.message':
@@ -67,14 +67,14 @@ export const familyWords = defineWords('family', {
     'way.page': 'A page in large type, with no install or account',
     'way.calendar': 'Dates that appear in their own calendar',
     'way.app': 'Widgets and reminders in Majung',
-    signIn: 'You need one to make a link and to end it. Those you send it to do not.',
+    signIn: 'You need an account to make a link and to end it. Those you send it to do not.',
     signInAgain: 'Your edits do not reach your family link until you sign in again.',
     followed:
       'You follow {{name}} through someone else’s link. You can make one only for a soldier you entered yourself.',
     follow: 'I was sent a link',
 
     name: 'Name on the link',
-    'name.hint': 'Change it if his nickname is just between you two.',
+    'name.hint': 'Use a name that the whole family knows.',
     events: 'Events to share',
     pickAll: 'Pick all',
     pickNone: 'Pick none',

@@ -29,7 +29,7 @@ export const gameWords = defineWords('games', {
     'board.players': '{{count, number}}명 참가',
     'board.you': '나',
     'board.unnamed': '이름을 가린 참가자',
-    'board.note': '기록은 올릴 때만 별명과 함께 공개돼요. 포인트는 쌓이지 않아요.',
+    'board.note': '기록은 올릴 때만 이름과 함께 공개돼요. 포인트는 쌓이지 않아요.',
     post: '순위표에 올리기',
     'post.score': '{{score, number}}점을 순위표에 올리기',
     'post.done': '기록을 올렸어요. 지금 {{place, number}}위예요.',

@@ -38,7 +38,7 @@ export const restoreWords = defineWords('restore', {
     'problem.packed': '압축된 파일이에요. 압축을 풀고 안에 든 .majung 파일을 골라 주세요.',
     'problem.cutShort': '파일이 중간에 끊겼어요. 끝까지 내려받거나 다시 옮겨 주세요.',
     'problem.damaged': '파일이 손상됐어요. 다른 프로그램으로 열지 말고 원본을 다시 옮겨 주세요.',
-    'problem.newer': '더 새로운 버전의 마중에서 만든 파일이에요. 앱을 업데이트해 주세요.',
+    'problem.newer': '더 최신 버전의 마중에서 만든 파일이에요. 앱을 업데이트해 주세요.',
     'problem.tooLarge': '파일이 너무 커요. 백업 파일은 {{limit}}를 넘지 않아요.',
     'problem.wrongPassphrase': '암호가 맞지 않아요. 대소문자와 한/영 입력을 확인해 주세요.',
     'problem.unreadable':

@@ -27,7 +27,7 @@ export const signInWords = defineWords('signIn', {
   en: {
     title: 'Sign in',
     intro:
-      'There is no password. We mail you a six-digit code, and make your account if it is your first time.',
+      'There is no password. We email you a six-digit code, and make your account if it is your first time.',
     email: 'Email',
     badEmail: 'Check the address. It should look like name@example.com.',
     request: 'Send me a code',
@@ -36,9 +36,9 @@ export const signInWords = defineWords('signIn', {
     privacy: 'Privacy policy',
     sent: 'We sent a code to {{email}}. Enter it within {{minutes}} minutes.',
     code: 'Six-digit code',
-    'code.hint': 'No mail? Look in your spam folder too.',
-    badSignInCode: 'Enter the six digits from the mail.',
-    wrongCode: 'That code is wrong or has expired. Check the newest mail.',
+    'code.hint': 'No email? Look in your spam folder too.',
+    badSignInCode: 'Enter the six digits from the email.',
+    wrongCode: 'That code is wrong or has expired. Check the newest email.',
     verify: 'Sign in',
     resend: 'Send a new code',
     resent: 'A new code is on its way',

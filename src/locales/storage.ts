@@ -9,7 +9,7 @@ export const storageWords = defineWords('storage', {
     'read.slow': '읽는 데 오래 걸리고 있어요. 다 읽으면 바로 열려요.',
     'read.failed': '기기 저장소가 응답하지 않았어요.',
     'read.damaged': '저장된 내용이 중간에 끊겼거나 손상됐어요.',
-    'read.newer': '더 새로운 버전의 마중에서 저장했어요. 앱을 업데이트하면 열려요.',
+    'read.newer': '더 최신 버전의 마중에서 저장했어요. 앱을 업데이트하면 열려요.',
     'read.noKey':
       '암호화된 기록인데 이 기기에 맞는 열쇠가 없어요. 열쇠는 처음 기록한 기기에만 있어요. 그 기기에서 암호를 건 백업 파일을 만들어 복원해 주세요.',
     stillUnreadable: '아직 읽을 수 없어요.',
@@ -46,7 +46,7 @@ export const storageWords = defineWords('storage', {
     intro:
       'Nothing has been erased or overwritten. Try again, or set the unreadable part aside and go on with the rest.',
     restore: 'Restore from a backup file',
-    'read.slow': 'Reading is taking a long time. It opens as soon as it ends.',
+    'read.slow': 'Reading is taking a long time. The app opens as soon as it finishes.',
     'read.failed': 'The device’s storage did not answer.',
     'read.damaged': 'What was saved is cut short or damaged.',
     'read.newer': 'A newer version of Majung saved this. Update the app to open it.',

@@ -67,7 +67,7 @@ export const widgetWords = defineWords('widgets', {
     'photo.remove': 'Remove photo',
     'photo.crop': 'The part to show',
     pin: 'Add to home screen',
-    'pin.refused': 'This home screen takes no widgets from inside an app. Please follow the steps.',
+    'pin.refused': 'This home screen does not let apps add widgets. Please follow the steps.',
     how: 'How to add it to your home screen',
     ios: 'iPhone',
     android: 'Android',

@@ -40,7 +40,7 @@ test('the language changes at once in Settings, and is stored', async () => {
   const { device } = await renderApp(APP, { url: '/more' });
   await press(/^Settings/);
   await press('한국어', 'radio');
-  expect(screen.getByText('화면 밝기')).toBeOnTheScreen();
+  expect(screen.getByText('화면 모드')).toBeOnTheScreen();
   expect(device.storage.entries.get('majung:settings')).toContain('"language":"ko"');
 });
 

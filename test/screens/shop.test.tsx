@@ -203,7 +203,7 @@ describe('the operator’s screens', () => {
     await press('Send voucher');
     type('Voucher', 'GIFT-1');
     for (const name of ['Mail it', 'Close', 'Send voucher']) await press(name);
-    expect(screen.getByText(/The mail could not be sent/)).toBeOnTheScreen();
+    expect(screen.getByText(/The email could not be sent/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('GIFT-1')).toBeOnTheScreen();
   });
 
