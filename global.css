@@ -16,3 +16,9 @@ body :focus-visible {
   outline: 2px solid rgb(var(--text));
   outline-offset: 1px;
 }
+
+/* A covered screen keeps its size. FlashList would measure its rows as 0 high, and draw them all. */
+body [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
