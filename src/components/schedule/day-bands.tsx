@@ -1,9 +1,9 @@
 /** What is drawn under a day's number. A band is drawn whole by its first day, over those after it. */
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
-import { Txt } from '@/components/ui/txt';
+import { useTextStyle } from '@/components/ui/txt';
 import { ENTRY_TONES } from '@/constants/schedule-colours';
 import { useLook } from '@/hooks/use-look';
 import type { CalendarItem } from '@/hooks/use-month';
@@ -35,6 +35,7 @@ const ICONS: Record<CalendarItem['type'], IconName> = {
 const ROOMY = 64;
 /** A band's margins and borders. */
 const EDGES = 4;
+const GAP = 2;
 
 interface DayBandsProps {
   layout: DayLayout<CalendarItem>;
@@ -46,51 +47,55 @@ interface DayBandsProps {
 
 export function DayBands({ layout, labelsOf, dayWidth, today }: DayBandsProps): ReactNode {
   const { palette, textScale } = useLook();
+  const face = useTextStyle('tiny', 'faint');
   const roomy = dayWidth >= ROOMY;
   // Lanes must line up from day to day, so the system's text size leaves them alone.
   const fontSize = Math.floor((roomy ? 12 : 10) * textScale);
   const height = fontSize + 7;
-  const minHeight = roomy ? LANES * (height + 2) : height;
-  const text = { fontSize, lineHeight: height - 2 };
+  const pitch = height + GAP;
+  const lanes = Math.max(layout.bands.length + Number(layout.hidden > 0), roomy ? LANES : 1);
+  const text = { ...face, fontSize, lineHeight: height - 2, textAlign: 'center' } as const;
 
-  function band({ item, days }: Band<CalendarItem>): ReactNode {
+  // A full month has about a hundred bands, so each is one plain element.
+  function band({ item, days }: Band<CalendarItem>, lane: number): ReactNode {
     const holiday = item.type === 'holiday';
     const tone = holiday ? 'danger' : ENTRY_TONES[item.type];
     const hollow = holiday || (item.type === 'leave' && isTentative(item, today));
     const ink = hollow ? tone : 'card';
     const label = fittingLabel(labelsOf(item), (days * dayWidth - EDGES) / fontSize);
-    return (
-      <View testID="band" className="px-px" style={{ width: `${days * 100}%` }}>
-        <View
-          className="items-center justify-center border"
-          style={{
-            height,
-            borderColor: holiday ? 'transparent' : palette[tone],
-            backgroundColor: hollow ? undefined : palette[tone],
-          }}>
-          {label ? (
-            <Txt kind="tiny" tone={ink} numberOfLines={1} allowFontScaling={false} style={text}>
-              {label}
-            </Txt>
-          ) : (
-            dayWidth > 0 && <Icon name={ICONS[item.type]} size={fontSize} tone={ink} />
-          )}
-        </View>
+    const box = {
+      position: 'absolute',
+      top: lane * pitch,
+      left: GAP / 2,
+      width: days * dayWidth - GAP,
+      height,
+      borderWidth: 1,
+      borderColor: holiday ? 'transparent' : palette[tone],
+      backgroundColor: hollow ? undefined : palette[tone],
+      overflow: 'hidden',
+    } as const;
+    return label ? (
+      <Text
+        key={lane}
+        testID="band"
+        allowFontScaling={false}
+        style={{ ...text, ...box, color: palette[ink] }}>
+        {label}
+      </Text>
+    ) : (
+      <View key={lane} testID="band" className="items-center justify-center" style={box}>
+        <Icon name={ICONS[item.type]} size={fontSize} tone={ink} />
       </View>
     );
   }
 
   return (
-    <View aria-hidden className="gap-0.5" style={{ pointerEvents: 'none', minHeight }}>
-      {layout.bands.map((each, lane) => (
-        <View key={lane} style={{ height }}>
-          {each && band(each)}
-        </View>
-      ))}
-      {layout.hidden > 0 && (
-        <Txt kind="tiny" tone="faint" allowFontScaling={false} className="text-center" style={text}>
+    <View aria-hidden style={{ pointerEvents: 'none', height: lanes * pitch - GAP }}>
+      {dayWidth > 0 && layout.bands.map((each, lane) => each && band(each, lane))}
+      {dayWidth > 0 && layout.hidden > 0 && (
+        <Text allowFontScaling={false} style={{ ...text, marginTop: LANES * pitch }}>
           +{layout.hidden}
-        </Txt>
+        </Text>
       )}
     </View>
   );
