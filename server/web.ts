@@ -86,7 +86,9 @@ export function webBuild(root: string): Web {
           'Cache-Control',
           lasting ? 'public, max-age=31536000, immutable' : 'no-cache'
         );
-        response.setHeader('Vary', lasting ? 'Accept-Encoding' : 'Accept, Accept-Encoding');
+        // A file that varied by Accept would never be found again in the service worker's cache.
+        const screen = response.req.headers.accept?.includes('text/html');
+        response.setHeader('Vary', screen ? 'Accept, Accept-Encoding' : 'Accept-Encoding');
       },
     },
   });
