@@ -93,6 +93,9 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  // A Jest mock's factory runs before the imports do.
-  { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // A Jest mock's factory runs before the imports do, and Metro finds a woff2 file by its `require`.
+  {
+    files: [...TESTS, 'src/constants/font-files.web.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 ]);

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { chromiumPath } from './test/e2e/chromium';
+import { launchOptions } from './test/e2e/chromium';
 import { API_URL } from './test/e2e/stack';
 
 // The tests build the release and serve it, unless E2E_BASE_URL names a running `npm run dev`.
@@ -23,10 +23,7 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'Asia/Seoul',
     serviceWorkers: 'block',
-    launchOptions: {
-      executablePath: chromiumPath(),
-      args: ['--use-fake-device-for-media-stream', '--disable-gpu'],
-    },
+    launchOptions,
   },
   webServer: running
     ? undefined

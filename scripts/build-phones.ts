@@ -13,6 +13,7 @@ expoExport([
   '--output-dir',
   PHONE_BUNDLES,
   ...bytecode,
+  ...process.argv.slice(2),
 ]);
 assertOnlyShippedCode(PHONE_BUNDLES);
 console.log(`Built ${PHONE_BUNDLES}/`);

@@ -1,4 +1,4 @@
-import { type RefObject, useCallback, useEffect, useEffectEvent } from 'react';
+import { type RefObject, useEffect, useEffectEvent } from 'react';
 import type { View } from 'react-native';
 
 import { useDevice } from './use-device';
@@ -14,10 +14,7 @@ export function useCapture(
   ready: boolean
 ): PictureExport {
   const { gallery } = useDevice();
-  const picture = usePictureExport(
-    name,
-    useCallback(() => gallery.snapshot(view.current!), [gallery, view])
-  );
+  const picture = usePictureExport(name, () => gallery.snapshot(view.current!));
   const save = useEffectEvent(picture.save);
 
   useEffect(() => {

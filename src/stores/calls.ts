@@ -1,5 +1,5 @@
 /** The call note: every soldier's calls. */
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 
 import { type Call, callsSchema } from '@/lib/calls/call';
 

@@ -8,7 +8,7 @@ const ON_A_MAC = [
 ];
 
 /** The browser at CHROMIUM_PATH, or else the first one installed. */
-export function chromiumPath() {
+function chromiumPath() {
   const onPath = (process.env.PATH ?? '')
     .split(path.delimiter)
     .flatMap((folder) => NAMES.map((name) => path.join(folder, name)));
@@ -16,3 +16,13 @@ export function chromiumPath() {
   if (!found) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH.');
   return found;
 }
+
+export const launchOptions = {
+  executablePath: chromiumPath(),
+  args: [
+    '--use-fake-device-for-media-stream',
+    '--disable-gpu',
+    // Every new window would load two pages for an address bar that nobody sees.
+    '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup',
+  ],
+};

@@ -53,7 +53,7 @@ test.describe('once it has been visited', () => {
     await context.setOffline(true);
     await page.goto(`${site.url}/pay`);
     await expect(page.getByRole('heading', { name: 'Pay and savings' })).toBeVisible();
-    await press(page, 'Home');
+    await page.goto(site.url);
     await expect(page.getByTestId('countdown')).toHaveText('D-120');
   });
 });

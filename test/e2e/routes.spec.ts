@@ -50,8 +50,8 @@ test.describe('on a small phone, in Korean, at night', () => {
   });
 
   for (const [route, saved, action] of [
-    ['/onboarding', {}, /시작/],
-    ['/recovery', { soldiers: 'damaged' }, /다시 시도/],
+    ['/onboarding', {}, '시작하기'],
+    ['/recovery', { soldiers: 'damaged' }, '다시 시도'],
   ]) {
     test(`axe finds nothing serious in ${route}`, async ({ page }) => {
       await openApp(page, route, { saved });
