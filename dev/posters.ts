@@ -2,6 +2,7 @@
 import sharp from 'sharp';
 
 import type { Picture } from '../server/images/queries';
+import { clamp } from '../src/lib/numbers';
 
 /** In hundredths of the picture's height, with x counted from its middle. Colours are hex. */
 export type Box = [
@@ -25,7 +26,7 @@ const UNIT = HEIGHT / 100;
 export async function paint({ ground, boxes }: Poster, ratio: number): Promise<Picture> {
   const width = HEIGHT * ratio;
   const pixels = Buffer.alloc(width * HEIGHT * 3, ground, 'hex');
-  const column = (x: number): number => Math.round(Math.min(Math.max(x + width / 2, 0), width));
+  const column = (x: number): number => Math.round(clamp(x + width / 2, 0, width));
 
   for (const [colour, ...measures] of boxes) {
     const [x = 0, y = 0, wide = 0, tall = 0, radius = 0] = measures.map((each = 0) => each * UNIT);

@@ -4,6 +4,7 @@ import { createHash } from 'node:crypto';
 import pLimit from 'p-limit';
 
 import { IMAGE_MAX_BYTES } from '../../src/lib/api/images';
+import { clamp } from '../../src/lib/numbers';
 import { ApiError } from '../http/errors';
 import { type BodyReader, bodyReader } from '../http/input';
 import { reencode } from './reencode';
@@ -19,7 +20,7 @@ let bytesHeld = 0;
 /** Leaves a `Picture` as the request's body. */
 export const readPicture: BodyReader = async (request, response) => {
   const declared = Number(request.headers['content-length'] ?? IMAGE_MAX_BYTES);
-  const bytes = Math.min(Math.max(declared, LEAST_BYTES_COUNTED), IMAGE_MAX_BYTES);
+  const bytes = clamp(declared, LEAST_BYTES_COUNTED, IMAGE_MAX_BYTES);
   if (bytesHeld + bytes > MOST_BYTES_HELD) throw new ApiError('unavailable', { retryAfter: 5 });
   bytesHeld += bytes;
   try {

@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { Playback, PlaybackStatus } from '@/device/audio/types';
+import { clamp } from '@/lib/numbers';
 
 import { useDevice } from './use-device';
 import { useMediaUri } from './use-media-uri';
@@ -38,7 +39,7 @@ export function usePlayback(name: string, atOnce: boolean): Player {
     problem: uri === null ? 'missing' : failure,
     toggle: () => (status.playing ? playback.current?.pause() : playback.current?.play()),
     seek(seconds) {
-      const position = Math.min(Math.max(seconds, 0), status.length || Infinity);
+      const position = clamp(seconds, 0, status.length || Infinity);
       playback.current?.seek(position);
       setStatus({ ...status, position });
     },

@@ -1,5 +1,6 @@
 /** The entries that iOS shows one after another, each from a Korean midnight. */
 import { type Day, koreanMidnight, plusDays } from '@/lib/dates/day';
+import { clamp } from '@/lib/numbers';
 import { widgetOf, type WidgetSource } from '@/lib/widgets/draw';
 import { widgetLink } from '@/lib/widgets/link';
 import { CANVASES, type Line, PHOTO_SHADE, type Scene } from '@/lib/widgets/scene';
@@ -87,7 +88,7 @@ function pack({ shapes, lines, width, height }: Scene): PackedScene {
  */
 export function widgetScale(screenWidth: number): number {
   const onIpad = screenWidth > 500;
-  return onIpad ? 0.9 : Math.min(Math.max(screenWidth / 393, 0.86), 1.08);
+  return onIpad ? 0.9 : clamp(screenWidth / 393, 0.86, 1.08);
 }
 
 /** Ends on an entry that asks for the app to be opened, so that a stale number is never shown. */

@@ -10,6 +10,7 @@ import { Txt } from '@/components/ui/txt';
 import { useAgo } from '@/hooks/use-ago';
 import { useWords } from '@/hooks/use-words';
 import type { Comment, Post, Writing } from '@/lib/api/posts';
+import { clamp } from '@/lib/numbers';
 import { communityWords } from '@/locales/community';
 
 import { Monogram } from './monogram';
@@ -83,7 +84,7 @@ export function PostRow({ post, open, onPress }: PostRowProps): ReactNode {
 export function WholePost({ post, onGone }: { post: Post; onGone: () => void }): ReactNode {
   const t = useWords(communityWords);
   const name = useAuthor(post);
-  const ratio = Math.min(Math.max(post.imageRatio ?? 1, FRAME.tallest), FRAME.widest);
+  const ratio = clamp(post.imageRatio ?? 1, FRAME.tallest, FRAME.widest);
   return (
     <Card>
       <Byline

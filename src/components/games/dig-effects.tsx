@@ -8,6 +8,7 @@ import { keyframes, type Motion } from '@/hooks/use-motion';
 import { useWords } from '@/hooks/use-words';
 import { type DigStep, POINTS_PER_METRE } from '@/lib/games/dig';
 import { GROUNDS, WIDTH } from '@/lib/games/ground';
+import { clamp } from '@/lib/numbers';
 import { digWords } from '@/locales/dig';
 
 /** How far each chip flies across and up, in cells. */
@@ -34,7 +35,7 @@ export function DigEffects({ motion, cell }: { motion: Motion<DigStep>; cell: nu
   const remark = useRemark(motion.event);
   const { cost } = GROUNDS[ground];
   // The remark is three cells wide, and stays within the field.
-  const left = Math.min(Math.max(game.column - 1, 0), WIDTH - 3) - game.column;
+  const left = clamp(game.column - 1, 0, WIDTH - 3) - game.column;
 
   return (
     <>

@@ -10,6 +10,7 @@ import { usePalette } from '@/hooks/use-look';
 import { useLanguage } from '@/hooks/use-words';
 import type { Day } from '@/lib/dates/day';
 import { formatMonth } from '@/lib/dates/format';
+import { sum } from '@/lib/numbers';
 import { formatWon } from '@/lib/pay/pay';
 
 const HEIGHT = 120;
@@ -31,7 +32,7 @@ export function MonthChart({ title, months, series }: MonthChartProps): ReactNod
   const language = useLanguage();
   const shown = series.filter(({ values }) => values.some(Boolean));
   const stacked = (month: number, layers: number): number =>
-    shown.slice(0, layers).reduce((sum, { values }) => sum + values[month]!, 0);
+    sum(shown.slice(0, layers).map(({ values }) => values[month]!));
   const highest = Math.max(...months.map((_, month) => stacked(month, shown.length)));
 
   return (

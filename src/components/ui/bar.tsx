@@ -4,6 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 
 import type { Tone } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-look';
+import { clamp } from '@/lib/numbers';
 
 interface BarProps {
   /** From 0 to 1. */
@@ -14,7 +15,7 @@ interface BarProps {
 
 export function Bar({ share, label, tone = 'accent' }: BarProps): ReactNode {
   const palette = usePalette();
-  const percent = Math.min(Math.max(share, 0), 1) * 100;
+  const percent = clamp(share, 0, 1) * 100;
   return (
     <View
       accessible

@@ -4,9 +4,7 @@ import { View, type ViewProps } from 'react-native';
 
 import type { Palette } from '@/constants/tokens';
 import { LookContext, useLook } from '@/hooks/use-look';
-
-const channels = (hex: string): string =>
-  [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(' ');
+import { channels } from '@/lib/colour';
 
 /** A view in which colour classes and tones take their values from `palette`. */
 export function PaletteScope({
@@ -20,7 +18,7 @@ export function PaletteScope({
     () =>
       vars(
         Object.fromEntries(
-          Object.entries(palette).map(([name, hex]) => [`--${name}`, channels(hex)])
+          Object.entries(palette).map(([name, hex]) => [`--${name}`, channels(hex).join(' ')])
         )
       ),
     [palette]

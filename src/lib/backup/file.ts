@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { localDay } from '../dates/day';
 import { type Bytes, type ByteSource, type Fill, MB } from '../files/bytes';
 import { mediaNameSchema } from '../files/media-name';
+import { sum } from '../numbers';
 import { blocksUnder, type Extent, sealedSize } from './blocks';
 import type { Cipher } from './cipher';
 import { HEADER_BYTES, headerBytes, MAX_BACKUP_BYTES, readHeader } from './header';
@@ -61,7 +62,7 @@ export async function sealBackup(
     indexSchema.parse({ madeAt: madeAt.toISOString(), slices: texts, media })
   );
   const parts = [index, ...texts, ...media];
-  const fileSize = parts.reduce((sum, { size }) => sum + sealedSize(size), HEADER_BYTES);
+  const fileSize = HEADER_BYTES + sum(parts.map(({ size }) => sealedSize(size)));
   if (fileSize > MAX_BACKUP_BYTES) refuse('tooLarge');
 
   const key = random(KEY_BYTES);

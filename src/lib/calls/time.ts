@@ -1,7 +1,6 @@
 /** Times of day and lengths of calls, as people type and read them. */
+import { pad } from '../numbers';
 import type { Language } from '../words/define';
-
-const pad = (value: number): string => String(value).padStart(2, '0');
 
 const PART_OF_DAY = /오전|새벽|아침|오후|낮|저녁|밤|[ap]\.?m\.?/;
 const CLOCK = /^(\d{1,2}?)(?:시(반)?|[:.시](\d\d)(?:분|:[0-5]\d)?|시(\d)분|(\d\d))?$/;

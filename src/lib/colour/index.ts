@@ -16,7 +16,8 @@ export function parseHex(typed: string): Hex | null {
   return `#${(digits.length === 3 ? digits.replace(/./g, '$&$&') : digits).toUpperCase()}`;
 }
 
-function channels(colour: string): number[] {
+/** Red, green and blue, each from 0 to 255. */
+export function channels(colour: string): number[] {
   return [1, 3, 5].map((at) => parseInt(colour.slice(at, at + 2), 16));
 }
 

@@ -1,5 +1,6 @@
 /** The period prediction: the last start plus the mean of the last three gaps. */
 import { type Day, daysBetween, plusDays } from '../dates/day';
+import { sum } from '../numbers';
 import { byStart, lastDay, type Span, spanDays, touches } from '../schedule/span';
 import type { CycleEntry } from './entry';
 import { countedGaps, doubtfulGap, type Gap, gapsOf, USUAL_CYCLE_DAYS } from './gaps';
@@ -27,7 +28,7 @@ export interface Forecast {
 
 function mean(values: number[], otherwise: number): number {
   if (!values.length) return otherwise;
-  return Math.round(values.reduce((sum, value) => sum + value) / values.length);
+  return Math.round(sum(values) / values.length);
 }
 
 /** The period without an end that `day` could be the last day of. */

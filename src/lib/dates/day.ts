@@ -1,17 +1,17 @@
 /** Calendar days as `YYYY-MM-DD` text: they sort as text and mean the same in every time zone. */
 import { addMonths } from 'date-fns/addMonths';
 
+import { pad } from '../numbers';
+
 export type Day = string;
 
 export const DAY_MS = 86_400_000;
 const KOREA_OFFSET_MS = 9 * 3_600_000;
 const CALENDAR_CYCLE = 400;
 
-const pad = (value: number, width: number): string => String(value).padStart(width, '0');
-
 /** `makeDay(2024, 3, 4)` is `2024-03-04`. It does not check that the day exists: see `isDay`. */
 export function makeDay(year: number, month: number, date: number): Day {
-  return `${pad(year, 4)}-${pad(month, 2)}-${pad(date, 2)}`;
+  return `${pad(year, 4)}-${pad(month)}-${pad(date)}`;
 }
 
 /** The month counts from 1. */

@@ -1,4 +1,6 @@
 /** Files read and written a piece at a time, so that none has to fit in memory. */
+import { sum } from '../numbers';
+
 export type Bytes = Uint8Array<ArrayBuffer>;
 
 export interface ByteSource {
@@ -22,7 +24,7 @@ export type Fill = (append: Append) => Promise<void>;
 export const MB = 1_000_000;
 
 export function totalSize(files: readonly { size: number }[]): number {
-  return files.reduce((sum, { size }) => sum + size, 0);
+  return sum(files.map(({ size }) => size));
 }
 
 /** `1 KB`, `12.3 MB`, `2 GB`: decimal units, as phones show them. */

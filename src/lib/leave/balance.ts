@@ -1,5 +1,6 @@
 /** Sets the leave that is taken against the leave that was granted. */
 import { type Day, plusDays } from '../dates/day';
+import { sum } from '../numbers';
 import { isTentative, type ScheduleEvent } from '../schedule/event';
 import { covered, type Span, spanDays } from '../schedule/span';
 import { progressOn, type ServicePlan } from '../service';
@@ -114,7 +115,7 @@ export function timeOnBase(plan: ServicePlan, leaves: readonly Leave[], today: D
   const remaining = progressOn(plan, today).remainingDays;
   const from = plusDays(plan.dischargeDate, 1 - remaining);
   const daysIn = (spans: readonly Span[]): number =>
-    covered(spans, from, plan.dischargeDate).reduce((days, span) => days + spanDays(span), 0);
+    sum(covered(spans, from, plan.dischargeDate).map(spanDays));
   const away = daysIn(leaves);
   const certain = daysIn(leaves.filter((leave) => !isTentative(leave, today)));
   return { remaining, away, unconfirmed: away - certain, onBase: remaining - away };

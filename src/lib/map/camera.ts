@@ -1,4 +1,5 @@
 /** What a flat map shows, in Web Mercator with the usual zoom levels. */
+import { clamp } from '../numbers';
 import { DEGREE } from './globe';
 import type { Point } from './point';
 
@@ -23,8 +24,6 @@ const LONE_POINT_ZOOM = 8;
 /** Room around fitted points, so that their pins stand clear of the edges and the map's buttons. */
 const MARGIN = { x: 78, y: 56 };
 
-const clamp = (value: number, least: number, most: number): number =>
-  Math.min(Math.max(value, least), most);
 const worldSize = (zoom: number): number => 256 * 2 ** zoom;
 
 /** In world widths east and south of 0°, 0°. */

@@ -1,4 +1,5 @@
 /** Distances and shortest ways on a sphere, which is within 0.6% of the real Earth. */
+import { clamp } from '../numbers';
 import { type Point, wrapLongitude } from './point';
 
 const EARTH_RADIUS_KM = 6371.0088;
@@ -35,7 +36,7 @@ export function routeBetween(from: Point, to: Point): Point[] {
     const north = sin(angle) * cos(bearing);
     const height = sin(start) * cos(angle) + cos(start) * north;
     const turn = atan2(sin(angle) * sin(bearing), cos(start) * cos(angle) - sin(start) * north);
-    return { lat: asin(Math.min(Math.max(height, -1), 1)) / DEGREE, lng: from.lng + turn / DEGREE };
+    return { lat: asin(clamp(height, -1, 1)) / DEGREE, lng: from.lng + turn / DEGREE };
   });
 }
 

@@ -1,5 +1,6 @@
 /** A conscript's or social service worker's pay, month by month, from his own promotion dates. */
 import { type Day, dayParts, daysBetween, monthEnd, monthStart, plusDays } from '../dates/day';
+import { sum } from '../numbers';
 import {
   isCareerRank,
   nextPromotion,
@@ -42,15 +43,15 @@ export interface PayMonth {
 const earliest = (...days: Day[]): Day => days.reduce((a, b) => (b < a ? b : a));
 
 export function sumOf<Key extends string>(rows: readonly Record<Key, number>[], key: Key): number {
-  return rows.reduce((sum, row) => sum + row[key], 0);
+  return sum(rows.map((row) => row[key]));
 }
 
 export function runningSums<Key extends string>(
   rows: readonly Record<Key, number>[],
   key: Key
 ): number[] {
-  let sum = 0;
-  return rows.map((row) => (sum += row[key]));
+  let total = 0;
+  return rows.map((row) => (total += row[key]));
 }
 
 /** Why this service has no pay table, if it has none. */

@@ -1,4 +1,5 @@
 /** A square frame over a picture, which never leaves it however it is moved or zoomed. */
+import { clamp } from '../numbers';
 import type { Area, Size } from './size';
 
 export const MAX_ZOOM = 5;
@@ -9,9 +10,6 @@ export interface Framing {
   y: number;
   side: number;
 }
-
-const clamp = (value: number, least: number, most: number): number =>
-  Math.min(Math.max(value, least), most);
 
 function inside(picture: Size, { x, y, side }: Framing): Framing {
   return { x: clamp(x, 0, picture.width - side), y: clamp(y, 0, picture.height - side), side };

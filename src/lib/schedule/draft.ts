@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { plusDays } from '../dates/day';
 import { optionalTypedDay, typedDay } from '../dates/fields';
 import { formatDotted } from '../dates/format';
+import { sum } from '../numbers';
 import { optionalText } from '../text/fields';
 import {
   EVENT_TYPES,
@@ -21,12 +22,12 @@ export type Shares = Record<(typeof SHARES)[number], number>;
 
 export type EventDetails = Omit<ScheduleEvent, 'id' | 'soldierId'>;
 
-const sum = (days: Partial<Record<string, number>>): number =>
-  Object.values(days).reduce<number>((total, each = 0) => total + each, 0);
+const totalOf = (days: Partial<Record<string, number>>): number =>
+  sum(Object.values(days).map((each) => each ?? 0));
 
 /** Negative when the shares add up to more than the leave. */
 export function regularDays(span: Span, shares: Shares): number {
-  return spanDays(span) - sum(shares);
+  return spanDays(span) - totalOf(shares);
 }
 
 export function drawsFor(span: Span, shares: Shares): NonNullable<ScheduleEvent['draws']> {
@@ -56,7 +57,7 @@ export const eventDraftSchema = datesSchema
     if (problem) {
       context.addIssue({ code: 'custom', path: ['end'], message: problem });
     } else if (type === 'leave' && regularDays(span, shares) < 0) {
-      context.addIssue({ code: 'custom', path: ['end'], message: `overShared:${sum(shares)}` });
+      context.addIssue({ code: 'custom', path: ['end'], message: `overShared:${totalOf(shares)}` });
     }
     return {
       type,
@@ -78,7 +79,7 @@ export function readSpan(draft: Pick<EventDraft, 'type' | 'start' | 'end'>): Spa
 export function eventDraftOf(event: Partial<EventDetails>): EventDraft {
   const { type = 'leave', start, end, title = '', memo = '', confirmed = false, draws } = event;
   const { reward = 0, comfort = 0, other = 0 } = draws ?? {};
-  const free = start && draws ? Math.max(0, spanDays({ start, end }) - sum(draws)) : 0;
+  const free = start && draws ? Math.max(0, spanDays({ start, end }) - totalOf(draws)) : 0;
   return {
     type,
     start: formatDotted(start ?? ''),

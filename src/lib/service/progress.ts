@@ -1,5 +1,6 @@
 /** How far a service has come, on a day or at an instant. Days turn at midnight in Korea. */
 import { type Day, daysBetween, koreanDay, koreanMidnight } from '../dates/day';
+import { clamp } from '../numbers';
 import type { ServicePlan } from './plan';
 
 export interface Progress {
@@ -15,11 +16,9 @@ export interface Progress {
 
 type Span = Pick<ServicePlan, 'enlistmentDate' | 'dischargeDate' | 'totalDays'>;
 
-const clamp = (value: number, max: number): number => Math.min(Math.max(value, 0), max);
-
 /** For what changes once a day: the percentage is served ÷ total. */
 export function progressOn({ enlistmentDate, dischargeDate, totalDays }: Span, day: Day): Progress {
-  const servedDays = clamp(daysBetween(enlistmentDate, day) + 1, totalDays);
+  const servedDays = clamp(daysBetween(enlistmentDate, day) + 1, 0, totalDays);
   const before = day < enlistmentDate;
   return {
     state: before ? 'before' : day > dischargeDate ? 'discharged' : 'serving',
@@ -34,7 +33,7 @@ export function progressOn({ enlistmentDate, dischargeDate, totalDays }: Span, d
 export function progressAt(span: Span, now: Date): Progress {
   const start = koreanMidnight(span.enlistmentDate).getTime();
   const length = koreanMidnight(span.dischargeDate).getTime() - start;
-  const percent = (clamp(now.getTime() - start, length) * 100) / length;
+  const percent = (clamp(now.getTime() - start, 0, length) * 100) / length;
   return { ...progressOn(span, koreanDay(now)), percent };
 }
 

@@ -1,6 +1,7 @@
 /** Decides what a widget says on a day. iOS, Android and the preview only draw it. */
 import { type Day, daysBetween } from '../dates/day';
 import { formatDDay, formatDotted } from '../dates/format';
+import { pad } from '../numbers';
 import {
   endKey,
   formatPercent,
@@ -48,9 +49,7 @@ export interface WidgetContent {
 /** The whole service as one day: 305 of 549 days is `13:20`, and only the last is `24:00`. */
 function serviceClock(servedDays: number, totalDays: number): string {
   const minutes = Math.floor((servedDays * 24 * 60) / totalDays);
-  return [Math.floor(minutes / 60), minutes % 60]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
+  return `${pad(Math.floor(minutes / 60))}:${pad(minutes % 60)}`;
 }
 
 /** Takes the day last, so that a timeline of many days plans and translates only once. */
