@@ -19,7 +19,7 @@ export const emailSchema = z
   .max(254, 'badEmail')
   .pipe(z.email('badEmail'));
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .overwrite((text) => compact(text).replace('-', ''))
   .min(1, 'required')

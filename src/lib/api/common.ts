@@ -5,7 +5,7 @@ import { z } from 'zod';
 export const idSchema = z.string().regex(/^[1-9]\d{0,17}$/);
 export const idParamsSchema = z.object({ id: idSchema });
 
-export const uidSchema = z.uuid().toLowerCase();
+const uidSchema = z.uuid().toLowerCase();
 export const personRefSchema = z.object({ uid: uidSchema });
 
 /** All that one user may know of another. */

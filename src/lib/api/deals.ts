@@ -31,7 +31,7 @@ export const siteOf = ({ url }: Deal): string =>
   /^https?:\/\/(?:www\.)?([^/?#]+)/i.exec(url)?.[1] ?? '';
 
 /** `example.com/sale` is taken as https. A name before an `@` would disguise the site. */
-export const dealAddressSchema = requiredText(ADDRESS_MAX)
+const dealAddressSchema = requiredText(ADDRESS_MAX)
   .overwrite((text) => (/^[a-z][a-z\d+-]*:/i.test(text) ? text : `https://${text}`))
   .regex(/^https?:\/\/[^\s/\\?#@]+([/?#]\S*)?$/i, 'badAddress')
   .pipe(z.url({ hostname: /\../, normalize: true, error: 'badAddress' }));

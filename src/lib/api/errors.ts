@@ -34,7 +34,7 @@ export const API_ERRORS = {
 } as const;
 
 export type ErrorCode = keyof typeof API_ERRORS;
-export const ERROR_CODES = Object.keys(API_ERRORS) as ErrorCode[];
+const ERROR_CODES = Object.keys(API_ERRORS) as ErrorCode[];
 
 export const errorBodySchema = z.object({
   error: z.object({

@@ -1,7 +1,7 @@
 /** Names of kept photos and recordings. A name is never a path, and never reused for other bytes. */
 import { z } from 'zod';
 
-export const MEDIA_TYPES = {
+const MEDIA_TYPES = {
   jpg: 'image/jpeg',
   png: 'image/png',
   webp: 'image/webp',

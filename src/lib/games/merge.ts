@@ -4,7 +4,7 @@ import { MAX_MOVES, type MergeGame, type Move, MOVES } from './schema';
 
 export const SIDE = 4;
 /** The tile worth 2048: a general's first star. */
-export const WINNING_LEVEL = 11;
+const WINNING_LEVEL = 11;
 const SHARE_OF_FOURS = 0.1;
 
 const PLACES = [0, 1, 2, 3];

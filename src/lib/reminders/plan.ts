@@ -12,7 +12,7 @@ import type { ReminderChoices, Topic } from './choices';
 import { reminderWords } from './words';
 
 /** iOS keeps no more than this many waiting notifications for an app. */
-export const MAX_REMINDERS = 64;
+const MAX_REMINDERS = 64;
 const MAX_LINES = 4;
 
 const TOPIC_OF: Record<Entry['type'], Topic> = {

@@ -13,7 +13,7 @@ export type EventType = (typeof EVENT_TYPES)[number];
 
 export const MAX_EVENT_TITLE = 40;
 export const MAX_EVENT_MEMO = 2000;
-export const MAX_EVENT_DAYS = 366;
+const MAX_EVENT_DAYS = 366;
 
 export function spanProblem(span: Span): string | undefined {
   if (lastDay(span) < span.start) return 'endBeforeStart';

@@ -32,7 +32,7 @@ export interface Draft extends Pick<Soldier, 'version' | 'nickname' | 'category'
 }
 
 /** The categories whose months the user enters, with the most that each allows. */
-export const MONTH_LIMITS: Partial<Record<Category, number>> = {
+const MONTH_LIMITS: Partial<Record<Category, number>> = {
   paid_volunteer: MAX_AGREED_MONTHS,
   custom: MAX_TERM_MONTHS,
 };

@@ -24,7 +24,7 @@ export interface Entry<State = unknown> {
 export type Reading<State = unknown> = Entry<State> | { problem: ReadProblem };
 
 /** Android reads an entry through a 2 MiB window, and can never read back a larger one. */
-export const MAX_ENTRY_BYTES = 1_900_000;
+const MAX_ENTRY_BYTES = 1_900_000;
 
 export class WriteRefused extends Error {
   constructor(readonly problem: WriteProblem) {

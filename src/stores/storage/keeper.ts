@@ -50,7 +50,7 @@ export interface Keeper {
   wipe(): Outcome;
 }
 
-export const SLOW_READ_MS = 3000;
+const SLOW_READ_MS = 3000;
 
 export function createKeeper(
   shelf: Shelf,
