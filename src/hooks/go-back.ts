@@ -1,7 +1,9 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 
-/** Goes back, or Home when the screen was opened from a link or a reload. */
-export function goBack(): void {
+/** Goes back, or to `fallback` when the screen was opened from a link or a reload. */
+export function goBackOr(fallback: Href): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else router.replace(fallback);
 }
+
+export const goBack = (): void => goBackOr('/');

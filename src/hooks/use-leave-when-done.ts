@@ -1,4 +1,6 @@
-import { type Href, router, useNavigation } from 'expo-router';
+import { type Href, useNavigation } from 'expo-router';
+
+import { goBackOr } from './go-back';
 
 /**
  * Goes back once a call has ended, unless the user has left while waiting for it. A screen that
@@ -7,8 +9,6 @@ import { type Href, router, useNavigation } from 'expo-router';
 export function useLeaveWhenDone(fallback: Href): () => void {
   const navigation = useNavigation();
   return () => {
-    if (!navigation.isFocused()) return;
-    if (router.canGoBack()) router.back();
-    else router.replace(fallback);
+    if (navigation.isFocused()) goBackOr(fallback);
   };
 }

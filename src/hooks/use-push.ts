@@ -2,7 +2,6 @@
 import { randomUUID } from 'expo-crypto';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
 
 import type { PushEvent } from '@/device/push/types';
 import type { Cheer, Inbox } from '@/lib/api/cheers';
@@ -11,6 +10,7 @@ import { api } from '@/stores/api/client';
 import { markCheerKnown, raiseCheer, raiseNewCheers } from '@/stores/cheer-alerts';
 
 import { notify } from './notify';
+import { onReturn } from './on-return';
 import { useDevice } from './use-device';
 import { useInbox } from './use-inbox';
 import { useOnline } from './use-online';
@@ -51,13 +51,10 @@ export function usePush(uid: string | undefined): void {
     const token = randomUUID();
     const stopHearing = push.onMessage((event) => hear(event));
     // A socket can die unnoticed while the device sleeps.
-    const front = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && push.register(token)
-    );
+    const stopWatching = onReturn(() => push.register(token));
     push.register(token);
     return () => {
-      front.remove();
+      stopWatching();
       stopHearing();
       push.unregister();
     };

@@ -1,7 +1,6 @@
 /** Keeps the phone's waiting reminders in step with what is saved. */
 import { router } from 'expo-router';
 import { useEffect, useMemo } from 'react';
-import { AppState } from 'react-native';
 
 import type { ReminderSources } from '@/lib/reminders/plan';
 import { reminderWords } from '@/lib/reminders/words';
@@ -9,6 +8,7 @@ import { scheduleReminders } from '@/stores/reminder-schedule';
 import { selectSoldiers, soldierChosen } from '@/stores/soldiers';
 
 import { notifyError } from './notify';
+import { onReturn } from './on-return';
 import { useDevice } from './use-device';
 import { useAppDispatch, useAppSelector } from './use-store';
 import { useLanguage, useWords } from './use-words';
@@ -49,7 +49,6 @@ export function useReminderSync(): void {
       void scheduleReminders(notifications, sources).catch(() => notifyError(t('notSet')));
     sync();
     // While the app was away, reminders have rung, and the permission or time zone may have changed.
-    const returning = AppState.addEventListener('change', (state) => state === 'active' && sync());
-    return () => returning.remove();
+    return onReturn(sync);
   }, [notifications, sources, t]);
 }

@@ -1,14 +1,12 @@
 /** The user's choice of reminders, together with what the system allows. */
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useState } from 'react';
 
-import type { NotificationPermission } from '@/device/notifications/types';
 import type { ReminderChoices } from '@/lib/reminders/choices';
 import { planReminders, type Reminder } from '@/lib/reminders/plan';
 import { reminderChannel } from '@/stores/reminder-schedule';
 import { remindersChanged } from '@/stores/reminders';
 
-import { useDevice } from './use-device';
+import { useNotificationPermission } from './use-permission';
 import { useReminderSources } from './use-reminder-sync';
 import { useSave } from './use-save';
 
@@ -26,19 +24,10 @@ interface Reminders {
 }
 
 export function useReminders(): Reminders {
-  const { notifications } = useDevice();
+  const { seen, ask } = useNotificationPermission();
   const save = useSave();
   const sources = useReminderSources();
   const [asked, setAsked] = useState(false);
-  const [seen, setSeen] = useState<{ permission: NotificationPermission; at: Date }>();
-
-  useEffect(() => {
-    const look = async (): Promise<void> =>
-      setSeen({ permission: await notifications.permission(), at: new Date() });
-    void look();
-    const returning = AppState.addEventListener('change', look);
-    return () => returning.remove();
-  }, [notifications]);
 
   const on = sources.choices.enabled && seen?.permission === 'granted';
   const change: Reminders['change'] = (choices) => save(remindersChanged(choices));
@@ -51,8 +40,7 @@ export function useReminders(): Reminders {
     change,
     async turn(enabled) {
       if (enabled) {
-        const permission = await notifications.ask(reminderChannel(sources.language));
-        setSeen({ permission, at: new Date() });
+        await ask(reminderChannel(sources.language));
         setAsked(true);
       }
       // The wish is kept even when refused, so that allowing it in Settings is enough.

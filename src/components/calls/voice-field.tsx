@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useDevice } from '@/hooks/use-device';
+import { useSettingsAction } from '@/hooks/use-permission';
 import type { VoiceMemo } from '@/hooks/use-voice-memo';
 import { useWords } from '@/hooks/use-words';
 import { MAX_AUDIO_BYTES, MAX_RECORDING_SECONDS } from '@/lib/calls/audio-file';
@@ -62,7 +62,7 @@ export function VoiceField({ voice, name, onDrop }: VoiceFieldProps): ReactNode 
   const t = useWords(callWords);
   const common = useWords(commonWords);
   const confirm = useConfirm();
-  const { openSettings } = useDevice().links;
+  const toSettings = useSettingsAction();
   const { stage } = voice;
   const problem = stage.is === 'idle' ? stage.problem : stage.is === 'unkept' && stage.is;
 
@@ -110,9 +110,7 @@ export function VoiceField({ voice, name, onDrop }: VoiceFieldProps): ReactNode 
           kind="warning"
           icon="mic-off-outline"
           text={t('voice.denied')}
-          action={
-            openSettings ? { label: common('openSettings'), onPress: openSettings } : undefined
-          }
+          action={toSettings}
         />
       )}
     </Field>

@@ -1,50 +1,30 @@
 /** Offers notifications where cheers are expected, and never asks the system unprompted. */
-import { type ReactNode, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/states';
-import type { NotificationPermission } from '@/device/notifications/types';
-import { useDevice } from '@/hooks/use-device';
+import { useNotificationPermission, useSettingsAction } from '@/hooks/use-permission';
 import { useWords } from '@/hooks/use-words';
 import { cheerWords } from '@/locales/cheers';
-import { commonWords } from '@/locales/common';
 import { pushWords } from '@/locales/push';
 
 export function AlertsOffer(): ReactNode {
   const t = useWords(cheerWords);
-  const common = useWords(commonWords);
   const name = useWords(pushWords)('channel');
-  const { notifications, links } = useDevice();
-  const [permission, setPermission] = useState<NotificationPermission>();
+  const { seen, ask } = useNotificationPermission();
+  const toSettings = useSettingsAction();
 
-  useEffect(() => {
-    const look = (): void => void notifications.permission().then(setPermission);
-    const returning = AppState.addEventListener('change', look);
-    look();
-    return () => returning.remove();
-  }, [notifications]);
-
-  if (permission === 'undecided') {
-    const ask = (): Promise<void> => notifications.ask({ id: 'cheers', name }).then(setPermission);
+  if (seen?.permission === 'undecided') {
     return (
       <Notice
         icon="notifications-outline"
         text={t('undecided')}
-        action={{ label: t('allow'), onPress: ask }}
+        action={{ label: t('allow'), onPress: () => ask({ id: 'cheers', name }) }}
       />
     );
   }
   return (
-    permission === 'denied' && (
-      <Notice
-        icon="notifications-off-outline"
-        text={t('denied')}
-        action={
-          links.openSettings
-            ? { label: common('openSettings'), onPress: links.openSettings }
-            : undefined
-        }
-      />
+    seen?.permission === 'denied' && (
+      <Notice icon="notifications-off-outline" text={t('denied')} action={toSettings} />
     )
   );
 }

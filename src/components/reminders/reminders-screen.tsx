@@ -8,13 +8,13 @@ import { Screen } from '@/components/ui/screen';
 import { Select } from '@/components/ui/select';
 import { Empty, Notice } from '@/components/ui/states';
 import { useDevice } from '@/hooks/use-device';
+import { useSettingsAction } from '@/hooks/use-permission';
 import { useReminders } from '@/hooks/use-reminders';
 import { useLocalToday } from '@/hooks/use-today';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { localDay } from '@/lib/dates/day';
 import { formatDay } from '@/lib/dates/format';
 import { LEAD_DAYS, TOPICS } from '@/lib/reminders/choices';
-import { commonWords } from '@/locales/common';
 import { remindersWords } from '@/locales/reminders';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
@@ -54,10 +54,9 @@ function Checklist<Value extends string | number>({
 
 function ReminderSettings(): ReactNode {
   const t = useWords(remindersWords);
-  const common = useWords(commonWords);
   const language = useLanguage();
   const today = useLocalToday();
-  const { openSettings } = useDevice().links;
+  const toSettings = useSettingsAction();
   const { on, blocked, choices, next, turn, change } = useReminders();
   const hourName = (hour: number): string => t(hour < 12 ? 'am' : 'pm', { hour: hour % 12 || 12 });
 
@@ -66,15 +65,7 @@ function ReminderSettings(): ReactNode {
       <Card ruled>
         <SwitchRow title={t('switch')} detail={t('switchDetail')} value={on} onChange={turn} />
       </Card>
-      {blocked && (
-        <Notice
-          kind="warning"
-          text={t('blocked')}
-          action={
-            openSettings ? { label: common('openSettings'), onPress: openSettings } : undefined
-          }
-        />
-      )}
+      {blocked && <Notice kind="warning" text={t('blocked')} action={toSettings} />}
       {on ? (
         <>
           <Checklist
