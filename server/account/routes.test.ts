@@ -7,15 +7,14 @@ import { DAY_MS } from '../../src/lib/dates/day';
 import { linkPartners } from '../../test/server/client';
 import { everythingStored, unbalancedUsers, waitingForLocks } from '../../test/server/database';
 import { eventually, testServer } from '../../test/server/harness';
-import { plainImage } from '../../test/server/images';
+import { uploadPicture } from '../../test/server/images';
 import { sweepExpired } from '../db/sweep';
 
 const server = testServer();
 
-const upload = async (user) =>
-  (await user.post('/images', await plainImage().png().toBuffer())).body;
 const postWithPhoto = async (user) =>
-  (await user.post('/posts', { text: 'With a photo', imageId: (await upload(user)).id })).body;
+  (await user.post('/posts', { text: 'With a photo', imageId: (await uploadPicture(user)).id }))
+    .body;
 
 test('PATCH /me changes the name and accepts the terms, and nothing else', async () => {
   const user = await server.signIn();
@@ -48,7 +47,7 @@ test("fault: deleting an account leaves no trace of it, and the other user's dat
   await linkPartners(leaver, stayer);
   // Both upload the same file.
   const [leaverPost, stayerPost] = [await postWithPhoto(leaver), await postWithPhoto(stayer)];
-  const unposted = await upload(leaver);
+  const unposted = await uploadPicture(leaver);
   const answers = [
     await leaver.post(
       `/posts/${stayerPost.id}/comments`,
@@ -133,7 +132,7 @@ test('calls that race with a deletion succeed or are refused, and leave nothing 
 
 test('the sweep frees what has expired, and keeps sessions in use and posted photos', async () => {
   const user = await server.member();
-  const [post, unposted] = [await postWithPhoto(user), await upload(user)];
+  const [post, unposted] = [await postWithPhoto(user), await uploadPicture(user)];
   await sweepExpired(server.db, new Date());
   expect((await user.get(unposted.url)).status).toBe(200);
 

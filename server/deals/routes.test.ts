@@ -3,7 +3,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { lastDayOf } from '../../src/lib/api/deals';
 import { koreanDay, plusDays } from '../../src/lib/dates/day';
 import { testServer } from '../../test/server/harness';
-import { uploadPicture } from '../../test/server/shop';
+import { uploadPicture } from '../../test/server/images';
 
 const server = testServer();
 const tomorrow = plusDays(koreanDay(new Date()), 1);

@@ -4,7 +4,8 @@ import { startMailCatcher } from '../../dev/mail-catcher';
 import { apiClient } from '../../test/server/client';
 import { unbalancedUsers } from '../../test/server/database';
 import { testServer } from '../../test/server/harness';
-import { addItem, uploadPicture } from '../../test/server/shop';
+import { uploadPicture } from '../../test/server/images';
+import { addItem } from '../../test/server/shop';
 
 const server = testServer();
 let operator;

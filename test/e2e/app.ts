@@ -35,6 +35,10 @@ export async function openApp(page, path = '/', { saved = withSoldier(), now = M
   await page.getByRole('heading', { level: 1 }).first().waitFor();
 }
 
+/** The text of a slice's stored entry, or '' when there is none. */
+export const storedText = (page, slice) =>
+  page.evaluate((name) => localStorage.getItem(`majung:${name}`) ?? '', slice);
+
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 /** Of two controls with one name it takes the later, which is the one in a dialog. */

@@ -1,17 +1,14 @@
 /** Accounts, cheers and the community, against the real server, database and mail. */
-import { randomUUID } from 'node:crypto';
-
 import { plainImage } from '../server/images';
 import { openSignedIn } from './account';
-import { expect, field, openApp, press, test } from './app';
-import { API_URL, createAccount, freshEmail, guest, lastCode } from './server-helpers';
+import { expect, field, openApp, press, storedText, test } from './app';
+import { chooseFile } from './files';
+import { API_URL, createAccount, freshEmail, guest, lastCode, unique } from './server-helpers';
 
 const REAL_CLOCK = { now: null };
 
-const unique = (text) => `${text} ${randomUUID().slice(0, 8)}`;
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
-const stored = (page, slice) => page.evaluate((key) => localStorage[`majung:${key}`] ?? '', slice);
 
 async function askForCode(page, email) {
   await press(page, 'Sign in');
@@ -29,7 +26,7 @@ test('check 7: offline, the community shows its saved feed and a banner, and Wri
   const [earlier, later] = [unique('Halfway today'), unique('Back from leave')];
   await author.post('/posts', { text: earlier });
   await openApp(page, '/community', REAL_CLOCK);
-  await expect.poll(() => stored(page, 'cache')).toContain(earlier);
+  await expect.poll(() => storedText(page, 'cache')).toContain(earlier);
 
   await test.step('after a restart, a server that is down is not called offline', async () => {
     await page.route(`${API_URL}/posts`, (route) => route.abort());
@@ -121,10 +118,7 @@ test('fault: a first post whose reply is lost survives a restart, and is stored 
   await field(page, 'Your post').fill(text);
   await expect(shown(page, '‘3rd Infantry Division’')).toBeVisible();
 
-  const choosing = page.waitForEvent('filechooser');
-  await press(page, 'Add a photo');
-  const buffer = await plainImage(400, 300).png().toBuffer();
-  await (await choosing).setFiles({ name: 'gate.png', mimeType: 'image/png', buffer });
+  await chooseFile(page, 'Add a photo', await plainImage(400, 300).png().toBuffer(), 'image/png');
   await button(page, 'Remove the photo').waitFor();
 
   const loseReply = (route) => route.fetch().then(() => route.abort());
@@ -141,7 +135,7 @@ test('fault: a first post whose reply is lost survives a restart, and is stored 
   await expect(row.locator('img')).toHaveJSProperty('naturalWidth', 400);
   await expect(row).toHaveCount(1);
   expect((await member.get('/me')).body.points).toBe(5);
-  await expect.poll(() => stored(page, 'draft')).not.toContain(text);
+  await expect.poll(() => storedText(page, 'draft')).not.toContain(text);
 });
 
 test('a member comments, reports, blocks and unblocks, and reads on once the session ends', async ({
@@ -175,7 +169,7 @@ test('a member comments, reports, blocks and unblocks, and reads on once the ses
 
   await member.post('/auth/signout');
   await expect(button(page, 'Sign in')).toBeVisible();
-  await expect.poll(() => stored(page, 'cache')).not.toContain('inbox');
+  await expect.poll(() => storedText(page, 'cache')).not.toContain('inbox');
   await page.goto(`/post/${post.id}`);
   await expect(shown(page, text)).toBeVisible();
   await expect(button(page, 'Sign in to comment')).toBeVisible();

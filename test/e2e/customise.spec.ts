@@ -4,6 +4,7 @@ import sharp from 'sharp';
 
 import { withSoldier } from '../helpers/soldiers';
 import { expect, openApp, press, test } from './app';
+import { chooseFile } from './files';
 
 const COLOURS = { '100': 'red', '010': 'green', '001': 'blue', '110': 'yellow' };
 
@@ -33,11 +34,7 @@ async function difference(one, other) {
   return first.reduce((sum, value, at) => sum + Math.abs(value - second[at]), 0) / first.length;
 }
 
-async function choosePhoto(page, buffer, name = 'photo.jpg', mimeType = 'image/jpeg') {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a photo' }).click();
-  await (await chooser).setFiles({ name, mimeType, buffer });
-}
+const choosePhoto = (page, bytes) => chooseFile(page, 'Choose a photo', bytes, 'image/jpeg');
 
 async function download(page, button) {
   const started = page.waitForEvent('download');

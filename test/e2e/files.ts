@@ -1,10 +1,10 @@
 /** Files that a test hands to the app, and those that the app keeps. */
 import { press } from './app';
 
-/** Presses `button` and picks `file`, which is a path or the bytes. */
-export async function chooseFile(page, button, file) {
+/** Presses `button` and picks `file`, which is a path, or the bytes of a `mimeType`. */
+export async function chooseFile(page, button, file, mimeType = 'application/octet-stream') {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, button)]);
-  const upload = { name: 'file', mimeType: 'application/octet-stream', buffer: file };
+  const upload = { name: 'file', mimeType, buffer: file };
   await chooser.setFiles(typeof file === 'string' ? file : upload);
 }
 

@@ -2,7 +2,7 @@ import { startMerge } from '../../src/lib/games/merge';
 import { digToTheEnd, mergeToTheEnd } from '../helpers/games';
 import { withSoldier } from '../helpers/soldiers';
 import { openSignedIn } from './account';
-import { expect, openApp, press, test } from './app';
+import { expect, openApp, press, storedText, test } from './app';
 import { createAccount } from './server-helpers';
 
 const ARROWS = { L: 'ArrowLeft', R: 'ArrowRight', U: 'ArrowUp', D: 'ArrowDown' };
@@ -24,9 +24,7 @@ test('a dig is played to its end across a restart, posted, and withdrawn', async
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openSignedIn(page, account, '/games/dig', NEW_DIG);
   await type(page, game.moves.slice(0, 30), ARROWS);
-  await expect
-    .poll(() => page.evaluate(() => localStorage.getItem('majung:games')))
-    .toContain(game.moves.slice(0, 30));
+  await expect.poll(() => storedText(page, 'games')).toContain(game.moves.slice(0, 30));
 
   await page.goto('/games');
   await press(page, /Resume/);

@@ -1,7 +1,7 @@
 import { aCall, RECORDS } from '../helpers/backups';
 import { digests } from '../helpers/bytes';
 import { withSoldier } from '../helpers/soldiers';
-import { expect, field, openApp, press, test } from './app';
+import { expect, field, openApp, press, storedText, test } from './app';
 import { chooseFile, keptMedia } from './files';
 
 /** Forty seconds of 8-bit mono sound at 8 kHz. */
@@ -45,7 +45,7 @@ test('a period note whose key is gone says so, and blocks and erases nothing', a
   await openApp(page, '/notes?tab=cycle');
   await press(page, 'Started today');
   await expect(page.getByTestId('next-period')).toHaveText('2025.06.03');
-  const sealed = () => page.evaluate(() => localStorage.getItem('majung:cycle'));
+  const sealed = () => storedText(page, 'cycle');
   const before = await sealed();
   const tools = await page.context().newCDPSession(page);
   const { origin } = new URL(page.url());

@@ -1,4 +1,6 @@
 /** What browser tests do on the server's side. */
+import { randomUUID } from 'node:crypto';
+
 import { databaseUrl } from '../../dev/postgres';
 import { type Db, openDatabase } from '../../server/db/database';
 import { createLog } from '../../server/log';
@@ -6,12 +8,15 @@ import { apiClient, freshEmail, signInByMail } from '../server/client';
 import { givePoints } from '../server/database';
 import { API_URL, STACK } from './stack';
 
-export { freshEmail, linkPartners } from '../server/client';
+export { freshEmail } from '../server/client';
 export { API_URL };
 
 export const guest = apiClient(API_URL);
 
-export async function withDatabase<Result>(work: (db: Db) => Promise<Result>) {
+/** Tests share one server, so each marks what it writes there. */
+export const unique = (text: string) => `${text} ${randomUUID().slice(0, 8)}`;
+
+async function withDatabase<Result>(work: (db: Db) => Promise<Result>) {
   const db = openDatabase(databaseUrl(STACK.database), createLog());
   return work(db).finally(db.close);
 }
@@ -30,7 +35,7 @@ export async function lastCode(email: string): Promise<string> {
   return (await lastMail(email)).code;
 }
 
-export async function makeOperator(email: string) {
+async function makeOperator(email: string) {
   await withDatabase((db) => db.run('UPDATE users SET operator = true WHERE email = $1', [email]));
 }
 

@@ -1,14 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
 import { formatDotted } from '../../src/lib/dates/format';
 import { koreanDay, plusDays } from '../../src/lib/dates/day';
 import { plainImage } from '../server/images';
 import { addItem } from '../server/shop';
 import { openSignedIn } from './account';
 import { expect, field, press, test } from './app';
-import { createAccount, guest, lastMail } from './server-helpers';
+import { chooseFile } from './files';
+import { createAccount, guest, lastMail, unique } from './server-helpers';
 
-const unique = (name) => `${name} ${randomUUID().slice(0, 6)}`;
 const balanceOf = async (member) => (await member.get('/points')).body.balance;
 
 async function shopWith(page, points) {
@@ -105,15 +103,7 @@ test('an operator adds a deal with its picture, and ends it', async ({ page }) =
   await field(page, 'Title').fill(title);
   await field(page, 'Page address').fill('example.com/bus');
   await field(page, 'Last day, in Korea').fill(formatDotted(plusDays(koreanDay(new Date()), 9)));
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    press(page, 'Choose a picture'),
-  ]);
-  await chooser.setFiles({
-    name: 'bus.png',
-    mimeType: 'image/png',
-    buffer: await plainImage().png().toBuffer(),
-  });
+  await chooseFile(page, 'Choose a picture', await plainImage().png().toBuffer(), 'image/png');
   await expect(page.getByRole('button', { name: 'Change picture' })).toBeVisible();
   await press(page, 'Save');
 

@@ -1,6 +1,4 @@
-import { expect, field, openApp, press, test } from './app';
-
-const stored = (page, key) => page.evaluate((name) => localStorage.getItem(name), key);
+import { expect, field, openApp, press, storedText, test } from './app';
 
 test('an entry that is cut short is explained and kept, and the rest opens', async ({ page }) => {
   const cutShort = '{"version":1,"data":[{"id":"first","title":"첫 휴';
@@ -11,12 +9,12 @@ test('an entry that is cut short is explained and kept, and the rest opens', asy
   await press(page, 'Set aside and go on');
   await press(page, 'Set aside');
   await expect(page.getByTestId('countdown')).toHaveText('D-120');
-  expect(await stored(page, 'majung:events')).toBe(cutShort);
+  expect(await storedText(page, 'events')).toBe(cutShort);
 });
 
 test('fault: full storage is reported, and the text saves once there is room', async ({ page }) => {
   await openApp(page, '/event');
-  const soldiers = await stored(page, 'majung:soldiers');
+  const soldiers = await storedText(page, 'soldiers');
   await field(page, 'Start date').fill('2025-05-10');
   await field(page, 'Title').fill('First leave');
   await page.evaluate(() => {
@@ -32,11 +30,11 @@ test('fault: full storage is reported, and the text saves once there is room', a
   await press(page, 'Save');
   await expect(page.getByText(/Not saved\. Free some storage/).first()).toBeVisible();
   await expect(field(page, 'Title')).toHaveValue('First leave');
-  expect(await stored(page, 'majung:soldiers')).toBe(soldiers);
+  expect(await storedText(page, 'soldiers')).toBe(soldiers);
 
   await page.evaluate(() => localStorage.removeItem('filler'));
   await press(page, 'Save');
-  await expect.poll(() => stored(page, 'majung:events')).toContain('First leave');
+  await expect.poll(() => storedText(page, 'events')).toContain('First leave');
 });
 
 test('the page shows the saved countdown before any of the app has loaded', async ({ page }) => {

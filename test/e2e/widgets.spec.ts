@@ -1,6 +1,8 @@
 import sharp from 'sharp';
 
+import { plainImage } from '../server/images';
 import { expect, field, openApp, press, test } from './app';
+import { chooseFile } from './files';
 
 test('check 6: with 120 days left the distance widget reads 120m', async ({ page }) => {
   await openApp(page, '/widgets');
@@ -29,13 +31,10 @@ test('a typed colour shows at once under readable text, and is kept', async ({ p
 test('an 8000 × 6000 photo is shrunk before a widget gets it, and shaded under the text', async ({
   page,
 }) => {
-  const create = { width: 8000, height: 6000, channels: 3, background: 'white' };
-  const buffer = await sharp({ create }).jpeg().toBuffer();
+  const buffer = await plainImage(8000, 6000, 'white').jpeg().toBuffer();
   await openApp(page, '/widgets');
   await press(page, 'Photo', 'radio');
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose a photo');
-  await (await chooser).setFiles({ name: 'huge.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFile(page, 'Choose a photo', buffer, 'image/jpeg');
   await press(page, 'Use this');
 
   const photo = page.getByTestId('widget-small').locator('img');

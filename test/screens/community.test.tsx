@@ -18,7 +18,7 @@ import { fakeNetwork, refused, silent } from '../fakes/network';
 import { fakeNotifications } from '../fakes/notifications';
 import { fakeSession } from '../fakes/session';
 import { aMember, aPage, signedIn } from '../helpers/online';
-import { press, renderApp, settle, type } from './render-app';
+import { press, renderApp, sees, settle, type } from './render-app';
 
 function Layout() {
   useOnlineSync();
@@ -65,7 +65,7 @@ async function open(url, { saved, device }, own = {}) {
   await settle();
   return app;
 }
-const see = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+
 async function change(happen) {
   act(() => void happen());
   await settle();
@@ -86,18 +86,18 @@ test('writing leads through sign-in and the terms, and asks before naming a unit
     },
   });
   const { device } = await open('/community', { device: { network } });
-  see('No posts yet');
+  sees('No posts yet');
   await press('Write');
   await press('Sign in');
   type('Email', me.email);
   await press('Send me a code');
-  see(/could not be reached/);
+  sees(/could not be reached/);
 
   network.routes['POST /auth/request-code'] = null;
   await press('Send me a code');
   type('Six-digit code', '654321');
   await settle();
-  see(/wrong or has expired/);
+  sees(/wrong or has expired/);
   type('Six-digit code', '123 456');
   await settle();
   await press('I accept the terms');
@@ -109,8 +109,8 @@ test('writing leads through sign-in and the terms, and asks before naming a unit
   expect(network.sent('POST /posts')).toEqual([]);
   type('Your post', '자대에 갔어요');
   await press('Post');
-  see('자대에 갔어요');
-  see('Posted. You earned 5 points');
+  sees('자대에 갔어요');
+  sees('Posted. You earned 5 points');
   expect(network.sent('POST /posts')).toMatchObject([{ data: { imageId: 'photo' } }]);
   expect(await device.session.read()).toBe('fresh-token');
   expect([...device.storage.entries.values()].join()).not.toMatch(/fresh-token|kept-1/);
@@ -134,11 +134,11 @@ test('fault: 3 MB of posts leave the profile readable after a restart, and the f
   network.setOnline(false);
   const { store } = await open('/community', { saved: {}, device });
   expect(store.getState().soldiers.list).toHaveLength(1);
-  see(/You are offline.*last saved copy/);
+  sees(/You are offline.*last saved copy/);
   expect(screen.getByRole('button', { name: 'Write' })).toBeDisabled();
   fireEvent.press(screen.getAllByTestId('post')[0]);
   await settle();
-  see(text);
+  sees(text);
 });
 
 test('a comment outlives a fault and the screen, and is shown though its page is far off', async () => {
@@ -154,13 +154,13 @@ test('a comment outlives a fault and the screen, and is shown though its page is
   );
   type('Comment', 'Well done');
   await press('Send');
-  see('The server has a problem. Try again shortly.');
+  sees('The server has a problem. Try again shortly.');
 
   await change(() => router.replace('/'));
   await change(() => router.push('/post/7'));
   device.network.routes['POST /posts/7/comments'] = { ...aWriting('99', 'Well done'), earned: 1 };
   await press('Send');
-  see('Well done');
+  sees('Well done');
   expect(screen.getByLabelText('Comment')).toHaveDisplayValue('');
   const [first, second] = device.network.sent('POST /posts/7/comments');
   expect(second).toEqual(first);
@@ -174,11 +174,11 @@ test('a suspension and then an ended session close the composer, and keep its dr
   device.network.routes['GET /me'] = aMember({ suspended: true });
   type('Your post', 'Still waiting');
   await press('Post');
-  see(/cannot post or send cheers/);
+  sees(/cannot post or send cheers/);
 
   device.network.routes['GET /me'] = device.network.routes['GET /cheers'] = refused('signedOut');
   await change(() => device.push.emit({ type: 'signedOut' }));
-  see('This needs an account');
+  sees('This needs an account');
   expect(store.getState()).toMatchObject({ draft: { text: 'Still waiting' }, cache: [] });
   expect(device.push.token).toBeNull();
 });
@@ -189,7 +189,7 @@ test('a link request is announced and accepted, and cheers then go both ways', a
     signedIn({ 'GET /partner': { ...UNLINKED, incoming: [MINJUN] }, 'GET /cheers': anInbox() })
   );
   const { routes, sent } = device.network;
-  see('Minjun asks to link with you');
+  sees('Minjun asks to link with you');
   await press('Open');
   routes['GET /partner'] = routes['POST /partner/confirm'] = { ...UNLINKED, partner: MINJUN };
   await press('Accept');
@@ -203,7 +203,7 @@ test('a link request is announced and accepted, and cheers then go both ways', a
   routes['GET /cheers'] = anInbox(aCheer('2'));
   await change(() => device.push.emit({ type: 'cheer', cheer: aCheer('2') }));
   expect(device.notifications.shown).toMatchObject([{ body: 'Sleep well' }]);
-  see('Unread');
+  sees('Unread');
   await press('Back');
   expect(sent('POST /cheers/read')).toMatchObject([{ data: { upTo: '2' } }]);
 });
@@ -211,7 +211,7 @@ test('a link request is announced and accepted, and cheers then go both ways', a
 test('without permission to notify, a scripted cheer is told inside the app', async () => {
   await open('/', signedIn(), { push: scriptedPush() });
   await settle(3000);
-  see('군화 sent you a cheer');
+  sees('군화 sent you a cheer');
 });
 
 test('the background check raises each unread cheer once, oldest first', async () => {
@@ -236,9 +236,9 @@ test('the background check raises each unread cheer once, oldest first', async (
 
 test('signing out works with the server down, and leaves nothing of the account', async () => {
   const { device, store } = await open('/account', signedIn({ 'GET /partner': UNLINKED }));
-  see('K7M2QX');
+  sees('K7M2QX');
   await press('Sign out');
-  see('Sign out?');
+  sees('Sign out?');
   await press('Sign out');
   expect(await device.session.read()).toBeNull();
   expect([...device.storage.entries.values()].join()).not.toMatch(/K7M2QX|seoyeon/i);
@@ -247,7 +247,7 @@ test('signing out works with the server down, and leaves nothing of the account'
 
 test('an account that a phone’s backup brought without its token is signed out', async () => {
   await open('/account', signedIn({ 'GET /me': refused('signedOut') }), { session: fakeSession() });
-  see('This needs an account');
+  sees('This needs an account');
 });
 
 test('deleting the account wipes the device only when asked, and only once it is done', async () => {
@@ -261,7 +261,7 @@ test('deleting the account wipes the device only when asked, and only once it is
 
   device.network.routes['DELETE /account'] = null;
   await press('Delete for good');
-  see('Your account is deleted');
+  sees('Your account is deleted');
   expect(device.network.sent('DELETE /account')[1].data).toEqual({ deletePosts: false });
   expect(store.getState().soldiers.list).toEqual([]);
   expect(media.files.size).toBe(0);

@@ -21,7 +21,7 @@ import { customiseWords } from '@/locales/customise';
 
 import { fakeMedia } from '../fakes/media';
 import { withSoldier } from '../helpers/soldiers';
-import { press, renderApp, settle } from './render-app';
+import { HIDDEN, press, renderApp, settle } from './render-app';
 
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
@@ -48,7 +48,6 @@ jest.mock('react-native-view-shot', () => ({
 }));
 
 const SHOT = 'file:///cache/shot.png';
-const HIDDEN = { includeHiddenElements: true };
 const ROUTES = {
   index: HomeScreen,
   more: MoreScreen,

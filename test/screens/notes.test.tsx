@@ -12,7 +12,7 @@ import { fakeMedia } from '../fakes/media';
 import { fakeStorage } from '../fakes/storage';
 import { aCall, backupOf, PASSPHRASE, SEALED } from '../helpers/backups';
 import { withSoldier } from '../helpers/soldiers';
-import { press, renderApp, settle, type } from './render-app';
+import { press, renderApp, sees, settle, type } from './render-app';
 
 // The real cost is paid in the unit and browser tests.
 jest.mock('@noble/hashes/scrypt.js', () => {
@@ -32,7 +32,6 @@ const LOCKED = { cycle: { ...SEALED.cycle, locked: true } };
 
 const open = (url, saved = {}, more = {}) =>
   renderApp(ROUTES, { url, saved: { ...withSoldier(), ...saved }, ...more });
-const sees = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const predicts = (day) => expect(screen.getByTestId('next-period')).toHaveTextContent(day);
 
 async function flip(label) {

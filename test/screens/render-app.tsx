@@ -11,6 +11,11 @@ import { MID_SERVICE, withSoldier } from '../helpers/soldiers';
 /** Lets timers and promises run for a moment of the fake clock. */
 export const settle = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
 
+/** Lets a query find what is hidden from screen readers. */
+export const HIDDEN = { includeHiddenElements: true };
+
+export const sees = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+
 export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 /** Of two controls with one name it takes the later, which is the one in a dialog. */

@@ -17,7 +17,7 @@ import { USUAL_REMINDERS } from '@/lib/reminders/choices';
 import { fakeNotifications } from '../fakes/notifications';
 import { anEvent } from '../helpers/schedule';
 import { aSoldier, withSoldier } from '../helpers/soldiers';
-import { press, renderApp, settle, type } from './render-app';
+import { HIDDEN, press, renderApp, sees, settle, type } from './render-app';
 
 function SyncedReminders() {
   useReminderSync();
@@ -35,11 +35,9 @@ const ROUTES = {
   reminders: SyncedReminders,
 };
 const LEAVE = anEvent('leave', '2025-05-22/2025-05-26', { id: 'spring', title: 'Spring leave' });
-const HIDDEN = { includeHiddenElements: true };
 
 const open = (url, { soldier, events = [LEAVE], saved, ...rest } = {}) =>
   renderApp(ROUTES, { url, saved: { ...withSoldier(soldier), events, ...saved }, ...rest });
-const sees = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 
 async function go(path) {
   act(() => router.push(path));

@@ -7,7 +7,7 @@ import { soldierRemoved, soldierSaved } from '@/stores/soldiers';
 
 import { fakeHomeWidgets } from '../fakes/home-widgets';
 import { aSoldier, withSoldier } from '../helpers/soldiers';
-import { press, renderApp, type } from './render-app';
+import { HIDDEN, press, renderApp, type } from './render-app';
 
 const brothers = {
   soldiers: {
@@ -27,8 +27,7 @@ async function open(saved = withSoldier(), system = Platform.OS) {
   return { ...app, homeWidgets, onHomeScreen: () => homeWidgets.shown.at(-1) };
 }
 
-const inPreview = (text) =>
-  within(screen.getByTestId('widget-medium')).queryByText(text, { includeHiddenElements: true });
+const inPreview = (text) => within(screen.getByTestId('widget-medium')).queryByText(text, HIDDEN);
 
 test('opens on the first widget of the version, with the steps for this system', async () => {
   await open(withSoldier({ version: 'soldier' }));
