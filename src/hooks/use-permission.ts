@@ -2,7 +2,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import type { NotificationPermission, Notifications } from '@/device/notifications/types';
+import type { Channel, NotificationPermission } from '@/device/notifications/types';
 import { commonWords } from '@/locales/common';
 
 import { useDevice } from './use-device';
@@ -11,7 +11,7 @@ import { useWords } from './use-words';
 interface WatchedPermission {
   /** Absent until the system has answered. */
   seen?: { permission: NotificationPermission; at: Date };
-  ask: (channel: Parameters<Notifications['ask']>[0]) => Promise<void>;
+  ask: (channel: Channel) => Promise<void>;
 }
 
 /** Looks again when the user comes back, perhaps from the system's Settings. */

@@ -2,6 +2,7 @@
 import { randomUUID } from 'expo-crypto';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
 
 import type { PushEvent } from '@/device/push/types';
 import type { Cheer, Inbox } from '@/lib/api/cheers';
