@@ -26,6 +26,13 @@ describe('a 401', () => {
     expect(await session.read()).toBe('first');
   });
 
+  test('signs the app out after the background check has cleared the token', async () => {
+    const { call, network, session, signedOut } = connect({ 'GET /me': refused('signedOut') });
+    await callApi({ network, session }, { url: '/me' });
+    await call({ url: '/me' });
+    expect(signedOut).toHaveBeenCalledOnce();
+  });
+
   test('that arrives late leaves a newer session alone', async () => {
     const { call, session, signedOut } = connect({
       'POST /cheers': () => session.write('second').then(() => refused('signedOut')),

@@ -53,8 +53,9 @@ export async function callApi(
   if (stale && !writes) return callApi(line, request, onSignedOut);
 
   const { status, data } = answer;
-  if (status === 401 && token && !stale) {
-    await session.clear();
+  // Also with no token: the background check may have cleared it while the app slept.
+  if (status === 401 && !anonymous && !stale) {
+    if (token) await session.clear();
     onSignedOut?.();
   }
   const error = status >= 300 ? refusal(status, data) : undefined;
