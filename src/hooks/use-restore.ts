@@ -14,6 +14,7 @@ import {
   restoreBackup,
   type Winner,
 } from '@/stores/backup/restore';
+import { refreshFollowed } from '@/stores/followed';
 
 import { type BackupJob, useBackupJob } from './use-backup-job';
 import { useConfirm } from './use-confirm';
@@ -39,7 +40,8 @@ export interface Restore {
 
 export function useRestore(): Restore {
   const t = useWords(restoreWords);
-  const { cipher, documents, media } = useDevice();
+  const device = useDevice();
+  const { cipher, documents, media } = device;
   const store = useAppStore();
   const confirm = useConfirm();
   const job = useBackupJob();
@@ -100,6 +102,8 @@ export function useRestore(): Restore {
         const target = { media, keeper: store.keeper, getState: () => ({ ...store.getState() }) };
         await restoreBackup(target, backup, winner, onProgress);
         setStage({ is: 'done', backup });
+        // The file holds a followed soldier as he was when it was made.
+        void refreshFollowed(store, device);
       });
     },
   };

@@ -8,6 +8,11 @@ import type { SavedSlice } from './saved-slice';
 import { dropRow, dropSoldierRows, putRow } from './soldier-rows';
 import { soldierRemoved } from './soldiers';
 
+/** Whether a family link brought the event. A restore can put the user's own beside those. */
+export function cameByLink({ id, soldierId }: ScheduleEvent): boolean {
+  return id.startsWith(`${soldierId}/`);
+}
+
 const slice = createSlice({
   name: 'events',
   initialState: [] as ScheduleEvent[],
@@ -21,7 +26,7 @@ const slice = createSlice({
         payload: { soldierId, events },
       }: PayloadAction<{ soldierId: string; events: readonly SharedEvent[] }>
     ) => [
-      ...rows.filter((row) => row.soldierId !== soldierId),
+      ...rows.filter((row) => row.soldierId !== soldierId || !cameByLink(row)),
       ...events.map((event) => ({ ...event, soldierId, id: `${soldierId}/${event.id}` })),
     ],
   },

@@ -2,11 +2,12 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import type { Countdown } from '@/lib/api/family';
+import type { ScheduleEvent } from '@/lib/schedule/event';
 import type { Soldier } from '@/lib/service/soldier';
 
 import type { Line } from './api/call';
 import { fetchCountdown } from './api/family';
-import { selectEventsOf, soldierEventsReplaced } from './events';
+import { cameByLink, selectEventsOf, soldierEventsReplaced } from './events';
 import { followEnded, selectFollowEnded } from './family';
 import { selectSoldiers, soldierSaved } from './soldiers';
 import type { AppStore } from './store';
@@ -41,14 +42,16 @@ export async function refreshFollowed(store: AppStore, line: Line): Promise<bool
 
   async function refresh(followed: Soldier): Promise<boolean> {
     const { id, followedToken: token } = followed;
-    if (!token || selectFollowEnded(store.getState(), followed)) return true;
+    const received = (): ScheduleEvent[] => selectEventsOf(store.getState(), id).filter(cameByLink);
+    // An ended link has events only after a restore, and is then asked again so that they go.
+    if (!token || (selectFollowEnded(store.getState(), followed) && !received().length))
+      return true;
     const { data, error } = await fetchCountdown(line, token);
     if (error && error.code !== 'notFound') return false;
     // He may have been deleted, or given another version, while the call was out.
     const soldier = soldiers().find((each) => each.id === id && each.followedToken === token);
     if (!soldier) return true;
-    const events = selectEventsOf(store.getState(), id);
-    if (data && contentOf(data) === contentOf({ soldier, events })) return true;
+    if (data && contentOf(data) === contentOf({ soldier, events: received() })) return true;
     return !(await store.keeper.save(
       data ? countdownReceived(soldier, data) : linkEnded(id, token)
     ));

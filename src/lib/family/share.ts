@@ -39,6 +39,11 @@ export function nearestFirst(events: readonly ScheduleEvent[], today: Day): Sche
   return [...events.filter((event) => lastDay(event) >= today), ...past.reverse()];
 }
 
+/** An event that once came through a link goes out under the id that it came with. */
+function shareEvent(event: ScheduleEvent): Countdown['events'][number] {
+  return sharedEventSchema.parse({ ...event, id: event.id.split('/').pop() });
+}
+
 /** When more events are picked than a link holds, the nearest are kept. */
 export function shareCountdown(
   soldier: Soldier,
@@ -50,7 +55,7 @@ export function shareCountdown(
   const kept = new Set(nearestFirst(picked, today).slice(0, MAX_SHARED_EVENTS));
   return {
     soldier: sharedSoldierSchema.parse({ ...soldier, nickname: choice.name || soldier.nickname }),
-    events: picked.filter((event) => kept.has(event)).map((each) => sharedEventSchema.parse(each)),
+    events: picked.filter((event) => kept.has(event)).map(shareEvent),
   };
 }
 
