@@ -3,7 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import type { Redeemed, ShopItem } from '@/lib/api/shop';
-import { settlesAttempt } from '@/lib/shop/attempts';
+import { keyPrefix, settlesAttempt } from '@/lib/shop/attempts';
+import { selectUid } from '@/stores/account';
 import { useRedeemMutation } from '@/stores/api/shop';
 import { attemptMade, attemptSettled, selectAttempt } from '@/stores/redeeming';
 
@@ -23,13 +24,15 @@ interface Redeeming {
 
 export function useRedeem(item: ShopItem): Redeeming {
   const { dispatch, keeper } = useAppStore();
-  const earlier = useAppSelector((state) => selectAttempt(state, item.id));
+  const uid = useAppSelector(selectUid) ?? '';
+  const earlier = useAppSelector((state) => selectAttempt(state, uid, item.id));
   const [send, { data: receipt, error }] = useRedeemMutation();
   const [sending, setSending] = useState(false);
   const [repeated, setRepeated] = useState(false);
 
   async function redeem(): Promise<void> {
-    const attempt = earlier ?? { itemId: item.id, cost: item.costPoints, key: randomUUID() };
+    const key = keyPrefix(uid) + randomUUID();
+    const attempt = earlier ?? { itemId: item.id, cost: item.costPoints, key };
     setSending(true);
     setRepeated(earlier !== undefined);
     if (!earlier) dispatch(attemptMade(attempt));

@@ -1,7 +1,7 @@
 /** The key of each redemption still in doubt, so that a retry is charged once even after a restart. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { type Attempt, attemptsSchema, MOST_ATTEMPTS } from '@/lib/shop/attempts';
+import { type Attempt, attemptsSchema, keyPrefix, MOST_ATTEMPTS } from '@/lib/shop/attempts';
 
 import type { SavedSlice } from './saved-slice';
 
@@ -15,8 +15,8 @@ const slice = createSlice({
       attempts.filter(({ key }) => key !== payload.key),
   },
   selectors: {
-    selectAttempt: (attempts, id: string): Attempt | undefined =>
-      attempts.find(({ itemId }) => itemId === id),
+    selectAttempt: (attempts, uid: string, id: string): Attempt | undefined =>
+      attempts.find(({ itemId, key }) => itemId === id && key.startsWith(keyPrefix(uid))),
   },
 });
 

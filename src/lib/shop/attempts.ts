@@ -8,6 +8,9 @@ export type Attempt = z.infer<typeof attemptSchema>;
 
 export const attemptsSchema = z.array(attemptSchema);
 
+/** Keys begin with their account, so that no one else on this device repeats or settles a try. */
+export const keyPrefix = (uid: string): string => `${uid}:`;
+
 /** The server gives these only after it has looked for the key, so no earlier try went through. */
 const FINAL_REFUSALS: unknown[] = [
   'notEnoughPoints',
