@@ -36,6 +36,7 @@ export function useLeaveAccount(): WaysOut {
   async function wipe(): Promise<boolean> {
     if (await keeper.wipe()) return false;
     await Promise.all((await device.media.list()).map(({ name }) => device.media.remove(name)));
+    device.documents.eraseCopies();
     return true;
   }
 

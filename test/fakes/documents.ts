@@ -16,6 +16,7 @@ export function fakeDocuments() {
       const hand = async () => documents.handed.push({ name, bytes }) > 0;
       return { size: bytes.length, save: hand, share: hand };
     },
+    eraseCopies() {},
   };
   return documents;
 }

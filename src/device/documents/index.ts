@@ -9,6 +9,15 @@ import type { Documents } from './types';
 // What the folder picker rejects with when it is dismissed: Android's code, then iOS's.
 const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
+const OUTBOX = 'outbox';
+/** The folders of the cache that hold the user's data. The last two are named by Expo's modules. */
+const COPIES = [OUTBOX, 'ImagePicker', 'ImageManipulator'];
+
+function eraseCached(name: string): void {
+  const folder = new Directory(Paths.cache, name);
+  if (folder.exists) folder.delete();
+}
+
 async function saveToFolder(file: File): Promise<boolean> {
   try {
     await file.copy(await Directory.pickDirectoryAsync(), { overwrite: true });
@@ -41,9 +50,8 @@ export const documents: Documents = {
 
   async make(name, fill) {
     // Another app may still be reading a shared file after the sheet closes, so it goes only now.
-    const outbox = new Directory(Paths.cache, 'outbox');
-    if (outbox.exists) outbox.delete();
-    const file = new File(outbox, name);
+    eraseCached(OUTBOX);
+    const file = new File(new Directory(Paths.cache, OUTBOX), name);
     await fillFile(file, fill);
     return {
       size: file.size,
@@ -51,4 +59,6 @@ export const documents: Documents = {
       share: () => shareAsync(file.uri, { mimeType: 'application/octet-stream' }),
     };
   },
+
+  eraseCopies: () => COPIES.forEach(eraseCached),
 };

@@ -32,4 +32,6 @@ export const documents: Documents = {
       },
     };
   },
+
+  eraseCopies: () => URL.revokeObjectURL(lastMade),
 };

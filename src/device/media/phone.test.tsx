@@ -126,6 +126,17 @@ test('a backup is shared, saved to a folder, picked again and restored', async (
   expect([saved.exists, new File(picked.uri).exists]).toEqual([true, false]);
 });
 
+test('erasing the device takes the last backup and the picked photos out of the cache', async () => {
+  const made = await documents.make('all.majung', async (append) => append(Uint8Array.from(VOICE)));
+  await made.share();
+  const photos = new Directory(Paths.cache, 'ImagePicker');
+  photos.create();
+  const copies = [new File(shareAsync.mock.lastCall[0]), photos];
+  expect(copies.map(({ exists }) => exists)).toEqual([true, true]);
+  documents.eraseCopies();
+  expect(copies.map(({ exists }) => exists)).toEqual([false, false]);
+});
+
 test('the vault keeps its key on this device, and opens nothing once the key is gone', async () => {
   const sealed = await vault.seal('2025-04-23 시작');
   expect(Buffer.from(sealed, 'hex').includes('2025')).toBe(false);
