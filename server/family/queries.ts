@@ -3,6 +3,7 @@ import type { Instant } from '../../src/lib/api/common';
 import type { LinkWrite, Published } from '../../src/lib/api/family';
 import { isToken, TOKEN_ALPHABET, TOKEN_LENGTH } from '../../src/lib/family/token';
 import type { Db } from '../db/database';
+import { ApiError } from '../http/errors';
 import { randomCode } from '../secrets';
 
 export interface LinkRow extends LinkWrite {
@@ -37,8 +38,13 @@ export function updateLink(db: Db, uid: string, write: LinkWrite, now: Date): Pr
   );
 }
 
-export async function revokeLink(db: Db, uid: string): Promise<void> {
-  await db.run('DELETE FROM family_links WHERE user_id = $1', [uid]);
+/** With a `writerId`, throws `notFound` unless the link is still that writer's. */
+export async function revokeLink(db: Db, uid: string, writerId?: string): Promise<void> {
+  const revoked = await db.run(
+    'DELETE FROM family_links WHERE user_id = $1 AND writer_id = coalesce($2, writer_id)',
+    [uid, writerId]
+  );
+  if (writerId && !revoked) throw new ApiError('notFound');
 }
 
 export async function findPublished(db: Db, token: string): Promise<Published | undefined> {

@@ -59,6 +59,16 @@ test('only the writer can edit, and another device takes over at the same addres
   expect((await data()).body.countdown.events).toEqual([]);
 });
 
+test('a writer that was replaced cannot end the link by deleting its soldier', async () => {
+  const { owner, link, data } = await publish();
+  const writerId = randomUUID();
+  await owner.post('/family', { writerId, countdown: aCountdown() });
+  expect((await owner.delete(`/family?writerId=${link.writerId}`)).code).toBe('notFound');
+  expect((await data()).status).toBe(200);
+  await owner.delete(`/family?writerId=${writerId}`);
+  expect((await data()).status).toBe(404);
+});
+
 test('a countdown that the rules cannot count is refused', async () => {
   const { edit } = await publish();
   const tooMany = Array.from({ length: MAX_SHARED_EVENTS + 1 }, (_, n) => ({

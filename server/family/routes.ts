@@ -2,7 +2,7 @@
 import type { Request } from 'express';
 import { z } from 'zod';
 
-import { type LinkStatus, linkWriteSchema } from '../../src/lib/api/family';
+import { type LinkStatus, linkWriteSchema, revocationSchema } from '../../src/lib/api/family';
 import { type Language, LANGUAGES } from '../../src/lib/words/define';
 import { ApiError } from '../http/errors';
 import { perHour } from '../http/limits';
@@ -54,8 +54,10 @@ export const familyRoutes = [
     statusOf(parts, await updateLink(db, user.uid, body, now))
   ),
 
-  route('DELETE /family', { access: 'account', transaction: false }, ({ db, user }) =>
-    revokeLink(db, user.uid)
+  route(
+    'DELETE /family',
+    { access: 'account', query: revocationSchema, transaction: false },
+    ({ db, user, query }) => revokeLink(db, user.uid, query.writerId)
   ),
 
   route('GET /family/:token', READER, async ({ db, params }) => {

@@ -40,7 +40,9 @@ function useSendEdits(): void {
     tried.current = attempt;
     const { writerId } = publication;
     void change(
-      countdown ? { method: 'PUT', data: { writerId, countdown } } : { method: 'DELETE' }
+      countdown
+        ? { method: 'PUT', data: { writerId, countdown } }
+        : { method: 'DELETE', params: { writerId } }
     ).then(({ error }) => {
       if (error ? error.code === 'notFound' : !countdown) dispatch(publicationDropped(writerId));
     });

@@ -27,6 +27,8 @@ export const linkWriteSchema = z.object({
 });
 export type LinkWrite = z.infer<typeof linkWriteSchema>;
 
+export const revocationSchema = linkWriteSchema.pick({ writerId: true }).partial();
+
 /** A link as its owner sees it. */
 export interface OwnLink extends LinkWrite {
   url: string;

@@ -20,7 +20,8 @@ export async function fetchCountdown(line: Line, token: string): Promise<Outcome
 }
 
 /** `POST` makes the link or takes it over, `PUT` sends an edit, and `DELETE` revokes it. */
-type LinkChange = { method: 'POST' | 'PUT'; data: LinkWrite } | { method: 'DELETE' };
+type LinkChange =
+  { method: 'POST' | 'PUT'; data: LinkWrite } | { method: 'DELETE'; params?: { writerId: string } };
 
 const familyApi = api.injectEndpoints({
   endpoints: (build) => ({
