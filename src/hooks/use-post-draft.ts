@@ -42,7 +42,7 @@ export function usePostDraft(): PostDraft {
       .catch(() => undefined);
     if (!bytes) return void notifyError(t('photo.lost'));
     const uploadedId = (await send(uploadImage(bytes)))?.data.id;
-    dispatch(photoSet({ ...photo, uploadedId }));
+    if (uploadedId) dispatch(photoSet({ ...photo, uploadedId }));
     return uploadedId;
   }
 
