@@ -141,3 +141,32 @@ export const mapWords = defineWords('map', {
     'remark.alike': 'Apart as you are, the sky looks the same at both ends.',
   },
 });
+
+/** For those who serve at a workplace, not in a unit. */
+export const workplaceMapWords: typeof mapWords = {
+  name: 'workplaceMap',
+  tables: {
+    ko: {
+      ...mapWords.tables.ko,
+      unit_soldier: '내 근무지',
+      'place.unit': '근무지에 핀 놓기',
+      'move.unit': '근무지 핀 옮기기',
+      'where.unit_soldier': '근무지는 어디쯤인가요?',
+      distance_parent: '근무지까지, 직선으로',
+      'remark.snow_soldier': '근무지에 눈이 와요. 눈길 조심하세요.',
+      'remark.rain_soldier': '근무지에 비가 와요. 우산 꼭 챙기세요.',
+      'remark.colder_soldier': '보고 싶은 그곳은 근무지보다 기온이 {{degrees}}도 높아요.',
+      'remark.warmer_soldier': '보고 싶은 그곳은 근무지보다 기온이 {{degrees}}도 낮아요.',
+    },
+    en: {
+      ...mapWords.tables.en,
+      unit_soldier: 'My workplace',
+      'place.unit': 'Pin the workplace',
+      'move.unit': 'Move the workplace pin',
+      'where.unit_soldier': 'Roughly where do you work?',
+      distance_parent: 'To the workplace, in a straight line',
+      'remark.snow_soldier': 'Snow at work. Mind your step.',
+      'remark.rain_soldier': 'Rain at work. Take an umbrella.',
+    },
+  },
+};

@@ -17,14 +17,14 @@ import { distanceKm } from '@/lib/map/globe';
 import { type End, ENDS } from '@/lib/map/places';
 import { formatKm, walkOf, weatherRemark } from '@/lib/map/remarks';
 import { commonWords } from '@/locales/common';
-import { mapWords } from '@/locales/map';
 
 import { EndSummary } from './end-summary';
+import { useMapWords } from './use-map-words';
 
 const WEATHER_SOURCE = 'https://open-meteo.com/';
 
 function Distance({ km }: { km: number }): ReactNode {
-  const t = useWords(mapWords);
+  const t = useMapWords();
   const { unit, count } = walkOf(km);
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-3 py-2.5">
@@ -53,7 +53,7 @@ export function BetweenPanel({
   labels,
   onPlace,
 }: BetweenPanelProps): ReactNode {
-  const t = useWords(mapWords);
+  const t = useMapWords();
   const common = useWords(commonWords);
   const { links } = useDevice();
   const { own, unit } = at;
@@ -93,7 +93,7 @@ export function BetweenPanel({
         />
       )}
       <RequestNotice remote={failed && { ...failed, refetch: retry }} />
-      <Card ruled accent>
+      <Card ruled accent={!problem}>
         {own && unit ? (
           <Distance km={distanceKm(own, unit)} />
         ) : (

@@ -7,14 +7,14 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Txt } from '@/components/ui/txt';
 import type { Tone } from '@/constants/tokens';
 import { useAgo } from '@/hooks/use-ago';
-import { useLanguage, useWords } from '@/hooks/use-words';
+import { useLanguage } from '@/hooks/use-words';
 import type { Condition, Weather } from '@/lib/api/weather';
 import type { End, Pin } from '@/lib/map/places';
 import { formatCoarse } from '@/lib/map/remarks';
 import { townNear } from '@/lib/map/towns';
-import { mapWords } from '@/locales/map';
 
 import { PinPicture } from './marks';
+import { useMapWords } from './use-map-words';
 
 const SKIES: Record<Condition, { name: IconName; tone: Tone }> = {
   clear: { name: 'sunny-outline', tone: 'leave' },
@@ -27,7 +27,7 @@ const SKIES: Record<Condition, { name: IconName; tone: Tone }> = {
 };
 
 function Sky({ tempC, condition, fetchedAt }: Weather): ReactNode {
-  const t = useWords(mapWords);
+  const t = useMapWords();
   const ago = useAgo();
   return (
     <View className="pt-1.5">
@@ -51,7 +51,7 @@ interface EndSummaryProps {
 }
 
 export function EndSummary({ end, label, pin, lack, onPlace }: EndSummaryProps): ReactNode {
-  const t = useWords(mapWords);
+  const t = useMapWords();
   const language = useLanguage();
   const town = pin && townNear(pin);
   return (

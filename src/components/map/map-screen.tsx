@@ -9,20 +9,19 @@ import { Screen } from '@/components/ui/screen';
 import { useIsDesktop } from '@/hooks/use-look';
 import { usePins } from '@/hooks/use-pins';
 import { useSoldier } from '@/hooks/use-soldier';
-import { useWords } from '@/hooks/use-words';
 import { cameraFor, zoomed } from '@/lib/map/camera';
 import type { End } from '@/lib/map/places';
 import type { Point } from '@/lib/map/point';
-import { mapWords } from '@/locales/map';
 
 import { BetweenPanel } from './between-panel';
 import { MapCanvas } from './map-canvas';
 import { PinMark } from './marks';
 import { PlacingPanel } from './placing-panel';
 import { useMapView } from './use-map-view';
+import { useMapWords } from './use-map-words';
 
 function CoupleMap(): ReactNode {
-  const t = useWords(mapWords);
+  const t = useMapWords();
   const desktop = useIsDesktop();
   const name = useSoldier().soldier.nickname;
   const pins = usePins();
@@ -99,7 +98,7 @@ function CoupleMap(): ReactNode {
 }
 
 export function MapScreen(): ReactNode {
-  const t = useWords(mapWords);
+  const t = useMapWords();
   return (
     <Screen wide scroll={false} title={t('title')}>
       <WhenReadable name="places">
