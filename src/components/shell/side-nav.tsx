@@ -9,7 +9,7 @@ import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
 import { commonWords } from '@/locales/common';
 
-import { TABS } from './tabs';
+import { tabOf, TABS } from './tabs';
 
 export function SideNav(): ReactNode {
   const t = useWords(commonWords);
@@ -21,12 +21,12 @@ export function SideNav(): ReactNode {
           {t('appName')}
         </Txt>
         {TABS.map(({ name, href, icon }) => {
-          const active = path === href;
+          const active = tabOf(path) === name;
           const tone = active ? 'accent' : 'faint';
           return (
             <Tap
               key={name}
-              aria-current={active ? 'page' : undefined}
+              aria-current={path === href ? 'page' : active || undefined}
               onPress={() => (router.canDismiss() ? router.dismissTo(href) : router.navigate(href))}
               className={`min-h-11 flex-row items-center gap-3 px-3 ${active ? 'bg-page' : ''}`}>
               <Icon name={active ? icon : `${icon}-outline`} tone={tone} />

@@ -6,3 +6,23 @@ export const TABS = [
   { name: 'community', href: '/community', icon: 'chatbubbles' },
   { name: 'more', href: '/more', icon: 'grid' },
 ] as const;
+
+type TabName = (typeof TABS)[number]['name'];
+
+const PARENT_TABS: Partial<Record<string, TabName>> = {
+  '/profile': 'index',
+  '/explain': 'index',
+  '/soldier-new': 'index',
+  '/follow': 'index',
+  '/event': 'timeline',
+  '/call': 'notes',
+  '/cycle': 'notes',
+  '/post': 'community',
+  '/write': 'community',
+};
+
+/** The tab that a screen belongs under. More holds whatever no other tab does. */
+export function tabOf(path: string): TabName {
+  const screen = `/${path.split('/')[1]}`;
+  return TABS.find(({ href }) => href === screen)?.name ?? PARENT_TABS[screen] ?? 'more';
+}
