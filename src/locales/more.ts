@@ -107,7 +107,7 @@ export const moreWords = defineWords('more', {
     operator: 'Operator',
     'operator.detail': 'Redemptions, reports, items and deals',
     language: 'Language',
-    scheme: 'Theme',
+    scheme: 'Day or night',
     'choice.device': 'System',
     'choice.ko': '한국어',
     'choice.en': 'English',

@@ -5,10 +5,12 @@ export const remindersWords = defineWords('reminders', {
     title: '알림',
     switch: '일정 알림 받기',
     switchDetail: '인터넷이 없어도 이 휴대폰이 알려 줘요.',
-    intro: '휴가와 면회, 진급, 생일처럼 중요한 날을 앞두고 하루에 한 번만 모아서 알려 드려요.',
-    browser: '브라우저에서는 알림을 예약할 수 없어요',
+    off: '알림이 꺼져 있어요',
+    intro:
+      '켜 두면 휴가와 면회, 진급, 생일처럼 중요한 날을 앞두고 하루에 한 번만 모아서 알려 드려요.',
+    browser: '알림은 휴대폰 앱에서 받아요',
     browserDetail:
-      '휴대폰의 마중 앱에서 알림을 켜 주세요. 이곳의 기록은 백업 파일로 옮길 수 있어요.',
+      '브라우저는 알림을 예약하지 못해요. 이곳의 기록은 백업 파일로 휴대폰에 옮길 수 있어요.',
     backup: '백업 파일 만들기',
     blocked: '휴대폰 설정에서 마중의 알림이 꺼져 있어요.',
     topics: '무엇을 알려 드릴까요?',
@@ -36,6 +38,7 @@ export const remindersWords = defineWords('reminders', {
     title: 'Reminders',
     switch: 'Remind me',
     switchDetail: 'Reminders work without a connection.',
+    off: 'Reminders are off',
     intro:
       'Reminders of leave, visits, promotions, birthdays and the last day, once a day at most.',
     browser: 'A browser cannot schedule reminders',

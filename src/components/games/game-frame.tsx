@@ -115,7 +115,7 @@ export function GameFrame(props: GameFrameProps): ReactNode {
             of={[
               { label: t('score'), value: t('figure', { value: game.score }) },
               reading,
-              { label: t('best'), value: best ? t('figure', { value: best.score }) : '–' },
+              { label: t('best'), value: t('figure', { value: best?.score ?? 0 }) },
             ]}
           />
           {gauge}

@@ -47,7 +47,7 @@ export function MergeScreen(): ReactNode {
         <MoveButton key={each} move={each} onMove={move} disabled={Boolean(ending)} />
       ))}>
       <Aside>{t('rules')}</Aside>
-      <View className="flex-row flex-wrap gap-1.5">
+      <View className="flex-row flex-wrap justify-center gap-1.5">
         {LADDER.map(([name], index) => (
           <View key={name} accessible className="border border-rule">
             <RankTile level={index + 1} size={64} />

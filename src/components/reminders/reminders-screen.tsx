@@ -2,7 +2,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Aside, Card, Section } from '@/components/ui/card';
+import { Card, Section } from '@/components/ui/card';
 import { CheckRow, Row, SwitchRow } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Select } from '@/components/ui/select';
@@ -107,7 +107,7 @@ function ReminderSettings(): ReactNode {
           </Section>
         </>
       ) : (
-        <Aside>{t('intro')}</Aside>
+        <Empty icon="notifications-outline" title={t('off')} message={t('intro')} />
       )}
     </>
   );

@@ -8,6 +8,7 @@ import { Bar } from '@/components/ui/bar';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Txt } from '@/components/ui/txt';
+import { useIsDesktop } from '@/hooks/use-look';
 import { useOnline } from '@/hooks/use-online';
 import type { Purse } from '@/hooks/use-shop';
 import { useWords } from '@/hooks/use-words';
@@ -24,7 +25,8 @@ const RATES = {
 export function BalanceCard({ purse }: { purse: Purse | undefined }): ReactNode {
   const t = useWords(shopWords);
   const online = useOnline();
-  if (!purse) return <SignInPrompt message={t('howToEarn', RATES)} />;
+  const desktop = useIsDesktop();
+  if (!purse) return <SignInPrompt brief={!desktop} message={t('howToEarn', RATES)} />;
 
   const { balance, earnedToday } = purse;
   const capped = earnedToday === DAILY_POINTS_CAP;
