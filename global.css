@@ -7,6 +7,15 @@ body {
   word-break: keep-all;
 }
 
+/* As on a phone, a word that is wider than its box breaks instead of running out of it. */
+:where(.flex-1, .shrink) {
+  min-width: 0;
+}
+
+:where(.text-center) {
+  max-width: 100%;
+}
+
 /* Tailwind's reset makes images blocks, which pushes text down in a captured picture. */
 img {
   display: inline-block;

@@ -8,7 +8,7 @@ import { NotFoundScreen } from '@/components/shell/dead-ends';
 import { Button } from '@/components/ui/button';
 import { FormDate, FormText } from '@/components/ui/form';
 import { Screen } from '@/components/ui/screen';
-import { Txt } from '@/components/ui/txt';
+import { textColumn, Txt } from '@/components/ui/txt';
 import { useCallForm } from '@/hooks/use-call-form';
 import { useAppSelector } from '@/hooks/use-store';
 import { useLanguage, useWords } from '@/hooks/use-words';
@@ -41,30 +41,33 @@ function CallForm({ call }: { call?: Call }): ReactNode {
         />
       }>
       <View className="flex-row flex-wrap gap-x-2 gap-y-5">
-        <FormDate {...bound} name="day" label={t('day')} className="grow basis-40" />
-        <FormText
-          {...bound}
-          optional
-          name="time"
-          label={t('time')}
-          hint={time && formatTime(time, language)}
-          keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'}
-          className="grow basis-28"
-        />
+        <View style={textColumn(160)}>
+          <FormDate {...bound} name="day" label={t('day')} />
+        </View>
+        <View style={textColumn(112)}>
+          <FormText
+            {...bound}
+            optional
+            name="time"
+            label={t('time')}
+            hint={time && formatTime(time, language)}
+            keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'}
+          />
+        </View>
       </View>
       <View role="group" aria-label={t('length')} className="gap-1.5">
         <Txt kind="prose">{t('length')}</Txt>
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {(['hours', 'minutes', 'seconds'] as const).map((name) => (
-            <FormText
-              key={name}
-              {...bound}
-              name={name}
-              label={t(name)}
-              placeholder="0"
-              keyboardType="number-pad"
-              className="flex-1"
-            />
+            <View key={name} style={textColumn(64)}>
+              <FormText
+                {...bound}
+                name={name}
+                label={t(name)}
+                placeholder="0"
+                keyboardType="number-pad"
+              />
+            </View>
           ))}
         </View>
       </View>

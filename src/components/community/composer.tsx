@@ -10,7 +10,7 @@ import { Aside, Card } from '@/components/ui/card';
 import { FormText } from '@/components/ui/form';
 import { Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
-import { Txt } from '@/components/ui/txt';
+import { textColumn, Txt } from '@/components/ui/txt';
 import { useZodForm } from '@/hooks/use-form';
 import { useGoingPublic } from '@/hooks/use-going-public';
 import { useLeaveWhenDone } from '@/hooks/use-leave-when-done';
@@ -34,9 +34,9 @@ function Signature({ author: { uid, displayName } }: { author: Person }): ReactN
   const rename = useWords(accountWords)('rename');
   const [renaming, setRenaming] = useState(false);
   return (
-    <View className="-my-2 flex-row items-center gap-2">
+    <View className="-my-2 flex-row flex-wrap items-center justify-end gap-x-2">
       <Monogram uid={uid} name={displayName} />
-      <Txt kind="label" tone="text" className="flex-1">
+      <Txt kind="label" tone="text" style={textColumn(80)}>
         {displayName}
       </Txt>
       <Button kind="quiet" className="-mr-4" label={rename} onPress={() => setRenaming(true)} />

@@ -30,7 +30,7 @@ function Byline({ writing, menu }: { writing: Writing; menu?: ReactNode }): Reac
   return (
     <View className="z-10 flex-row items-center gap-2">
       <Monogram uid={writing.authorUid} name={name} />
-      <View className="flex-1 flex-row items-baseline gap-2">
+      <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
         <Txt
           kind="label"
           tone={writing.authorUid ? 'text' : 'faint'}

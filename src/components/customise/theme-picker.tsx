@@ -77,7 +77,12 @@ export function ThemePicker({ value, hasPhoto, onChange }: ThemePickerProps): Re
             </View>
             <View className="flex-row items-center justify-center gap-1">
               {chosen && <Icon name="checkmark" size={14} />}
-              <Txt kind="tiny" size={13} tone={chosen ? 'text' : 'faint'} className="shrink">
+              <Txt
+                kind="tiny"
+                size={13}
+                maxFontSizeMultiplier={1.25}
+                tone={chosen ? 'text' : 'faint'}
+                className="shrink">
                 {t(`theme.${id}`)}
               </Txt>
             </View>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Insignia } from '@/components/service/insignia';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Txt } from '@/components/ui/txt';
+import { textColumn, Txt } from '@/components/ui/txt';
 import { useToday } from '@/hooks/use-today';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import type { Countdown } from '@/lib/api/family';
@@ -13,9 +13,10 @@ import { formatDDay, formatDotted } from '@/lib/dates/format';
 import { openCountdown } from '@/lib/family/share';
 import { entryDates } from '@/lib/schedule/describe';
 import { eventName, scheduleWords } from '@/lib/schedule/words';
-import { progressOn, rankOn } from '@/lib/service';
+import { progressOn, rankOn, startKey } from '@/lib/service';
 import { endDateName, promotionName, serviceWords, startDateName } from '@/lib/service/words';
 import { familyWords } from '@/locales/family';
+import { homeWords } from '@/locales/home';
 
 const FIRST_LINES = 20;
 
@@ -37,7 +38,9 @@ export function CountdownPreview({ countdown }: { countdown: Countdown }): React
   const { serving, events } = openCountdown(countdown);
   const [whole, setWhole] = useState(false);
   const shown = whole ? events : events.slice(0, FIRST_LINES);
+  const home = useWords(homeWords);
   const { soldier, plan } = serving;
+  const progress = progressOn(plan, today);
   const rank = rankOn(plan, today);
   const dates = [
     { name: startDateName(service, plan.category), date: plan.enlistmentDate },
@@ -52,16 +55,23 @@ export function CountdownPreview({ countdown }: { countdown: Countdown }): React
     <Card ruled testID="link-preview">
       <View className="flex-row flex-wrap items-center gap-x-3 p-4">
         {rank && <Insignia rank={rank} />}
-        <View className="shrink grow basis-24">
+        <View style={textColumn(96)}>
           <Txt kind="heading">{soldier.nickname}</Txt>
           <Txt kind="caption">
             {service(plan.category)}
             {rank && ` · ${service(rank)}`}
           </Txt>
         </View>
-        <Txt kind="figure" size={26} tone="accent">
-          {formatDDay(progressOn(plan, today).countdown)}
-        </Txt>
+        <View className="items-end">
+          {progress.state === 'before' && (
+            <Txt kind="caption">
+              {home('until', { event: service(startKey(plan.category)).toLowerCase() })}
+            </Txt>
+          )}
+          <Txt kind="figure" size={26} tone="accent">
+            {formatDDay(progress.countdown)}
+          </Txt>
+        </View>
       </View>
       <View className="gap-1.5 px-4 py-3">
         {dates.map(({ name, date }) => (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
-import { Txt } from '@/components/ui/txt';
+import { textColumn, Txt } from '@/components/ui/txt';
 import { useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import { startDig } from '@/lib/games/dig';
@@ -48,11 +48,11 @@ export function GameCard({ game, onPress }: { game: GameId; onPress: () => void 
 
   return (
     <Tap onPress={onPress} className="border border-rule bg-card" testID={`game-${game}`}>
-      <View className="flex-row items-center gap-4 p-3">
+      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2 p-3">
         <View aria-hidden className="overflow-hidden" style={{ width: COVER, height: COVER }}>
           {COVERS[game]}
         </View>
-        <View className="flex-1 gap-0.5">
+        <View className="gap-0.5" style={textColumn(112)}>
           <Txt kind="heading">{t(game)}</Txt>
           <Txt kind="caption">{t(`${game}.detail`)}</Txt>
           <View className="mt-1 flex-row flex-wrap items-center gap-x-1.5">

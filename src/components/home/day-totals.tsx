@@ -20,8 +20,8 @@ export function DayTotals({ plan, today }: { plan: ServicePlan; today: Day }): R
       {totals.map(([name, days], index) => (
         <View key={name} className="flex-1 flex-row">
           {index > 0 && <View className="w-px bg-rule" />}
-          <View accessible className="flex-1 justify-between pl-4">
-            <Txt kind="tiny" size={13} tone="faint">
+          <View accessible className="flex-1 justify-between pl-4 pr-1">
+            <Txt kind="tiny" size={13} maxFontSizeMultiplier={1.15} tone="faint">
               {t(name)}
             </Txt>
             <Txt kind="figure" testID={`${name}-days`}>

@@ -71,6 +71,7 @@ export function HomeScreen(): ReactNode {
       wide
       eyebrow={t('today', { day: formatDay(today, language, today) })}
       title={title}
+      titleLines={2}
       actions={
         <>
           <SoldierSwitch activeId={soldier.id} today={today} />

@@ -28,8 +28,14 @@ function TallyRow({ name, tally }: { name: LeaveKind | 'total'; tally: Tally }):
       role="row"
       aria-label={spoken.join(', ')}
       className={`flex-row items-center border-t border-rule px-3 py-2 ${name === 'total' ? 'bg-page' : ''}`}>
-      <Txt role="rowheader" kind="tiny" size={13} className={COLUMNS.kind}>
+      <Txt
+        role="rowheader"
+        kind="tiny"
+        size={13}
+        maxFontSizeMultiplier={1.15}
+        className={COLUMNS.kind}>
         {t(name)}
+        {tally.lapsed > 0 && '*'}
       </Txt>
       {FIGURES.map((figure) => (
         <Txt
@@ -61,6 +67,7 @@ export function BalanceTable({ balance: { kinds, total } }: { balance: Balance }
               role="columnheader"
               kind="tiny"
               size={12}
+              maxFontSizeMultiplier={1.2}
               tone="faint"
               className={COLUMNS[column]}>
               {t(column)}
@@ -72,7 +79,7 @@ export function BalanceTable({ balance: { kinds, total } }: { balance: Balance }
         ))}
         {shown.length > 1 && <TallyRow name="total" tally={total} />}
       </View>
-      {total.lapsed > 0 && <Txt kind="caption">{t('lapsed', { count: total.lapsed })}</Txt>}
+      {total.lapsed > 0 && <Txt kind="caption">* {t('lapsed', { count: total.lapsed })}</Txt>}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { Txt } from '@/components/ui/txt';
+import { textColumn, Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
 import type { Day } from '@/lib/dates/day';
 import { type Leave, timeOnBase } from '@/lib/leave/balance';
@@ -20,7 +20,7 @@ function dutyName({ category }: ServicePlan): FigureName {
 function Figure({ name, days }: { name: FigureName; days: number }): ReactNode {
   const t = useWords(leaveWords);
   return (
-    <View accessible className="grow basis-28">
+    <View accessible style={textColumn(112)}>
       <Txt kind="label" tone="accent">
         {t(name)}
       </Txt>

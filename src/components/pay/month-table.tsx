@@ -19,7 +19,8 @@ interface MonthTableProps {
 }
 
 const ROW = 'flex-row flex-wrap items-center justify-end gap-x-1 px-3 py-2';
-const CELL = 'min-w-[26%] text-right';
+/** Beside the month, which takes all spare room, amounts keep their width. Below it they spread out. */
+const CELL = 'min-w-[26%] grow text-right';
 
 export function MonthTable({ columns, rows, totals }: MonthTableProps): ReactNode {
   const t = useWords(payWords);
@@ -28,7 +29,7 @@ export function MonthTable({ columns, rows, totals }: MonthTableProps): ReactNod
     <Section title={t('table')}>
       <Card ruled role="table" aria-label={t('table')}>
         <View role="row" className={ROW}>
-          <Txt role="columnheader" kind="tiny" tone="faint" className="grow">
+          <Txt role="columnheader" kind="tiny" tone="faint" className="grow-[999]">
             {t('month')}
           </Txt>
           {columns.map((name) => (
@@ -42,7 +43,7 @@ export function MonthTable({ columns, rows, totals }: MonthTableProps): ReactNod
             key={day}
             role="row"
             className={`${ROW} ${monthStart(day) === thisMonth ? 'bg-sunk' : ''}`}>
-            <Txt role="rowheader" kind="digits" size={12} className="shrink grow">
+            <Txt role="rowheader" kind="digits" size={12} className="shrink grow-[999]">
               {formatDotted(day).slice(2, 7)}
               {note && <Txt kind="caption" size={12}>{`  ${note}`}</Txt>}
             </Txt>
@@ -54,7 +55,7 @@ export function MonthTable({ columns, rows, totals }: MonthTableProps): ReactNod
           </View>
         ))}
         <View role="row" className={ROW}>
-          <Txt role="rowheader" kind="label" tone="text" className="grow">
+          <Txt role="rowheader" kind="label" tone="text" className="grow-[999]">
             {t('sum')}
           </Txt>
           {totals.map((total, column) => (

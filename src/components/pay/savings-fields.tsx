@@ -5,6 +5,7 @@ import type { z } from 'zod';
 
 import { TextField, type TextFieldProps } from '@/components/ui/field';
 import { Select } from '@/components/ui/select';
+import { textColumn } from '@/components/ui/txt';
 import { useLanguage, useProblemText, useWords } from '@/hooks/use-words';
 import type { Day } from '@/lib/dates/day';
 import { formatMonth } from '@/lib/dates/format';
@@ -30,13 +31,14 @@ function NumberField({ initial, rule, onValue, ...field }: NumberFieldProps): Re
   }
 
   return (
-    <TextField
-      {...field}
-      className="shrink grow basis-32"
-      value={text}
-      onChange={change}
-      error={problemText(rule.safeParse(text).error?.issues[0]?.message)}
-    />
+    <View style={textColumn(128)}>
+      <TextField
+        {...field}
+        value={text}
+        onChange={change}
+        error={problemText(rule.safeParse(text).error?.issues[0]?.message)}
+      />
+    </View>
   );
 }
 

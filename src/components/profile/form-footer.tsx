@@ -12,6 +12,9 @@ import { planService } from '@/lib/service';
 import { endDateName, serviceWords } from '@/lib/service/words';
 import { profileWords } from '@/locales/profile';
 
+/** The footer never scrolls away, so its text must leave room for the form. */
+const PINNED_SCALE = 1.3;
+
 interface FormFooterProps {
   form: SoldierForm;
   label: string;
@@ -28,30 +31,32 @@ export function FormFooter({
   const language = useLanguage();
   const plan = terms && planService(terms);
   return (
-    <>
+    <View className="gap-2 lg:flex-row lg:items-center lg:gap-8">
       <View
         testID="discharge-preview"
         aria-live="polite"
-        className="min-h-7 flex-row flex-wrap items-center gap-x-2">
-        <Txt kind="label">{endDateName(service, draft.category)}</Txt>
+        className="min-h-7 flex-row flex-wrap items-center gap-x-2 lg:flex-1">
+        <Txt kind="label" maxFontSizeMultiplier={PINNED_SCALE}>
+          {endDateName(service, draft.category)}
+        </Txt>
         {plan ? (
           <>
             <Txt kind="figure" size={20} tone="accent">
               {formatDotted(plan.dischargeDate)}
             </Txt>
-            <Txt kind="caption" className="grow">
+            <Txt kind="caption" maxFontSizeMultiplier={PINNED_SCALE} className="grow">
               {formatWeekday(plan.dischargeDate, language)} ·{' '}
               {t('totalDays', { count: plan.totalDays })}
             </Txt>
             <DischargeTag plan={plan} />
           </>
         ) : (
-          <Txt kind="caption" className="shrink">
+          <Txt kind="caption" maxFontSizeMultiplier={PINNED_SCALE} className="shrink">
             {t('previewEmpty')}
           </Txt>
         )}
       </View>
-      <Button kind="main" label={label} onPress={() => submit(onSaved)} />
-    </>
+      <Button kind="main" className="lg:flex-1" label={label} onPress={() => submit(onSaved)} />
+    </View>
   );
 }

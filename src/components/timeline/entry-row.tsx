@@ -6,7 +6,7 @@ import { type PressableProps, View } from 'react-native';
 import { DischargeTag } from '@/components/service/discharge-tag';
 import { Tag } from '@/components/ui/tag';
 import { Tap } from '@/components/ui/tap';
-import { Txt } from '@/components/ui/txt';
+import { textColumn, Txt } from '@/components/ui/txt';
 import { ENTRY_TONES } from '@/constants/schedule-colours';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { type Day, daysBetween } from '@/lib/dates/day';
@@ -71,9 +71,9 @@ export function EntryRow({ entry, serving, today, note, ...press }: EntryRowProp
       <Txt kind="number" tone={now ? 'accent' : past ? 'faint' : 'text'} className="min-w-14">
         {now && away < 0 ? t('nthDay', { count: 1 - away }) : formatDDay(away)}
       </Txt>
-      <View className="shrink grow basis-40">
+      <View style={textColumn(160)}>
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Txt kind="prose" tone={past ? 'faint' : 'text'} className="shrink grow basis-24">
+          <Txt kind="prose" tone={past ? 'faint' : 'text'} style={textColumn(96)}>
             {entryName(entry, serving, language)}
           </Txt>
           <EntryTag {...{ entry, serving, today }} />

@@ -7,7 +7,7 @@ import type { Tone } from '@/constants/tokens';
 
 import { Icon, type IconName } from './icon';
 import { Tap } from './tap';
-import { Txt } from './txt';
+import { textColumn, Txt } from './txt';
 
 interface RowProps {
   title: string;
@@ -21,7 +21,8 @@ interface RowProps {
   testID?: string;
 }
 
-const LINE = 'min-h-14 flex-row items-center gap-3 px-4 py-2';
+const LINE =
+  'min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-3 px-4 py-2';
 
 export function Row({
   title,
@@ -36,7 +37,7 @@ export function Row({
   const content = (
     <>
       {icon ? <Icon name={icon} tone={tone ?? 'faint'} /> : leading}
-      <View className="flex-1">
+      <View style={textColumn(72)}>
         <Txt kind="prose" tone={tone}>
           {title}
         </Txt>

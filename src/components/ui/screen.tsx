@@ -13,10 +13,12 @@ import { commonWords } from '@/locales/common';
 
 import { Icon } from './icon';
 import { Tap } from './tap';
-import { Txt } from './txt';
+import { textColumn, Txt } from './txt';
 
 interface HeaderProps {
   title: string;
+  /** Cuts short a title that holds the user's own words. */
+  titleLines?: number;
   /** The screen is a tab, or has nothing to go back to. */
   tab?: boolean;
   /** The small line above a tab's title. */
@@ -35,14 +37,16 @@ export function useWindowTitle(title: string): void {
   );
 }
 
-export function ScreenHeader({ title, tab, eyebrow, actions }: HeaderProps): ReactNode {
+export function ScreenHeader({ title, titleLines, tab, eyebrow, actions }: HeaderProps): ReactNode {
   const t = useWords(commonWords);
   useWindowTitle(title);
   return (
-    <View className="flex-row items-end gap-2 pb-3">
-      <View className={`flex-1 ${tab ? 'pt-4' : ''}`}>
+    <View className="flex-row flex-wrap items-end justify-end gap-x-2 pb-3">
+      <View className={tab ? 'pt-4' : ''} style={textColumn(80)}>
         {tab ? (
-          <Txt kind="label">{eyebrow ?? t('appName')}</Txt>
+          <Txt kind="label" maxFontSizeMultiplier={1.4}>
+            {eyebrow ?? t('appName')}
+          </Txt>
         ) : (
           <Tap
             onPress={goBack}
@@ -51,7 +55,7 @@ export function ScreenHeader({ title, tab, eyebrow, actions }: HeaderProps): Rea
             <Txt kind="label">{t('back')}</Txt>
           </Tap>
         )}
-        <Txt kind="title" role="heading" aria-level={1}>
+        <Txt kind="title" role="heading" aria-level={1} numberOfLines={titleLines}>
           {title}
         </Txt>
       </View>

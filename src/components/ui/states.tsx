@@ -9,7 +9,7 @@ import { commonWords } from '@/locales/common';
 
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
-import { Txt } from './txt';
+import { textColumn, Txt } from './txt';
 
 interface Action {
   label: string;
@@ -37,7 +37,7 @@ export function Notice({ text, kind = 'info', icon, action }: NoticeProps): Reac
       role={kind === 'info' ? undefined : 'alert'}
       className="flex-row flex-wrap items-center justify-end border bg-card"
       style={{ borderColor: palette[kind === 'info' ? 'rule' : tone] }}>
-      <View className="shrink grow basis-52 flex-row items-center gap-2.5 p-3">
+      <View className="flex-row items-center gap-2.5 p-3" style={textColumn(208)}>
         <Icon name={icon ?? usualIcon} size={18} tone={tone} />
         <Txt kind="caption" tone="text" className="flex-1">
           {text}

@@ -1,6 +1,13 @@
 /** All text. A kind sets face and size, a tone sets colour, and classes only place it. */
 import type { ReactNode } from 'react';
-import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
+import {
+  type FlexStyle,
+  PixelRatio,
+  Platform,
+  Text,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { TEXT_KINDS, type TextKindName, type Tone } from '@/constants/tokens';
 import { useLook } from '@/hooks/use-look';
@@ -13,9 +20,22 @@ function scalable(points: number, maxScale: number): number {
   return `min(${points / 16}rem, ${points * maxScale}px)` as unknown as number;
 }
 
-export function useTextStyle(kind: TextKindName, tone: Tone, ownSize?: number): TextStyle {
+/** A column of a wrapping row. It asks for `points` at the usual text size, and more as text grows. */
+export function textColumn(points: number): FlexStyle {
+  const flexBasis = scalable(points * Math.min(PixelRatio.getFontScale(), MAX_SCALE), MAX_SCALE);
+  return { flexBasis, flexGrow: 1, flexShrink: 1, minWidth: 0 };
+}
+
+const maxScaleOf = (kind: TextKindName): number => TEXT_KINDS[kind].maxScale ?? MAX_SCALE;
+
+export function useTextStyle(
+  kind: TextKindName,
+  tone: Tone,
+  ownSize?: number,
+  maxScale = maxScaleOf(kind)
+): TextStyle {
   const { palette, faces, textScale } = useLook();
-  const { face, size, line, maxScale = MAX_SCALE } = TEXT_KINDS[kind];
+  const { face, size, line } = TEXT_KINDS[kind];
   const scale = Math.min(textScale, maxScale) * ((ownSize ?? size) / size);
   return {
     color: palette[tone],
@@ -33,15 +53,24 @@ export interface TxtProps extends TextProps {
   size?: number;
 }
 
-export function Txt({ kind = 'body', tone, size, style, ...rest }: TxtProps): ReactNode {
+export function Txt({
+  kind = 'body',
+  tone,
+  size,
+  maxFontSizeMultiplier,
+  style,
+  ...rest
+}: TxtProps): ReactNode {
+  const maxScale = maxFontSizeMultiplier ?? maxScaleOf(kind);
   const look = useTextStyle(
     kind,
     tone ?? (kind === 'caption' || kind === 'label' ? 'faint' : 'text'),
-    size
+    size,
+    maxScale
   );
   return (
     <Text
-      maxFontSizeMultiplier={TEXT_KINDS[kind].maxScale ?? MAX_SCALE}
+      maxFontSizeMultiplier={maxScale}
       lineBreakStrategyIOS="hangul-word"
       style={[look, style]}
       {...rest}

@@ -100,6 +100,7 @@ export function PreviewBoard({
               <Txt
                 kind="tiny"
                 size={Math.min(thumbnail / 5, 13)}
+                maxFontSizeMultiplier={1.15}
                 tone={style === chosen ? 'card' : 'text'}
                 className="text-center">
                 {name(style)}
