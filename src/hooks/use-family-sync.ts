@@ -1,6 +1,5 @@
 /** Carries this device's edits to its family link, and other people's to the soldiers it follows. */
 import { useEffect, useRef } from 'react';
-import { AppState } from 'react-native';
 
 import { standingOf } from '@/lib/family/standing';
 import { useChangeLinkMutation, useOwnLinkQuery } from '@/stores/api/family';
@@ -8,6 +7,7 @@ import { publicationDropped } from '@/stores/family';
 import { refreshFollowed } from '@/stores/followed';
 import { selectSoldiers } from '@/stores/soldiers';
 
+import { onReturn } from './on-return';
 import { useDevice } from './use-device';
 import { useOnline } from './use-online';
 import { useAppDispatch, useAppSelector, useAppStore } from './use-store';
@@ -69,10 +69,10 @@ function useReceiveEdits(): void {
     const refresh = (): void => void refreshFollowed(store, device);
     refresh();
     const timer = setInterval(refresh, REFRESH_MS);
-    const front = AppState.addEventListener('change', (state) => state === 'active' && refresh());
+    const stopWatching = onReturn(refresh);
     return () => {
       clearInterval(timer);
-      front.remove();
+      stopWatching();
     };
   }, [store, device, following, online]);
 }

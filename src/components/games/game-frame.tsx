@@ -17,6 +17,7 @@ import { useMoveKeys } from '@/hooks/use-move-keys';
 import { useWords } from '@/hooks/use-words';
 import { swipeMove } from '@/lib/games/controls';
 import type { GameId, Run } from '@/lib/games/schema';
+import { clamp } from '@/lib/numbers';
 import { gameWords } from '@/locales/games';
 
 import { type Ending, EndingCard } from './ending-card';
@@ -80,7 +81,7 @@ export function GameFrame(props: GameFrameProps): ReactNode {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const height = window.height - insets.top - insets.bottom - CHROME;
-  const maxWidth = Math.min(Math.max(height, BOARD.least), BOARD.most);
+  const maxWidth = clamp(height, BOARD.least, BOARD.most);
   const [width, setWidth] = useState(Math.min(window.width - 32, maxWidth));
   const swiped = useRef(false);
   const hasKeys = useIsDesktop() && Platform.OS === 'web';

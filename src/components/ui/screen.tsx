@@ -27,7 +27,7 @@ interface HeaderProps {
 }
 
 /** Names the browser's window after the screen in focus. */
-export function useWindowTitle(title: string): void {
+function useWindowTitle(title: string): void {
   const appName = useWords(commonWords)('appName');
   useFocusEffect(
     useCallback(() => {
@@ -37,7 +37,7 @@ export function useWindowTitle(title: string): void {
   );
 }
 
-export function ScreenHeader({ title, titleLines, tab, eyebrow, actions }: HeaderProps): ReactNode {
+function ScreenHeader({ title, titleLines, tab, eyebrow, actions }: HeaderProps): ReactNode {
   const t = useWords(commonWords);
   useWindowTitle(title);
   return (
