@@ -5,6 +5,8 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('woff2');
 // Paper takes this 1.3 MB font if it can find it, although it is given the app's own icons.
 config.resolver.blockList.push(/vector-icons[\\/]MaterialCommunityIcons\.js$/);
+// Escaped, Korean text is twice the size.
+config.transformer.minifierConfig.output.ascii_only = false;
 // A release has these settings written into its code, and Metro's cache does not notice a change.
 config.cacheVersion += Object.entries(process.env)
   .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))

@@ -29,8 +29,6 @@ async function compress(file: string): Promise<void> {
 async function main(): Promise<void> {
   console.log('Bundling the web app…');
   expoExport(['--platform', 'web', '--output-dir', DIST], {
-    EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-    EXPO_UNSTABLE_TREE_SHAKING: '1',
     EXPO_PUBLIC_ROUTE_FILES: filesUnder('app')
       .map((file) => ['.', ...file.split(path.sep).slice(1)].join('/'))
       .join(),
