@@ -11,6 +11,7 @@ interface Attempt {
   key: string;
   requestHash: Buffer;
   now: Date;
+  lasting?: boolean;
 }
 
 /**
@@ -18,7 +19,7 @@ interface Attempt {
  * together, and a repeat that arrives early waits for the first. A refusal is not remembered.
  */
 export async function once(db: Db, attempt: Attempt, write: () => unknown): Promise<unknown> {
-  const { uid, key, requestHash, now } = attempt;
+  const { uid, key, requestHash, now, lasting } = attempt;
   const earlier = await db.first<{ same: boolean; answer: unknown }>(
     'SELECT request_hash = $3 AS same, answer FROM idempotency_keys WHERE user_id = $1 AND key = $2',
     [uid, key, requestHash]
@@ -31,7 +32,7 @@ export async function once(db: Db, attempt: Attempt, write: () => unknown): Prom
   await db.run(
     `INSERT INTO idempotency_keys (user_id, key, request_hash, answer, expires_at)
      SELECT id, $2, $3, $4, $5 FROM users WHERE id = $1`,
-    [uid, key, requestHash, JSON.stringify(answer), addDays(now, KEPT_DAYS)]
+    [uid, key, requestHash, JSON.stringify(answer), lasting ? 'infinity' : addDays(now, KEPT_DAYS)]
   );
   return answer;
 }

@@ -32,6 +32,8 @@ interface Rules<Level extends Access, Body, Query, Params> {
   readBody?: BodyReader;
   /** False for a write that opens its own transactions. It then ignores idempotency keys. */
   transaction?: false;
+  /** Its idempotency key lasts as long as the account. */
+  lastingKey?: true;
 }
 
 interface Call<User, Body, Query, Params> {
@@ -69,7 +71,8 @@ const WRITE_LIMIT = perMinute(120);
 function write(
   { parts, request, user, now }: Omit<Call<Caller | null, unknown, unknown, unknown>, 'db'>,
   input: unknown,
-  work: (db: Db) => unknown
+  work: (db: Db) => unknown,
+  lasting?: boolean
 ): Promise<unknown> {
   const sent = request.get(IDEMPOTENCY_HEADER);
   const key = sent && check(idempotencyKeySchema, sent, IDEMPOTENCY_HEADER);
@@ -77,7 +80,7 @@ function write(
     if (user && !(await lockUser(db, user.uid))) throw new ApiError('signedOut');
     if (!user || !key) return work(db);
     const requestHash = parts.hash(JSON.stringify(input));
-    return once(db, { uid: user.uid, key, requestHash, now }, () => work(db));
+    return once(db, { uid: user.uid, key, requestHash, now, lasting }, () => work(db));
   });
 }
 
@@ -119,7 +122,9 @@ export function route<
 
     const call = { user, body, query, params, now: parts.clock(), parts, request };
     const work = (db: Db): unknown => handle({ ...call, db });
-    return inTransaction ? write(call, [name, params, query, body], work) : work(parts.db);
+    return inTransaction
+      ? write(call, [name, params, query, body], work, rules.lastingKey)
+      : work(parts.db);
   }
 
   return {

@@ -1,11 +1,13 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { startMailCatcher } from '../../dev/mail-catcher';
+import { DAY_MS } from '../../src/lib/dates/day';
 import { apiClient } from '../../test/server/client';
 import { unbalancedUsers } from '../../test/server/database';
 import { testServer } from '../../test/server/harness';
 import { uploadPicture } from '../../test/server/images';
 import { addItem } from '../../test/server/shop';
+import { sweepExpired } from '../db/sweep';
 
 const server = testServer();
 let operator;
@@ -49,11 +51,13 @@ describe('redeeming', () => {
     expect(await historyOf(buyer)).toEqual([]);
   });
 
-  test('fault: a retry after a lost reply is charged once', async () => {
+  test('fault: a retry after a lost reply is charged once, a month later too', async () => {
     const [item, buyer] = [await addItem(operator), await server.member({ points: 100 })];
     const attempt = () =>
       buyer.post('/shop/redeem', { itemId: item.id }, { 'Idempotency-Key': 'one-purchase' });
-    const answers = [...(await Promise.all([attempt(), attempt()])), await attempt()];
+    const answers = await Promise.all([attempt(), attempt()]);
+    await sweepExpired(server.db, new Date(Date.now() + 30 * DAY_MS));
+    answers.push(await attempt());
     expect(answers.map(({ body }) => body.balance)).toEqual([80, 80, 80]);
     expect([await balanceOf(buyer), await stockOf(item)]).toEqual([80, 4]);
   });

@@ -27,7 +27,7 @@ export const shopRoutes = [
 
   route(
     'POST /shop/redeem',
-    { access: 'member', body: redeemSchema, status: 201 },
+    { access: 'member', body: redeemSchema, status: 201, lastingKey: true },
     ({ db, user, body, now }) => redeem(db, user.uid, body, now)
   ),
 
