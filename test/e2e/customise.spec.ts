@@ -34,7 +34,7 @@ async function difference(one, other) {
   return first.reduce((sum, value, at) => sum + Math.abs(value - second[at]), 0) / first.length;
 }
 
-const choosePhoto = (page, bytes) => chooseFile(page, 'Choose a photo', bytes, 'image/jpeg');
+const choosePhoto = (page, bytes) => chooseFile(page, /^Choose a photo/, bytes, 'image/jpeg');
 
 async function download(page, button) {
   const started = page.waitForEvent('download');
