@@ -1,13 +1,12 @@
 /** Calls for sending cheers and reading the inbox. */
 import type { Cheer, Inbox, NewCheer } from '@/lib/api/cheers';
 
-import { api, BY_CURSOR } from './client';
+import { api, listAt } from './client';
 
 const cheersApi = api.injectEndpoints({
   endpoints: (build) => ({
     inbox: build.infiniteQuery<Inbox, void, string | null>({
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({ pageParam: cursor }) => ({ url: '/cheers', params: { cursor } }),
+      ...listAt('/cheers'),
       providesTags: ['Cheers'],
     }),
     sendCheer: build.mutation<Cheer, NewCheer>({

@@ -41,6 +41,17 @@ export const BY_CURSOR = {
   getNextPageParam: (page: Page<unknown>): string | null => page.nextCursor,
 };
 
+/** The request and paging of a list that takes nothing but its cursor. */
+export function listAt(url: string): {
+  infiniteQueryOptions: typeof BY_CURSOR;
+  query: (page: { pageParam: string | null }) => ApiRequest;
+} {
+  return {
+    infiniteQueryOptions: BY_CURSOR,
+    query: ({ pageParam: cursor }) => ({ url, params: { cursor } }),
+  };
+}
+
 /** Whatever was fetched belongs to one account, however that changes: another window can do it too. */
 const forgetOnAccountChange: Middleware<object, { account: AccountState }> =
   ({ getState, dispatch }) =>

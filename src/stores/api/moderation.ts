@@ -2,7 +2,7 @@
 import type { Page } from '@/lib/api/common';
 import type { ListedPerson, Report } from '@/lib/api/moderation';
 
-import { api, BY_CURSOR } from './client';
+import { api, listAt } from './client';
 
 const moderationApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -10,8 +10,7 @@ const moderationApi = api.injectEndpoints({
       query: (data) => ({ method: 'POST', url: '/reports', data }),
     }),
     blocks: build.infiniteQuery<Page<ListedPerson>, void, string | null>({
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({ pageParam: cursor }) => ({ url: '/blocks', params: { cursor } }),
+      ...listAt('/blocks'),
       providesTags: ['Blocks'],
     }),
     setBlocked: build.mutation<null, { uid: string; blocked: boolean }>({

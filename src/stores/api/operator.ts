@@ -11,7 +11,7 @@ import type {
   ShopItem,
 } from '@/lib/api/shop';
 
-import { BY_CURSOR } from './client';
+import { BY_CURSOR, listAt } from './client';
 import { shopApi } from './shop';
 
 const operatorApi = shopApi
@@ -40,8 +40,7 @@ const operatorApi = shopApi
       }),
 
       allItems: build.infiniteQuery<Page<ShopItem>, void, string | null>({
-        infiniteQueryOptions: BY_CURSOR,
-        query: ({ pageParam: cursor }) => ({ url: '/operator/items', params: { cursor } }),
+        ...listAt('/operator/items'),
         providesTags: ['Items'],
       }),
       item: build.query<ShopItem, string>({
@@ -59,8 +58,7 @@ const operatorApi = shopApi
       }),
 
       allDeals: build.infiniteQuery<Page<Deal>, void, string | null>({
-        infiniteQueryOptions: BY_CURSOR,
-        query: ({ pageParam: cursor }) => ({ url: '/operator/deals', params: { cursor } }),
+        ...listAt('/operator/deals'),
         providesTags: ['Deals'],
       }),
       addDeal: build.mutation<Deal, NewDeal>({
@@ -86,8 +84,7 @@ const operatorApi = shopApi
       }),
 
       suspended: build.infiniteQuery<Page<ListedPerson>, void, string | null>({
-        infiniteQueryOptions: BY_CURSOR,
-        query: ({ pageParam: cursor }) => ({ url: '/operator/suspensions', params: { cursor } }),
+        ...listAt('/operator/suspensions'),
         providesTags: ['Suspensions'],
       }),
       setSuspended: build.mutation<null, { uid: string; suspended: boolean }>({

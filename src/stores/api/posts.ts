@@ -3,15 +3,14 @@ import type { Page } from '@/lib/api/common';
 import type { Target } from '@/lib/api/moderation';
 import type { Comment, NewPost, Post, Rewarded, Thread } from '@/lib/api/posts';
 
-import { api, BY_CURSOR } from './client';
+import { api, BY_CURSOR, listAt } from './client';
 
 const EARNINGS = ['Me', 'Points'] as const;
 
 const postsApi = api.injectEndpoints({
   endpoints: (build) => ({
     feed: build.infiniteQuery<Page<Post>, void, string | null>({
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({ pageParam: cursor }) => ({ url: '/posts', params: { cursor } }),
+      ...listAt('/posts'),
       providesTags: ['Posts'],
     }),
     thread: build.infiniteQuery<Page<Comment> & { post: Post }, string, string | null>({

@@ -5,25 +5,22 @@ import type { PointsHistory } from '@/lib/api/points';
 import type { Redeemed, Redemption, ShopItem } from '@/lib/api/shop';
 import type { Attempt } from '@/lib/shop/attempts';
 
-import { api, BY_CURSOR } from './client';
+import { api, listAt } from './client';
 
 export const shopApi = api
   .enhanceEndpoints({ addTagTypes: ['Items', 'Redemptions', 'Deals'] })
   .injectEndpoints({
     endpoints: (build) => ({
       shopItems: build.infiniteQuery<Page<ShopItem>, void, string | null>({
-        infiniteQueryOptions: BY_CURSOR,
-        query: ({ pageParam: cursor }) => ({ url: '/shop/items', params: { cursor } }),
+        ...listAt('/shop/items'),
         providesTags: ['Items'],
       }),
       redemptions: build.infiniteQuery<Page<Redemption>, void, string | null>({
-        infiniteQueryOptions: BY_CURSOR,
-        query: ({ pageParam: cursor }) => ({ url: '/shop/redemptions', params: { cursor } }),
+        ...listAt('/shop/redemptions'),
         providesTags: ['Redemptions'],
       }),
       points: build.infiniteQuery<PointsHistory, void, string | null>({
-        infiniteQueryOptions: BY_CURSOR,
-        query: ({ pageParam: cursor }) => ({ url: '/points', params: { cursor } }),
+        ...listAt('/points'),
         providesTags: ['Points'],
       }),
       redeem: build.mutation<Redeemed, Attempt>({
@@ -32,8 +29,7 @@ export const shopApi = api
         invalidatesTags: ['Items', 'Redemptions', 'Points', 'Me'],
       }),
       deals: build.infiniteQuery<Page<Deal>, void, string | null>({
-        infiniteQueryOptions: BY_CURSOR,
-        query: ({ pageParam: cursor }) => ({ url: '/deals', params: { cursor } }),
+        ...listAt('/deals'),
         providesTags: ['Deals'],
       }),
     }),
