@@ -4,7 +4,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { type Call, callsSchema } from '@/lib/calls/call';
 
 import type { SavedSlice } from './saved-slice';
-import { dropRow, dropSoldierRows, putRow } from './soldier-rows';
+import { dropRow, dropSoldierRows, putRow } from './rows';
 import { soldierRemoved } from './soldiers';
 
 const slice = createSlice({

@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { type CycleEntry, cycleSchema, type CycleState } from '@/lib/cycle/entry';
 
+import { dropRow, putRow } from './rows';
 import type { SavedSlice } from './saved-slice';
 
 const initialState: CycleState = { entries: [], locked: false };
@@ -11,12 +12,9 @@ const slice = createSlice({
   name: 'cycle',
   initialState,
   reducers: {
-    periodSaved({ entries }, { payload: entry }: PayloadAction<CycleEntry>) {
-      const index = entries.findIndex(({ id }) => id === entry.id);
-      entries[index < 0 ? entries.length : index] = entry;
-    },
-    periodRemoved(state, { payload }: PayloadAction<string>) {
-      state.entries = state.entries.filter(({ id }) => id !== payload);
+    periodSaved: ({ entries }, action: PayloadAction<CycleEntry>) => putRow(entries, action),
+    periodRemoved(state, action: PayloadAction<string>) {
+      state.entries = dropRow(state.entries, action);
     },
     cycleLockSet(state, { payload }: PayloadAction<boolean>) {
       state.locked = payload;

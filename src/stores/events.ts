@@ -5,7 +5,7 @@ import { eventSchema, type ScheduleEvent, type SharedEvent } from '@/lib/schedul
 import { byStart } from '@/lib/schedule/span';
 
 import type { SavedSlice } from './saved-slice';
-import { dropRow, dropSoldierRows, putRow } from './soldier-rows';
+import { dropRow, dropSoldierRows, putRow } from './rows';
 import { soldierRemoved } from './soldiers';
 
 /** Whether a family link brought the event. A restore can put the user's own beside those. */

@@ -4,7 +4,7 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { type Grant, grantSchema } from '@/lib/leave/grant';
 
 import type { SavedSlice } from './saved-slice';
-import { dropRow, dropSoldierRows, putRow } from './soldier-rows';
+import { dropRow, dropSoldierRows, putRow } from './rows';
 import { soldierRemoved } from './soldiers';
 
 const slice = createSlice({

@@ -4,6 +4,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { type SavingsChoice, USUAL_SAVINGS } from '@/lib/pay/savings';
 import { savingsSchema } from '@/lib/pay/schema';
 
+import { dropSoldierRows } from './rows';
 import type { SavedSlice } from './saved-slice';
 import { soldierRemoved } from './soldiers';
 
@@ -19,10 +20,7 @@ const slice = createSlice({
       else rows.push({ ...USUAL_SAVINGS, ...payload });
     },
   },
-  extraReducers: (builder) =>
-    builder.addCase(soldierRemoved, (rows, { payload }) =>
-      rows.filter(({ soldierId }) => soldierId !== payload)
-    ),
+  extraReducers: (builder) => builder.addCase(soldierRemoved, dropSoldierRows),
   selectors: {
     selectSavings: (rows, id: string): SavingsChoice =>
       rows.find(({ soldierId }) => soldierId === id) ?? USUAL_SAVINGS,

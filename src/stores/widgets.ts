@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { type WidgetSetup, widgetsSchema } from '@/lib/widgets/setup';
 
+import { dropSoldierRows } from './rows';
 import type { SavedSlice } from './saved-slice';
 import { soldierRemoved } from './soldiers';
 
@@ -15,10 +16,7 @@ const slice = createSlice({
       payload,
     ],
   },
-  extraReducers: (builder) =>
-    builder.addCase(soldierRemoved, (setups, { payload }) =>
-      setups.filter(({ soldierId }) => soldierId !== payload)
-    ),
+  extraReducers: (builder) => builder.addCase(soldierRemoved, dropSoldierRows),
   selectors: {
     selectWidgetPhoto: (setups): string | undefined =>
       setups.find(({ style }) => style === 'photo')?.photo,
