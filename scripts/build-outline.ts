@@ -11,6 +11,7 @@ import { nearLongitude } from '../src/lib/map/globe';
 import { packRing } from '../src/lib/map/outline';
 import type { Point } from '../src/lib/map/point';
 import { TOWNS } from '../src/lib/map/towns';
+import { clamp } from '../src/lib/numbers';
 
 const OUTPUT = 'assets/map/outline.json';
 const ANTARCTICA = '010';
@@ -26,7 +27,7 @@ function strayAt({ lat, lng }: Point): number {
 function offLine(point: Point, from: Point, to: Point): number {
   const [east, north] = [to.lng - from.lng, to.lat - from.lat];
   const [x, y] = [point.lng - from.lng, point.lat - from.lat];
-  const along = Math.min(Math.max((x * east + y * north) / (east ** 2 + north ** 2) || 0, 0), 1);
+  const along = clamp((x * east + y * north) / (east ** 2 + north ** 2) || 0, 0, 1);
   return Math.hypot(x - along * east, y - along * north);
 }
 

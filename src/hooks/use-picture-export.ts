@@ -1,5 +1,5 @@
 /** Saves a PNG for the user, and then offers to share it. */
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { useDevice } from './use-device';
 
@@ -15,7 +15,7 @@ export function usePictureExport(name: string, make: () => Promise<string>): Pic
   const [status, setStatus] = useState<PictureExport['status']>('idle');
   const [shareable, setShareable] = useState<string>();
 
-  const save = useCallback(async () => {
+  async function save(): Promise<void> {
     setStatus('saving');
     try {
       const uri = await make();
@@ -24,7 +24,7 @@ export function usePictureExport(name: string, make: () => Promise<string>): Pic
     } catch {
       setStatus('saveFailed');
     }
-  }, [gallery, make, name]);
+  }
 
   if (!shareable) return { status, save };
   const share = (): Promise<void> =>
