@@ -1,2 +1,2 @@
-export { CrashScreen as ErrorBoundary } from '@/components/shell/dead-ends';
+export { CrashScreen as ErrorBoundary } from '@/components/shell/crash-screen';
 export { RootLayout as default } from '@/components/shell/root-layout';

@@ -1,8 +1,8 @@
 /** Brings a followed soldier's new dates to the widgets and reminders while the app is closed. */
 import type { Device } from '@/device';
-import { refreshFollowed } from '@/stores/followed';
-import { scheduleReminders } from '@/stores/reminder-schedule';
-import { savedSoldiers } from '@/stores/soldiers';
+import { refreshFollowed } from '@/stores/jobs/followed';
+import { scheduleReminders } from '@/stores/jobs/reminder-schedule';
+import { savedSoldiers } from '@/stores/slices/soldiers';
 import { readEntry } from '@/stores/storage/entries';
 import { storeOf } from '@/stores/store';
 

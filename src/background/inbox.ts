@@ -2,7 +2,7 @@
 import type { Device } from '@/device';
 import type { Inbox } from '@/lib/api/cheers';
 import { callApi } from '@/stores/api/call';
-import { raiseNewCheers } from '@/stores/cheer-alerts';
+import { raiseNewCheers } from '@/stores/jobs/cheer-alerts';
 
 import { storedLanguage } from './stored-language';
 

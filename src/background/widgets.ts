@@ -2,9 +2,9 @@
 import type { Device } from '@/device';
 import type { WidgetSource } from '@/lib/widgets/draw';
 import type { SavedSlice } from '@/stores/saved-slice';
-import { savedSoldiers } from '@/stores/soldiers';
+import { savedSoldiers } from '@/stores/slices/soldiers';
+import { savedWidgets, selectWidgetPhoto } from '@/stores/slices/widgets';
 import { readEntry } from '@/stores/storage/entries';
-import { savedWidgets, selectWidgetPhoto } from '@/stores/widgets';
 
 import { storedLanguage } from './stored-language';
 

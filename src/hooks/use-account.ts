@@ -1,5 +1,5 @@
 import type { Me } from '@/lib/api/account';
-import { selectMe } from '@/stores/account';
+import { selectMe } from '@/stores/slices/account';
 
 import { useAppSelector } from './use-store';
 

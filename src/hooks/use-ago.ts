@@ -1,4 +1,4 @@
-import { formatAgo } from '@/lib/online/ago';
+import { formatAgo } from '@/lib/dates/ago';
 
 import { useMinute } from './use-today';
 import { useLanguage } from './use-words';

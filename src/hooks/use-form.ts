@@ -24,7 +24,7 @@ export function useZodForm<Typed extends FieldValues, Clean extends FieldValues>
   });
 }
 
-/** Asks before typed text is lost. Returns the way to leave unasked, for after a save. */
+/** Asks before typed text is lost. Returns the way to close the screen unasked, for after a save. */
 export function useDiscardGuard(dirty: boolean): (go?: () => void) => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -32,7 +32,7 @@ export function useDiscardGuard(dirty: boolean): (go?: () => void) => void {
   const finished = useRef(false);
 
   usePreventRemove(dirty, async ({ data }) => {
-    const leave =
+    const agreed =
       finished.current ||
       (await confirm({
         title: t('discard.title'),
@@ -41,7 +41,7 @@ export function useDiscardGuard(dirty: boolean): (go?: () => void) => void {
         cancel: t('discard.cancel'),
         destructive: true,
       }));
-    if (leave) navigation.dispatch(data.action);
+    if (agreed) navigation.dispatch(data.action);
   });
 
   useEffect(() => {

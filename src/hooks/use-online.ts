@@ -2,7 +2,7 @@
 import type { SerializedError } from '@reduxjs/toolkit';
 import { useSyncExternalStore } from 'react';
 
-import type { Failure } from '@/lib/online/failure';
+import type { Failure } from '@/lib/api/failure';
 import { failureWords } from '@/locales/failures';
 
 import { notifyError } from './notify';

@@ -1,7 +1,7 @@
 /** Joins a query to its saved copy, so that a screen has something to show offline. */
 import { useEffect, useMemo } from 'react';
 
-import { copyDropped, copyKept, selectCopy } from '@/stores/cache';
+import { copyDropped, copyKept, selectCopy } from '@/stores/slices/cache';
 
 import type { CallError } from './use-online';
 import { useAppDispatch, useAppSelector } from './use-store';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { planService, type ServicePlan } from '@/lib/service';
 import type { Soldier } from '@/lib/service/soldier';
-import { selectActiveSoldier } from '@/stores/soldiers';
+import { selectActiveSoldier } from '@/stores/slices/soldiers';
 
 import { useAppSelector } from './use-store';
 

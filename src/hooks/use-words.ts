@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Language, Version, WordKey, Words } from '@/lib/words/define';
 import { type Translate, translator } from '@/lib/words/translate';
 import { problemWords } from '@/locales/problems';
-import { selectActiveSoldier } from '@/stores/soldiers';
+import { selectActiveSoldier } from '@/stores/slices/soldiers';
 
 import { useAppSelector } from './use-store';
 

@@ -1,22 +1,22 @@
 /** Every slice that is kept on the device. A name here is part of its storage key, so it is final. */
-import { savedAccount } from './account';
-import { savedAppearance } from './appearance';
-import { savedCache } from './cache';
-import { savedCalls } from './calls';
-import { savedCycle } from './cycle';
-import { savedDraft } from './draft';
-import { savedEvents } from './events';
-import { savedFamily } from './family';
-import { savedGames } from './games';
-import { savedLeave } from './leave';
-import { savedPlaces } from './places';
-import { savedRedeeming } from './redeeming';
-import { savedReminders } from './reminders';
 import type { SavedSlice } from './saved-slice';
-import { savedSavings } from './savings';
-import { savedSettings } from './settings';
-import { savedSoldiers } from './soldiers';
-import { savedWidgets } from './widgets';
+import { savedAccount } from './slices/account';
+import { savedAppearance } from './slices/appearance';
+import { savedCache } from './slices/cache';
+import { savedCalls } from './slices/calls';
+import { savedCycle } from './slices/cycle';
+import { savedDraft } from './slices/draft';
+import { savedEvents } from './slices/events';
+import { savedFamily } from './slices/family';
+import { savedGames } from './slices/games';
+import { savedLeave } from './slices/leave';
+import { savedPlaces } from './slices/places';
+import { savedRedeeming } from './slices/redeeming';
+import { savedReminders } from './slices/reminders';
+import { savedSavings } from './slices/savings';
+import { savedSettings } from './slices/settings';
+import { savedSoldiers } from './slices/soldiers';
+import { savedWidgets } from './slices/widgets';
 
 export const SAVED_SLICES = {
   soldiers: savedSoldiers,

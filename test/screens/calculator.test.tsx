@@ -11,12 +11,12 @@ import { PayScreen } from '@/components/pay/pay-screen';
 import { NewSoldierScreen } from '@/components/profile/new-soldier-screen';
 import { OnboardingScreen } from '@/components/profile/onboarding-screen';
 import { ProfileScreen } from '@/components/profile/profile-screen';
-import { useFamilySync } from '@/hooks/use-family-sync';
+import { useFamilySync } from '@/hooks/family/use-family-sync';
 import { useVersion } from '@/hooks/use-words';
 import { USUAL_REMINDERS } from '@/lib/reminders/choices';
-import { appearanceChanged } from '@/stores/appearance';
-import { eventSaved } from '@/stores/events';
-import { soldierSaved } from '@/stores/soldiers';
+import { appearanceChanged } from '@/stores/slices/appearance';
+import { eventSaved } from '@/stores/slices/events';
+import { soldierSaved } from '@/stores/slices/soldiers';
 
 import { fakeNetwork, refused, silent } from '../fakes/network';
 import { fakeNotifications } from '../fakes/notifications';

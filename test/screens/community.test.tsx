@@ -9,7 +9,7 @@ import { CheersScreen } from '@/components/cheers/cheers-screen';
 import { FeedScreen } from '@/components/community/feed-screen';
 import { PostScreen } from '@/components/community/post-screen';
 import { WriteScreen } from '@/components/community/write-screen';
-import { useOnlineSync } from '@/hooks/use-online-sync';
+import { useOnlineSync } from '@/hooks/account/use-online-sync';
 
 import { scriptedPush } from '../../dev/scripted-push';
 import { fakeDevice } from '../fakes/device';

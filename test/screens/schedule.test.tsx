@@ -11,7 +11,7 @@ import { EventScreen } from '@/components/schedule/event-screen';
 import { NextMeetings } from '@/components/timeline/next-meetings';
 import { TimelinePane } from '@/components/timeline/timeline-pane';
 import { TimelineScreen } from '@/components/timeline/timeline-screen';
-import { useReminderSync } from '@/hooks/use-reminder-sync';
+import { useReminderSync } from '@/hooks/reminders/use-reminder-sync';
 import { USUAL_REMINDERS } from '@/lib/reminders/choices';
 
 import { fakeNotifications } from '../fakes/notifications';

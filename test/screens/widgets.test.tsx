@@ -2,8 +2,8 @@ import { act, screen, within } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
 
 import { WidgetsScreen } from '@/components/widgets/widgets-screen';
-import { useWidgetSync } from '@/hooks/use-widget-sync';
-import { soldierRemoved, soldierSaved } from '@/stores/soldiers';
+import { useWidgetSync } from '@/hooks/widgets/use-widget-sync';
+import { soldierRemoved, soldierSaved } from '@/stores/slices/soldiers';
 
 import { fakeHomeWidgets } from '../fakes/home-widgets';
 import { aSoldier, withSoldier } from '../helpers/soldiers';

@@ -12,10 +12,10 @@ import { Row } from '@/components/ui/row';
 import { Panes, Screen } from '@/components/ui/screen';
 import { Loading } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
+import { useEndSession } from '@/hooks/account/use-end-session';
+import { usePartner } from '@/hooks/account/use-partner';
 import { useAccount } from '@/hooks/use-account';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useLeaveAccount } from '@/hooks/use-leave-account';
-import { usePartner } from '@/hooks/use-partner';
 import { useWords } from '@/hooks/use-words';
 import type { Me } from '@/lib/api/account';
 import { formatPoints } from '@/lib/shop/points';
@@ -44,7 +44,7 @@ function SignedIn({ me }: { me: Me }): ReactNode {
   const t = useWords(accountWords);
   const confirm = useConfirm();
   const status = usePartner();
-  const { signOut } = useLeaveAccount();
+  const { signOut } = useEndSession();
   const [dialog, setDialog] = useState<'name' | 'delete'>();
   const close = (): void => setDialog(undefined);
 

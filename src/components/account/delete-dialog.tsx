@@ -6,10 +6,10 @@ import { Dialog } from '@/components/ui/dialog';
 import { CheckRow } from '@/components/ui/row';
 import { Notice } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
-import { useLeaveAccount } from '@/hooks/use-leave-account';
+import { useEndSession } from '@/hooks/account/use-end-session';
 import { useFailureText } from '@/hooks/use-online';
 import { useWords } from '@/hooks/use-words';
-import type { Failure } from '@/lib/online/failure';
+import type { Failure } from '@/lib/api/failure';
 import { accountWords } from '@/locales/account';
 import { commonWords } from '@/locales/common';
 
@@ -18,7 +18,7 @@ export function DeleteDialog({ onClose }: { onClose: () => void }): ReactNode {
   const t = useWords(accountWords);
   const common = useWords(commonWords);
   const failureText = useFailureText();
-  const { deleteAccount } = useLeaveAccount();
+  const { deleteAccount } = useEndSession();
   const [deletePosts, setDeletePosts] = useState(false);
   const [wipeDevice, setWipeDevice] = useState(false);
   const [failure, setFailure] = useState<Failure>();

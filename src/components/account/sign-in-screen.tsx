@@ -12,8 +12,8 @@ import { Empty } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
 import { notify } from '@/hooks/notify';
 import { useAccount } from '@/hooks/use-account';
+import { useCloseWhenDone } from '@/hooks/use-close-when-done';
 import { useZodForm } from '@/hooks/use-form';
-import { useLeaveWhenDone } from '@/hooks/use-leave-when-done';
 import { useSend } from '@/hooks/use-online';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { CODE_MINUTES, verifySchema } from '@/lib/api/account';
@@ -72,7 +72,7 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }): Rea
   const language = useLanguage();
   const send = useSend();
   const requestCode = useRequestCode();
-  const leave = useLeaveWhenDone('/account');
+  const close = useCloseWhenDone('/account');
   const [verifyCode] = useVerifyCodeMutation();
   const { control, handleSubmit, setError, reset } = useZodForm(codeStep, { code: '' });
   const { isSubmitting } = useFormState({ control });
@@ -83,7 +83,7 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }): Rea
     const sent = await send(call);
     if (!sent) return;
     notify(t('welcome', { name: sent.data.displayName }));
-    leave();
+    close();
   });
 
   // A code that is complete goes by itself, whether typed, pasted or filled in by the system.

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { FormText } from '@/components/ui/form';
 import { SwitchRow } from '@/components/ui/row';
 import { Notice } from '@/components/ui/states';
-import type { BackupForm } from '@/hooks/use-backup';
+import type { BackupForm } from '@/hooks/backup/use-backup';
 import { useWords } from '@/hooks/use-words';
 import { PASSPHRASE_LENGTH } from '@/lib/backup/form';
 import { MAX_BACKUP_BYTES } from '@/lib/backup/header';

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Aside, Section } from '@/components/ui/card';
 import { Panes, Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
-import { useBackup } from '@/hooks/use-backup';
+import { useBackup } from '@/hooks/backup/use-backup';
 import { useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import { backupWords } from '@/locales/backup';

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Aside, Section } from '@/components/ui/card';
 import { Panes, Screen } from '@/components/ui/screen';
 import { Empty, Notice } from '@/components/ui/states';
-import { useRestore } from '@/hooks/use-restore';
+import { useRestore } from '@/hooks/backup/use-restore';
 import { useWords } from '@/hooks/use-words';
 import { MAX_BACKUP_BYTES } from '@/lib/backup/header';
 import { formatSize } from '@/lib/files/bytes';

@@ -16,7 +16,7 @@ import { callMonths } from '@/lib/calls/months';
 import { formatDay } from '@/lib/dates/format';
 import { callWords } from '@/locales/calls';
 import { commonWords } from '@/locales/common';
-import { selectCalls } from '@/stores/calls';
+import { selectCalls } from '@/stores/slices/calls';
 
 import { CallRow, MonthRow } from './call-rows';
 import { CallSummary } from './call-summary';

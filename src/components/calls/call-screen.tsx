@@ -1,15 +1,15 @@
 /** Logs a call, or edits the one whose id is in the address. */
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { Platform, View } from 'react-native';
 import { useWatch } from 'react-hook-form';
+import { Platform, View } from 'react-native';
 
-import { NotFoundScreen } from '@/components/shell/dead-ends';
+import { NotFoundScreen } from '@/components/shell/not-found-screen';
 import { Button } from '@/components/ui/button';
 import { FormDate, FormText } from '@/components/ui/form';
 import { Screen } from '@/components/ui/screen';
 import { textColumn, Txt } from '@/components/ui/txt';
-import { useCallForm } from '@/hooks/use-call-form';
+import { useCallForm } from '@/hooks/calls/use-call-form';
 import { useAppSelector } from '@/hooks/use-store';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import type { Call } from '@/lib/calls/call';
@@ -17,7 +17,7 @@ import { MAX_CALL_MEMO } from '@/lib/calls/form';
 import { formatTime, parseTime } from '@/lib/calls/time';
 import { callWords } from '@/locales/calls';
 import { commonWords } from '@/locales/common';
-import { selectCalls } from '@/stores/calls';
+import { selectCalls } from '@/stores/slices/calls';
 
 import { VoiceField } from './voice-field';
 

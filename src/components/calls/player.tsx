@@ -4,7 +4,7 @@ import { type GestureResponderEvent, View } from 'react-native';
 import { Bar } from '@/components/ui/bar';
 import { IconButton } from '@/components/ui/button';
 import { Txt } from '@/components/ui/txt';
-import { usePlayback } from '@/hooks/use-playback';
+import { usePlayback } from '@/hooks/calls/use-playback';
 import { useWords } from '@/hooks/use-words';
 import { formatClock } from '@/lib/calls/time';
 import { callWords } from '@/locales/calls';

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/button';
 import { Aside } from '@/components/ui/card';
 import { Dialog } from '@/components/ui/dialog';
 import { Txt } from '@/components/ui/txt';
-import { useCapture } from '@/hooks/use-capture';
+import { useCapture } from '@/hooks/capture/use-capture';
 import { useAppSelector } from '@/hooks/use-store';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';

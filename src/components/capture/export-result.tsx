@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/states';
+import type { PictureExport } from '@/hooks/capture/use-picture-export';
 import { useDevice } from '@/hooks/use-device';
-import type { PictureExport } from '@/hooks/use-picture-export';
 import { useWords } from '@/hooks/use-words';
 import { commonWords } from '@/locales/common';
 import { pictureWords } from '@/locales/pictures';

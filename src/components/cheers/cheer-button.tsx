@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { useUnreadCheers } from '@/hooks/use-unread-cheers';
+import { useUnreadCheers } from '@/hooks/cheers/use-unread-cheers';
 import { useWords } from '@/hooks/use-words';
 import { pushWords } from '@/locales/push';
 

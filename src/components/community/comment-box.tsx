@@ -7,16 +7,16 @@ import { SuspendedNotice } from '@/components/online/suspended-notice';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { FormText } from '@/components/ui/form';
+import { usePostingCheck } from '@/hooks/community/use-posting-check';
 import { useAccount } from '@/hooks/use-account';
 import { useZodForm } from '@/hooks/use-form';
-import { useGoingPublic } from '@/hooks/use-going-public';
 import { useOnline, useSend } from '@/hooks/use-online';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import { type Comment, COMMENT_MAX, newCommentSchema } from '@/lib/api/posts';
 import { communityWords } from '@/locales/community';
 import { useWriteCommentMutation } from '@/stores/api/posts';
-import { commentTyped } from '@/stores/draft';
+import { commentTyped } from '@/stores/slices/draft';
 
 import { HouseRules } from './house-rules';
 
@@ -30,7 +30,7 @@ function CommentForm({ postId, onPosted }: CommentBoxProps): ReactNode {
   const dispatch = useAppDispatch();
   const online = useOnline();
   const send = useSend();
-  const { mayPost, tellPosted } = useGoingPublic();
+  const { mayPost, tellPosted } = usePostingCheck();
   const [writeComment] = useWriteCommentMutation();
   const unsent = useAppSelector(
     ({ draft }) => draft.comments.find((each) => each.postId === postId)?.text ?? ''
@@ -78,7 +78,7 @@ function RulesFirst(): ReactNode {
       <Button label={t('comment.terms')} disabled={!online} onPress={() => setOpen(true)} />
       {open && (
         <Dialog title={t('terms.title')} onClose={close}>
-          <HouseRules onLeave={close} />
+          <HouseRules onNavigate={close} />
         </Dialog>
       )}
     </>

@@ -11,12 +11,12 @@ import { FormText } from '@/components/ui/form';
 import { Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
 import { textColumn, Txt } from '@/components/ui/txt';
+import { usePostDraft } from '@/hooks/community/use-post-draft';
+import { usePostingCheck } from '@/hooks/community/use-posting-check';
+import { useCloseWhenDone } from '@/hooks/use-close-when-done';
 import { useZodForm } from '@/hooks/use-form';
-import { useGoingPublic } from '@/hooks/use-going-public';
-import { useLeaveWhenDone } from '@/hooks/use-leave-when-done';
 import { useMediaUri } from '@/hooks/use-media-uri';
 import { useOnline } from '@/hooks/use-online';
-import { usePostDraft } from '@/hooks/use-post-draft';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import type { Person } from '@/lib/api/common';
@@ -24,7 +24,7 @@ import { DAILY_POINTS_CAP, POINTS_FOR } from '@/lib/api/points';
 import { newPostSchema, POST_MAX } from '@/lib/api/posts';
 import { accountWords } from '@/locales/account';
 import { communityWords } from '@/locales/community';
-import { postTyped } from '@/stores/draft';
+import { postTyped } from '@/stores/slices/draft';
 
 import { Monogram } from './monogram';
 
@@ -74,8 +74,8 @@ export function Composer({ author }: { author: Person }): ReactNode {
   const t = useWords(communityWords);
   const dispatch = useAppDispatch();
   const online = useOnline();
-  const leave = useLeaveWhenDone('/community');
-  const { unitWarning, mayPost, tellPosted } = useGoingPublic();
+  const close = useCloseWhenDone('/community');
+  const { unitWarning, mayPost, tellPosted } = usePostingCheck();
   const { draft, addPhoto, removePhoto, publish } = usePostDraft();
   const { control, handleSubmit, reset } = useZodForm(textSchema, { text: draft.text });
   const { isSubmitting } = useFormState({ control });
@@ -88,7 +88,7 @@ export function Composer({ author }: { author: Person }): ReactNode {
     if (!post) return;
     reset({ text: '' });
     tellPosted(post);
-    leave();
+    close();
   });
 
   return (

@@ -17,13 +17,13 @@ const RULES = [
 ] as const;
 
 /** The terms in brief, which a member accepts before writing for the first time. */
-export function HouseRules({ onLeave }: { onLeave?: () => void }): ReactNode {
+export function HouseRules({ onNavigate }: { onNavigate?: () => void }): ReactNode {
   const t = useWords(communityWords);
   const failureText = useFailureText();
   const [changeMe, { error }] = useChangeMeMutation();
 
   function readTerms(): void {
-    onLeave?.();
+    onNavigate?.();
     router.push('/terms');
   }
 

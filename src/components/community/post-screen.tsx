@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/ui/screen';
-import { useLeaveWhenDone } from '@/hooks/use-leave-when-done';
+import { useCloseWhenDone } from '@/hooks/use-close-when-done';
 import { useWords } from '@/hooks/use-words';
 import { communityWords } from '@/locales/community';
 
@@ -11,10 +11,10 @@ import { Thread } from './thread';
 export function PostScreen(): ReactNode {
   const t = useWords(communityWords);
   const { id } = useLocalSearchParams<{ id: string }>();
-  const leave = useLeaveWhenDone('/community');
+  const close = useCloseWhenDone('/community');
   return (
     <Screen scroll={false} title={t('post.title')}>
-      <Thread key={id} id={id} onGone={leave} />
+      <Thread key={id} id={id} onGone={close} />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { PagedList } from '@/components/online/paged-list';
 import { Card, Section } from '@/components/ui/card';
 import { Empty, Notice } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
-import { useThread } from '@/hooks/use-posts';
+import { useThread } from '@/hooks/community/use-posts';
 import { useWords } from '@/hooks/use-words';
 import type { Comment } from '@/lib/api/posts';
 import { communityWords } from '@/locales/community';

@@ -9,7 +9,7 @@ import type { Picture } from '@/device/pictures/types';
 import { useSave } from '@/hooks/use-save';
 import { useWords } from '@/hooks/use-words';
 import { customiseWords } from '@/locales/customise';
-import { appearanceChanged } from '@/stores/appearance';
+import { appearanceChanged } from '@/stores/slices/appearance';
 
 import { CropDialog } from './crop-dialog';
 

@@ -18,7 +18,7 @@ import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
 import { customiseWords } from '@/locales/customise';
 import { messengerWords } from '@/locales/messenger';
-import { appearanceChanged, backgroundRemoved } from '@/stores/appearance';
+import { appearanceChanged, backgroundRemoved } from '@/stores/slices/appearance';
 
 import { BackgroundCrop } from './background-crop';
 import { SIDE_TO_CROP } from './crop-dialog';

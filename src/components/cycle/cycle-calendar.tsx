@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { type DayMarks, MonthGrid } from '@/components/ui/month-grid';
 import { Txt } from '@/components/ui/txt';
-import type { Cycle } from '@/hooks/use-cycle';
+import type { Cycle } from '@/hooks/cycle/use-cycle';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { type Day, monthEnd, monthStart } from '@/lib/dates/day';
 import { formatDay } from '@/lib/dates/format';

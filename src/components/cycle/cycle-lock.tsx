@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/card';
 import { SwitchRow } from '@/components/ui/row';
 import { Empty } from '@/components/ui/states';
-import { useCycleLock } from '@/hooks/use-cycle-lock';
+import { useCycleLock } from '@/hooks/cycle/use-cycle-lock';
 import { useWords } from '@/hooks/use-words';
 import { cycleWords } from '@/locales/cycle';
 

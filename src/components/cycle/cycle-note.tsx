@@ -7,7 +7,7 @@ import { WhenReadable } from '@/components/storage/when-readable';
 import { Button } from '@/components/ui/button';
 import { Aside } from '@/components/ui/card';
 import { Empty, Notice } from '@/components/ui/states';
-import { type Cycle, useCycle } from '@/hooks/use-cycle';
+import { type Cycle, useCycle } from '@/hooks/cycle/use-cycle';
 import { useIsDesktop } from '@/hooks/use-look';
 import { useLanguage, useVersion, useWords } from '@/hooks/use-words';
 import { leaveOverlaps } from '@/lib/cycle/forecast';

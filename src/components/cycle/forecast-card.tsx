@@ -13,7 +13,7 @@ import { type Gap, withAnswer } from '@/lib/cycle/gaps';
 import { type Day, daysBetween } from '@/lib/dates/day';
 import { formatDDay, formatDotted, formatWeekday } from '@/lib/dates/format';
 import { cycleWords } from '@/locales/cycle';
-import { periodSaved } from '@/stores/cycle';
+import { periodSaved } from '@/stores/slices/cycle';
 
 export function ForecastCard({ forecast, today }: { forecast: Forecast; today: Day }): ReactNode {
   const t = useWords(cycleWords);

@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/row';
 import { RuledList } from '@/components/ui/ruled-list';
 import { Tag } from '@/components/ui/tag';
 import { Txt } from '@/components/ui/txt';
-import type { Cycle } from '@/hooks/use-cycle';
+import type { Cycle } from '@/hooks/cycle/use-cycle';
 import { useWords } from '@/hooks/use-words';
 import { gapsOf } from '@/lib/cycle/gaps';
 import { formatDotted } from '@/lib/dates/format';

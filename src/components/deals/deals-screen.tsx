@@ -5,7 +5,7 @@ import { PagedList } from '@/components/online/paged-list';
 import { Aside } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { Empty } from '@/components/ui/states';
-import { useDeals } from '@/hooks/use-deals';
+import { useDeals } from '@/hooks/deals/use-deals';
 import { useIsDesktop } from '@/hooks/use-look';
 import { useWords } from '@/hooks/use-words';
 import { dealWords } from '@/locales/deals';

@@ -20,7 +20,7 @@ import { homeWords } from '@/locales/home';
 
 const FIRST_LINES = 20;
 
-function Line({ name, children }: { name: string; children: ReactNode }): ReactNode {
+function PreviewRow({ name, children }: { name: string; children: ReactNode }): ReactNode {
   return (
     <View accessible className="flex-row flex-wrap items-baseline justify-between gap-x-3">
       <Txt className="min-w-0 shrink">{name}</Txt>
@@ -75,20 +75,20 @@ export function CountdownPreview({ countdown }: { countdown: Countdown }): React
       </View>
       <View className="gap-1.5 px-4 py-3">
         {dates.map(({ name, date }) => (
-          <Line key={name} name={name}>
+          <PreviewRow key={name} name={name}>
             <Txt kind="digits" tone="faint">
               {formatDotted(date)}
             </Txt>
-          </Line>
+          </PreviewRow>
         ))}
       </View>
       <View className="gap-1.5 px-4 py-3">
         {shown.map((event) => (
-          <Line key={event.id} name={eventName(schedule, event)}>
+          <PreviewRow key={event.id} name={eventName(schedule, event)}>
             <Txt kind="caption" className="shrink">
               {entryDates(event, serving, language, today)}
             </Txt>
-          </Line>
+          </PreviewRow>
         ))}
         {!events.length && <Txt tone="faint">{t('noneShared')}</Txt>}
       </View>

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Card, Section } from '@/components/ui/card';
 import { CheckRow, SwitchRow } from '@/components/ui/row';
 import { Txt } from '@/components/ui/txt';
-import type { LinkForm } from '@/hooks/use-link-form';
+import type { LinkForm } from '@/hooks/family/use-link-form';
 import { useToday } from '@/hooks/use-today';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { formatRange } from '@/lib/dates/format';

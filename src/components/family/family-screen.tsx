@@ -7,17 +7,17 @@ import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/card';
 import { Panes, Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
+import { usePublishedLink } from '@/hooks/family/use-published-link';
 import { useAccount } from '@/hooks/use-account';
 import { useRemote } from '@/hooks/use-remote';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
-import { useWriting } from '@/hooks/use-writing';
 import type { OwnLink } from '@/lib/api/family';
 import { standingOf } from '@/lib/family/standing';
 import { familyWords } from '@/locales/family';
 import { useOwnLinkQuery } from '@/stores/api/family';
-import { selectPublication } from '@/stores/family';
+import { selectPublication } from '@/stores/slices/family';
 
 import { CountdownPreview } from './countdown-preview';
 import { FamilyIntro } from './family-intro';
@@ -46,7 +46,7 @@ export function FamilyScreen(): ReactNode {
   const t = useWords(familyWords);
   const uid = useAccount()?.uid;
   const onScreen = useSoldier().soldier;
-  const writing = useWriting();
+  const local = usePublishedLink();
   const published = useAppSelector(selectPublication) !== null;
   const remote = useRemote(useOwnLinkQuery(undefined, { skip: !uid }), uid && 'family');
   const [takingOver, setTakingOver] = useState(false);
@@ -54,9 +54,9 @@ export function FamilyScreen(): ReactNode {
 
   if (uid && remote.data) {
     const { link } = remote.data;
-    const written = link && standingOf(link, writing) !== 'elsewhere' ? writing.soldier : undefined;
+    const written = link && standingOf(link, local) !== 'elsewhere' ? local.soldier : undefined;
     const soldier = written ?? (!link || takingOver ? own : undefined);
-    const publication = written && writing.publication;
+    const publication = written && local.publication;
     if (soldier) {
       return (
         <LinkEditor

@@ -10,7 +10,7 @@ import { Aside } from '@/components/ui/card';
 import { TextField } from '@/components/ui/field';
 import { Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
-import { useFollow } from '@/hooks/use-follow';
+import { useFollow } from '@/hooks/family/use-follow';
 import { useRemote } from '@/hooks/use-remote';
 import { useVersion, useWords } from '@/hooks/use-words';
 import { findToken } from '@/lib/family/token';

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
+import { usePublishedLink } from '@/hooks/family/use-published-link';
 import { notify } from '@/hooks/notify';
 import { useAgo } from '@/hooks/use-ago';
 import { useConfirm } from '@/hooks/use-confirm';
@@ -15,12 +16,11 @@ import { useDevice } from '@/hooks/use-device';
 import { useOnline, useSend } from '@/hooks/use-online';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
-import { useWriting } from '@/hooks/use-writing';
 import type { OwnLink } from '@/lib/api/family';
 import { standingOf } from '@/lib/family/standing';
 import { familyWords } from '@/locales/family';
 import { useChangeLinkMutation } from '@/stores/api/family';
-import { publicationDropped } from '@/stores/family';
+import { publicationDropped } from '@/stores/slices/family';
 
 const MARKS = {
   current: { name: 'checkmark-circle-outline', tone: 'accent' },
@@ -33,7 +33,7 @@ export function LinkCard({ link }: { link: OwnLink }): ReactNode {
   const t = useWords(familyWords);
   const ago = useAgo();
   const { links } = useDevice();
-  const standing = standingOf(link, useWriting());
+  const standing = standingOf(link, usePublishedLink());
   const { url } = link;
   const name = link.countdown.soldier.nickname;
 

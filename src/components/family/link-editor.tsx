@@ -6,7 +6,7 @@ import { Section } from '@/components/ui/card';
 import { TextField } from '@/components/ui/field';
 import { Panes, Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
-import { type LinkSubject, useLinkForm } from '@/hooks/use-link-form';
+import { type LinkSubject, useLinkForm } from '@/hooks/family/use-link-form';
 import { useOnline } from '@/hooks/use-online';
 import { useWords } from '@/hooks/use-words';
 import { MAX_SHARED_EVENTS } from '@/lib/api/family';

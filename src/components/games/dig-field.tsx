@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { Animated, Pressable, View, type ViewStyle } from 'react-native';
 
-import type { Playing } from '@/hooks/use-game';
+import type { Playing } from '@/hooks/games/use-game';
 import { keyframes } from '@/hooks/use-motion';
 import { useWords } from '@/hooks/use-words';
 import { type DigGame, type DigStep, rowNow } from '@/lib/games/dig';

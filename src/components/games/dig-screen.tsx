@@ -6,7 +6,7 @@ import { Bar } from '@/components/ui/bar';
 import { Aside } from '@/components/ui/card';
 import { Tag } from '@/components/ui/tag';
 import { Txt } from '@/components/ui/txt';
-import { useDigGame } from '@/hooks/use-game';
+import { useDigGame } from '@/hooks/games/use-game';
 import { useWords } from '@/hooks/use-words';
 import { ahead, type DigGame, FULL_STAMINA, isSpent, POINTS_PER_METRE } from '@/lib/games/dig';
 import { type Ground, layerAt, WIDTH } from '@/lib/games/ground';

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Tag } from '@/components/ui/tag';
 import { Txt } from '@/components/ui/txt';
-import { useBestScore } from '@/hooks/use-best-score';
+import { useBestScore } from '@/hooks/games/use-best-score';
 import { useWords } from '@/hooks/use-words';
 import type { GameId, Run } from '@/lib/games/schema';
 import { gameWords } from '@/locales/games';

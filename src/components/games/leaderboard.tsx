@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Empty } from '@/components/ui/states';
 import { Tag } from '@/components/ui/tag';
 import { Txt } from '@/components/ui/txt';
-import { useBestScore } from '@/hooks/use-best-score';
+import { useBestScore } from '@/hooks/games/use-best-score';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useOnline, useSend } from '@/hooks/use-online';
 import { useRemote } from '@/hooks/use-remote';

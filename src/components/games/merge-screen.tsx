@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Aside } from '@/components/ui/card';
-import { useMergeGame } from '@/hooks/use-game';
+import { useMergeGame } from '@/hooks/games/use-game';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import { mergeStatus, topLevel } from '@/lib/games/merge';
 import { MOVES } from '@/lib/games/schema';
 import { mergeWords } from '@/locales/merge';
-import { mergePlayed } from '@/stores/games';
+import { mergePlayed } from '@/stores/slices/games';
 
 import { GameFrame } from './game-frame';
 import { MergeBoard } from './merge-board';

@@ -21,7 +21,7 @@ import { payGap } from '@/lib/pay/pay';
 import { quoteOn } from '@/lib/quotes';
 import { progressOn, type ServicePlan } from '@/lib/service';
 import { homeWords } from '@/locales/home';
-import { selectFollowEnded } from '@/stores/family';
+import { selectFollowEnded } from '@/stores/slices/family';
 
 import { Calculator } from './calculator';
 import { SoldierSwitch } from './soldier-switch';

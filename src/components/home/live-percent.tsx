@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Txt } from '@/components/ui/txt';
-import { useLiveNow } from '@/hooks/use-live-now';
+import { useLiveNow } from '@/hooks/home/use-live-now';
 import { formatPercent, progressAt, type ServicePlan } from '@/lib/service';
 
 /** Two decimals move about once in 79 minutes, so these follow in small type. */

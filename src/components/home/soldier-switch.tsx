@@ -14,7 +14,7 @@ import { formatDDay } from '@/lib/dates/format';
 import { planService } from '@/lib/service';
 import { serviceWords } from '@/lib/service/words';
 import { homeWords } from '@/locales/home';
-import { selectSoldiers, soldierChosen } from '@/stores/soldiers';
+import { selectSoldiers, soldierChosen } from '@/stores/slices/soldiers';
 
 export function SoldierSwitch({ activeId, today }: { activeId: string; today: Day }): ReactNode {
   const t = useWords(homeWords);

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Field } from '@/components/ui/field';
 import { Txt } from '@/components/ui/txt';
-import { useLeave } from '@/hooks/use-leave';
+import { useLeave } from '@/hooks/leave/use-leave';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
 import { leaveBalance } from '@/lib/leave/balance';

@@ -10,10 +10,10 @@ import { Field } from '@/components/ui/field';
 import { FormDate, FormText } from '@/components/ui/form';
 import { Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
+import { useLeave } from '@/hooks/leave/use-leave';
 import { notify } from '@/hooks/notify';
 import { useDelete } from '@/hooks/use-delete';
 import { useDiscardGuard, useZodForm } from '@/hooks/use-form';
-import { useLeave } from '@/hooks/use-leave';
 import { useSave } from '@/hooks/use-save';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useWords } from '@/hooks/use-words';
@@ -23,7 +23,7 @@ import { usualGrantId, usualRegularDays } from '@/lib/leave/usual';
 import type { Serving } from '@/lib/schedule/entry';
 import { commonWords } from '@/locales/common';
 import { leaveWords } from '@/locales/leave';
-import { grantRemoved, grantSaved } from '@/stores/leave';
+import { grantRemoved, grantSaved } from '@/stores/slices/leave';
 
 function GrantForm({
   serving: { soldier, plan },

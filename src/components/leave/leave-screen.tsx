@@ -9,7 +9,7 @@ import { Choices } from '@/components/ui/choices';
 import { RuledList } from '@/components/ui/ruled-list';
 import { Screen } from '@/components/ui/screen';
 import { Empty, Notice } from '@/components/ui/states';
-import { useBalance, useLeave } from '@/hooks/use-leave';
+import { useBalance, useLeave } from '@/hooks/leave/use-leave';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';

@@ -21,13 +21,13 @@ function Anchored({ x, y, children }: Pixel & { children: ReactNode }): ReactNod
   );
 }
 
-interface Grip {
+interface CameraDrag {
   move(from: Camera, change: (camera: Camera) => Camera): void;
   release(settle: (camera: Camera) => void): void;
 }
 
 /** The view while fingers are on the map. Gestures can report twice between two renders. */
-function createGrip(show: (camera?: Camera) => void): Grip {
+function createCameraDrag(show: (camera?: Camera) => void): CameraDrag {
   let held: Camera | undefined;
   return {
     move: (from, change) => show((held = change(held ?? from))),
@@ -49,7 +49,7 @@ export function OutlineMap({
   const language = useLanguage();
   const colours = useMapColours();
   const [held, setHeld] = useState<Camera>();
-  const [grip] = useState(() => createGrip(setHeld));
+  const [cameraDrag] = useState(() => createCameraDrag(setHeld));
   const fromMiddle = (x: number, y: number): Pixel => ({
     x: x - frame.width / 2,
     y: y - frame.height / 2,
@@ -60,16 +60,18 @@ export function OutlineMap({
     .withTestId('map-pan')
     .averageTouches(true)
     .onChange(({ changeX, changeY }) =>
-      grip.move(camera, (now) => dragged(now, { x: changeX, y: changeY }))
+      cameraDrag.move(camera, (now) => dragged(now, { x: changeX, y: changeY }))
     )
-    .onEnd(() => grip.release(onMove));
+    .onEnd(() => cameraDrag.release(onMove));
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .withTestId('map-pinch')
     .onChange(({ scaleChange, focalX, focalY }) =>
-      grip.move(camera, (now) => zoomed(now, Math.log2(scaleChange), fromMiddle(focalX, focalY)))
+      cameraDrag.move(camera, (now) =>
+        zoomed(now, Math.log2(scaleChange), fromMiddle(focalX, focalY))
+      )
     )
-    .onEnd(() => grip.release(onMove));
+    .onEnd(() => cameraDrag.release(onMove));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .withTestId('map-tap')

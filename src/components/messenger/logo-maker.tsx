@@ -8,16 +8,16 @@ import { Photo } from '@/components/themes/photo';
 import { Button } from '@/components/ui/button';
 import { Empty, Loading } from '@/components/ui/states';
 import type { Picture } from '@/device/pictures/types';
+import { usePictureExport } from '@/hooks/capture/use-picture-export';
 import { useDelete } from '@/hooks/use-delete';
 import { useMediaUri } from '@/hooks/use-media-uri';
 import { usePickPhoto } from '@/hooks/use-pick-photo';
-import { usePictureExport } from '@/hooks/use-picture-export';
 import { useSave } from '@/hooks/use-save';
 import { useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import { customiseWords } from '@/locales/customise';
 import { messengerWords } from '@/locales/messenger';
-import { appearanceChanged } from '@/stores/appearance';
+import { appearanceChanged } from '@/stores/slices/appearance';
 
 const LOGO_SIDE = 512;
 

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { Card, Section } from '@/components/ui/card';
 import { Choices } from '@/components/ui/choices';
 import { Panes, Screen } from '@/components/ui/screen';
-import { useMessenger } from '@/hooks/use-messenger';
+import { useMessenger } from '@/hooks/messenger/use-messenger';
 import { useSave } from '@/hooks/use-save';
 import { useWords } from '@/hooks/use-words';
 import { MESSENGER_IDS } from '@/lib/links/apps';
 import { messengerWords } from '@/locales/messenger';
-import { appearanceChanged } from '@/stores/appearance';
+import { appearanceChanged } from '@/stores/slices/appearance';
 
 import { LogoMaker } from './logo-maker';
 import { MessengerButton } from './messenger-row';

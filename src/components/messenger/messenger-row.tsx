@@ -6,7 +6,7 @@ import { KeptPicture } from '@/components/customise/kept-picture';
 import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
-import { useMessenger } from '@/hooks/use-messenger';
+import { useMessenger } from '@/hooks/messenger/use-messenger';
 import { useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import { messengerWords } from '@/locales/messenger';

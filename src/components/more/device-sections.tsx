@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import { Card, Section } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
-import { useKeptStorage } from '@/hooks/use-desktop';
+import { useKeptStorage } from '@/hooks/shell/use-desktop';
+import { useSetAsideParts } from '@/hooks/storage/use-set-aside';
 import { useDevice } from '@/hooks/use-device';
-import { useSetAsideParts } from '@/hooks/use-set-aside';
 import { useWords } from '@/hooks/use-words';
 import { moreWords } from '@/locales/more';
 

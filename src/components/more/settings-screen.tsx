@@ -8,7 +8,7 @@ import { useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import { settingsSchema } from '@/lib/saved/settings';
 import { moreWords } from '@/locales/more';
-import { settingsChanged } from '@/stores/settings';
+import { settingsChanged } from '@/stores/slices/settings';
 
 import { BrowserSection, SetAsideSection } from './device-sections';
 

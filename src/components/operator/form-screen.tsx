@@ -6,8 +6,8 @@ import { RequestNotice } from '@/components/online/request-state';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { notify } from '@/hooks/notify';
+import { useCloseWhenDone } from '@/hooks/use-close-when-done';
 import { useDiscardGuard } from '@/hooks/use-form';
-import { useLeaveWhenDone } from '@/hooks/use-leave-when-done';
 import { useOnline } from '@/hooks/use-online';
 import { useWords } from '@/hooks/use-words';
 import { commonWords } from '@/locales/common';
@@ -31,13 +31,13 @@ export function FormScreen<Typed extends FieldValues, Clean>({
 }: FormScreenProps<Typed, Clean>): ReactNode {
   const t = useWords(commonWords);
   const online = useOnline();
-  const leave = useDiscardGuard(useFormState({ control }).isDirty);
-  const goBack = useLeaveWhenDone('/operator');
+  const close = useDiscardGuard(useFormState({ control }).isDirty);
+  const goBack = useCloseWhenDone('/operator');
 
   const submit = handleSubmit(async (clean) => {
     if (!(await onSave(clean))) return;
     notify(t('saved'));
-    leave(goBack);
+    close(goBack);
   });
 
   return (

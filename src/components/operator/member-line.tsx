@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Tag } from '@/components/ui/tag';
 import { Txt } from '@/components/ui/txt';
-import { useSuspension } from '@/hooks/use-suspension';
+import { useSuspension } from '@/hooks/operator/use-suspension';
 import { useWords } from '@/hooks/use-words';
 import { operatorWords } from '@/locales/operator';
 

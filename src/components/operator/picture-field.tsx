@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ServerImage } from '@/components/online/server-image';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
-import { useUploadPicture } from '@/hooks/use-upload-picture';
+import { useUploadPicture } from '@/hooks/operator/use-upload-picture';
 import { useProblemText, useWords } from '@/hooks/use-words';
 import type { FormPicture } from '@/lib/shop/forms';
 import { operatorFormWords } from '@/locales/operator-forms';

@@ -10,7 +10,7 @@ import { formatDotted } from '@/lib/dates/format';
 import { formatWon, lastConscriptDay, runningSums, sumOf } from '@/lib/pay/pay';
 import { depositDays, savingsByMonth } from '@/lib/pay/savings';
 import { payWords } from '@/locales/pay';
-import { savingsChosen, selectSavings } from '@/stores/savings';
+import { savingsChosen, selectSavings } from '@/stores/slices/savings';
 
 import { MonthChart } from './month-chart';
 import { MonthTable } from './month-table';

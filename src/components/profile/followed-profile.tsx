@@ -12,8 +12,8 @@ import { useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import type { Soldier } from '@/lib/service/soldier';
 import { profileWords } from '@/locales/profile';
-import { selectFollowEnded } from '@/stores/family';
-import { soldierSaved } from '@/stores/soldiers';
+import { selectFollowEnded } from '@/stores/slices/family';
+import { soldierSaved } from '@/stores/slices/soldiers';
 
 import { RemoveButton } from './remove-button';
 import { VersionField } from './version-field';

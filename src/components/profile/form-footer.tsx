@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { DischargeTag } from '@/components/service/discharge-tag';
 import { Button } from '@/components/ui/button';
 import { Txt } from '@/components/ui/txt';
-import type { SoldierForm } from '@/hooks/use-soldier-form';
+import type { SoldierForm } from '@/hooks/profile/use-soldier-form';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { formatDotted, formatWeekday } from '@/lib/dates/format';
 import { planService } from '@/lib/service';

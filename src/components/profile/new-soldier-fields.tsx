@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Panes } from '@/components/ui/screen';
-import type { SoldierForm } from '@/hooks/use-soldier-form';
+import type { SoldierForm } from '@/hooks/profile/use-soldier-form';
 
 import { PersonalFields } from './personal-fields';
 import { ServiceFields, WhoFields } from './service-fields';

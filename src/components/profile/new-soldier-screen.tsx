@@ -5,14 +5,14 @@ import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
+import { useSoldierForm } from '@/hooks/profile/use-soldier-form';
 import { useDiscardGuard } from '@/hooks/use-form';
-import { useSoldierForm } from '@/hooks/use-soldier-form';
 import { useAppSelector } from '@/hooks/use-store';
 import { useVersion, useWords } from '@/hooks/use-words';
 import { MAX_SOLDIERS } from '@/lib/service/soldier';
 import { commonWords } from '@/locales/common';
 import { profileWords } from '@/locales/profile';
-import { selectSoldiers } from '@/stores/soldiers';
+import { selectSoldiers } from '@/stores/slices/soldiers';
 
 import { FormFooter } from './form-footer';
 import { NewSoldierFields } from './new-soldier-fields';
@@ -22,7 +22,7 @@ export function NewSoldierScreen(): ReactNode {
   const common = useWords(commonWords);
   const full = useAppSelector(selectSoldiers).length >= MAX_SOLDIERS;
   const form = useSoldierForm({ version: useVersion() });
-  const leave = useDiscardGuard(form.dirty);
+  const close = useDiscardGuard(form.dirty);
 
   if (full) {
     return (
@@ -39,7 +39,7 @@ export function NewSoldierScreen(): ReactNode {
         <FormFooter
           form={form}
           label={common('add')}
-          onSaved={() => leave(() => router.dismissTo('/'))}
+          onSaved={() => close(() => router.dismissTo('/'))}
         />
       }>
       <NewSoldierFields form={form}>

@@ -9,12 +9,12 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Screen } from '@/components/ui/screen';
 import { Txt } from '@/components/ui/txt';
+import { useSoldierForm } from '@/hooks/profile/use-soldier-form';
 import { useSave } from '@/hooks/use-save';
-import { useSoldierForm } from '@/hooks/use-soldier-form';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { LADDERS } from '@/lib/service';
 import { profileWords } from '@/locales/profile';
-import { settingsChanged } from '@/stores/settings';
+import { settingsChanged } from '@/stores/slices/settings';
 
 import { FormFooter } from './form-footer';
 import { NewSoldierFields } from './new-soldier-fields';

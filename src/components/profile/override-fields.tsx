@@ -10,7 +10,7 @@ import { SwitchRow } from '@/components/ui/row';
 import { Notice } from '@/components/ui/states';
 import { Tag } from '@/components/ui/tag';
 import { Txt } from '@/components/ui/txt';
-import type { SoldierForm } from '@/hooks/use-soldier-form';
+import type { SoldierForm } from '@/hooks/profile/use-soldier-form';
 import { useProblemText, useWords } from '@/hooks/use-words';
 import { formatDotted } from '@/lib/dates/format';
 import type { ServiceTerms } from '@/lib/service';

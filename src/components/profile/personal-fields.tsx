@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Choices } from '@/components/ui/choices';
 import { FormDate } from '@/components/ui/form';
-import type { SoldierForm } from '@/hooks/use-soldier-form';
+import type { SoldierForm } from '@/hooks/profile/use-soldier-form';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
 import { plusMonths } from '@/lib/dates/day';

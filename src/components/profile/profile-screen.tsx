@@ -3,15 +3,15 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { Panes, Screen } from '@/components/ui/screen';
+import { useSoldierForm } from '@/hooks/profile/use-soldier-form';
 import { useDiscardGuard } from '@/hooks/use-form';
 import { useSoldier } from '@/hooks/use-soldier';
-import { useSoldierForm } from '@/hooks/use-soldier-form';
 import { useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import type { Soldier } from '@/lib/service/soldier';
 import { commonWords } from '@/locales/common';
 import { profileWords } from '@/locales/profile';
-import { selectSoldiers } from '@/stores/soldiers';
+import { selectSoldiers } from '@/stores/slices/soldiers';
 
 import { FollowedProfile } from './followed-profile';
 import { FormFooter } from './form-footer';
@@ -25,7 +25,7 @@ function ProfileForm({ soldier }: { soldier: Soldier }): ReactNode {
   const common = useWords(commonWords);
   const datesFirst = useLocalSearchParams().first === 'dates';
   const form = useSoldierForm(soldier);
-  const leave = useDiscardGuard(form.dirty);
+  const close = useDiscardGuard(form.dirty);
   const details = (
     <>
       <WhoFields form={form} />
@@ -39,12 +39,12 @@ function ProfileForm({ soldier }: { soldier: Soldier }): ReactNode {
     <Screen
       wide
       title={t('editTitle')}
-      footer={<FormFooter form={form} label={common('save')} onSaved={leave} />}>
+      footer={<FormFooter form={form} label={common('save')} onSaved={close} />}>
       <Panes>
         {datesFirst ? dates : details}
         <>
           {datesFirst ? details : dates}
-          <RemoveButton soldier={soldier} onRemoved={leave} />
+          <RemoveButton soldier={soldier} onRemoved={close} />
         </>
       </Panes>
     </Screen>

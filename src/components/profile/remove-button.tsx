@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { useRemoveSoldier } from '@/hooks/use-remove-soldier';
+import { useRemoveSoldier } from '@/hooks/profile/use-remove-soldier';
 import { useWords } from '@/hooks/use-words';
 import type { Soldier } from '@/lib/service/soldier';
 import { profileWords } from '@/locales/profile';

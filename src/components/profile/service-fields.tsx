@@ -5,7 +5,7 @@ import { Choices } from '@/components/ui/choices';
 import { Field } from '@/components/ui/field';
 import { FormDate, FormText } from '@/components/ui/form';
 import { Select } from '@/components/ui/select';
-import type { SoldierForm } from '@/hooks/use-soldier-form';
+import type { SoldierForm } from '@/hooks/profile/use-soldier-form';
 import { useWords } from '@/hooks/use-words';
 import {
   BRANCHES,

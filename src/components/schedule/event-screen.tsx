@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
 import { notify } from '@/hooks/notify';
-import { useDeleteEvent, useEvents } from '@/hooks/use-events';
+import { useDeleteEvent, useEvents } from '@/hooks/schedule/use-events';
 import { useDiscardGuard, useZodForm } from '@/hooks/use-form';
 import { useSave } from '@/hooks/use-save';
 import { useSoldier } from '@/hooks/use-soldier';
@@ -22,7 +22,7 @@ import { lastDay } from '@/lib/schedule/span';
 import { commonWords } from '@/locales/common';
 import { eventWords } from '@/locales/event';
 import { timelineWords } from '@/locales/timeline';
-import { eventSaved } from '@/stores/events';
+import { eventSaved } from '@/stores/slices/events';
 
 import { EventFields } from './event-fields';
 

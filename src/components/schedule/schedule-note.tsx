@@ -12,7 +12,7 @@ import { type DayMarks, MonthGrid } from '@/components/ui/month-grid';
 import { RuledList } from '@/components/ui/ruled-list';
 import { Empty, Notice } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
-import { useMonth } from '@/hooks/use-month';
+import { useMonth } from '@/hooks/schedule/use-month';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useToday } from '@/hooks/use-today';
 import { useLanguage, useWords } from '@/hooks/use-words';

@@ -1,10 +1,10 @@
 /** What the app keeps up to date while it is open. It draws nothing, and loads after the first screen. */
-import { useKeptStorage, useOfflineCopy } from '@/hooks/use-desktop';
-import { useFamilySync } from '@/hooks/use-family-sync';
-import { useMediaSweep } from '@/hooks/use-media-sweep';
-import { useOnlineSync } from '@/hooks/use-online-sync';
-import { useReminderSync } from '@/hooks/use-reminder-sync';
-import { useWidgetSync } from '@/hooks/use-widget-sync';
+import { useOnlineSync } from '@/hooks/account/use-online-sync';
+import { useFamilySync } from '@/hooks/family/use-family-sync';
+import { useReminderSync } from '@/hooks/reminders/use-reminder-sync';
+import { useKeptStorage, useOfflineCopy } from '@/hooks/shell/use-desktop';
+import { useMediaSweep } from '@/hooks/storage/use-media-sweep';
+import { useWidgetSync } from '@/hooks/widgets/use-widget-sync';
 
 export function BackgroundWork(): null {
   useOfflineCopy();

@@ -10,9 +10,9 @@ import { DefaultTheme as PaperTheme, type MD3Theme, PaperProvider } from 'react-
 import type { IconName } from '@/components/ui/icon';
 import { PaletteScope } from '@/components/ui/palette-scope';
 import { PALETTES, PARENT_TEXT_SCALE, type Scheme } from '@/constants/tokens';
+import { useTypefaces } from '@/hooks/shell/use-typefaces';
 import { LookContext, useScheme } from '@/hooks/use-look';
 import { useAppSelector } from '@/hooks/use-store';
-import { useTypefaces } from '@/hooks/use-typefaces';
 import { useVersion } from '@/hooks/use-words';
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {

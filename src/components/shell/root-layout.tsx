@@ -5,9 +5,9 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { UnsavedBanner } from '@/components/storage/unsaved-banner';
+import { useBlockingParts } from '@/hooks/storage/use-unreadable';
 import { useIsDesktop } from '@/hooks/use-look';
 import { useAppSelector } from '@/hooks/use-store';
-import { useBlockingParts } from '@/hooks/use-unreadable';
 
 import { SideNav } from './side-nav';
 import { useLater } from './use-later';

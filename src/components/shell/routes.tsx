@@ -4,7 +4,7 @@ import type { ComponentProps, ComponentType, ReactNode } from 'react';
 
 import { Loading } from '@/components/ui/states';
 
-import { CrashScreen } from './dead-ends';
+import { CrashScreen } from './crash-screen';
 import { useLater } from './use-later';
 
 type Routes = ComponentProps<typeof ExpoRoot>['context'];

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Aside } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
-import { useBlockingParts } from '@/hooks/use-unreadable';
+import { useBlockingParts } from '@/hooks/storage/use-unreadable';
 import { useWords } from '@/hooks/use-words';
 import { storageWords } from '@/locales/storage';
 

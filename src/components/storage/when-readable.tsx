@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Txt } from '@/components/ui/txt';
-import { useUnreadable } from '@/hooks/use-unreadable';
+import { useUnreadable } from '@/hooks/storage/use-unreadable';
 import { useWords } from '@/hooks/use-words';
 import { commonWords } from '@/locales/common';
 import { storageWords } from '@/locales/storage';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
-import { useBalance } from '@/hooks/use-leave';
+import { useBalance } from '@/hooks/leave/use-leave';
 import { useWords } from '@/hooks/use-words';
 import type { Day } from '@/lib/dates/day';
 import type { Serving } from '@/lib/schedule/entry';

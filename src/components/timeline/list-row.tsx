@@ -6,7 +6,7 @@ import type { Motion } from '@/components/ui/gesture';
 import { GestureArea } from '@/components/ui/gesture-area';
 import { Icon } from '@/components/ui/icon';
 import { Txt } from '@/components/ui/txt';
-import { useDeleteEvent } from '@/hooks/use-events';
+import { useDeleteEvent } from '@/hooks/schedule/use-events';
 import { useWords } from '@/hooks/use-words';
 import { isEvent } from '@/lib/schedule/entry';
 import type { ScheduleEvent } from '@/lib/schedule/event';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { Card, Section } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
-import { useEvents } from '@/hooks/use-events';
+import { useEvents } from '@/hooks/schedule/use-events';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';

@@ -6,7 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Card } from '@/components/ui/card';
 import { Txt } from '@/components/ui/txt';
 import { GRID_FILLS } from '@/constants/schedule-colours';
-import { useLeave } from '@/hooks/use-leave';
+import { useLeave } from '@/hooks/leave/use-leave';
 import { useIsDesktop, usePalette } from '@/hooks/use-look';
 import { useWords } from '@/hooks/use-words';
 import type { Day } from '@/lib/dates/day';

@@ -9,7 +9,7 @@ import { RuledList } from '@/components/ui/ruled-list';
 import { Empty, Notice } from '@/components/ui/states';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
-import { useEvents } from '@/hooks/use-events';
+import { useEvents } from '@/hooks/schedule/use-events';
 import { useWords } from '@/hooks/use-words';
 import type { Day } from '@/lib/dates/day';
 import type { Entry, Serving } from '@/lib/schedule/entry';
@@ -19,7 +19,7 @@ import { timelineWords } from '@/locales/timeline';
 
 import { ListRow } from './list-row';
 
-type Line = Entry | 'fold' | 'today';
+type TimelineItem = Entry | 'fold' | 'today';
 
 function NothingComing({ filter, own }: { filter: Filter; own: boolean }): ReactNode {
   const t = useWords(timelineWords);
@@ -47,22 +47,22 @@ export function TimelineList({ serving, today, above }: TimelineListProps): Reac
   const entries = allEntries(serving, useEvents(serving), today);
   const { past, coming } = splitAtToday(entries, today, filter);
 
-  const lines: Line[] = [
+  const items: TimelineItem[] = [
     ...(past.length ? (['fold'] as const) : []),
     ...(unfolded ? past : []),
     ...(unfolded && past.length && coming.length ? (['today'] as const) : []),
     ...coming,
   ];
 
-  function renderLine(line: Line): ReactNode {
-    if (line === 'today') {
+  function renderItem(item: TimelineItem): ReactNode {
+    if (item === 'today') {
       return (
         <View className="bg-sunk px-4 py-1">
           <Txt kind="tiny">{t('fromToday')}</Txt>
         </View>
       );
     }
-    if (line !== 'fold') return <ListRow entry={line} serving={serving} today={today} />;
+    if (item !== 'fold') return <ListRow entry={item} serving={serving} today={today} />;
     return (
       <Tap
         aria-expanded={unfolded}
@@ -76,10 +76,10 @@ export function TimelineList({ serving, today, above }: TimelineListProps): Reac
 
   return (
     <RuledList
-      data={lines}
-      keyExtractor={(line) => (typeof line === 'string' ? line : line.id)}
-      getItemType={(line) => (typeof line === 'string' ? line : 'entry')}
-      renderRow={renderLine}
+      data={items}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+      getItemType={(item) => (typeof item === 'string' ? item : 'entry')}
+      renderRow={renderItem}
       header={
         <>
           {above}

@@ -7,11 +7,11 @@ import { createTracker, type GestureAreaProps, type Motion, SLOP } from './gestu
 export const GestureRoot: ComponentType<{ children: ReactNode }> = Fragment;
 
 /** The pointers that are down, and what their moves add up to. */
-function createHand() {
+function createTouches() {
   const fingers = new Map<number, { x: number; y: number }>();
   let dragging = false;
 
-  function grip(): { x: number; y: number; span: number } {
+  function centreAndSpan(): { x: number; y: number; span: number } {
     const [a, b = a!] = fingers.values();
     return { x: (a!.x + b.x) / 2, y: (a!.y + b.y) / 2, span: Math.hypot(a!.x - b.x, a!.y - b.y) };
   }
@@ -38,9 +38,9 @@ function createHand() {
 
       // Captured only now, so that a tap still reaches what is inside the area.
       event.currentTarget.setPointerCapture(event.pointerId);
-      const before = grip();
+      const before = centreAndSpan();
       place(event);
-      const { x, y, span } = grip();
+      const { x, y, span } = centreAndSpan();
       return {
         dx: x - before.x,
         dy: y - before.y,
@@ -61,17 +61,17 @@ export function GestureArea({
   ...view
 }: GestureAreaProps): ReactNode {
   const [tracker] = useState(createTracker);
-  const [hand] = useState(createHand);
+  const [touches] = useState(createTouches);
   const handlers = { onStart, onMove, onEnd };
 
   const pointer = {
-    onPointerDown: hand.press,
+    onPointerDown: touches.press,
     onPointerMove(event: PointerEvent): void {
-      const step = hand.move(event, sideways);
+      const step = touches.move(event, sideways);
       if (step) tracker.move(handlers, step);
     },
-    onPointerUp: (event: PointerEvent) => hand.lift(event) && tracker.end(handlers, true),
-    onPointerCancel: (event: PointerEvent) => hand.lift(event) && tracker.end(handlers, false),
+    onPointerUp: (event: PointerEvent) => touches.lift(event) && tracker.end(handlers, true),
+    onPointerCancel: (event: PointerEvent) => touches.lift(event) && tracker.end(handlers, false),
   } as unknown as ViewProps;
   const touch = { touchAction: sideways ? 'pan-y' : 'none', userSelect: 'none' } as ViewStyle;
 

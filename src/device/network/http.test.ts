@@ -29,7 +29,7 @@ test('any status is an answer, bytes carry a type, and an absent cursor is left 
 
 test('a cut connection is unreachable', async () => {
   const address = await serve(({ socket }) => socket.destroy());
-  expect(await exchange(address, READ)).toEqual({ silence: 'unreachable' });
+  expect(await exchange(address, READ)).toEqual({ problem: 'unreachable' });
 });
 
 test('a server that never answers is given 15 seconds', async () => {
@@ -39,6 +39,6 @@ test('a server that never answers is given 15 seconds', async () => {
     return { ...config, timeout: 20 };
   });
   onTestFinished(() => axios.interceptors.request.eject(hurry));
-  expect(await exchange(await serve(() => {}), READ)).toEqual({ silence: 'timeout' });
+  expect(await exchange(await serve(() => {}), READ)).toEqual({ problem: 'timeout' });
   expect(allowed).toBe(15_000);
 });

@@ -6,7 +6,7 @@ import type { HttpAnswer, HttpRequest } from './types';
 const TIMEOUT_MS = 15_000;
 
 export async function exchange(apiUrl: string | null, request: HttpRequest): Promise<HttpAnswer> {
-  if (!apiUrl) return { silence: 'unreachable' };
+  if (!apiUrl) return { problem: 'unreachable' };
   // Android refuses to send bytes that have no type.
   const type = request.data instanceof ArrayBuffer && {
     'Content-Type': 'application/octet-stream',
@@ -24,7 +24,7 @@ export async function exchange(apiUrl: string | null, request: HttpRequest): Pro
     return { status, data };
   } catch (error) {
     return {
-      silence: isAxiosError(error) && error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable',
+      problem: isAxiosError(error) && error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable',
     };
   }
 }

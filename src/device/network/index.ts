@@ -2,7 +2,7 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 
-import { apiAddress } from '@/lib/online/address';
+import { apiAddress } from '@/lib/api/address';
 
 import { exchange } from './http';
 import type { Network } from './types';

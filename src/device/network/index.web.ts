@@ -1,5 +1,5 @@
 /** A browser reaches the server that served the page, unless the build names another. */
-import { apiAddress } from '@/lib/online/address';
+import { apiAddress } from '@/lib/api/address';
 
 import type { Network } from './types';
 
@@ -18,6 +18,6 @@ export const network: Network = {
   send: (request) =>
     import('./http').then(
       ({ exchange }) => exchange(apiUrl, request),
-      () => ({ silence: 'unreachable' })
+      () => ({ problem: 'unreachable' })
     ),
 };

@@ -9,7 +9,7 @@ export interface HttpRequest {
   headers: Record<string, string>;
 }
 
-export type HttpAnswer = { status: number; data: unknown } | { silence: 'timeout' | 'unreachable' };
+export type HttpAnswer = { status: number; data: unknown } | { problem: 'timeout' | 'unreachable' };
 
 export interface Network {
   /** Null in a build that was given no usable address. */

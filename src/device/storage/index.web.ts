@@ -7,7 +7,7 @@ import type { Storage } from './types';
 const ARRIVAL_MS = 60;
 const LOCK = 'majung:storage';
 
-async function alone<T>(job: () => Promise<T>): Promise<T> {
+async function withLock<T>(job: () => Promise<T>): Promise<T> {
   // Browsers offer locks on secure addresses only.
   if (!navigator.locks) return job();
   const atOnce = await navigator.locks.request(LOCK, { ifAvailable: true }, async (lock) =>
@@ -22,5 +22,5 @@ async function alone<T>(job: () => Promise<T>): Promise<T> {
 
 export const storage: Storage = {
   ...asyncStorage,
-  windows: { alone, watch: (listener) => window.addEventListener('storage', listener) },
+  windows: { withLock, watch: (listener) => window.addEventListener('storage', listener) },
 };

@@ -7,7 +7,7 @@ export interface Storage {
   /** Present where several windows share the storage. */
   windows?: {
     /** Runs `job` while no other window is running one. */
-    alone<T>(job: () => Promise<T>): Promise<T>;
+    withLock<T>(job: () => Promise<T>): Promise<T>;
     /** Calls `listener` whenever another window has written. */
     watch(listener: () => void): void;
   };

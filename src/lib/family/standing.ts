@@ -3,7 +3,7 @@ import type { Countdown, OwnLink } from '../api/family';
 import type { Soldier } from '../service/soldier';
 import type { Publication } from './state';
 
-export interface Writing {
+export interface PublishedLink {
   /** What this device published for the account that is signed in. */
   publication?: Publication;
   soldier?: Soldier;
@@ -17,7 +17,7 @@ export interface Writing {
  */
 export function standingOf(
   link: OwnLink,
-  { publication, countdown }: Writing
+  { publication, countdown }: PublishedLink
 ): 'current' | 'behind' | 'ending' | 'elsewhere' {
   if (publication?.writerId !== link.writerId) return 'elsewhere';
   if (!countdown) return publication.soldierId === null ? 'ending' : 'elsewhere';

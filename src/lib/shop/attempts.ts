@@ -20,7 +20,7 @@ const FINAL_REFUSALS: unknown[] = [
   'keyReused',
 ];
 
-/** Whether a call's outcome ends the doubt. Silence, a busy server or a lapsed session does not. */
+/** Whether a call's outcome ends the doubt. NetworkProblem, a busy server or a lapsed session does not. */
 export function settlesAttempt(error: { code?: string } | undefined): boolean {
   return !error || FINAL_REFUSALS.includes(error.code);
 }

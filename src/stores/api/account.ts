@@ -4,8 +4,8 @@ import type { Dispatch } from '@reduxjs/toolkit';
 import type { ChangeMe, Me, SignedIn } from '@/lib/api/account';
 import type { Language } from '@/lib/words/define';
 
-import { accountRead } from '../account';
-import type { Line } from './call';
+import { accountRead } from '../slices/account';
+import type { ApiServices } from './call';
 import { api } from './client';
 
 interface Address {
@@ -42,7 +42,7 @@ export const accountApi = api.injectEndpoints({
         const answer = await call({ method: 'POST', url: '/auth/verify', data, anonymous: true });
         if (answer.error) return { error: answer.error };
         const { token, user } = answer.data as SignedIn;
-        await (extra as Line).session.write(token);
+        await (extra as ApiServices).session.write(token);
         return { data: user };
       },
       onQueryStarted: rememberAccount,

@@ -5,9 +5,13 @@ import { fakeSession } from '../../../test/fakes/session';
 import { type ApiRequest, callApi } from './call';
 
 function connect(routes: object) {
-  const line = { network: fakeNetwork(routes), session: fakeSession('first') };
+  const services = { network: fakeNetwork(routes), session: fakeSession('first') };
   const signedOut = vi.fn();
-  return { ...line, signedOut, call: (request: ApiRequest) => callApi(line, request, signedOut) };
+  return {
+    ...services,
+    signedOut,
+    call: (request: ApiRequest) => callApi(services, request, signedOut),
+  };
 }
 
 describe('a 401', () => {

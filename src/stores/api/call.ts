@@ -4,8 +4,8 @@ import { randomUUID } from 'expo-crypto';
 import type { HttpRequest, Network } from '@/device/network/types';
 import type { Session } from '@/device/session/types';
 import { IDEMPOTENCY_HEADER } from '@/lib/api/common';
-import { type Failure, refusal } from '@/lib/online/failure';
-import { createWriteKeys } from '@/lib/online/write-keys';
+import { type Failure, refusal } from '@/lib/api/failure';
+import { createWriteKeys } from '@/lib/api/write-keys';
 
 export interface ApiRequest extends Pick<HttpRequest, 'url' | 'params' | 'data'> {
   method?: HttpRequest['method'];
@@ -15,7 +15,7 @@ export interface ApiRequest extends Pick<HttpRequest, 'url' | 'params' | 'data'>
   key?: string;
 }
 
-export interface Line {
+export interface ApiServices {
   network: Network;
   session: Session;
 }
@@ -29,11 +29,11 @@ const writeKeys = createWriteKeys(
 );
 
 export async function callApi(
-  line: Line,
+  services: ApiServices,
   request: ApiRequest,
   onSignedOut?: () => void
 ): Promise<Outcome> {
-  const { network, session } = line;
+  const { network, session } = services;
   const { method = 'GET', anonymous, key, ...rest } = request;
   if (!network.apiUrl) return { error: { code: 'noServer' } };
   if (!network.isOnline()) return { error: { code: 'offline' } };
@@ -45,12 +45,12 @@ export async function callApi(
   if (writes) sent.headers[IDEMPOTENCY_HEADER] = key ?? writeKeys.keyFor(sent);
 
   const answer = await network.send(sent);
-  if ('silence' in answer)
-    return { error: { code: network.isOnline() ? answer.silence : 'offline' } };
+  if ('problem' in answer)
+    return { error: { code: network.isOnline() ? answer.problem : 'offline' } };
 
   const stale = !anonymous && token !== (await session.read());
   // What was read for one account must not be shown to the next.
-  if (stale && !writes) return callApi(line, request, onSignedOut);
+  if (stale && !writes) return callApi(services, request, onSignedOut);
 
   const { status, data } = answer;
   // Also with no token: the background check may have cleared it while the app slept.

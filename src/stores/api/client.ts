@@ -2,13 +2,13 @@
 import type { Middleware } from '@reduxjs/toolkit';
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 
+import type { AccountState } from '@/lib/account/state';
 import type { Page } from '@/lib/api/common';
-import type { AccountState } from '@/lib/online/account';
-import type { Failure } from '@/lib/online/failure';
+import type { Failure } from '@/lib/api/failure';
 
-import { selectUid, signedOut } from '../account';
+import { selectUid, signedOut } from '../slices/account';
 import { joinStore } from '../store';
-import { type ApiRequest, callApi, type Line } from './call';
+import { type ApiRequest, callApi, type ApiServices } from './call';
 
 const FRESH_SECONDS = 30;
 
@@ -19,7 +19,7 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, Failure> = async (
   request,
   { extra, dispatch }
 ) => {
-  const outcome = await callApi(extra as Line, request, () => dispatch(signedOut()));
+  const outcome = await callApi(extra as ApiServices, request, () => dispatch(signedOut()));
   if (ACCOUNT_CHANGED.includes(outcome.error?.code)) dispatch(api.util.invalidateTags(['Me']));
   return outcome;
 };

@@ -7,13 +7,16 @@ import {
   type Published,
 } from '@/lib/api/family';
 
-import { type ApiRequest, callApi, type Line, type Outcome } from './call';
+import { type ApiRequest, callApi, type ApiServices, type Outcome } from './call';
 import { api } from './client';
 
 /** A newer app may publish what this one cannot count, which reads as a call to update. */
-export async function fetchCountdown(line: Line, token: string): Promise<Outcome<Countdown>> {
+export async function fetchCountdown(
+  services: ApiServices,
+  token: string
+): Promise<Outcome<Countdown>> {
   const url = `/family/${encodeURIComponent(token)}`;
-  const { data, error } = await callApi(line, { url, anonymous: true });
+  const { data, error } = await callApi(services, { url, anonymous: true });
   if (error) return { error };
   const read = countdownSchema.safeParse((data as Published | null)?.countdown);
   return read.success ? { data: read.data } : { error: { code: 'malformed' } };
@@ -38,7 +41,7 @@ const familyApi = api.injectEndpoints({
       },
     }),
     countdown: build.query<Countdown, string>({
-      queryFn: (token, { extra }) => fetchCountdown(extra as Line, token),
+      queryFn: (token, { extra }) => fetchCountdown(extra as ApiServices, token),
       keepUnusedDataFor: 0,
     }),
   }),

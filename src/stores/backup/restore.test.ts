@@ -17,8 +17,8 @@ import {
 } from '../../../test/helpers/backups';
 import { digests, sourceOf } from '../../../test/helpers/bytes';
 import { aSoldier, withSoldier } from '../../../test/helpers/soldiers';
-import { callSaved } from '../calls';
 import { SAVED_SLICES, SLICE_NAMES } from '../saved-slices';
+import { callSaved } from '../slices/calls';
 import { emptyState } from '../storage/entries';
 import { slicesReplaced } from '../storage/status';
 import { createAppStore } from '../store';

@@ -7,7 +7,7 @@ import { currentKey } from '@/lib/saved/keys';
 import type { SavedSlice } from '../saved-slice';
 import type { ReadProblem, WriteProblem } from './status';
 
-export interface Shelf {
+export interface StorageServices {
   storage: Storage;
   vault: Vault;
 }
@@ -46,7 +46,7 @@ function parseJson(text: string): unknown {
 
 /** Never throws and never writes. Reads the slice's entry in use unless `at` names another. */
 export async function readEntry<State>(
-  { storage, vault }: Shelf,
+  { storage, vault }: StorageServices,
   name: string,
   slice: SavedSlice<State>,
   at?: string
@@ -74,7 +74,7 @@ export async function readEntry<State>(
 
 /** The entry that would hold `state` in the place of `before`. */
 export async function nextEntry<State>(
-  { vault }: Shelf,
+  { vault }: StorageServices,
   slice: SavedSlice<State>,
   before: Omit<Entry, 'state'>,
   state: State
@@ -104,7 +104,7 @@ async function put(storage: Storage, entries: Stored[]): Promise<void> {
 
 /** Stores every change, or puts back what was there and throws. */
 export async function writeEntries(
-  { storage }: Shelf,
+  { storage }: StorageServices,
   changes: { before: Stored; after: Stored }[]
 ): Promise<void> {
   const growth = ({ before, after }: (typeof changes)[number]): number =>

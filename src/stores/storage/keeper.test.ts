@@ -4,8 +4,8 @@ import { fakeStorage } from '../../../test/fakes/storage';
 import { fakeVault } from '../../../test/fakes/vault';
 import { aSoldier, withSoldier } from '../../../test/helpers/soldiers';
 import { SAVED_SLICES } from '../saved-slices';
-import { settingsChanged } from '../settings';
-import { soldierSaved } from '../soldiers';
+import { settingsChanged } from '../slices/settings';
+import { soldierSaved } from '../slices/soldiers';
 import { createAppStore } from '../store';
 import { slicesReplaced } from './status';
 
@@ -181,7 +181,7 @@ test('a sealed slice is unreadable at rest, and is held on a device without its 
 });
 
 test('a window that missed another’s write takes it in before it saves', async () => {
-  const storage = { ...fakeStorage(), windows: { alone: (job) => job(), watch() {} } };
+  const storage = { ...fakeStorage(), windows: { withLock: (job) => job(), watch() {} } };
   const [left, right] = [await start(storage), await start(storage)];
   await left.keeper.save([soldierSaved(aSoldier())]);
   await right.keeper.save([second]);

@@ -13,7 +13,7 @@ import {
   nextEntry,
   readEntry,
   type Reading,
-  type Shelf,
+  type StorageServices,
   writeEntries,
   WriteRefused,
 } from './entries';
@@ -53,11 +53,11 @@ export interface Keeper {
 const SLOW_READ_MS = 3000;
 
 export function createKeeper(
-  shelf: Shelf,
+  services: StorageServices,
   slices: Slices,
   store: { getState(): States; dispatch(action: UnknownAction): unknown }
 ): Keeper {
-  const { storage } = shelf;
+  const { storage } = services;
   const names = Object.keys(slices);
   const known = new Map<string, Entry>();
 
@@ -67,7 +67,7 @@ export function createKeeper(
   function inTurn(job: () => Promise<void> | void): Outcome {
     const run = async (): Promise<void> => job();
     const outcome = queue
-      .then(() => (storage.windows ? storage.windows.alone(() => catchUp().then(run)) : run()))
+      .then(() => (storage.windows ? storage.windows.withLock(() => catchUp().then(run)) : run()))
       .then(
         () => null,
         (error: unknown) => (error instanceof WriteRefused ? error.problem : ('failed' as const))
@@ -96,14 +96,14 @@ export function createKeeper(
     const readings: [string, Reading][] = [];
     for (const [name, { key, raw }] of known) {
       if (key === currentKey(keys, name) && raw === (await storage.read(key))) continue;
-      readings.push([name, await readEntry(shelf, name, slices[name]!)]);
+      readings.push([name, await readEntry(services, name, slices[name]!)]);
     }
     adopt(readings);
   }
 
   /** Answers `slow` rather than wait on. The read goes on, and counts when it ends. */
   function readInTime(name: string): Promise<Reading> {
-    const read = readEntry(shelf, name, slices[name]!);
+    const read = readEntry(services, name, slices[name]!);
     return new Promise((resolve) => {
       const timer = setTimeout(() => {
         resolve({ problem: 'slow' });
@@ -125,9 +125,13 @@ export function createKeeper(
         ? { key: nextKey(await storage.keys(), name), raw: null, text: null }
         : known.get(name);
       if (!before) throw new WriteRefused('held');
-      changes.push({ name, before, after: await nextEntry(shelf, slices[name]!, before, state) });
+      changes.push({
+        name,
+        before,
+        after: await nextEntry(services, slices[name]!, before, state),
+      });
     }
-    await writeEntries(shelf, changes);
+    await writeEntries(services, changes);
     for (const { name, after } of changes) known.set(name, after);
   }
 
@@ -203,7 +207,7 @@ export function createKeeper(
 
     async bringBack(key) {
       const name = sliceOfKey(key)!;
-      const reading = await readEntry(shelf, name, slices[name]!, key);
+      const reading = await readEntry(services, name, slices[name]!, key);
       if ('problem' in reading) return `read.${reading.problem}`;
       if (reading.raw === null) return 'read.failed';
       const problem = await inTurn(async () => {

@@ -1,0 +1,26 @@
+import { useAppSelector } from '@/hooks/use-store';
+import type { Day } from '@/lib/dates/day';
+import { type Balance, leaveBalance } from '@/lib/leave/balance';
+import type { Grant } from '@/lib/leave/grant';
+import { withUsualGrant } from '@/lib/leave/usual';
+import type { Serving } from '@/lib/schedule/entry';
+import type { ScheduleEvent } from '@/lib/schedule/event';
+import { selectLeavesOf } from '@/stores/slices/events';
+import { selectGrantsOf } from '@/stores/slices/leave';
+
+/** What a soldier was granted, his regular leave included, and the leave that he takes. */
+export function useLeave({ soldier, plan }: Serving): {
+  grants: readonly Grant[];
+  leaves: readonly ScheduleEvent[];
+} {
+  const stored = useAppSelector((state) => selectGrantsOf(state, soldier.id));
+  const leaves = useAppSelector((state) => selectLeavesOf(state, soldier.id));
+  return { grants: withUsualGrant(stored, soldier.id, plan), leaves };
+}
+
+/** Undefined where his grants are not known: none are entered, or he is followed by a link. */
+export function useBalance(serving: Serving, today: Day): Balance | undefined {
+  const { grants, leaves } = useLeave(serving);
+  const known = grants.length > 0 && !serving.soldier.followedToken;
+  return known ? leaveBalance(grants, leaves, today) : undefined;
+}

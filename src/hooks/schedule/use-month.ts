@@ -1,0 +1,37 @@
+import { useLanguage } from '@/hooks/use-words';
+import { type Day, dayParts, monthEnd } from '@/lib/dates/day';
+import { entryName } from '@/lib/schedule/describe';
+import type { Entry, Serving } from '@/lib/schedule/entry';
+import { type Holiday, holidaysOf } from '@/lib/schedule/holidays';
+import { entryLabels } from '@/lib/schedule/labels';
+import { milestonesBetween } from '@/lib/schedule/milestones';
+import { type DayLayout, layOutMonth } from '@/lib/schedule/month-layout';
+import { byStart, touches } from '@/lib/schedule/span';
+
+import { useEvents } from './use-events';
+
+export type CalendarItem = Entry | Holiday;
+
+interface Month {
+  days: Map<Day, DayLayout<CalendarItem>>;
+  holidaysKnown: boolean;
+  nameOf: (item: CalendarItem) => string;
+  /** Its name and shorter ways to say it, longest first. */
+  labelsOf: (item: CalendarItem) => string[];
+}
+
+/** A soldier's events and milestones with the public holidays, in the month that begins on `first`. */
+export function useMonth(serving: Serving, first: Day): Month {
+  const language = useLanguage();
+  const last = monthEnd(first);
+  const events = useEvents(serving).filter((event) => touches(event, first, last));
+  const holidays = holidaysOf(dayParts(first).year, language);
+  const milestones = milestonesBetween(serving, first, last);
+  return {
+    days: layOutMonth([...(holidays ?? []), ...milestones, ...events].sort(byStart), first),
+    holidaysKnown: holidays !== undefined,
+    nameOf: (item) => (item.type === 'holiday' ? item.name : entryName(item, serving, language)),
+    labelsOf: (item) =>
+      item.type === 'holiday' ? item.labels : entryLabels(item, serving, language),
+  };
+}

@@ -1,0 +1,22 @@
+/** Why a call came to nothing: the server's refusal, or the reason that no answer arrived. */
+import { type ErrorBody, errorBodySchema, type ErrorCode } from './errors';
+
+/** `unreachable` is said only while the device is online; `noServer` is a build with no address. */
+export type NetworkProblem = 'offline' | 'timeout' | 'unreachable' | 'noServer';
+
+export interface Failure extends Pick<ErrorBody['error'], 'fields' | 'retryAfter'> {
+  code: ErrorCode | NetworkProblem;
+}
+
+/** What a proxy in front of the server means by its own pages. */
+const BY_STATUS: Record<number, ErrorCode> = {
+  401: 'signedOut',
+  413: 'tooLarge',
+  429: 'rateLimited',
+};
+
+export function refusal(status: number, body: unknown): Failure {
+  return (
+    errorBodySchema.safeParse(body).data?.error ?? { code: BY_STATUS[status] ?? 'serverFault' }
+  );
+}
