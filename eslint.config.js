@@ -75,6 +75,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/{components,hooks,stores,background}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ":matches(IfStatement, LogicalExpression, ConditionalExpression, UnaryExpression[operator='!']) > AwaitExpression > CallExpression:matches([callee.name='save'], [callee.object.name='keeper'])",
+          message: 'A write answers with an object: test its `ok`.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/lib/**/*.ts'],
     ignores: TESTS,
     rules: {

@@ -35,7 +35,7 @@ export async function renderApp(
   jest.useFakeTimers({ now: new Date(now) });
   const device = fakeDevice(own);
   const store = storeOf(device);
-  const problem = await store.keeper.save([slicesReplaced(saved)]);
+  const { problem } = await store.keeper.save([slicesReplaced(saved)]);
   if (problem) throw new Error(`The state given to renderApp does not fit its schemas: ${problem}`);
   await jest.advanceTimersByTimeAsync(100);
 

@@ -43,7 +43,7 @@ function GrantForm({
   const usual = id === usualGrantId(soldier.id) ? usualRegularDays(plan) : undefined;
 
   const submit = handleSubmit(async (details) => {
-    if (!(await save(grantSaved({ ...details, id, soldierId: soldier.id })))) return;
+    if (!(await save(grantSaved({ ...details, id, soldierId: soldier.id }))).ok) return;
     notify(common('saved'));
     close();
   });
@@ -91,7 +91,7 @@ function GrantForm({
           kind="danger"
           icon="trash-outline"
           label={common('delete')}
-          onPress={async () => (await remove(grantRemoved(id), grantSaved(grant))) && close()}
+          onPress={async () => (await remove(grantRemoved(id), grantSaved(grant))).ok && close()}
         />
       )}
     </Screen>

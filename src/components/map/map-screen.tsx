@@ -12,6 +12,7 @@ import { useSoldier } from '@/hooks/use-soldier';
 import { cameraFor, zoomed } from '@/lib/map/camera';
 import type { End } from '@/lib/map/places';
 import type { Point } from '@/lib/map/point';
+import type { WriteResult } from '@/stores/storage/status';
 
 import { BetweenPanel } from './between-panel';
 import { MapCanvas } from './map-canvas';
@@ -31,8 +32,8 @@ function CoupleMap(): ReactNode {
   const { refit, ...view } = useMapView({ pins: pins.at, labels, placing, frame });
   const { camera, onMove } = view;
 
-  async function finish(saving: Promise<boolean>): Promise<void> {
-    if (await saving) setPlacing(undefined);
+  async function finish(saving: Promise<WriteResult>): Promise<void> {
+    if ((await saving).ok) setPlacing(undefined);
   }
   const place = placing && ((point: Point) => finish(pins.place(placing, point)));
 

@@ -53,7 +53,7 @@ function EventForm({ serving, event, start }: EventFormProps): ReactNode {
   }, [isSubmitted, trigger, type, typedStart, shares]);
 
   const submit = handleSubmit(async (details) => {
-    if (!(await save(eventSaved({ ...details, id, soldierId: serving.soldier.id })))) return;
+    if (!(await save(eventSaved({ ...details, id, soldierId: serving.soldier.id }))).ok) return;
     notify(lastDay(details) < today ? t('savedInPast') : common('saved'));
     close();
   });
@@ -68,7 +68,7 @@ function EventForm({ serving, event, start }: EventFormProps): ReactNode {
           kind="danger"
           icon="trash-outline"
           label={common('delete')}
-          onPress={async () => (await deleteEvent(event)) && close()}
+          onPress={async () => (await deleteEvent(event)).ok && close()}
         />
       )}
     </Screen>

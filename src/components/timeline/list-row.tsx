@@ -11,6 +11,7 @@ import { useWords } from '@/hooks/use-words';
 import { isEvent } from '@/lib/schedule/entry';
 import type { ScheduleEvent } from '@/lib/schedule/event';
 import { commonWords } from '@/locales/common';
+import type { WriteResult } from '@/stores/storage/status';
 
 import { type EntryProps, EntryRow } from './entry-row';
 
@@ -22,7 +23,7 @@ function EventRow({ entry, ...row }: EntryProps & { entry: ScheduleEvent }): Rea
   const deleteEvent = useDeleteEvent();
   const [shift] = useState(() => new Animated.Value(0));
   const [swipe, setSwipe] = useState<'near' | 'far'>();
-  const remove = (): Promise<boolean> => deleteEvent(entry);
+  const remove = (): Promise<WriteResult> => deleteEvent(entry);
 
   function follow({ dx }: Motion): void {
     shift.setValue(Math.min(dx, 0));

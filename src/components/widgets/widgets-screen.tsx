@@ -52,7 +52,7 @@ export function WidgetsScreen(): ReactNode {
 
   async function keep(then: () => unknown): Promise<void> {
     if (!checkTyped()) notifyError(t('hex.invalid'));
-    else if (await save()) await then();
+    else if ((await save()).ok) await then();
   }
 
   async function pin(): Promise<void> {

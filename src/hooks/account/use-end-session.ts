@@ -33,7 +33,7 @@ export function useEndSession(): SessionEnd {
   }
 
   async function wipe(): Promise<boolean> {
-    if (await keeper.wipe()) return false;
+    if (!(await keeper.wipe()).ok) return false;
     await Promise.all((await device.media.list()).map(({ name }) => device.media.remove(name)));
     device.documents.eraseCopies();
     return true;

@@ -44,12 +44,12 @@ export function useCallForm(call: Call | undefined): CallForm {
     async submit() {
       if (!(await voice.finish())) return;
       await handleSubmit(async (details) => {
-        if (await save(callSaved({ id, soldierId, ...details }))) close();
+        if ((await save(callSaved({ id, soldierId, ...details }))).ok) close();
       })();
     },
 
     async remove(removed) {
-      if (await erase(callRemoved(removed.id), callSaved(removed))) close();
+      if ((await erase(callRemoved(removed.id), callSaved(removed))).ok) close();
     },
   };
 }

@@ -36,7 +36,7 @@ export function useCycle(): Cycle {
   const forecast = useMemo(() => forecastOf(entries, today), [entries, today]);
 
   async function log(entry: CycleEntry, before?: CycleEntry): Promise<void> {
-    if (!(await save(periodSaved(entry)))) return;
+    if (!(await save(periodSaved(entry))).ok) return;
     const undo = before ? periodSaved(before) : periodRemoved(entry.id);
     notify(t('saved'), { label: t('undo'), onPress: () => void save(undo) });
   }

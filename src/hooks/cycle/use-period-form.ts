@@ -46,11 +46,11 @@ export function usePeriodForm(id?: string): PeriodForm {
     submit: handleSubmit(async ({ start, end, missed }) => {
       const answer = gap && missed !== undefined ? { days: gap.days, missed } : undefined;
       const saved = periodSaved({ id: entry?.id ?? randomUUID(), start, end, gap: answer });
-      if (await save(saved)) close();
+      if ((await save(saved)).ok) close();
     }),
 
     async remove(removed) {
-      if (await erase(periodRemoved(removed.id), periodSaved(removed))) close();
+      if ((await erase(periodRemoved(removed.id), periodSaved(removed))).ok) close();
     },
   };
 }

@@ -37,10 +37,11 @@ export function useFollow(token: string | undefined, countdown: Countdown | unde
     async follow(version) {
       if (!countdown) return false;
       const id = known?.id ?? randomUUID();
-      return save(
+      const { ok } = await save(
         ...countdownReceived({ id, version, followedToken: token }, countdown),
         soldierChosen(id)
       );
+      return ok;
     },
   };
 }

@@ -64,7 +64,8 @@ export function useLinkForm({ uid, soldier, link, publication }: LinkSubject): L
     if (!clean) return;
     const writerId = publication?.writerId ?? randomUUID();
     // Saved first, so that the device knows the link for its own even if the answer is lost.
-    if (!(await save(publicationSaved({ ...clean, uid, writerId, soldierId: soldier.id })))) return;
+    if (!(await save(publicationSaved({ ...clean, uid, writerId, soldierId: soldier.id }))).ok)
+      return;
     const data = { writerId, countdown: preview };
     if (!publication && !(await send(changeLink({ method: 'POST', data })))) return;
     setDraft(undefined);

@@ -20,14 +20,15 @@ import {
   unitCleared,
   unitPlaced,
 } from '@/stores/slices/places';
+import type { WriteResult } from '@/stores/storage/status';
 
 export interface Pins {
   at: Record<End, Pin | undefined>;
   /** How the last search for the device's position stands, unless it succeeded. */
   search: 'locating' | LocationProblem | undefined;
   locate(): void;
-  place(end: End, point: Point): Promise<boolean>;
-  remove(end: End): Promise<boolean>;
+  place(end: End, point: Point): Promise<WriteResult>;
+  remove(end: End): Promise<WriteResult>;
 }
 
 export function usePins(): Pins {
@@ -56,17 +57,17 @@ export function usePins(): Pins {
     return () => void (wanted = false);
   }, [location, search]);
 
-  function place(end: End, point: Point, byHand = true): Promise<boolean> {
+  function place(end: End, point: Point, byHand = true): Promise<WriteResult> {
     if (end === 'unit') return save(unitPlaced({ ...point, soldierId: soldier.id }));
     // Ends a search that is under way, so that a late fix cannot move this pin.
     setSearch(undefined);
     return save(ownPinPlaced({ ...point, byHand }));
   }
 
-  async function remove(end: End): Promise<boolean> {
+  async function remove(end: End): Promise<WriteResult> {
     const pin = at[end];
     const removed = await save(end === 'unit' ? unitCleared(soldier.id) : ownPinCleared());
-    if (removed && pin)
+    if (removed.ok && pin)
       notify(t('removed'), { label: common('undo'), onPress: () => place(end, pin, own?.byHand) });
     return removed;
   }

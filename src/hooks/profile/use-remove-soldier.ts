@@ -35,7 +35,7 @@ export function useRemoveSoldier(
       confirm: common('delete'),
       destructive: true,
     });
-    if (!agreed || !(await save(soldierRemoved(id)))) return;
+    if (!agreed || !(await save(soldierRemoved(id))).ok) return;
     notify(common('deleted'));
     if (!last) close();
   };

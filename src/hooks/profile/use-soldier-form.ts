@@ -43,7 +43,7 @@ export function useSoldierForm(start: Partial<Soldier> = {}): SoldierForm {
     },
     submit: (onSaved) =>
       handleSubmit(async (profile) => {
-        if (await save(soldierSaved({ ...profile, id }))) onSaved?.();
+        if ((await save(soldierSaved({ ...profile, id }))).ok) onSaved?.();
       })(),
   };
 }

@@ -7,6 +7,7 @@ import type { ReminderChoices } from '@/lib/reminders/choices';
 import { planReminders, type Reminder } from '@/lib/reminders/plan';
 import { reminderChannel } from '@/stores/jobs/reminder-schedule';
 import { remindersChanged } from '@/stores/slices/reminders';
+import type { WriteResult } from '@/stores/storage/status';
 
 import { useReminderSources } from './use-reminder-sync';
 
@@ -20,7 +21,7 @@ interface Reminders {
   choices: ReminderChoices;
   next: Reminder[];
   turn: (on: boolean) => Promise<void>;
-  change: (choices: Partial<ReminderChoices>) => Promise<boolean>;
+  change: (choices: Partial<ReminderChoices>) => Promise<WriteResult>;
 }
 
 export function useReminders(): Reminders {

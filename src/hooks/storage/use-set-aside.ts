@@ -34,8 +34,8 @@ export function useSetAsideParts(): SetAsidePart[] {
       confirm: t('back.confirm'),
     };
     if (!(await confirm(question))) return;
-    const failure = await keeper.bringBack(key);
-    if (failure) return notifyError(storage(failure));
+    const { problem } = await keeper.bringBack(key);
+    if (problem) return notifyError(storage(problem));
     notify(t('back.done'));
     setKeys(await keeper.listSetAside());
   }

@@ -37,7 +37,7 @@ export function useUnreadable(name: SliceName): Unreadable {
         message: t('aside.message'),
         confirm: t('aside.confirm'),
       });
-      const failure = agreed && (await store.keeper.setAside(name));
+      const failure = agreed && (await store.keeper.setAside(name)).problem;
       if (failure) notifyError(t(`write.${failure}`));
     },
   };

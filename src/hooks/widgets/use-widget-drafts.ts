@@ -11,11 +11,12 @@ import { sameSetup, setupOf, type WidgetSetup } from '@/lib/widgets/setup';
 import type { WidgetStyle } from '@/lib/widgets/styles';
 import { selectSoldiers } from '@/stores/slices/soldiers';
 import { selectWidgetPhoto, widgetSaved } from '@/stores/slices/widgets';
+import type { WriteResult } from '@/stores/storage/status';
 
 interface WidgetDrafts {
   source: WidgetSource;
   change: (style: WidgetStyle, changes: Partial<WidgetSetup>) => void;
-  save: () => Promise<boolean>;
+  save: () => Promise<WriteResult>;
 }
 
 export function useWidgetDrafts(): WidgetDrafts {

@@ -32,7 +32,7 @@ const quiet = () => {};
 async function aPhone(saved = {}, own = {}) {
   const device = fakeDevice(own);
   const store = createAppStore(device);
-  expect(await store.keeper.save([slicesReplaced(saved)])).toBeNull();
+  expect(await store.keeper.save([slicesReplaced(saved)])).toEqual({ ok: true });
   const read = (file, passphrase = undefined) =>
     readBackup(sourceOf(file), { ...device, passphrase }, quiet);
   return {

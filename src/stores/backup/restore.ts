@@ -91,7 +91,7 @@ export async function restoreBackup(
         added.push(name);
       }
     }
-    const problem = await keeper.restore(joined);
+    const { problem } = await keeper.restore(joined);
     if (problem) refuse(WRITE_PROBLEMS[problem]);
   } catch (error) {
     // Another window may have restored the same file meanwhile.

@@ -52,9 +52,8 @@ export async function refreshFollowed(store: AppStore, services: ApiServices): P
     const soldier = soldiers().find((each) => each.id === id && each.followedToken === token);
     if (!soldier) return true;
     if (data && contentOf(data) === contentOf({ soldier, events: received() })) return true;
-    return !(await store.keeper.save(
-      data ? countdownReceived(soldier, data) : linkEnded(id, token)
-    ));
+    const actions = data ? countdownReceived(soldier, data) : linkEnded(id, token);
+    return (await store.keeper.save(actions)).ok;
   }
 
   return (await Promise.all(soldiers().map(refresh))).every(Boolean);

@@ -34,7 +34,7 @@ afterEach(() => {
 test('a save and a plain dispatch are both there after a restart, one key to a slice', async () => {
   const storage = fakeStorage({ [KEY]: STORED });
   const store = await start(storage);
-  expect(await store.keeper.save([second])).toBeNull();
+  expect(await store.keeper.save([second])).toEqual({ ok: true });
   store.dispatch(night);
   await pass();
 
@@ -73,7 +73,7 @@ describe('fault: unreadable state is never overwritten', () => {
     const store = await start(storage);
     expect(store.getState().storage.problems).toEqual({ soldiers: problem });
 
-    expect(await store.keeper.save([second])).toBe('held');
+    expect(await store.keeper.save([second])).toEqual({ ok: false, problem: 'held' });
     store.dispatch(second);
     store.dispatch(night);
     await pass(60_000);
@@ -100,7 +100,7 @@ describe('fault: unreadable state is never overwritten', () => {
     const store = await start(storage);
     storage.keys = keys;
     await store.keeper.retry('soldiers');
-    expect(await store.keeper.save([second])).toBeNull();
+    expect(await store.keeper.save([second])).toEqual({ ok: true });
     expect(names(store)).toEqual(['민준', '지호']);
   });
 
@@ -111,12 +111,12 @@ describe('fault: unreadable state is never overwritten', () => {
     await store.keeper.setAside('soldiers');
     await store.keeper.save([second]);
     expect(storage.entries.get(KEY)).toBe(newer);
-    expect(await store.keeper.bringBack(KEY)).toBe('read.newer');
+    expect(await store.keeper.bringBack(KEY)).toEqual({ ok: false, problem: 'read.newer' });
 
     SAVED_SLICES.soldiers.migrations = [(data) => data];
     const updated = await start(storage);
     expect(names(updated)).toEqual(['지호']);
-    expect(await updated.keeper.bringBack(KEY)).toBeNull();
+    expect(await updated.keeper.bringBack(KEY)).toEqual({ ok: true });
     expect(names(await start(storage))).toEqual(['민준']);
     const aside = await updated.keeper.listSetAside();
     expect(aside.map((key) => storage.entries.get(key))).toEqual([expect.stringContaining('지호')]);
@@ -133,7 +133,7 @@ describe('fault: full storage', () => {
       }
     };
     const store = await start(storage);
-    expect(await store.keeper.save([night, second])).toBe('failed');
+    expect(await store.keeper.save([night, second])).toEqual({ ok: false, problem: 'failed' });
     await pass();
     expect([...storage.entries]).toEqual([[KEY, STORED]]);
     expect([names(store), store.getState().settings.scheme]).toEqual([['민준'], 'device']);
@@ -159,10 +159,14 @@ test('nothing is stored that could not be read back', async () => {
   const { keeper } = await start(storage);
   // 1.5 million characters, but over 1.9 million bytes.
   const list = Array.from({ length: 11_500 }, () => aSoldier({ nickname: '가'.repeat(20) }));
-  expect(await keeper.save([slicesReplaced({ soldiers: { list, activeId: 'a' } })])).toBe(
-    'tooLarge'
-  );
-  expect(await keeper.save([soldierSaved(aSoldier({ enlistmentDate: 'soon' }))])).toBe('invalid');
+  expect(await keeper.save([slicesReplaced({ soldiers: { list, activeId: 'a' } })])).toEqual({
+    ok: false,
+    problem: 'tooLarge',
+  });
+  expect(await keeper.save([soldierSaved(aSoldier({ enlistmentDate: 'soon' }))])).toEqual({
+    ok: false,
+    problem: 'invalid',
+  });
   expect(storage.entries.get(KEY)).toBe(STORED);
 });
 

@@ -25,29 +25,27 @@ import {
   type StorageStatus,
   writeEnded,
   type WriteProblem,
+  type WriteResult,
 } from './status';
-
-/** `null` when all went well. */
-type Outcome = Promise<WriteProblem | null>;
 
 export interface Keeper {
   /** The first read, for redux-persist. Nothing else runs until `start` is called. */
   open(): Promise<States & { storage: StorageStatus }>;
   start(): void;
   /** Stores the result of the actions and only then dispatches them: all of them, or none. */
-  save(actions: UnknownAction[]): Outcome;
+  save(actions: UnknownAction[]): Promise<WriteResult>;
   /** Saves whole slices made from the latest state, setting aside any of them that are unread. */
-  restore(make: (present: States) => States): Outcome;
+  restore(make: (present: States) => States): Promise<WriteResult>;
   /** Stores whatever plain dispatches have changed. */
   flush(): Promise<void>;
   retry(name: string): Promise<void>;
   /** Leaves an unreadable entry where it is, and starts the slice afresh under a new key. */
-  setAside(name: string): Outcome;
+  setAside(name: string): Promise<WriteResult>;
   listSetAside(): Promise<string[]>;
   /** Puts a set-aside entry back in use if it now reads, setting the present one aside. */
-  bringBack(key: string): Promise<`read.${ReadProblem}` | `write.${WriteProblem}` | null>;
+  bringBack(key: string): Promise<WriteResult<`read.${ReadProblem}` | `write.${WriteProblem}`>>;
   /** Erases every slice, set-aside entries included. */
-  wipe(): Outcome;
+  wipe(): Promise<WriteResult>;
 }
 
 const SLOW_READ_MS = 3000;
@@ -64,13 +62,16 @@ export function createKeeper(
   let begin = (): void => {};
   let queue: Promise<unknown> = new Promise<void>((resolve) => (begin = resolve));
 
-  function inTurn(job: () => Promise<void> | void): Outcome {
+  function inTurn(job: () => Promise<void> | void): Promise<WriteResult> {
     const run = async (): Promise<void> => job();
     const outcome = queue
       .then(() => (storage.windows ? storage.windows.withLock(() => catchUp().then(run)) : run()))
       .then(
-        () => null,
-        (error: unknown) => (error instanceof WriteRefused ? error.problem : ('failed' as const))
+        (): WriteResult => ({ ok: true }),
+        (error: unknown): WriteResult => ({
+          ok: false,
+          problem: error instanceof WriteRefused ? error.problem : 'failed',
+        })
       );
     queue = outcome;
     return outcome;
@@ -113,7 +114,7 @@ export function createKeeper(
     });
   }
 
-  function adoptIfHeld(name: string, reading: Reading): Outcome {
+  function adoptIfHeld(name: string, reading: Reading): Promise<WriteResult> {
     return inTurn(() => adopt(known.has(name) ? [] : [[name, reading]]));
   }
 
@@ -183,12 +184,12 @@ export function createKeeper(
       }),
 
     async flush() {
-      const problem = await inTurn(() => {
+      const { problem } = await inTurn(() => {
         const present = store.getState();
         const changed = [...known].filter(([name, entry]) => entry.state !== present[name]);
         return write(Object.fromEntries(changed.map(([name]) => [name, present[name]])));
       });
-      store.dispatch(writeEnded(problem));
+      store.dispatch(writeEnded(problem ?? null));
     },
 
     async retry(name) {
@@ -208,13 +209,13 @@ export function createKeeper(
     async bringBack(key) {
       const name = sliceOfKey(key)!;
       const reading = await readEntry(services, name, slices[name]!, key);
-      if ('problem' in reading) return `read.${reading.problem}`;
-      if (reading.raw === null) return 'read.failed';
-      const problem = await inTurn(async () => {
+      if ('problem' in reading) return { ok: false, problem: `read.${reading.problem}` };
+      if (reading.raw === null) return { ok: false, problem: 'read.failed' };
+      const { problem } = await inTurn(async () => {
         await commit([slicesReplaced({ [name]: reading.state })], [name]);
         await storage.remove([key]);
       });
-      return problem && `write.${problem}`;
+      return problem ? { ok: false, problem: `write.${problem}` } : { ok: true };
     },
 
     wipe: () =>

@@ -12,6 +12,10 @@ export type ReadProblem = 'slow' | 'failed' | 'damaged' | 'newer' | 'noKey';
 /** `held`: the slice could not be read, so nothing may be written over it. */
 export type WriteProblem = 'failed' | 'tooLarge' | 'invalid' | 'held';
 
+/** How every write to the device answers. */
+export type WriteResult<Problem = WriteProblem> =
+  { ok: true; problem?: undefined } | { ok: false; problem: Problem };
+
 export interface StorageStatus {
   problems: Partial<Record<string, ReadProblem>>;
   unsaved: WriteProblem | null;
