@@ -6,6 +6,7 @@ import { nearLongitude, routeBetween } from '@/lib/map/globe';
 import { type End, ENDS } from '@/lib/map/places';
 import type { Point } from '@/lib/map/point';
 import { KOREA } from '@/lib/map/towns';
+import { sameData } from '@/lib/saved/same-data';
 
 import type { CanvasProps, Viewpoint } from './canvas-props';
 
@@ -34,9 +35,9 @@ export function useMapView({
   );
 
   // The user's own view lasts until there is something else to show. Nothing ends it while placing.
-  const subject = placing ?? JSON.stringify(fitted);
-  const [moved, setMoved] = useState<{ subject: string; camera: Viewpoint }>();
-  if (moved && moved.subject !== subject) setMoved(undefined);
+  const subject = placing ?? fitted;
+  const [moved, setMoved] = useState<{ subject: unknown; camera: Viewpoint }>();
+  if (moved && !sameData(moved.subject, subject)) setMoved(undefined);
   const camera = moved?.camera ?? fitted;
 
   const markers = ENDS.flatMap((end) => {

@@ -4,6 +4,7 @@ import { createWidget, widgetsDirectory } from 'expo-widgets';
 import { Dimensions } from 'react-native';
 
 import { koreanDay } from '@/lib/dates/day';
+import { sameData } from '@/lib/saved/same-data';
 import type { WidgetSource } from '@/lib/widgets/draw';
 import { setupOf } from '@/lib/widgets/setup';
 import { NATIVE_NAMES, WIDGET_STYLES, type WidgetStyle } from '@/lib/widgets/styles';
@@ -16,7 +17,7 @@ import type { HomeWidgets } from './types';
 const ENTRIES_AT_ONCE = 25;
 
 /** What each timeline was last made from. */
-const shown = new Map<WidgetStyle, string>();
+const shown = new Map<WidgetStyle, unknown>();
 let lastUpdate: Promise<unknown> = Promise.resolve();
 
 /** A widget can read only the app group's folder, so the photo, and nothing else, is kept there. */
@@ -40,8 +41,8 @@ async function update(source: WidgetSource): Promise<void> {
   for (const style of WIDGET_STYLES) {
     const photoUri = style === 'photo' ? sharedUri : undefined;
     const own = setupOf(style, source.setups, source.soldiers);
-    const made = JSON.stringify([today, source.language, own, photoUri]);
-    if (shown.get(style) === made) continue;
+    const made = [today, source.language, own, photoUri];
+    if (sameData(shown.get(style), made)) continue;
     const entries = [];
     for (const entry of timelineOf(style, { ...source, photoUri }, today, scale)) {
       entries.push(entry);

@@ -6,6 +6,7 @@ import { useDevice } from '@/hooks/use-device';
 import { useOnline } from '@/hooks/use-online';
 import { useAppDispatch, useAppSelector, useAppStore } from '@/hooks/use-store';
 import { standingOf } from '@/lib/family/standing';
+import { sameData } from '@/lib/saved/same-data';
 import { useChangeLinkMutation, useOwnLinkQuery } from '@/stores/api/family';
 import { refreshFollowed } from '@/stores/jobs/followed';
 import { publicationDropped } from '@/stores/slices/family';
@@ -30,13 +31,13 @@ function useSendEdits(): void {
   const [change, { isLoading, isError }] = useChangeLinkMutation();
   const standing = own.currentData?.link && standingOf(own.currentData.link, local);
   const behind = standing === 'behind' || standing === 'ending';
-  const tried = useRef<string>(undefined);
+  const tried = useRef<unknown>(undefined);
 
   useEffect(() => {
     if (!publication || !behind || !online || isLoading || isFetching) return;
     // One try for each edit and each reading of the link, so that a refusal cannot loop.
-    const attempt = JSON.stringify([readAt, countdown]);
-    if (tried.current === attempt) return;
+    const attempt = [readAt, countdown];
+    if (sameData(tried.current, attempt)) return;
     tried.current = attempt;
     const { writerId } = publication;
     void change(

@@ -12,6 +12,7 @@ import { useProblemText, useWords } from '@/hooks/use-words';
 import type { Countdown, OwnLink } from '@/lib/api/family';
 import { choiceFrom, isPicked, pickEach, shareCountdown } from '@/lib/family/share';
 import { type Choice, choiceSchema, type Publication } from '@/lib/family/state';
+import { sameData } from '@/lib/saved/same-data';
 import type { ScheduleEvent } from '@/lib/schedule/event';
 import type { Soldier } from '@/lib/service/soldier';
 import { familyWords } from '@/locales/family';
@@ -55,7 +56,7 @@ export function useLinkForm({ uid, soldier, link, publication }: LinkSubject): L
   });
   const start = settled(publication ?? choiceFrom(soldier, link?.countdown));
   const choice = draft ? settled(draft) : start;
-  const dirty = JSON.stringify(choice) !== JSON.stringify(start);
+  const dirty = !sameData(choice, start);
   const { data: clean, error } = choiceSchema.safeParse(choice);
   const preview = shareCountdown(soldier, events, clean ?? { ...choice, name: '' }, today);
   useDiscardGuard(dirty);

@@ -6,8 +6,9 @@ import { useMediaUri } from '@/hooks/use-media-uri';
 import { useSave } from '@/hooks/use-save';
 import { useAppSelector } from '@/hooks/use-store';
 import { useLanguage } from '@/hooks/use-words';
+import { sameData } from '@/lib/saved/same-data';
 import type { WidgetSource } from '@/lib/widgets/draw';
-import { sameSetup, setupOf, type WidgetSetup } from '@/lib/widgets/setup';
+import { setupOf, type WidgetSetup } from '@/lib/widgets/setup';
 import type { WidgetStyle } from '@/lib/widgets/styles';
 import { selectSoldiers } from '@/stores/slices/soldiers';
 import { selectWidgetPhoto, widgetSaved } from '@/stores/slices/widgets';
@@ -27,7 +28,7 @@ export function useWidgetDrafts(): WidgetDrafts {
   const [drafts, setDrafts] = useState<Partial<Record<WidgetStyle, WidgetSetup>>>({});
 
   const changed = Object.values(drafts).filter(
-    (draft) => !sameSetup(draft, setupOf(draft.style, saved, soldiers)?.setup)
+    (draft) => !sameData(draft, setupOf(draft.style, saved, soldiers)?.setup)
   );
   // The first setup of a style is the one that counts.
   const setups = [...changed, ...saved];

@@ -1,5 +1,6 @@
 /** How a link on the server stands to what one device holds. */
 import type { Countdown, OwnLink } from '../api/family';
+import { sameData } from '../saved/same-data';
 import type { Soldier } from '../service/soldier';
 import type { Publication } from './state';
 
@@ -21,5 +22,5 @@ export function standingOf(
 ): 'current' | 'behind' | 'ending' | 'elsewhere' {
   if (publication?.writerId !== link.writerId) return 'elsewhere';
   if (!countdown) return publication.soldierId === null ? 'ending' : 'elsewhere';
-  return JSON.stringify(countdown) === JSON.stringify(link.countdown) ? 'current' : 'behind';
+  return sameData(countdown, link.countdown) ? 'current' : 'behind';
 }

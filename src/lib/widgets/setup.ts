@@ -60,7 +60,3 @@ export function setupOf(
   const colour = WIDGET_COLOURS[STARTERS[soldier.version][style]];
   return { setup: { style, colour, ...own, soldierId: soldier.id }, soldier };
 }
-
-export function sameSetup(one: WidgetSetup, other: WidgetSetup | undefined): boolean {
-  return setupSchema.keyof().options.every((field) => one[field] === other?.[field]);
-}

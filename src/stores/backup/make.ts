@@ -8,6 +8,7 @@ import { refuse } from '@/lib/backup/problem';
 import type { Bytes, ByteSource } from '@/lib/files/bytes';
 import { isRecording } from '@/lib/files/media-name';
 import { wrap } from '@/lib/saved/format';
+import { sameData } from '@/lib/saved/same-data';
 
 import { mediaNamesIn, SLICE_TABLE, type States } from '../slice-table';
 import { emptyState } from '../storage/entries';
@@ -18,7 +19,7 @@ import { type OnProgress, tally } from './progress';
 export function isBlank(name: string, state: unknown): boolean {
   const { rows } = joinOf(name);
   if (rows) return rows(state).length === 0;
-  return JSON.stringify(state) === JSON.stringify(emptyState(SLICE_TABLE[name]!));
+  return sameData(state, emptyState(SLICE_TABLE[name]!));
 }
 
 /** The slices that a backup holds: the sealed ones only if it is `locked`. */

@@ -2,6 +2,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import type { Countdown } from '@/lib/api/family';
+import { sameData } from '@/lib/saved/same-data';
 import type { ScheduleEvent } from '@/lib/schedule/event';
 import type { Soldier } from '@/lib/service/soldier';
 
@@ -30,11 +31,11 @@ function linkEnded(soldierId: string, token: string): UnknownAction[] {
   return [followEnded(token), soldierEventsReplaced({ soldierId, events: [] })];
 }
 
-const LOCAL_FIELDS = ['id', 'soldierId', 'version', 'followedToken'];
-const contentOf = (countdown: object): string =>
-  JSON.stringify(countdown, (key, value: unknown) =>
-    LOCAL_FIELDS.includes(key) ? undefined : value
-  );
+/** A countdown without what differs from device to device. */
+const contentOf = ({ soldier, events }: Countdown): object => ({
+  soldier: { ...soldier, id: undefined, version: undefined, followedToken: undefined },
+  events: events.map((event) => ({ ...event, id: undefined, soldierId: undefined })),
+});
 
 /** Answers whether every link could be read and stored. */
 export async function refreshFollowed(store: AppStore, services: ApiServices): Promise<boolean> {
@@ -51,7 +52,7 @@ export async function refreshFollowed(store: AppStore, services: ApiServices): P
     // He may have been deleted, or given another version, while the call was out.
     const soldier = soldiers().find((each) => each.id === id && each.followedToken === token);
     if (!soldier) return true;
-    if (data && contentOf(data) === contentOf({ soldier, events: received() })) return true;
+    if (data && sameData(contentOf(data), contentOf({ soldier, events: received() }))) return true;
     const actions = data ? countdownReceived(soldier, data) : linkEnded(id, token);
     return (await store.keeper.save(actions)).ok;
   }

@@ -5,6 +5,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { currentKey, nextKey, setAsideKeys, sliceOfKey } from '@/lib/saved/keys';
+import { sameData } from '@/lib/saved/same-data';
 
 import type { Slices, States } from '../slice-table';
 import {
@@ -144,7 +145,7 @@ export function createKeeper(
       // An unread slice stands in the way only of a change that the user would miss.
       const differs = known.has(name)
         ? next !== present[name]
-        : slice.keeping !== 'local' && JSON.stringify(next) !== JSON.stringify(present[name]);
+        : slice.keeping !== 'local' && !sameData(next, present[name]);
       if (differs || anew.includes(name)) changed[name] = next;
     }
     await write(changed, anew);
