@@ -18,7 +18,7 @@ import { weatherRoutes } from './weather/routes';
 
 const health = route('GET /health', { access: 'public' }, async ({ db }) => {
   await db.run('SELECT');
-  return { status: 'ok' };
+  return { status: 'ok' as const };
 });
 
 export const routes: Route[] = [

@@ -1,5 +1,5 @@
 /** Signing in by a mailed code, and signing out. */
-import { requestCodeSchema, type SignedIn, verifySchema } from '../../src/lib/api/account';
+import { requestCodeSchema, verifySchema } from '../../src/lib/api/account';
 import { ensureAccount, readMe } from '../account/queries';
 import { perHour } from '../http/limits';
 import { route } from '../http/route';
@@ -19,7 +19,7 @@ export const authRoutes = [
   route(
     'POST /auth/verify',
     { access: 'public', body: verifySchema, limit: perHour(200), transaction: false },
-    async ({ parts, body, now }): Promise<SignedIn> => {
+    async ({ parts, body, now }) => {
       await countTry(parts, body.email);
       return parts.db.transaction(async (db) => {
         await spendCode(db, parts.hash, body.email, body.code);

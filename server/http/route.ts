@@ -7,6 +7,7 @@ import type { Request, RequestHandler, Response } from 'express';
 import type { z } from 'zod';
 
 import { IDEMPOTENCY_HEADER, idempotencyKeySchema } from '../../src/lib/api/common';
+import type { Replies } from '../../src/lib/api/replies';
 import { lockUser } from '../account/lock';
 import type { Caller } from '../auth/sessions';
 import type { Db } from '../db/database';
@@ -97,15 +98,25 @@ function send(response: Response, answer: unknown, status = 200): void {
   else response.status(status).json(answer);
 }
 
+/** A call that `Replies` does not list can answer only with `Content`. */
+type Answer<Name> = Name extends keyof Replies
+  ? Replies[Name] extends null
+    ? void
+    : Replies[Name]
+  : Content;
+
 export function route<
+  Name extends `${Method} /${string}`,
   Level extends Access,
   Body = undefined,
   Query = undefined,
   Params = undefined,
 >(
-  name: `${Method} /${string}`,
+  name: Name,
   rules: Rules<Level, Body, Query, Params>,
-  handle: (call: Call<CallerAt[Level], Body, Query, Params>) => unknown
+  handle: (
+    call: Call<CallerAt[Level], Body, Query, Params>
+  ) => NoInfer<Answer<Name> | Promise<Answer<Name>>>
 ): Route {
   const [method, path] = name.split(' ') as [Method, string];
   const limit = rules.limit ?? (method === 'GET' ? undefined : WRITE_LIMIT);

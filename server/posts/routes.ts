@@ -1,14 +1,7 @@
 /** The community: anyone reads, and members who have accepted the terms write. */
 import { idParamsSchema, pageQuerySchema } from '../../src/lib/api/common';
 import type { Target } from '../../src/lib/api/moderation';
-import {
-  type Comment,
-  newCommentSchema,
-  newPostSchema,
-  type Post,
-  type Rewarded,
-  type Thread,
-} from '../../src/lib/api/posts';
+import { newCommentSchema, newPostSchema } from '../../src/lib/api/posts';
 import type { Caller } from '../auth/sessions';
 import { hasBlocked } from '../blocks/queries';
 import type { Db } from '../db/database';
@@ -41,7 +34,7 @@ export const postRoutes = [
   route(
     'GET /posts/:id',
     { access: 'optional', params: idParamsSchema, query: pageQuerySchema },
-    async ({ db, user, params, query }): Promise<Thread> => ({
+    async ({ db, user, params, query }) => ({
       post: await readPost(db, user, params.id),
       comments: await listComments(db, user, params.id, query.cursor),
     })
@@ -50,7 +43,7 @@ export const postRoutes = [
   route(
     'POST /posts',
     { access: 'member', body: newPostSchema, limit: perHour(40), status: 201 },
-    async ({ db, user, body, now }): Promise<Rewarded<Post>> => {
+    async ({ db, user, body, now }) => {
       if (!user.termsAccepted) throw new ApiError('termsRequired');
       const post = await insertPost(db, user.uid, body, now);
       return { ...post, earned: await earnPoints(db, user.uid, 'post', now) };
@@ -66,7 +59,7 @@ export const postRoutes = [
       limit: perHour(200),
       status: 201,
     },
-    async ({ db, user, params, body, now }): Promise<Rewarded<Comment>> => {
+    async ({ db, user, params, body, now }) => {
       if (!user.termsAccepted) throw new ApiError('termsRequired');
       const { authorUid, hidden } = await readPost(db, user, params.id);
       if (hidden || (authorUid && (await hasBlocked(db, authorUid, user.uid)))) {

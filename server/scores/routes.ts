@@ -21,7 +21,7 @@ export const scoreRoutes = [
       if (!earned || earned !== body.score) throw new ApiError('impossibleScore');
       await saveScore(db, user.uid, body, now);
       // Not the whole board: an answer is stored, and would keep others' scores past their deletion.
-      return findPlacing(db, body.game, user.uid);
+      return (await findPlacing(db, body.game, user.uid))!;
     }
   ),
 

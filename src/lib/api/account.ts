@@ -62,3 +62,12 @@ export interface SignedIn {
   token: string;
   user: Me;
 }
+
+export interface AccountReplies {
+  'POST /auth/request-code': null;
+  'POST /auth/verify': SignedIn;
+  'POST /auth/signout': null;
+  'GET /me': Me;
+  'PATCH /me': Me;
+  'DELETE /account': null;
+}

@@ -39,3 +39,9 @@ export interface Cheer extends NewCheer {
 export interface Inbox extends Page<Cheer> {
   unread: number;
 }
+
+export interface CheerReplies {
+  'GET /cheers': Inbox;
+  'POST /cheers': Cheer;
+  'POST /cheers/read': null;
+}

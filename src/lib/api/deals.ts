@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { type Day, daysBetween, koreanDay, koreanMidnight, plusDays } from '../dates/day';
 import { daySchema } from '../dates/schema';
 import { requiredText } from '../text/fields';
-import type { Instant } from './common';
+import type { Instant, Page } from './common';
 import { imageIdSchema } from './images';
 
 export const DEAL_TITLE_MAX = 60;
@@ -43,3 +43,10 @@ export const newDealSchema = z.object({
   imageId: imageIdSchema,
 });
 export type NewDeal = z.infer<typeof newDealSchema>;
+
+export interface DealReplies {
+  'GET /deals': Page<Deal>;
+  'GET /operator/deals': Page<Deal>;
+  'POST /operator/deals': Deal;
+  'DELETE /operator/deals/:id': null;
+}

@@ -46,3 +46,11 @@ export interface Published {
   revision: number;
   updatedAt: Instant;
 }
+
+export interface FamilyReplies {
+  'GET /family': LinkStatus;
+  'POST /family': LinkStatus;
+  'PUT /family': LinkStatus;
+  'DELETE /family': null;
+  'GET /family/:token': Published;
+}

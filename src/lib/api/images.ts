@@ -15,3 +15,7 @@ export interface UploadedImage {
   width: number;
   height: number;
 }
+
+export interface ImageReplies {
+  'POST /images': UploadedImage;
+}

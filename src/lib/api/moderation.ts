@@ -1,7 +1,7 @@
 /** Reports and blocks by members, and reviews and suspensions by operators. */
 import { z } from 'zod';
 
-import { idSchema, type Instant, pageQuerySchema, type Person } from './common';
+import { idSchema, type Instant, pageQuerySchema, type Person, type Page } from './common';
 import type { Writing } from './posts';
 
 export const REPORT_REASONS = ['spam', 'abuse', 'sexual', 'security', 'other'] as const;
@@ -37,4 +37,16 @@ export interface ReportCase extends Target, Writing {
 export interface ListedPerson extends Person {
   id: string;
   createdAt: Instant;
+}
+
+export interface ModerationReplies {
+  'POST /reports': null;
+  'GET /blocks': Page<ListedPerson>;
+  'PUT /blocks/:uid': null;
+  'DELETE /blocks/:uid': null;
+  'GET /operator/reports': Page<ReportCase>;
+  'POST /operator/reviews': null;
+  'GET /operator/suspensions': Page<ListedPerson>;
+  'PUT /operator/suspensions/:uid': null;
+  'DELETE /operator/suspensions/:uid': null;
 }

@@ -27,3 +27,11 @@ export interface PartnerStatus {
   outgoing: { expiresAt: Instant } | null;
   incoming: (Person & { expiresAt: Instant })[];
 }
+
+export interface PartnerReplies {
+  'GET /partner': PartnerStatus;
+  'POST /partner/link': PartnerStatus;
+  'POST /partner/confirm': PartnerStatus;
+  'POST /partner/decline': PartnerStatus;
+  'DELETE /partner': PartnerStatus;
+}

@@ -19,3 +19,7 @@ export interface PointsHistory extends Page<PointsEntry> {
   balance: number;
   earnedToday: number;
 }
+
+export interface PointsReplies {
+  'GET /points': PointsHistory;
+}

@@ -46,3 +46,12 @@ export interface Thread {
 
 /** A new post or comment, with the points that it earned. */
 export type Rewarded<Item> = Item & { earned: number };
+
+export interface PostReplies {
+  'GET /posts': Page<Post>;
+  'GET /posts/:id': Thread;
+  'POST /posts': Rewarded<Post>;
+  'POST /posts/:id/comments': Rewarded<Comment>;
+  'DELETE /posts/:id': null;
+  'DELETE /comments/:id': null;
+}

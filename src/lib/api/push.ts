@@ -21,3 +21,7 @@ export type PushMessage =
   | { type: 'cheer'; cheer: Cheer }
   /** A link was asked for, confirmed, declined or ended. */
   | { type: 'partner' };
+
+export interface PushReplies {
+  'PUT /push': null;
+}

@@ -22,3 +22,9 @@ export interface Leaderboard {
   own: Placing | null;
   players: number;
 }
+
+export interface ScoreReplies {
+  'GET /scores/:game': Leaderboard;
+  'POST /scores': Placing;
+  'DELETE /scores/:game': null;
+}

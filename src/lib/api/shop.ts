@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { requiredText } from '../text/fields';
-import { idSchema, type Instant, pageQuerySchema, type Person } from './common';
+import { idSchema, type Instant, pageQuerySchema, type Person, type Page } from './common';
 import { imageIdSchema } from './images';
 
 export const ITEM_NAME_MAX = 40;
@@ -70,3 +70,16 @@ export const ordersQuerySchema = pageQuerySchema.extend({
 });
 
 export const voucherSchema = z.object({ voucher: requiredText(VOUCHER_MAX) });
+
+export interface ShopReplies {
+  'GET /shop/items': Page<ShopItem>;
+  'POST /shop/redeem': Redeemed;
+  'GET /shop/redemptions': Page<Redemption>;
+  'GET /operator/items': Page<ShopItem>;
+  'GET /operator/items/:id': ShopItem;
+  'POST /operator/items': ShopItem;
+  'PATCH /operator/items/:id': ShopItem;
+  'GET /operator/redemptions': Page<Order>;
+  'POST /operator/redemptions/:id/send': Redemption;
+  'POST /operator/redemptions/:id/cancel': Redemption;
+}

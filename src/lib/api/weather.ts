@@ -27,3 +27,7 @@ export const weatherSchema = z.object({
   fetchedAt: z.iso.datetime(),
 });
 export type Weather = z.infer<typeof weatherSchema>;
+
+export interface WeatherReplies {
+  'GET /weather': Weather;
+}

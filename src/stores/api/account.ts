@@ -1,7 +1,8 @@
 /** Calls for signing in, and for one's own account. */
 import type { Dispatch } from '@reduxjs/toolkit';
 
-import type { ChangeMe, Me, SignedIn } from '@/lib/api/account';
+import type { ChangeMe, Me } from '@/lib/api/account';
+import type { Replies } from '@/lib/api/replies';
 import type { Language } from '@/lib/words/define';
 
 import { accountRead } from '../slices/account';
@@ -23,17 +24,17 @@ async function rememberAccount(
 
 export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
-    me: build.query<Me, void>({
+    me: build.query<Replies['GET /me'], void>({
       query: () => ({ url: '/me' }),
       providesTags: ['Me'],
       onQueryStarted: rememberAccount,
     }),
-    changeMe: build.mutation<Me, ChangeMe>({
+    changeMe: build.mutation<Replies['PATCH /me'], ChangeMe>({
       query: (data) => ({ method: 'PATCH', url: '/me', data }),
       invalidatesTags: (me, _, { displayName }) => (me && displayName ? ['Posts'] : []),
       onQueryStarted: rememberAccount,
     }),
-    requestCode: build.mutation<null, Address>({
+    requestCode: build.mutation<Replies['POST /auth/request-code'], Address>({
       query: (data) => ({ method: 'POST', url: '/auth/request-code', data, anonymous: true }),
     }),
     verifyCode: build.mutation<Me, Address & { code: string }>({
@@ -41,7 +42,7 @@ export const accountApi = api.injectEndpoints({
       async queryFn(data, { extra }, _, call) {
         const answer = await call({ method: 'POST', url: '/auth/verify', data, anonymous: true });
         if (answer.error) return { error: answer.error };
-        const { token, user } = answer.data as SignedIn;
+        const { token, user } = answer.data as Replies['POST /auth/verify'];
         await (extra as ApiServices).session.write(token);
         return { data: user };
       },

@@ -1,19 +1,20 @@
 /** Calls for sending cheers and reading the inbox. */
-import type { Cheer, Inbox, NewCheer } from '@/lib/api/cheers';
+import type { NewCheer } from '@/lib/api/cheers';
+import type { Replies } from '@/lib/api/replies';
 
 import { api, listAt } from './client';
 
 const cheersApi = api.injectEndpoints({
   endpoints: (build) => ({
-    inbox: build.infiniteQuery<Inbox, void, string | null>({
+    inbox: build.infiniteQuery<Replies['GET /cheers'], void, string | null>({
       ...listAt('/cheers'),
       providesTags: ['Cheers'],
     }),
-    sendCheer: build.mutation<Cheer, NewCheer>({
+    sendCheer: build.mutation<Replies['POST /cheers'], NewCheer>({
       query: (data) => ({ method: 'POST', url: '/cheers', data }),
       invalidatesTags: (_, error) => (error?.code === 'notLinked' ? ['Partner', 'Me'] : []),
     }),
-    readCheers: build.mutation<null, string>({
+    readCheers: build.mutation<Replies['POST /cheers/read'], string>({
       query: (upTo) => ({ method: 'POST', url: '/cheers/read', data: { upTo } }),
       invalidatesTags: (_, error) => (error ? [] : ['Cheers']),
     }),

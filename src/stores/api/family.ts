@@ -1,11 +1,6 @@
 /** Calls for one's own family link, and for reading someone else's. */
-import {
-  type Countdown,
-  countdownSchema,
-  type LinkStatus,
-  type LinkWrite,
-  type Published,
-} from '@/lib/api/family';
+import { type Countdown, countdownSchema, type LinkWrite, type Published } from '@/lib/api/family';
+import type { Replies } from '@/lib/api/replies';
 
 import { type ApiRequest, callApi, type ApiServices, type Outcome } from './call';
 import { api } from './client';
@@ -28,8 +23,8 @@ type LinkChange =
 
 const familyApi = api.injectEndpoints({
   endpoints: (build) => ({
-    ownLink: build.query<LinkStatus, void>({ query: () => ({ url: '/family' }) }),
-    changeLink: build.mutation<LinkStatus | null, LinkChange>({
+    ownLink: build.query<Replies['GET /family'], void>({ query: () => ({ url: '/family' }) }),
+    changeLink: build.mutation<Replies[`${LinkChange['method']} /family`], LinkChange>({
       query: (change): ApiRequest => ({ ...change, url: '/family' }),
       async onQueryStarted(_, { dispatch, queryFulfilled }): Promise<void> {
         const answer = await queryFulfilled.catch(() => undefined);

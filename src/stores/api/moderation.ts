@@ -1,19 +1,19 @@
 /** Calls for reporting what was written, and for blocking whoever wrote it. */
-import type { Page } from '@/lib/api/common';
-import type { ListedPerson, Report } from '@/lib/api/moderation';
+import type { Report } from '@/lib/api/moderation';
+import type { Replies } from '@/lib/api/replies';
 
 import { api, listAt } from './client';
 
 const moderationApi = api.injectEndpoints({
   endpoints: (build) => ({
-    report: build.mutation<null, Report>({
+    report: build.mutation<Replies['POST /reports'], Report>({
       query: (data) => ({ method: 'POST', url: '/reports', data }),
     }),
-    blocks: build.infiniteQuery<Page<ListedPerson>, void, string | null>({
+    blocks: build.infiniteQuery<Replies['GET /blocks'], void, string | null>({
       ...listAt('/blocks'),
       providesTags: ['Blocks'],
     }),
-    setBlocked: build.mutation<null, { uid: string; blocked: boolean }>({
+    setBlocked: build.mutation<Replies['PUT /blocks/:uid'], { uid: string; blocked: boolean }>({
       query: ({ uid, blocked }) => ({ method: blocked ? 'PUT' : 'DELETE', url: `/blocks/${uid}` }),
       // Blocking one's partner also ends the link.
       invalidatesTags: (_, error) => (error ? [] : ['Blocks', 'Posts', 'Partner', 'Me']),

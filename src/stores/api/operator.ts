@@ -1,15 +1,8 @@
 /** Calls that only an operator may make. Their answers are never saved on the device. */
-import type { Page } from '@/lib/api/common';
-import type { Deal, NewDeal } from '@/lib/api/deals';
-import type { ListedPerson, ReportCase, Review } from '@/lib/api/moderation';
-import type {
-  ItemChange,
-  NewItem,
-  Order,
-  Redemption,
-  RedemptionStatus,
-  ShopItem,
-} from '@/lib/api/shop';
+import type { NewDeal } from '@/lib/api/deals';
+import type { Review } from '@/lib/api/moderation';
+import type { Replies } from '@/lib/api/replies';
+import type { ItemChange, NewItem, RedemptionStatus } from '@/lib/api/shop';
 
 import { BY_CURSOR, listAt } from './client';
 import { shopApi } from './shop';
@@ -18,7 +11,11 @@ const operatorApi = shopApi
   .enhanceEndpoints({ addTagTypes: ['Cases', 'Suspensions'] })
   .injectEndpoints({
     endpoints: (build) => ({
-      orders: build.infiniteQuery<Page<Order>, RedemptionStatus, string | null>({
+      orders: build.infiniteQuery<
+        Replies['GET /operator/redemptions'],
+        RedemptionStatus,
+        string | null
+      >({
         infiniteQueryOptions: BY_CURSOR,
         query: ({ queryArg: status, pageParam: cursor }) => ({
           url: '/operator/redemptions',
@@ -26,7 +23,10 @@ const operatorApi = shopApi
         }),
         providesTags: ['Redemptions', 'Suspensions'],
       }),
-      sendVoucher: build.mutation<Redemption, { id: string; voucher: string }>({
+      sendVoucher: build.mutation<
+        Replies['POST /operator/redemptions/:id/send'],
+        { id: string; voucher: string }
+      >({
         query: ({ id, ...data }) => ({
           method: 'POST',
           url: `/operator/redemptions/${id}/send`,
@@ -34,43 +34,49 @@ const operatorApi = shopApi
         }),
         invalidatesTags: ['Redemptions'],
       }),
-      cancelOrder: build.mutation<Redemption, string>({
+      cancelOrder: build.mutation<Replies['POST /operator/redemptions/:id/cancel'], string>({
         query: (id) => ({ method: 'POST', url: `/operator/redemptions/${id}/cancel` }),
         invalidatesTags: ['Redemptions', 'Items', 'Points', 'Me'],
       }),
 
-      allItems: build.infiniteQuery<Page<ShopItem>, void, string | null>({
+      allItems: build.infiniteQuery<Replies['GET /operator/items'], void, string | null>({
         ...listAt('/operator/items'),
         providesTags: ['Items'],
       }),
-      item: build.query<ShopItem, string>({
+      item: build.query<Replies['GET /operator/items/:id'], string>({
         query: (id) => ({ url: `/operator/items/${encodeURIComponent(id)}` }),
         // A form must start from the item as it is now.
         keepUnusedDataFor: 0,
       }),
-      addItem: build.mutation<ShopItem, NewItem>({
+      addItem: build.mutation<Replies['POST /operator/items'], NewItem>({
         query: (data) => ({ method: 'POST', url: '/operator/items', data }),
         invalidatesTags: ['Items'],
       }),
-      changeItem: build.mutation<ShopItem, ItemChange & { id: string }>({
-        query: ({ id, ...data }) => ({ method: 'PATCH', url: `/operator/items/${id}`, data }),
-        invalidatesTags: ['Items'],
-      }),
+      changeItem: build.mutation<Replies['PATCH /operator/items/:id'], ItemChange & { id: string }>(
+        {
+          query: ({ id, ...data }) => ({ method: 'PATCH', url: `/operator/items/${id}`, data }),
+          invalidatesTags: ['Items'],
+        }
+      ),
 
-      allDeals: build.infiniteQuery<Page<Deal>, void, string | null>({
+      allDeals: build.infiniteQuery<Replies['GET /operator/deals'], void, string | null>({
         ...listAt('/operator/deals'),
         providesTags: ['Deals'],
       }),
-      addDeal: build.mutation<Deal, NewDeal>({
+      addDeal: build.mutation<Replies['POST /operator/deals'], NewDeal>({
         query: (data) => ({ method: 'POST', url: '/operator/deals', data }),
         invalidatesTags: ['Deals'],
       }),
-      deleteDeal: build.mutation<null, string>({
+      deleteDeal: build.mutation<Replies['DELETE /operator/deals/:id'], string>({
         query: (id) => ({ method: 'DELETE', url: `/operator/deals/${id}` }),
         invalidatesTags: ['Deals'],
       }),
 
-      cases: build.infiniteQuery<Page<ReportCase>, 'open' | 'hidden', string | null>({
+      cases: build.infiniteQuery<
+        Replies['GET /operator/reports'],
+        'open' | 'hidden',
+        string | null
+      >({
         infiniteQueryOptions: BY_CURSOR,
         query: ({ queryArg: state, pageParam: cursor }) => ({
           url: '/operator/reports',
@@ -78,16 +84,19 @@ const operatorApi = shopApi
         }),
         providesTags: ['Cases', 'Suspensions'],
       }),
-      review: build.mutation<null, Review>({
+      review: build.mutation<Replies['POST /operator/reviews'], Review>({
         query: (data) => ({ method: 'POST', url: '/operator/reviews', data }),
         invalidatesTags: ['Cases', 'Posts'],
       }),
 
-      suspended: build.infiniteQuery<Page<ListedPerson>, void, string | null>({
+      suspended: build.infiniteQuery<Replies['GET /operator/suspensions'], void, string | null>({
         ...listAt('/operator/suspensions'),
         providesTags: ['Suspensions'],
       }),
-      setSuspended: build.mutation<null, { uid: string; suspended: boolean }>({
+      setSuspended: build.mutation<
+        Replies['PUT /operator/suspensions/:uid'],
+        { uid: string; suspended: boolean }
+      >({
         query: ({ uid, suspended }) => ({
           method: suspended ? 'PUT' : 'DELETE',
           url: `/operator/suspensions/${uid}`,

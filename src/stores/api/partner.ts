@@ -1,5 +1,5 @@
 /** Calls for linking with a partner. Each answers with the caller's new status. */
-import type { PartnerStatus } from '@/lib/api/partner';
+import type { Replies } from '@/lib/api/replies';
 
 import { api } from './client';
 
@@ -11,11 +11,11 @@ export type PartnerStep =
 
 const partnerApi = api.injectEndpoints({
   endpoints: (build) => ({
-    partner: build.query<PartnerStatus, void>({
+    partner: build.query<Replies['GET /partner'], void>({
       query: () => ({ url: '/partner' }),
       providesTags: ['Partner'],
     }),
-    changePartner: build.mutation<PartnerStatus, PartnerStep>({
+    changePartner: build.mutation<Replies['POST /partner/link'], PartnerStep>({
       query: ({ step, ...data }) =>
         step === 'unlink'
           ? { method: 'DELETE', url: '/partner' }

@@ -1,7 +1,8 @@
 /** Calls for the community's posts and comments. */
 import type { Page } from '@/lib/api/common';
 import type { Target } from '@/lib/api/moderation';
-import type { Comment, NewPost, Post, Rewarded, Thread } from '@/lib/api/posts';
+import type { Comment, NewPost, Post } from '@/lib/api/posts';
+import type { Replies } from '@/lib/api/replies';
 
 import { api, BY_CURSOR, listAt } from './client';
 
@@ -9,14 +10,14 @@ const EARNINGS = ['Me', 'Points'] as const;
 
 const postsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    feed: build.infiniteQuery<Page<Post>, void, string | null>({
+    feed: build.infiniteQuery<Replies['GET /posts'], void, string | null>({
       ...listAt('/posts'),
       providesTags: ['Posts'],
     }),
     thread: build.infiniteQuery<Page<Comment> & { post: Post }, string, string | null>({
       infiniteQueryOptions: BY_CURSOR,
       query: ({ queryArg: id, pageParam: cursor }) => ({ url: `/posts/${id}`, params: { cursor } }),
-      transformResponse: ({ post, comments }: Thread) => ({ post, ...comments }),
+      transformResponse: ({ post, comments }: Replies['GET /posts/:id']) => ({ post, ...comments }),
       providesTags: (_, __, id) => [{ type: 'Posts', id }],
       // The feed takes the post from here, so that a comment does not fetch all its pages again.
       async onQueryStarted(id, { dispatch, queryFulfilled }): Promise<void> {
@@ -30,11 +31,14 @@ const postsApi = api.injectEndpoints({
         );
       },
     }),
-    writePost: build.mutation<Rewarded<Post>, NewPost & { key: string }>({
+    writePost: build.mutation<Replies['POST /posts'], NewPost & { key: string }>({
       query: ({ key, ...data }) => ({ method: 'POST', url: '/posts', data, key }),
       invalidatesTags: (post) => (post ? ['Posts', ...EARNINGS] : []),
     }),
-    writeComment: build.mutation<Rewarded<Comment>, { postId: string; text: string }>({
+    writeComment: build.mutation<
+      Replies['POST /posts/:id/comments'],
+      { postId: string; text: string }
+    >({
       query: ({ postId, text }) => ({
         method: 'POST',
         url: `/posts/${postId}/comments`,
@@ -43,7 +47,7 @@ const postsApi = api.injectEndpoints({
       invalidatesTags: (comment, _, { postId: id }) =>
         comment ? [{ type: 'Posts', id }, ...EARNINGS] : [],
     }),
-    deleteWriting: build.mutation<null, Target>({
+    deleteWriting: build.mutation<Replies['DELETE /posts/:id'], Target>({
       query: ({ kind, targetId }) => ({ method: 'DELETE', url: `/${kind}s/${targetId}` }),
       invalidatesTags: ['Posts'],
     }),

@@ -1,20 +1,21 @@
 /** Calls for the games' leaderboards. */
-import type { Leaderboard, NewScore, Placing } from '@/lib/api/scores';
+import type { Replies } from '@/lib/api/replies';
+import type { NewScore } from '@/lib/api/scores';
 import type { GameId } from '@/lib/games/schema';
 
 import { api } from './client';
 
 const scoresApi = api.enhanceEndpoints({ addTagTypes: ['Scores'] }).injectEndpoints({
   endpoints: (build) => ({
-    leaderboard: build.query<Leaderboard, GameId>({
+    leaderboard: build.query<Replies['GET /scores/:game'], GameId>({
       query: (game) => ({ url: `/scores/${game}` }),
       providesTags: ['Scores', 'Blocks'],
     }),
-    postScore: build.mutation<Placing, NewScore>({
+    postScore: build.mutation<Replies['POST /scores'], NewScore>({
       query: (data) => ({ method: 'POST', url: '/scores', data }),
       invalidatesTags: ['Scores'],
     }),
-    withdrawScore: build.mutation<null, GameId>({
+    withdrawScore: build.mutation<Replies['DELETE /scores/:game'], GameId>({
       query: (game) => ({ method: 'DELETE', url: `/scores/${game}` }),
       invalidatesTags: ['Scores'],
     }),
