@@ -1,5 +1,5 @@
 /** Decides which screens can be reached: recovery, onboarding, or the app. */
-import { Stack } from 'expo-router';
+import { Stack, useSitemap } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
@@ -9,55 +9,42 @@ import { useBlockingParts } from '@/hooks/storage/use-unreadable';
 import { useIsDesktop } from '@/hooks/use-look';
 import { useAppSelector } from '@/hooks/use-store';
 
+import { ruleOf, type SavedData } from './route-table';
 import { SideNav } from './side-nav';
 import { useLater } from './use-later';
 
-/** The routes that mean nothing without a soldier. Any other is open from the start. */
-const SOLDIER_ROUTES = [
-  '(tabs)',
-  'profile',
-  'soldier-new',
-  'explain',
-  'pay',
-  'event',
-  'leave',
-  'grant',
-  'reminders',
-  'call',
-  'cycle',
-  'widgets',
-  'customise',
-  'logo',
-  'map',
-  'family',
-  'backup',
-];
+/** The router falls back on the first route that is open, so these stand before the rest. */
+const STARTS = ['(tabs)', 'recovery', 'onboarding'];
+
+function useRouteNames(): string[] {
+  const names = (useSitemap()?.children ?? [])
+    .filter(({ isInternal }) => !isInternal)
+    .map(({ contextKey }) => contextKey.replace(/^\.\/|(\/_layout)?\.\w+$/g, ''));
+  return [...new Set([...STARTS, ...names])];
+}
 
 export function RootLayout(): ReactNode {
   const unreadable = useBlockingParts().length > 0;
   const hasSoldier = useAppSelector((state) => state.soldiers.list.length > 0);
   const desktop = useIsDesktop();
   const { later } = useLater();
-  const open = hasSoldier && !unreadable;
+  const names = useRouteNames();
+  const saved: SavedData = unreadable ? 'unreadable' : hasSoldier ? 'soldier' : 'noSoldier';
 
   useEffect(hideSplash, []);
 
   return (
     <View className="flex-1 flex-row">
-      {desktop && open && <SideNav />}
+      {desktop && saved === 'soldier' && <SideNav />}
       <View role="main" className="flex-1">
         <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Protected guard={open}>
-            {SOLDIER_ROUTES.map((name) => (
-              <Stack.Screen key={name} name={name} />
-            ))}
-          </Stack.Protected>
-          <Stack.Protected guard={unreadable}>
-            <Stack.Screen name="recovery" />
-          </Stack.Protected>
-          <Stack.Protected guard={!hasSoldier && !unreadable}>
-            <Stack.Screen name="onboarding" />
-          </Stack.Protected>
+          {names.map((name) => (
+            <Stack.Protected
+              key={name}
+              guard={[saved, 'anything'].includes(ruleOf(name).opensWith)}>
+              <Stack.Screen name={name} />
+            </Stack.Protected>
+          ))}
         </Stack>
         <UnsavedBanner />
       </View>

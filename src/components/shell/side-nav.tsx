@@ -9,7 +9,7 @@ import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
 import { commonWords } from '@/locales/common';
 
-import { tabOf, TABS } from './tabs';
+import { tabOf, TABS } from './route-table';
 
 export function SideNav(): ReactNode {
   const t = useWords(commonWords);

@@ -11,7 +11,7 @@ import { useIsDesktop } from '@/hooks/use-look';
 import { useWords } from '@/hooks/use-words';
 import { commonWords } from '@/locales/common';
 
-import { TABS } from './tabs';
+import { TABS } from './route-table';
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const t = useWords(commonWords);
