@@ -41,6 +41,12 @@ const zones = Object.entries(LAYERS).map(([target, allowed]) => ({
   message: 'Imports run one way: see docs/architecture.md.',
 }));
 
+zones.push({
+  target: 'src/components',
+  from: 'src/stores/api',
+  message: 'A screen calls a named hook, never the API client.',
+});
+
 module.exports = defineConfig([
   globalIgnores([
     'dist',

@@ -1,7 +1,7 @@
 /** What the system says for the app: its name, its reasons for asking, and its widgets' names. */
-import { widgetNames } from '../src/lib/widgets/names';
 import { NATIVE_NAMES, WIDGET_STYLES, type WidgetStyle } from '../src/lib/widgets/styles';
 import type { Language } from '../src/lib/words/define';
+import { widgetNames } from '../src/locales/widget-names';
 
 export const APP_NAMES: Record<Language, string> = { ko: '마중', en: 'Majung' };
 

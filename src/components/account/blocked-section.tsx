@@ -3,20 +3,17 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Card, Section } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
-import { useOnline, useSend } from '@/hooks/use-online';
-import { usePages } from '@/hooks/use-remote';
+import { useBlocked } from '@/hooks/account/use-blocked';
+import { useOnline } from '@/hooks/use-online';
 import { useWords } from '@/hooks/use-words';
 import { accountWords } from '@/locales/account';
 import { onlineWords } from '@/locales/online';
-import { useBlocksInfiniteQuery, useSetBlockedMutation } from '@/stores/api/moderation';
 
 export function BlockedSection(): ReactNode {
   const t = useWords(accountWords);
   const more = useWords(onlineWords)('loadMore');
   const online = useOnline();
-  const send = useSend();
-  const [setBlocked] = useSetBlockedMutation();
-  const { data, pages, loadMore } = usePages(useBlocksInfiniteQuery(), 'blocks');
+  const { data, pages, loadMore, unblock } = useBlocked();
   const people = pages.flatMap(({ items }) => items);
 
   if (!data) return null;
@@ -35,7 +32,7 @@ export function BlockedSection(): ReactNode {
                 label={t('unblock')}
                 spoken={`${t('unblock')}: ${displayName}`}
                 disabled={!online}
-                onPress={() => send(setBlocked({ uid, blocked: false }))}
+                onPress={() => unblock(uid)}
               />
             }
           />

@@ -1,27 +1,19 @@
 import type { ReactNode } from 'react';
-import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { FormText } from '@/components/ui/form';
 import { Notice } from '@/components/ui/states';
-import { useZodForm } from '@/hooks/use-form';
-import { useFailureText } from '@/hooks/use-online';
+import { useNameForm } from '@/hooks/account/use-name-form';
 import { useWords } from '@/hooks/use-words';
-import { DISPLAY_NAME_MAX, displayNameSchema } from '@/lib/api/account';
+import { DISPLAY_NAME_MAX } from '@/lib/api/account';
 import { accountWords } from '@/locales/account';
 import { commonWords } from '@/locales/common';
-import { useChangeMeMutation } from '@/stores/api/account';
-
-const nameSchema = z.object({ displayName: displayNameSchema });
 
 export function NameDialog({ name, onClose }: { name: string; onClose: () => void }): ReactNode {
   const t = useWords(accountWords);
   const common = useWords(commonWords);
-  const failureText = useFailureText();
-  const [changeMe, { error, isLoading }] = useChangeMeMutation();
-  const { control, handleSubmit } = useZodForm(nameSchema, { displayName: name });
-  const submit = handleSubmit(async (change) => (await changeMe(change)).error ?? onClose());
+  const { control, sending, failure, submit } = useNameForm(name, onClose);
 
   return (
     <Dialog title={t('rename')} onClose={onClose}>
@@ -35,8 +27,8 @@ export function NameDialog({ name, onClose }: { name: string; onClose: () => voi
         returnKeyType="done"
         onSubmitEditing={() => void submit()}
       />
-      {error && <Notice kind="error" text={failureText(error)} />}
-      <Button kind="main" label={common('save')} busy={isLoading} onPress={submit} />
+      {failure && <Notice kind="error" text={failure} />}
+      <Button kind="main" label={common('save')} busy={sending} onPress={submit} />
     </Dialog>
   );
 }

@@ -1,7 +1,6 @@
 /** Linking with a partner: one enters the other's code, and the other accepts. */
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { ShareButtons } from '@/components/online/share-buttons';
@@ -11,31 +10,24 @@ import { FormText } from '@/components/ui/form';
 import { Row } from '@/components/ui/row';
 import { Notice } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
+import { useLinkRequest, usePartnerStep } from '@/hooks/account/use-partner-link';
 import { useAccount } from '@/hooks/use-account';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useZodForm } from '@/hooks/use-form';
-import { useFailureText, useOnline, useSend } from '@/hooks/use-online';
+import { useOnline } from '@/hooks/use-online';
 import { useWords } from '@/hooks/use-words';
 import type { Instant, Person } from '@/lib/api/common';
-import { linkSchema, type PartnerStatus } from '@/lib/api/partner';
+import { type PartnerStatus } from '@/lib/api/partner';
 import { localDay } from '@/lib/dates/day';
 import { formatDotted } from '@/lib/dates/format';
 import { partnerWords } from '@/locales/partner';
 import { pushWords } from '@/locales/push';
-import { type PartnerStep, useChangePartnerMutation } from '@/stores/api/partner';
 
 const dayOf = (instant: Instant): string => formatDotted(localDay(new Date(instant)));
-
-function useStep(): (step: PartnerStep) => Promise<unknown> {
-  const send = useSend();
-  const [change] = useChangePartnerMutation();
-  return (step) => send(change(step));
-}
 
 function Linked({ partner: { displayName: name } }: { partner: Person }): ReactNode {
   const t = useWords(partnerWords);
   const confirm = useConfirm();
-  const take = useStep();
+  const take = usePartnerStep();
 
   async function unlink(): Promise<void> {
     const question = { title: t('unlink.title', { name }), message: t('unlink.message') };
@@ -59,7 +51,7 @@ function Linked({ partner: { displayName: name } }: { partner: Person }): ReactN
 
 function Incoming({ from: { uid, displayName: name } }: { from: Person }): ReactNode {
   const t = useWords(partnerWords);
-  const take = useStep();
+  const take = usePartnerStep();
   const disabled = !useOnline();
   const asks = useWords(pushWords)('asks', { name });
   return (
@@ -89,13 +81,9 @@ function Incoming({ from: { uid, displayName: name } }: { from: Person }): React
 
 function AskToLink(): ReactNode {
   const t = useWords(partnerWords);
-  const failureText = useFailureText();
   const online = useOnline();
   const name = useAccount()?.displayName ?? '';
-  const [change, { error }] = useChangePartnerMutation();
-  const { control, handleSubmit } = useZodForm(linkSchema, { code: '' });
-  const { isSubmitting } = useFormState({ control });
-  const submit = handleSubmit(({ code }) => change({ step: 'link', code }));
+  const { control, isSubmitting, failure, submit } = useLinkRequest();
   return (
     <>
       <FormText
@@ -110,9 +98,9 @@ function AskToLink(): ReactNode {
         returnKeyType="send"
         onSubmitEditing={() => void (isSubmitting || submit())}
       />
-      {error && (
+      {failure && (
         <Txt kind="caption" tone="danger" role="alert" className="-mt-1.5">
-          {failureText(error)}
+          {failure}
         </Txt>
       )}
       <Button label={t('ask')} busy={isSubmitting} disabled={!online} onPress={submit} />
@@ -122,7 +110,7 @@ function AskToLink(): ReactNode {
 
 function Unlinked({ status }: { status: PartnerStatus }): ReactNode {
   const t = useWords(partnerWords);
-  const take = useStep();
+  const take = usePartnerStep();
   const { code, codeExpiresAt, incoming, outgoing } = status;
   return (
     <View className="gap-3">

@@ -1,7 +1,6 @@
 /** Signs in by a mailed code, and returns to the screen that asked for it. */
 import { router } from 'expo-router';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { RequestNotice } from '@/components/online/request-state';
@@ -10,34 +9,15 @@ import { FormText } from '@/components/ui/form';
 import { Screen } from '@/components/ui/screen';
 import { Empty } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
-import { notify } from '@/hooks/notify';
+import { useCodeStep, useEmailStep } from '@/hooks/account/use-sign-in';
 import { useAccount } from '@/hooks/use-account';
-import { useCloseWhenDone } from '@/hooks/use-close-when-done';
-import { useZodForm } from '@/hooks/use-form';
-import { useSend } from '@/hooks/use-online';
-import { useLanguage, useWords } from '@/hooks/use-words';
-import { CODE_MINUTES, verifySchema } from '@/lib/api/account';
+import { useWords } from '@/hooks/use-words';
+import { CODE_MINUTES } from '@/lib/api/account';
 import { signInWords } from '@/locales/sign-in';
-import { useRequestCodeMutation, useVerifyCodeMutation } from '@/stores/api/account';
-
-const emailStep = verifySchema.pick({ email: true });
-const codeStep = verifySchema.pick({ code: true });
-
-function useRequestCode(): (email: string) => Promise<boolean> {
-  const language = useLanguage();
-  const send = useSend();
-  const [requestCode] = useRequestCodeMutation();
-  return async (email) => Boolean(await send(requestCode({ email, language })));
-}
 
 function EmailStep({ email, onSent }: { email: string; onSent: (to: string) => void }): ReactNode {
   const t = useWords(signInWords);
-  const requestCode = useRequestCode();
-  const { control, handleSubmit } = useZodForm(emailStep, { email });
-  const { isSubmitting } = useFormState({ control });
-  const submit = handleSubmit(
-    async (typed) => (await requestCode(typed.email)) && onSent(typed.email)
-  );
+  const { control, isSubmitting, submit } = useEmailStep(email, onSent);
 
   return (
     <>
@@ -69,35 +49,7 @@ function EmailStep({ email, onSent }: { email: string; onSent: (to: string) => v
 
 function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
   const t = useWords(signInWords);
-  const language = useLanguage();
-  const send = useSend();
-  const requestCode = useRequestCode();
-  const close = useCloseWhenDone('/account');
-  const [verifyCode] = useVerifyCodeMutation();
-  const { control, handleSubmit, setError, reset } = useZodForm(codeStep, { code: '' });
-  const { isSubmitting } = useFormState({ control });
-
-  const submit = handleSubmit(async ({ code }) => {
-    const call = verifyCode({ email, code, language });
-    if ((await call).error?.code === 'wrongCode') return setError('code', { message: 'wrongCode' });
-    const sent = await send(call);
-    if (!sent) return;
-    notify(t('welcome', { name: sent.data.displayName }));
-    close();
-  });
-
-  // A code that is complete goes by itself, whether typed, pasted or filled in by the system.
-  const complete = codeStep.safeParse({ code: useWatch({ control, name: 'code' }) }).data?.code;
-  const submitOnce = useEffectEvent(() => void (isSubmitting || submit()));
-  useEffect(() => {
-    if (complete) submitOnce();
-  }, [complete]);
-
-  async function resend(): Promise<void> {
-    if (!(await requestCode(email))) return;
-    reset();
-    notify(t('resent'));
-  }
+  const { control, isSubmitting, submit, resend } = useCodeStep(email);
 
   return (
     <>

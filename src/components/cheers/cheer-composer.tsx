@@ -1,6 +1,5 @@
 /** Picks a sticker, takes a few words, and sends them to the linked partner. */
 import type { ReactNode } from 'react';
-import { useController, useFormState } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -8,14 +7,12 @@ import { Card, Section } from '@/components/ui/card';
 import { FormText } from '@/components/ui/form';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
-import { notify } from '@/hooks/notify';
-import { useDiscardGuard, useZodForm } from '@/hooks/use-form';
-import { useOnline, useSend } from '@/hooks/use-online';
+import { useCheerForm } from '@/hooks/cheers/use-cheer-form';
+import { useOnline } from '@/hooks/use-online';
 import { useWords } from '@/hooks/use-words';
-import { CHEER_MAX, newCheerSchema, STICKER_IDS, type StickerId } from '@/lib/api/cheers';
+import { CHEER_MAX, STICKER_IDS, type StickerId } from '@/lib/api/cheers';
 import { cheerWords } from '@/locales/cheers';
 import { pushWords } from '@/locales/push';
-import { useSendCheerMutation } from '@/stores/api/cheers';
 
 import { Sticker } from './sticker';
 
@@ -51,26 +48,12 @@ export function CheerComposer({ name }: { name: string }): ReactNode {
   const t = useWords(cheerWords);
   const names = useWords(pushWords);
   const online = useOnline();
-  const send = useSend();
-  const [sendCheer] = useSendCheerMutation();
-  const { control, handleSubmit, reset } = useZodForm(newCheerSchema, {
-    stickerId: 'heart',
-    text: '',
-  });
-  const { value: stickerId, onChange } = useController({ control, name: 'stickerId' }).field;
-  const { dirtyFields, isSubmitting } = useFormState({ control });
-  useDiscardGuard(Boolean(dirtyFields.text));
-
-  const submit = handleSubmit(async (cheer) => {
-    if (!(await send(sendCheer(cheer)))) return;
-    reset({ stickerId: cheer.stickerId, text: '' });
-    notify(t('sent', { name }));
-  });
+  const { control, stickerId, isSubmitting, pick, submit } = useCheerForm(name);
 
   return (
     <Section title={t('to', { name })}>
       <Card>
-        <StickerPicker value={stickerId} onChange={onChange} />
+        <StickerPicker value={stickerId} onChange={pick} />
         <FormText
           control={control}
           name="text"

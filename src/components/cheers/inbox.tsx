@@ -1,6 +1,5 @@
 /** The cheers received. They keep their unread marks until the user leaves the screen. */
-import { useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PagedList } from '@/components/online/paged-list';
@@ -9,13 +8,12 @@ import { Empty } from '@/components/ui/states';
 import { Tag } from '@/components/ui/tag';
 import { Txt } from '@/components/ui/txt';
 import { useInbox } from '@/hooks/cheers/use-inbox';
+import { useReadMarks } from '@/hooks/cheers/use-read-marks';
 import { useAgo } from '@/hooks/use-ago';
-import { useSend } from '@/hooks/use-online';
 import { useWords } from '@/hooks/use-words';
 import type { Cheer } from '@/lib/api/cheers';
 import { cheerWords } from '@/locales/cheers';
 import { pushWords } from '@/locales/push';
-import { useReadCheersMutation } from '@/stores/api/cheers';
 
 import { Sticker } from './sticker';
 
@@ -46,15 +44,7 @@ function CheerRow({ cheer }: { cheer: Cheer }): ReactNode {
 export function Inbox({ above }: { above?: ReactNode }): ReactNode {
   const t = useWords(cheerWords);
   const inbox = useInbox();
-  const send = useSend();
-  const [readCheers] = useReadCheersMutation();
-  const upTo = inbox.data?.unread ? inbox.data.items[0]?.id : undefined;
-
-  const seen = useRef(upTo);
-  useEffect(() => void (seen.current = upTo), [upTo]);
-  useFocusEffect(
-    useCallback(() => () => void (seen.current && readCheers(seen.current)), [readCheers])
-  );
+  const readAll = useReadMarks(inbox.data);
 
   return (
     <PagedList
@@ -67,13 +57,7 @@ export function Inbox({ above }: { above?: ReactNode }): ReactNode {
         <>
           {above}
           <View className="-mb-2.5 pt-1">
-            <Section
-              title={t('inbox')}
-              link={
-                upTo
-                  ? { label: t('readAll'), onPress: () => void send(readCheers(upTo)) }
-                  : undefined
-              }>
+            <Section title={t('inbox')} link={readAll && { label: t('readAll'), onPress: readAll }}>
               {null}
             </Section>
           </View>

@@ -5,10 +5,9 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Txt } from '@/components/ui/txt';
-import { useFailureText } from '@/hooks/use-online';
+import { useAcceptTerms } from '@/hooks/community/use-terms';
 import { useWords } from '@/hooks/use-words';
 import { communityWords } from '@/locales/community';
-import { useChangeMeMutation } from '@/stores/api/account';
 
 const RULES = [
   ['units', 'lock-closed-outline'],
@@ -19,8 +18,7 @@ const RULES = [
 /** The terms in brief, which a member accepts before writing for the first time. */
 export function HouseRules({ onNavigate }: { onNavigate?: () => void }): ReactNode {
   const t = useWords(communityWords);
-  const failureText = useFailureText();
-  const [changeMe, { error }] = useChangeMeMutation();
+  const { accept, failure } = useAcceptTerms();
 
   function readTerms(): void {
     onNavigate?.();
@@ -35,19 +33,14 @@ export function HouseRules({ onNavigate }: { onNavigate?: () => void }): ReactNo
           <Txt className="flex-1">{t(`terms.${rule}`)}</Txt>
         </View>
       ))}
-      {error && (
+      {failure && (
         <Txt kind="caption" tone="danger" role="alert">
-          {failureText(error)}
+          {failure}
         </Txt>
       )}
       <View className="flex-row flex-wrap gap-2">
         <Button className="grow" label={t('terms.read')} onPress={readTerms} />
-        <Button
-          className="grow"
-          kind="main"
-          label={t('terms.accept')}
-          onPress={() => changeMe({ termsAccepted: true })}
-        />
+        <Button className="grow" kind="main" label={t('terms.accept')} onPress={accept} />
       </View>
     </>
   );

@@ -9,29 +9,17 @@ import { Choices } from '@/components/ui/choices';
 import { Dialog } from '@/components/ui/dialog';
 import { Field } from '@/components/ui/field';
 import { Notice } from '@/components/ui/states';
-import { notify } from '@/hooks/notify';
+import { useReportForm, useWritingActions } from '@/hooks/community/use-writing-actions';
 import { useAccount } from '@/hooks/use-account';
-import { useConfirm } from '@/hooks/use-confirm';
-import { useFailureText, useSend } from '@/hooks/use-online';
 import { useWords } from '@/hooks/use-words';
-import { REPORT_REASONS, type ReportReason, type Target } from '@/lib/api/moderation';
+import { REPORT_REASONS, type Target } from '@/lib/api/moderation';
 import type { Writing } from '@/lib/api/posts';
 import { commonWords } from '@/locales/common';
 import { communityWords } from '@/locales/community';
-import { useReportMutation, useSetBlockedMutation } from '@/stores/api/moderation';
-import { useDeleteWritingMutation } from '@/stores/api/posts';
 
 function ReportForm({ target, onSent }: { target: Target; onSent: () => void }): ReactNode {
   const t = useWords(communityWords);
-  const failureText = useFailureText();
-  const [report, { error }] = useReportMutation();
-  const [reason, setReason] = useState<ReportReason>();
-
-  async function submit(): Promise<void> {
-    if (!reason || (await report({ ...target, reason })).error) return;
-    onSent();
-    notify(t('reported'));
-  }
+  const { reason, failure, setReason, submit } = useReportForm(target, onSent);
 
   return (
     <>
@@ -43,7 +31,7 @@ function ReportForm({ target, onSent }: { target: Target; onSent: () => void }):
           onChange={setReason}
         />
       </Field>
-      {error && <Notice kind="error" text={failureText(error)} />}
+      {failure && <Notice kind="error" text={failure} />}
       <Button
         kind="main"
         icon="flag-outline"
@@ -68,31 +56,11 @@ export function WritingMenu({ kind, writing, name, onGone }: WritingMenuProps): 
   const t = useWords(communityWords);
   const common = useWords(commonWords);
   const me = useAccount();
-  const confirm = useConfirm();
-  const send = useSend();
-  const [deleteWriting] = useDeleteWritingMutation();
-  const [setBlocked] = useSetBlockedMutation();
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const target = { kind, targetId: writing.id };
   const { authorUid } = writing;
-
-  async function remove(): Promise<void> {
-    const question = { title: t(`delete.${kind}`), message: t('delete.message') };
-    const agreed = await confirm({ ...question, confirm: common('delete'), destructive: true });
-    if (!agreed || !(await send(deleteWriting(target)))) return;
-    notify(common('deleted'));
-    onGone?.();
-  }
-
-  async function block(uid: string): Promise<void> {
-    close();
-    const question = { title: t('block', { name }), message: t('block.message') };
-    const agreed = await confirm({ ...question, confirm: t('block.confirm'), destructive: true });
-    if (!agreed || !(await send(setBlocked({ uid, blocked: true })))) return;
-    notify(t('blocked', { name }));
-    onGone?.();
-  }
+  const { remove, block } = useWritingActions(target, name, onGone);
 
   if (me && authorUid === me.uid) {
     return (
@@ -122,7 +90,10 @@ export function WritingMenu({ kind, writing, name, onGone }: WritingMenuProps): 
                 kind="danger"
                 icon="ban-outline"
                 label={t('block', { name })}
-                onPress={() => block(authorUid)}
+                onPress={() => {
+                  close();
+                  return block(authorUid);
+                }}
               />
             </>
           ) : null}

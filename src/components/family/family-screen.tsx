@@ -7,16 +7,15 @@ import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/card';
 import { Panes, Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
+import { useOwnLink } from '@/hooks/family/use-link';
 import { usePublishedLink } from '@/hooks/family/use-published-link';
 import { useAccount } from '@/hooks/use-account';
-import { useRemote } from '@/hooks/use-remote';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import type { OwnLink } from '@/lib/api/family';
 import { standingOf } from '@/lib/family/standing';
 import { familyWords } from '@/locales/family';
-import { useOwnLinkQuery } from '@/stores/api/family';
 import { selectPublication } from '@/stores/slices/family';
 
 import { CountdownPreview } from './countdown-preview';
@@ -48,7 +47,7 @@ export function FamilyScreen(): ReactNode {
   const onScreen = useSoldier().soldier;
   const local = usePublishedLink();
   const published = useAppSelector(selectPublication) !== null;
-  const remote = useRemote(useOwnLinkQuery(undefined, { skip: !uid }), uid && 'family');
+  const remote = useOwnLink(uid);
   const [takingOver, setTakingOver] = useState(false);
   const own = onScreen.followedToken ? undefined : onScreen;
 

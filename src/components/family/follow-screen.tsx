@@ -1,5 +1,4 @@
 /** Following a family link, pasted or opened from its page. It needs no soldier and no account. */
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 
@@ -11,13 +10,12 @@ import { TextField } from '@/components/ui/field';
 import { Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
 import { useFollow } from '@/hooks/family/use-follow';
-import { useRemote } from '@/hooks/use-remote';
+import { useCountdown } from '@/hooks/family/use-link';
 import { useVersion, useWords } from '@/hooks/use-words';
 import { findToken } from '@/lib/family/token';
 import { MAX_SOLDIERS } from '@/lib/service/soldier';
 import { familyWords } from '@/locales/family';
 import { profileWords } from '@/locales/profile';
-import { useCountdownQuery } from '@/stores/api/family';
 
 import { CountdownPreview } from './countdown-preview';
 
@@ -30,7 +28,7 @@ function FollowForm({ given }: { given: string }): ReactNode {
   const [version, setVersion] = useState(useVersion() ?? 'parent');
   const [followed, setFollowed] = useState(false);
   const token = findToken(text);
-  const remote = useRemote(useCountdownQuery(token ?? skipToken));
+  const remote = useCountdown(token);
   const countdown = remote.data;
   const { already, full, follow } = useFollow(token, countdown);
   const unknown = remote.error?.code === 'notFound';

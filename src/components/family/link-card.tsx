@@ -8,19 +8,15 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
+import { useRevoke } from '@/hooks/family/use-link';
 import { usePublishedLink } from '@/hooks/family/use-published-link';
-import { notify } from '@/hooks/notify';
 import { useAgo } from '@/hooks/use-ago';
-import { useConfirm } from '@/hooks/use-confirm';
 import { useDevice } from '@/hooks/use-device';
-import { useOnline, useSend } from '@/hooks/use-online';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useOnline } from '@/hooks/use-online';
 import { useWords } from '@/hooks/use-words';
 import type { OwnLink } from '@/lib/api/family';
 import { standingOf } from '@/lib/family/standing';
 import { familyWords } from '@/locales/family';
-import { useChangeLinkMutation } from '@/stores/api/family';
-import { publicationDropped } from '@/stores/slices/family';
 
 const MARKS = {
   current: { name: 'checkmark-circle-outline', tone: 'accent' },
@@ -65,20 +61,8 @@ export function LinkCard({ link }: { link: OwnLink }): ReactNode {
 
 export function RevokeButton({ link }: { link: OwnLink }): ReactNode {
   const t = useWords(familyWords);
-  const confirm = useConfirm();
-  const dispatch = useAppDispatch();
-  const send = useSend();
   const online = useOnline();
-  const [change] = useChangeLinkMutation();
-
-  async function revoke(): Promise<void> {
-    const question = { title: t('revoke.title'), message: t('revoke.message') };
-    if (!(await confirm({ ...question, confirm: t('revoke'), destructive: true }))) return;
-    if (!(await send(change({ method: 'DELETE' })))) return;
-    dispatch(publicationDropped(link.writerId));
-    notify(t('revoked'));
-  }
-
+  const revoke = useRevoke(link);
   return (
     <Button
       kind="danger"

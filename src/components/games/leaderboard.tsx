@@ -9,14 +9,12 @@ import { Empty } from '@/components/ui/states';
 import { Tag } from '@/components/ui/tag';
 import { Txt } from '@/components/ui/txt';
 import { useBestScore } from '@/hooks/games/use-best-score';
-import { useConfirm } from '@/hooks/use-confirm';
-import { useOnline, useSend } from '@/hooks/use-online';
-import { useRemote } from '@/hooks/use-remote';
+import { useLeaderboard } from '@/hooks/games/use-leaderboard';
+import { useOnline } from '@/hooks/use-online';
 import { useWords } from '@/hooks/use-words';
 import type { Placing } from '@/lib/api/scores';
 import type { GameId } from '@/lib/games/schema';
 import { gameWords } from '@/locales/games';
-import { useLeaderboardQuery, useWithdrawScoreMutation } from '@/stores/api/scores';
 
 const PODIUM = 3;
 /** One's own place is repeated above the list unless it is among this many first rows. */
@@ -50,18 +48,8 @@ function PlacingRow({ place, score, displayName, own }: Placing & { own: boolean
 export function Leaderboard({ game }: { game: GameId }): ReactNode {
   const t = useWords(gameWords);
   const online = useOnline();
-  const confirm = useConfirm();
-  const send = useSend();
-  const remote = useRemote(useLeaderboardQuery(game), `scores/${game}`);
-  const [withdrawScore] = useWithdrawScoreMutation();
+  const { remote, withdraw } = useLeaderboard(game);
   const { best, post } = useBestScore(game);
-
-  async function withdraw(): Promise<void> {
-    const question = { title: t('withdraw.title'), message: t('withdraw.message') };
-    if (await confirm({ ...question, confirm: t('withdraw.confirm'), destructive: true })) {
-      await send(withdrawScore(game));
-    }
-  }
 
   return (
     <RequestState remote={remote}>

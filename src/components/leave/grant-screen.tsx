@@ -1,8 +1,7 @@
 /** Adds a grant of leave, or edits the one named by `?id=`. */
-import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useController, useFormState } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
 import { Choices } from '@/components/ui/choices';
@@ -10,43 +9,20 @@ import { Field } from '@/components/ui/field';
 import { FormDate, FormText } from '@/components/ui/form';
 import { Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
+import { useGrantForm } from '@/hooks/leave/use-grant-form';
 import { useLeave } from '@/hooks/leave/use-leave';
-import { notify } from '@/hooks/notify';
-import { useDelete } from '@/hooks/use-delete';
-import { useDiscardGuard, useZodForm } from '@/hooks/use-form';
-import { useSave } from '@/hooks/use-save';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useWords } from '@/hooks/use-words';
-import { grantDraftOf, grantDraftSchema } from '@/lib/leave/draft';
 import { type Grant, LEAVE_KINDS, MAX_GRANT_TITLE } from '@/lib/leave/grant';
-import { usualGrantId, usualRegularDays } from '@/lib/leave/usual';
 import type { Serving } from '@/lib/schedule/entry';
 import { commonWords } from '@/locales/common';
 import { leaveWords } from '@/locales/leave';
-import { grantRemoved, grantSaved } from '@/stores/slices/leave';
 
-function GrantForm({
-  serving: { soldier, plan },
-  grant,
-}: {
-  serving: Serving;
-  grant?: Grant;
-}): ReactNode {
+function GrantForm({ serving, grant }: { serving: Serving; grant?: Grant }): ReactNode {
   const t = useWords(leaveWords);
   const common = useWords(commonWords);
-  const save = useSave();
-  const remove = useDelete();
-  const [id] = useState(() => grant?.id ?? randomUUID());
-  const { control, handleSubmit } = useZodForm(grantDraftSchema, grantDraftOf(grant));
+  const { control, usual, submit, remove } = useGrantForm(serving, grant);
   const kind = useController({ control, name: 'kind' }).field;
-  const close = useDiscardGuard(useFormState({ control }).isDirty);
-  const usual = id === usualGrantId(soldier.id) ? usualRegularDays(plan) : undefined;
-
-  const submit = handleSubmit(async (details) => {
-    if (!(await save(grantSaved({ ...details, id, soldierId: soldier.id }))).ok) return;
-    notify(common('saved'));
-    close();
-  });
 
   return (
     <Screen
@@ -91,7 +67,7 @@ function GrantForm({
           kind="danger"
           icon="trash-outline"
           label={common('delete')}
-          onPress={async () => (await remove(grantRemoved(id), grantSaved(grant))).ok && close()}
+          onPress={() => remove(grant)}
         />
       )}
     </Screen>

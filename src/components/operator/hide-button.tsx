@@ -2,12 +2,10 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/states';
-import { notify } from '@/hooks/notify';
-import { useFailureText } from '@/hooks/use-online';
+import { useHide } from '@/hooks/operator/use-cases';
 import { useWords } from '@/hooks/use-words';
 import type { Target } from '@/lib/api/moderation';
 import { operatorWords } from '@/locales/operator';
-import { useReviewMutation } from '@/stores/api/operator';
 
 interface HideButtonProps {
   target: Target;
@@ -17,18 +15,10 @@ interface HideButtonProps {
 /** In the menu of a post or comment, so that an operator need not wait for a report. */
 export function HideButton({ target, onHidden }: HideButtonProps): ReactNode {
   const t = useWords(operatorWords);
-  const failureText = useFailureText();
-  const [review, { error }] = useReviewMutation();
-
-  async function hide(): Promise<void> {
-    if ((await review({ ...target, hidden: true })).error) return;
-    onHidden();
-    notify(t('hide.done'));
-  }
-
+  const { hide, failure } = useHide(target, onHidden);
   return (
     <>
-      {error && <Notice kind="error" text={failureText(error)} />}
+      {failure && <Notice kind="error" text={failure} />}
       <Button kind="danger" icon="eye-off-outline" label={t('hideForAll')} onPress={hide} />
     </>
   );

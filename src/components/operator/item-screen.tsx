@@ -10,14 +10,11 @@ import { Card } from '@/components/ui/card';
 import { FormText } from '@/components/ui/form';
 import { SwitchRow } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
-import { useZodForm } from '@/hooks/use-form';
-import { useSend } from '@/hooks/use-online';
-import { useRemote } from '@/hooks/use-remote';
+import { useItem, useItemForm } from '@/hooks/operator/use-items';
 import { useWords } from '@/hooks/use-words';
-import { ITEM_NAME_MAX, type NewItem, type ShopItem } from '@/lib/api/shop';
-import { itemDraft, itemFormSchema, restocked } from '@/lib/shop/forms';
+import { ITEM_NAME_MAX, type ShopItem } from '@/lib/api/shop';
+import { restocked } from '@/lib/shop/forms';
 import { operatorFormWords } from '@/locales/operator-forms';
-import { useAddItemMutation, useChangeItemMutation, useItemQuery } from '@/stores/api/operator';
 
 import { FormScreen } from './form-screen';
 import { OperatorsOnly } from './operators-only';
@@ -27,23 +24,12 @@ const RESTOCK_STEPS = [1, 10, 50, 100];
 
 function ItemForm({ item }: { item?: ShopItem }): ReactNode {
   const t = useWords(operatorFormWords);
-  const send = useSend();
-  const [addItem] = useAddItemMutation();
-  const [changeItem] = useChangeItemMutation();
-  // A change of stock is counted from the figure that the operator saw, not from a later one.
-  const [opened] = useState(item);
+  const { opened, form, save } = useItemForm(item);
   const [uploading, setUploading] = useState(false);
-  const form = useZodForm(itemFormSchema, itemDraft(opened));
   const { control } = form;
   const { field: stock } = useController({ control, name: 'stock' });
   const { field: active } = useController({ control, name: 'active' });
   const { field: picture } = useController({ control, name: 'picture' });
-
-  function save({ stock: wanted, ...rest }: NewItem): Promise<object | undefined> {
-    return opened
-      ? send(changeItem({ ...rest, id: opened.id, stockChange: wanted - opened.stock }))
-      : send(addItem({ ...rest, stock: wanted }));
-  }
 
   return (
     <FormScreen title={t(opened ? 'item.edit' : 'item.new')} {...{ form, uploading }} onSave={save}>
@@ -97,7 +83,7 @@ function ItemForm({ item }: { item?: ShopItem }): ReactNode {
 
 function StoredItem({ id }: { id: string }): ReactNode {
   const t = useWords(operatorFormWords);
-  const item = useRemote(useItemQuery(id));
+  const item = useItem(id);
   if (item.data) return <ItemForm item={item.data} />;
   return (
     <Screen title={t('item.edit')}>

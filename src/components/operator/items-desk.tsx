@@ -10,14 +10,13 @@ import { Empty } from '@/components/ui/states';
 import { Tag } from '@/components/ui/tag';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
-import { usePages } from '@/hooks/use-remote';
+import { useAllItems } from '@/hooks/operator/use-items';
 import { useWords } from '@/hooks/use-words';
 import type { ShopItem } from '@/lib/api/shop';
 import { formatPoints } from '@/lib/shop/points';
 import { operatorWords } from '@/locales/operator';
 import { operatorFormWords } from '@/locales/operator-forms';
 import { shopWords } from '@/locales/shop';
-import { useAllItemsInfiniteQuery } from '@/stores/api/operator';
 
 function StockRow({ item }: { item: ShopItem }): ReactNode {
   const t = useWords(operatorWords);
@@ -42,7 +41,7 @@ function StockRow({ item }: { item: ShopItem }): ReactNode {
 export function ItemsDesk(): ReactNode {
   const t = useWords(operatorWords);
   const add = useWords(operatorFormWords)('item.new');
-  const items = usePages(useAllItemsInfiniteQuery());
+  const items = useAllItems();
   return (
     <>
       <Button kind="main" icon="add" label={add} onPress={() => router.push('/operator-item')} />

@@ -9,17 +9,11 @@ import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Tag } from '@/components/ui/tag';
+import { useQueues, useRefreshDesks } from '@/hooks/operator/use-desks';
 import { useIsDesktop } from '@/hooks/use-look';
-import { useAppDispatch } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
-import type { Page } from '@/lib/api/common';
 import { onlineWords } from '@/locales/online';
 import { operatorWords } from '@/locales/operator';
-import {
-  desksRefreshed,
-  useCasesInfiniteQuery,
-  useOrdersInfiniteQuery,
-} from '@/stores/api/operator';
 
 import { DealsDesk } from './deals-desk';
 import { ItemsDesk } from './items-desk';
@@ -39,10 +33,7 @@ type DeskName = (typeof DESKS)[number]['name'];
 
 function Menu({ open, onOpen }: { open?: DeskName; onOpen: (desk: DeskName) => void }): ReactNode {
   const t = useWords(operatorWords);
-  const queues: Partial<Record<DeskName, Page<unknown>>> = {
-    orders: useOrdersInfiniteQuery('pending').data?.pages[0],
-    reports: useCasesInfiniteQuery('open').data?.pages[0],
-  };
+  const queues = useQueues();
 
   function waitingAt(name: DeskName): ReactNode {
     const queue = queues[name];
@@ -71,7 +62,7 @@ function Menu({ open, onOpen }: { open?: DeskName; onOpen: (desk: DeskName) => v
 function Desks(): ReactNode {
   const t = useWords(operatorWords);
   const refresh = useWords(onlineWords)('refresh');
-  const dispatch = useAppDispatch();
+  const refreshDesks = useRefreshDesks();
   const desktop = useIsDesktop();
   const asked = useLocalSearchParams<{ desk?: string }>().desk;
   const open = DESKS.find(({ name }) => name === asked) ?? (desktop ? DESKS[0] : undefined);
@@ -89,13 +80,7 @@ function Desks(): ReactNode {
       wide
       scroll={false}
       title={desktop ? `${t('title')} · ${t(open.name)}` : t(open.name)}
-      actions={
-        <IconButton
-          icon="refresh-outline"
-          label={refresh}
-          onPress={() => dispatch(desksRefreshed)}
-        />
-      }>
+      actions={<IconButton icon="refresh-outline" label={refresh} onPress={refreshDesks} />}>
       <View className="flex-1 flex-row gap-8">
         {desktop && (
           <ScrollView className="w-80 grow-0">

@@ -7,36 +7,18 @@ import { RedemptionRow } from '@/components/shop/shop-rows';
 import { Button } from '@/components/ui/button';
 import { Choices } from '@/components/ui/choices';
 import { Empty } from '@/components/ui/states';
-import { notify } from '@/hooks/notify';
-import { useConfirm } from '@/hooks/use-confirm';
-import { useSend } from '@/hooks/use-online';
-import { usePages } from '@/hooks/use-remote';
+import { useOrders, useRefund } from '@/hooks/operator/use-orders';
 import { useWords } from '@/hooks/use-words';
 import { type Order, REDEMPTION_STATUSES, type RedemptionStatus } from '@/lib/api/shop';
-import { formatPoints } from '@/lib/shop/points';
 import { operatorWords } from '@/locales/operator';
 import { shopWords } from '@/locales/shop';
-import { useCancelOrderMutation, useOrdersInfiniteQuery } from '@/stores/api/operator';
 
 import { MemberLine } from './member-line';
 import { VoucherDialog } from './voucher-dialog';
 
 function OrderRow({ order, onSend }: { order: Order; onSend: () => void }): ReactNode {
   const t = useWords(operatorWords);
-  const confirm = useConfirm();
-  const send = useSend();
-  const [cancelOrder] = useCancelOrderMutation();
-
-  async function refund(): Promise<void> {
-    const agreed = await confirm({
-      title: t('refund.title', { name: order.displayName }),
-      message: t('refund.message', { item: order.itemName, points: formatPoints(order.cost) }),
-      confirm: t('refund'),
-      cancel: t('refund.keep'),
-      destructive: true,
-    });
-    if (agreed && (await send(cancelOrder(order.id)))) notify(t('refund.done'));
-  }
+  const refund = useRefund(order);
 
   return (
     <RedemptionRow redemption={order}>
@@ -56,7 +38,7 @@ export function OrdersDesk(): ReactNode {
   const shop = useWords(shopWords);
   const [status, setStatus] = useState<RedemptionStatus>('pending');
   const [sending, setSending] = useState<{ order: Order; open: boolean }>();
-  const orders = usePages(useOrdersInfiniteQuery(status));
+  const orders = useOrders(status);
 
   return (
     <>

@@ -10,16 +10,12 @@ import { Choices } from '@/components/ui/choices';
 import { Empty } from '@/components/ui/states';
 import { Tag } from '@/components/ui/tag';
 import { Txt } from '@/components/ui/txt';
-import { notify } from '@/hooks/notify';
+import { useCases, useDecision } from '@/hooks/operator/use-cases';
 import { useAgo } from '@/hooks/use-ago';
-import { useSend } from '@/hooks/use-online';
-import { usePages } from '@/hooks/use-remote';
 import { useWords } from '@/hooks/use-words';
 import { REPORT_REASONS, type ReportCase } from '@/lib/api/moderation';
-import { commonWords } from '@/locales/common';
 import { communityWords } from '@/locales/community';
 import { operatorWords } from '@/locales/operator';
-import { useCasesInfiniteQuery, useReviewMutation } from '@/stores/api/operator';
 
 import { MemberLine } from './member-line';
 
@@ -27,22 +23,11 @@ const STATES = ['open', 'hidden'] as const;
 
 function CaseRow({ report, open }: { report: ReportCase; open: boolean }): ReactNode {
   const t = useWords(operatorWords);
-  const common = useWords(commonWords);
   const community = useWords(communityWords);
   const ago = useAgo();
-  const send = useSend();
-  const [review] = useReviewMutation();
-  const { kind, targetId, reasons } = report;
+  const decide = useDecision(report);
+  const { kind, reasons } = report;
   const name = report.authorName ?? community('formerMember');
-
-  async function decide(hidden: boolean): Promise<void> {
-    if (!(await send(review({ kind, targetId, hidden })))) return;
-    const undo = {
-      label: common('undo'),
-      onPress: () => send(review({ kind, targetId, hidden: !hidden })),
-    };
-    notify(t(hidden ? 'hide.done' : 'show.done'), hidden === report.hidden ? undefined : undo);
-  }
 
   return (
     <View testID="case" className="gap-2 px-4 pb-4 pt-1">
@@ -101,7 +86,7 @@ function CaseRow({ report, open }: { report: ReportCase; open: boolean }): React
 export function ReportsDesk(): ReactNode {
   const t = useWords(operatorWords);
   const [state, setState] = useState<(typeof STATES)[number]>('open');
-  const cases = usePages(useCasesInfiniteQuery(state));
+  const cases = useCases(state);
 
   return (
     <>

@@ -4,18 +4,16 @@ import { PagedList } from '@/components/online/paged-list';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/row';
 import { Empty } from '@/components/ui/states';
-import { useSuspension } from '@/hooks/operator/use-suspension';
+import { useSuspended, useSuspension } from '@/hooks/operator/use-suspension';
 import { useAgo } from '@/hooks/use-ago';
-import { usePages } from '@/hooks/use-remote';
 import { useWords } from '@/hooks/use-words';
 import { operatorWords } from '@/locales/operator';
-import { useSuspendedInfiniteQuery } from '@/stores/api/operator';
 
 export function SuspendedDesk(): ReactNode {
   const t = useWords(operatorWords);
   const ago = useAgo();
   const setSuspended = useSuspension();
-  const people = usePages(useSuspendedInfiniteQuery());
+  const people = useSuspended();
   return (
     <PagedList
       list={people}

@@ -5,13 +5,10 @@ import { Dialog } from '@/components/ui/dialog';
 import { FormText } from '@/components/ui/form';
 import { Notice } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
-import { notify } from '@/hooks/notify';
-import { useZodForm } from '@/hooks/use-form';
-import { useFailureText } from '@/hooks/use-online';
+import { useVoucherForm } from '@/hooks/operator/use-orders';
 import { useWords } from '@/hooks/use-words';
-import { type Order, VOUCHER_MAX, voucherSchema } from '@/lib/api/shop';
+import { type Order, VOUCHER_MAX } from '@/lib/api/shop';
 import { operatorWords } from '@/locales/operator';
-import { useSendVoucherMutation } from '@/stores/api/operator';
 
 interface VoucherDialogProps {
   order: Order;
@@ -22,19 +19,11 @@ interface VoucherDialogProps {
 
 export function VoucherDialog({ order, open, onClose }: VoucherDialogProps): ReactNode {
   const t = useWords(operatorWords);
-  const failureText = useFailureText();
-  const [sendVoucher, { error, isLoading }] = useSendVoucherMutation();
-  const { control, handleSubmit } = useZodForm(voucherSchema, { voucher: '' });
-
-  const submit = handleSubmit(async ({ voucher }) => {
-    if ((await sendVoucher({ id: order.id, voucher })).error) return;
-    onClose();
-    notify(t('send.done'));
-  });
+  const { control, sending, failure, submit } = useVoucherForm(order, onClose);
 
   if (!open) return null;
   return (
-    <Dialog title={t('send')} onClose={() => isLoading || onClose()}>
+    <Dialog title={t('send')} onClose={() => sending || onClose()}>
       <Txt kind="strong">{`${order.itemName} · ${order.displayName}`}</Txt>
       <FormText
         control={control}
@@ -47,7 +36,7 @@ export function VoucherDialog({ order, open, onClose }: VoucherDialogProps): Rea
         autoCapitalize="none"
         autoCorrect={false}
       />
-      {error && <Notice kind="error" text={failureText(error)} />}
+      {failure && <Notice kind="error" text={failure} />}
       <Button kind="main" icon="mail-outline" label={t('voucher.submit')} onPress={submit} />
     </Dialog>
   );

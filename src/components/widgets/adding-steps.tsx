@@ -8,8 +8,8 @@ import { Notice } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
 import { useDevice } from '@/hooks/use-device';
 import { useWords } from '@/hooks/use-words';
-import { widgetNames } from '@/lib/widgets/names';
 import type { WidgetStyle } from '@/lib/widgets/styles';
+import { widgetNames } from '@/locales/widget-names';
 import { widgetWords } from '@/locales/widgets';
 
 const SYSTEMS = ['ios', 'android'] as const;

@@ -7,9 +7,9 @@ import { Txt } from '@/components/ui/txt';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
 import { widgetOf, type WidgetSource } from '@/lib/widgets/draw';
-import { widgetNames } from '@/lib/widgets/names';
 import { CANVASES, CORNER_RADIUS, type Scene } from '@/lib/widgets/scene';
 import type { WidgetStyle } from '@/lib/widgets/styles';
+import { widgetNames } from '@/locales/widget-names';
 import { widgetWords } from '@/locales/widgets';
 
 import { WidgetPreview } from './widget-preview';

@@ -1,10 +1,16 @@
 import { notify } from '@/hooks/notify';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useSend } from '@/hooks/use-online';
+import { type Pages, usePages } from '@/hooks/use-remote';
 import { useWords } from '@/hooks/use-words';
-import type { Person } from '@/lib/api/common';
+import type { Page, Person } from '@/lib/api/common';
+import type { ListedPerson } from '@/lib/api/moderation';
 import { operatorWords } from '@/locales/operator';
-import { useSetSuspendedMutation } from '@/stores/api/operator';
+import { useSetSuspendedMutation, useSuspendedInfiniteQuery } from '@/stores/api/operator';
+
+export function useSuspended(): Pages<Page<ListedPerson>> {
+  return usePages(useSuspendedInfiniteQuery());
+}
 
 /** Asks, then suspends an account or lifts its suspension. */
 export function useSuspension(): (person: Person, suspended: boolean) => Promise<void> {

@@ -9,7 +9,7 @@ import { useAppSelector, useAppStore } from '@/hooks/use-store';
 import { useToday } from '@/hooks/use-today';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { widgetLink } from '@/lib/widgets/link';
-import { widgetNames } from '@/lib/widgets/names';
+import { widgetNames } from '@/locales/widget-names';
 import { selectSoldiers, soldierChosen } from '@/stores/slices/soldiers';
 import { selectWidgetPhoto } from '@/stores/slices/widgets';
 

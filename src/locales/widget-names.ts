@@ -1,5 +1,5 @@
 /** What each widget is called, on the setup screen and in the system's own widget gallery. */
-import { defineWords } from '../words/define';
+import { defineWords } from '@/lib/words/define';
 
 export const widgetNames = defineWords('widgetNames', {
   ko: {

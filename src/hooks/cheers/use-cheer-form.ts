@@ -1,0 +1,39 @@
+import { type Control, useController, useFormState } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { notify } from '@/hooks/notify';
+import { useDiscardGuard, useZodForm } from '@/hooks/use-form';
+import { useSend } from '@/hooks/use-online';
+import { useWords } from '@/hooks/use-words';
+import { type NewCheer, newCheerSchema, type StickerId } from '@/lib/api/cheers';
+import { cheerWords } from '@/locales/cheers';
+import { useSendCheerMutation } from '@/stores/api/cheers';
+
+interface CheerForm {
+  control: Control<z.input<typeof newCheerSchema>, unknown, NewCheer>;
+  stickerId: StickerId;
+  isSubmitting: boolean;
+  pick(id: StickerId): void;
+  submit(): Promise<void>;
+}
+
+export function useCheerForm(name: string): CheerForm {
+  const t = useWords(cheerWords);
+  const send = useSend();
+  const [sendCheer] = useSendCheerMutation();
+  const { control, handleSubmit, reset } = useZodForm(newCheerSchema, {
+    stickerId: 'heart',
+    text: '',
+  });
+  const { value: stickerId, onChange } = useController({ control, name: 'stickerId' }).field;
+  const { dirtyFields, isSubmitting } = useFormState({ control });
+  useDiscardGuard(Boolean(dirtyFields.text));
+
+  const submit = handleSubmit(async (cheer) => {
+    if (!(await send(sendCheer(cheer)))) return;
+    reset({ stickerId: cheer.stickerId, text: '' });
+    notify(t('sent', { name }));
+  });
+
+  return { control, stickerId, isSubmitting, pick: onChange, submit };
+}

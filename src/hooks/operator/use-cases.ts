@@ -1,0 +1,49 @@
+/** Reported posts and comments, and what an operator decides about them. */
+import { notify } from '@/hooks/notify';
+import { useFailureText, useSend } from '@/hooks/use-online';
+import { type Pages, usePages } from '@/hooks/use-remote';
+import { useWords } from '@/hooks/use-words';
+import type { Page } from '@/lib/api/common';
+import type { ReportCase, Target } from '@/lib/api/moderation';
+import { commonWords } from '@/locales/common';
+import { operatorWords } from '@/locales/operator';
+import { useCasesInfiniteQuery, useReviewMutation } from '@/stores/api/operator';
+
+export function useCases(state: 'open' | 'hidden'): Pages<Page<ReportCase>> {
+  return usePages(useCasesInfiniteQuery(state));
+}
+
+export function useDecision(report: ReportCase): (hidden: boolean) => Promise<void> {
+  const t = useWords(operatorWords);
+  const common = useWords(commonWords);
+  const send = useSend();
+  const [review] = useReviewMutation();
+  const { kind, targetId } = report;
+
+  return async (hidden) => {
+    if (!(await send(review({ kind, targetId, hidden })))) return;
+    const undo = {
+      label: common('undo'),
+      onPress: () => send(review({ kind, targetId, hidden: !hidden })),
+    };
+    notify(t(hidden ? 'hide.done' : 'show.done'), hidden === report.hidden ? undefined : undo);
+  };
+}
+
+/** Hides what nobody has reported yet. */
+export function useHide(
+  target: Target,
+  onHidden: () => void
+): { hide(): Promise<void>; failure?: string } {
+  const t = useWords(operatorWords);
+  const failureText = useFailureText();
+  const [review, { error }] = useReviewMutation();
+
+  async function hide(): Promise<void> {
+    if ((await review({ ...target, hidden: true })).error) return;
+    onHidden();
+    notify(t('hide.done'));
+  }
+
+  return { hide, failure: error && failureText(error) };
+}

@@ -1,0 +1,21 @@
+/** What the operator's menu shows of the desks. */
+import { useAppDispatch } from '@/hooks/use-store';
+import type { Page } from '@/lib/api/common';
+import {
+  desksRefreshed,
+  useCasesInfiniteQuery,
+  useOrdersInfiniteQuery,
+} from '@/stores/api/operator';
+
+/** The first page of what waits at each desk. */
+export function useQueues(): Partial<Record<string, Page<unknown>>> {
+  return {
+    orders: useOrdersInfiniteQuery('pending').data?.pages[0],
+    reports: useCasesInfiniteQuery('open').data?.pages[0],
+  };
+}
+
+export function useRefreshDesks(): () => void {
+  const dispatch = useAppDispatch();
+  return () => void dispatch(desksRefreshed);
+}
