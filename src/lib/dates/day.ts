@@ -24,37 +24,40 @@ export function dayParts(day: Day): { year: number; month: number; date: number 
 }
 
 /** date-fns works in its date's own zone. In UTC no day is skipped and none lacks a midnight. */
-function utcStart(day: Day): Date {
+function dateOf(day: Day): Date {
   const { year, month, date } = dayParts(day);
-  return new UTCDateMini(year, month - 1, date);
+  const at = new UTCDateMini(0);
+  at.setFullYear(year, month - 1, date);
+  return at;
 }
 
-function utcDay(at: Date): Day {
-  return makeDay(at.getUTCFullYear(), at.getUTCMonth() + 1, at.getUTCDate());
+/** The day in the date's own zone. */
+function dayOf(at: Date): Day {
+  return makeDay(at.getFullYear(), at.getMonth() + 1, at.getDate());
 }
 
 /** True for `2024-02-29`, false for `2023-02-29` and `2024-2-9`. */
 export function isDay(text: string): boolean {
-  return /^\d{4}-\d\d-\d\d$/.test(text) && utcDay(utcStart(text)) === text;
+  return /^[1-9]\d{3}-\d\d-\d\d$/.test(text) && dayOf(dateOf(text)) === text;
 }
 
 export function plusDays(day: Day, days: number): Day {
-  return utcDay(addDays(utcStart(day), days));
+  return dayOf(addDays(dateOf(day), days));
 }
 
 /** Stops at the end of a shorter month: 2024-01-31 plus one month is 2024-02-29. */
 export function plusMonths(day: Day, months: number): Day {
-  return utcDay(addMonths(utcStart(day), months));
+  return dayOf(addMonths(dateOf(day), months));
 }
 
 /** Negative when `to` is the earlier day. */
 export function daysBetween(from: Day, to: Day): number {
-  return differenceInCalendarDays(utcStart(to), utcStart(from));
+  return differenceInCalendarDays(dateOf(to), dateOf(from));
 }
 
 /** Pages turned in a calendar: from 2024-01-31 to 2024-02-01 is one. */
 export function monthsBetween(from: Day, to: Day): number {
-  return differenceInCalendarMonths(utcStart(to), utcStart(from));
+  return differenceInCalendarMonths(dateOf(to), dateOf(from));
 }
 
 export function monthStart(day: Day): Day {
@@ -62,22 +65,22 @@ export function monthStart(day: Day): Day {
 }
 
 export function monthEnd(day: Day): Day {
-  return utcDay(lastDayOfMonth(utcStart(day)));
+  return dayOf(lastDayOfMonth(dateOf(day)));
 }
 
 /** 0 is Sunday. */
 export function weekdayOf(day: Day): number {
-  return utcStart(day).getUTCDay();
+  return dateOf(day).getDay();
 }
 
 /** The day in Korea, on which every service count turns. */
 export function koreanDay(now: Date): Day {
-  return utcDay(new Date(now.getTime() + KOREA_OFFSET_MS));
+  return new Date(now.getTime() + KOREA_OFFSET_MS).toISOString().slice(0, 10);
 }
 
 /** The instant at which `day` begins in Korea. */
 export function koreanMidnight(day: Day): Date {
-  return new Date(utcStart(day).getTime() - KOREA_OFFSET_MS);
+  return new Date(Date.parse(day) - KOREA_OFFSET_MS);
 }
 
 /** The day where the device is. */
