@@ -1,5 +1,5 @@
 /** The map in a browser: Leaflet over the bundled outline, with tiles only if an address is set. */
-import 'leaflet/dist/leaflet.css';
+import './map-canvas.css';
 
 import L from 'leaflet';
 import { type ReactNode, useCallback, useEffect, useEffectEvent, useState } from 'react';
@@ -173,7 +173,7 @@ export function MapCanvas(props: CanvasProps): ReactNode {
       />
       {map && <Layers map={map} {...props} />}
       {/* The land would cover the browser's own focus ring. */}
-      {ringed && <View pointerEvents="none" className="absolute inset-0 border-2 border-text" />}
+      {ringed && <View className="pointer-events-none absolute inset-0 border-2 border-text" />}
     </>
   );
 }

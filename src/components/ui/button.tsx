@@ -1,6 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { View } from 'react-native';
-import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 
 import type { Tone } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-look';
@@ -81,7 +81,7 @@ export function Button({
       </TouchableRipple>
       {working && (
         <View aria-hidden className="absolute inset-0 items-center justify-center">
-          <ActivityIndicator size={18} color={palette[tone]} />
+          <ActivityIndicator color={palette[tone]} />
         </View>
       )}
     </View>

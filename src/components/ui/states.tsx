@@ -1,7 +1,6 @@
 /** What stands in for content: a notice, an empty list, a wait. */
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
 
 import { usePalette } from '@/hooks/use-look';
 import { useWords } from '@/hooks/use-words';
@@ -74,9 +73,10 @@ export function Empty({ title, message, icon, action }: EmptyProps): ReactNode {
 
 export function Loading(): ReactNode {
   const t = useWords(commonWords);
+  const { accent } = usePalette();
   return (
     <View className="items-center p-8">
-      <ActivityIndicator aria-label={t('loading')} />
+      <ActivityIndicator aria-label={t('loading')} color={accent} />
     </View>
   );
 }
