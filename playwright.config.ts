@@ -28,9 +28,9 @@ export default defineConfig({
   webServer: running
     ? undefined
     : {
-        command: 'npm run build && tsx test/e2e/serve.ts',
+        command: 'tsx test/e2e/serve.ts',
         url: `${baseURL}/health`,
-        timeout: 600_000,
+        timeout: 120_000,
         gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
       },
 });

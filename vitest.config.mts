@@ -7,6 +7,9 @@ export default defineConfig({
   test: {
     include: ['{src,server,dev,scripts,test}/**/*.test.ts'],
     setupFiles: ['test/unit-setup.ts'],
+    // Loading the server and the store anew for each file would take longer than their tests.
+    isolate: false,
+    maxWorkers: 2,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -35,6 +35,15 @@ export async function openApp(page, path = '/', { saved = withSoldier(), now = M
   await page.getByRole('heading', { level: 1 }).first().waitFor();
 }
 
+/** Opens another address in the running app, as the browser's history does, with no reload. */
+export async function goTo(page, path) {
+  await page.evaluate(async (address) => {
+    history.pushState(null, '', address);
+    dispatchEvent(new PopStateEvent('popstate'));
+    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+  }, path);
+}
+
 /** The text of a slice's stored entry, or '' when there is none. */
 export const storedText = (page, slice) =>
   page.evaluate((name) => localStorage.getItem(`majung:${name}`) ?? '', slice);

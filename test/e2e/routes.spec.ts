@@ -3,7 +3,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { scheduleData } from '../../bench/data/schedule';
 import { withSoldier } from '../helpers/soldiers';
 import { openSignedIn } from './account';
-import { expect, openApp, test } from './app';
+import { expect, goTo, openApp, test } from './app';
 import { ROUTES } from './routes';
 import { createAccount } from './server-helpers';
 
@@ -25,16 +25,18 @@ async function visitAll(page, routes) {
   const { body: post } = await account.post('/posts', { text: 'Halfway there today.' });
   await openSignedIn(page, account, '/', { saved: { ...withSoldier(), ...scheduleData(1) } });
   for (const route of [...routes, `/post/${post.id}`]) {
-    await page.goto(route);
+    await goTo(page, route);
     await expectAccessible(page, route);
     await expect(page).toHaveURL(route);
+    const served = await page.request.get(route, { headers: { Accept: 'text/html' } });
+    expect(await served.text(), route).toContain('id="root"');
   }
 }
 
 test.describe('at desktop width', () => {
   test.use({ viewport: { width: 1280, height: 800 } });
 
-  test('desktop: every route opens on a reload, and axe finds nothing serious', async ({
+  test('desktop: every route is served and opens, and axe finds nothing serious', async ({
     page,
   }) => {
     test.slow();

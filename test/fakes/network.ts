@@ -9,7 +9,7 @@ export const refused = (code, extra = {}) =>
   new Answer({ status: API_ERRORS[code][0], data: { error: { code, message: code, ...extra } } });
 
 /** No answer at all: `timeout` or `unreachable`. */
-export const silent = (silence = 'unreachable') => new Answer({ silence });
+export const silent = (problem = 'unreachable') => new Answer({ problem });
 
 /**
  * Answers from `routes`, such as `{ 'GET /deals': page, 'POST /scores': ({ data }) => … }`, which a

@@ -1,22 +1,14 @@
 import { router, Stack } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { checkInboxWhileClosed } from '@/background/inbox';
-import { AccountScreen } from '@/components/account/account-screen';
 import { SignInScreen } from '@/components/account/sign-in-screen';
 import { CheerButton } from '@/components/cheers/cheer-button';
-import { CheersScreen } from '@/components/cheers/cheers-screen';
 import { FeedScreen } from '@/components/community/feed-screen';
 import { PostScreen } from '@/components/community/post-screen';
 import { WriteScreen } from '@/components/community/write-screen';
 import { useOnlineSync } from '@/hooks/account/use-online-sync';
 
-import { scriptedPush } from '../../dev/scripted-push';
-import { fakeDevice } from '../fakes/device';
-import { fakeMedia } from '../fakes/media';
 import { fakeNetwork, refused, silent } from '../fakes/network';
-import { fakeNotifications } from '../fakes/notifications';
-import { fakeSession } from '../fakes/session';
 import { aMember, aPage, signedIn } from '../helpers/online';
 import { press, renderApp, sees, settle, type } from './render-app';
 
@@ -31,15 +23,11 @@ const ROUTES = {
   community: FeedScreen,
   'post/[id]': PostScreen,
   write: WriteScreen,
-  cheers: CheersScreen,
-  account: AccountScreen,
   'sign-in': SignInScreen,
 };
 
 const AT = '2025-05-06T02:00:00.000Z';
 const MINJUN = { uid: '22222222-2222-4222-8222-222222222222', displayName: 'Minjun' };
-const UNLINKED = { partner: null, code: 'K7M2QX', codeExpiresAt: AT, outgoing: null, incoming: [] };
-
 const aWriting = (id, text) => ({
   id,
   text,
@@ -181,88 +169,4 @@ test('a suspension and then an ended session close the composer, and keep its dr
   sees('This needs an account');
   expect(store.getState()).toMatchObject({ draft: { text: 'Still waiting' }, cache: [] });
   expect(device.push.token).toBeNull();
-});
-
-test('a link request is announced and accepted, and cheers then go both ways', async () => {
-  const { device } = await open(
-    '/',
-    signedIn({ 'GET /partner': { ...UNLINKED, incoming: [MINJUN] }, 'GET /cheers': anInbox() })
-  );
-  const { routes, sent } = device.network;
-  sees('Minjun asks to link with you');
-  await press('Open');
-  routes['GET /partner'] = routes['POST /partner/confirm'] = { ...UNLINKED, partner: MINJUN };
-  await press('Accept');
-  await press('Turn on');
-
-  routes['POST /cheers'] = aCheer('1');
-  await press('Stay safe', 'radio');
-  await press('Send');
-  expect(sent('POST /cheers')).toMatchObject([{ data: { stickerId: 'clover', text: '' } }]);
-
-  routes['GET /cheers'] = anInbox(aCheer('2'));
-  await change(() => device.push.emit({ type: 'cheer', cheer: aCheer('2') }));
-  expect(device.notifications.shown).toMatchObject([{ body: 'Sleep well' }]);
-  sees('Unread');
-  await press('Back');
-  expect(sent('POST /cheers/read')).toMatchObject([{ data: { upTo: '2' } }]);
-});
-
-test('without permission to notify, a scripted cheer is told inside the app', async () => {
-  await open('/', signedIn(), { push: scriptedPush() });
-  await settle(3000);
-  sees('군화 sent you a cheer');
-});
-
-test('the background check raises each unread cheer once, oldest first', async () => {
-  const network = fakeNetwork();
-  const notifications = fakeNotifications({ status: 'granted' });
-  const device = fakeDevice({ network, notifications });
-  const check = (answer) => {
-    network.routes['GET /cheers'] = answer;
-    return device.backgroundTasks.run('inbox');
-  };
-  checkInboxWhileClosed(device);
-  await check(anInbox(aCheer('9')));
-  expect(network.sent('GET /cheers')).toEqual([]);
-
-  await device.session.write('token');
-  const earlier = [aCheer('10', 'b'), aCheer('9', 'a'), { ...aCheer('8'), read: true }];
-  expect(await check(silent())).toBe(false);
-  expect(await check(anInbox(...earlier))).toBe(true);
-  await check(anInbox(aCheer('11', 'c'), ...earlier));
-  expect(notifications.shown.map(({ body }) => body)).toEqual(['a', 'b', 'c']);
-});
-
-test('signing out works with the server down, and leaves nothing of the account', async () => {
-  const { device, store } = await open('/account', signedIn({ 'GET /partner': UNLINKED }));
-  sees('K7M2QX');
-  await press('Sign out');
-  sees('Sign out?');
-  await press('Sign out');
-  expect(await device.session.read()).toBeNull();
-  expect([...device.storage.entries.values()].join()).not.toMatch(/K7M2QX|seoyeon/i);
-  expect(store.getState().soldiers.list).toHaveLength(1);
-});
-
-test('an account that a phone’s backup brought without its token is signed out', async () => {
-  await open('/account', signedIn({ 'GET /me': refused('signedOut') }), { session: fakeSession() });
-  sees('This needs an account');
-});
-
-test('deleting the account wipes the device only when asked, and only once it is done', async () => {
-  const media = fakeMedia({ 'voice.m4a': 'hello' });
-  const { device, store } = await open('/account', signedIn(), { media });
-  await press('Delete account');
-  expect(screen.queryAllByRole('checkbox', { checked: true })).toEqual([]);
-  await press(/Erase everything on this device/, 'checkbox');
-  await press('Delete for good');
-  expect(store.getState().soldiers.list).toHaveLength(1);
-
-  device.network.routes['DELETE /account'] = null;
-  await press('Delete for good');
-  sees('Your account is deleted');
-  expect(device.network.sent('DELETE /account')[1].data).toEqual({ deletePosts: false });
-  expect(store.getState().soldiers.list).toEqual([]);
-  expect(media.files.size).toBe(0);
 });

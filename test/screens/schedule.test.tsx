@@ -6,23 +6,14 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { GrantScreen } from '@/components/leave/grant-screen';
 import { LeaveScreen } from '@/components/leave/leave-screen';
 import { NotesScreen } from '@/components/notes/notes-screen';
-import { RemindersScreen } from '@/components/reminders/reminders-screen';
 import { EventScreen } from '@/components/schedule/event-screen';
 import { NextMeetings } from '@/components/timeline/next-meetings';
 import { TimelinePane } from '@/components/timeline/timeline-pane';
 import { TimelineScreen } from '@/components/timeline/timeline-screen';
-import { useReminderSync } from '@/hooks/reminders/use-reminder-sync';
-import { USUAL_REMINDERS } from '@/lib/reminders/choices';
 
-import { fakeNotifications } from '../fakes/notifications';
 import { anEvent } from '../helpers/schedule';
-import { aSoldier, withSoldier } from '../helpers/soldiers';
+import { withSoldier } from '../helpers/soldiers';
 import { HIDDEN, press, renderApp, sees, settle, type } from './render-app';
-
-function SyncedReminders() {
-  useReminderSync();
-  return <RemindersScreen />;
-}
 
 const ROUTES = {
   index: NextMeetings,
@@ -32,7 +23,6 @@ const ROUTES = {
   event: EventScreen,
   leave: LeaveScreen,
   grant: GrantScreen,
-  reminders: SyncedReminders,
 };
 const LEAVE = anEvent('leave', '2025-05-22/2025-05-26', { id: 'spring', title: 'Spring leave' });
 
@@ -95,7 +85,8 @@ describe('the timeline', () => {
     await press('Birthdays', 'radio');
     expect(screen.getByTestId('entry')).toHaveTextContent(/D-57.*민준’s birthday/);
     await go('/notes?tab=cycle');
-    expect(screen.queryByRole('tab', { name: 'Period' })).toBeNull();
+    expect(screen.getByRole('tab', { name: 'Calls' })).toBeOnTheScreen();
+    expect(screen.queryByText(/period/i)).toBeNull();
     sees('May 2025');
   });
 });
@@ -157,47 +148,4 @@ test('nothing of a followed soldier can be added, edited or deleted', async () =
     sees(/family link/);
     expect(screen.queryByRole('button', { name: /Save|Delete/ })).toBeNull();
   }
-});
-
-describe('reminders', () => {
-  const leaveOnly = { ...USUAL_REMINDERS, topics: ['leave'] };
-  async function turn(on) {
-    fireEvent(screen.getByLabelText('Remind me'), 'valueChange', on);
-    await settle();
-  }
-
-  test('wait to be chosen, and are rebuilt after every edit', async () => {
-    const { device } = await open('/reminders', { saved: { reminders: leaveOnly } });
-    const waiting = () => device.notifications.scheduled.map(({ id }) => id);
-    expect(device.notifications).toMatchObject({ status: 'undecided', scheduled: [] });
-    await turn(true);
-    expect(waiting()).toEqual(['reminder:2025-05-15', 'reminder:2025-05-21']);
-    sees('Tomorrow · Spring leave');
-    await press('A week before', 'checkbox');
-    await go('/event?id=spring');
-    type('Start date', '2025.05.24');
-    await press('Save');
-    expect(waiting()).toEqual(['reminder:2025-05-23']);
-    await turn(false);
-    expect(waiting()).toEqual([]);
-  });
-
-  test.each(['denied', 'undecided'])('point to Settings when asking ends in %s', async (answer) => {
-    const notifications = fakeNotifications({ answer });
-    await open('/reminders', { device: { notifications } });
-    await turn(true);
-    sees(/turned off in the phone’s settings/);
-    expect(notifications.scheduled).toEqual([]);
-  });
-
-  test('open the timeline of the soldier that they are about', async () => {
-    const notifications = fakeNotifications({ status: 'granted' });
-    const soldiers = { list: [aSoldier(), aSoldier({ id: 'b' })], activeId: 'b' };
-    const saved = { soldiers, reminders: { ...leaveOnly, enabled: true } };
-    await open('/reminders', { saved, device: { notifications } });
-    act(() => notifications.tap(notifications.scheduled[0]));
-    await settle();
-    expect(screen).toHavePathname('/timeline');
-    sees('Spring leave');
-  });
 });

@@ -29,15 +29,18 @@ async function open(saved = withSoldier(), system = Platform.OS) {
 
 const inPreview = (text) => within(screen.getByTestId('widget-medium')).queryByText(text, HIDDEN);
 
-test('opens on the first widget of the version, with the steps for this system', async () => {
-  await open(withSoldier({ version: 'soldier' }));
-  expect(screen.getByRole('radio', { name: 'Clock' })).toBeChecked();
-  expect(screen.getByRole('radio', { name: 'Olive' })).toBeChecked();
-  expect(inPreview('18:45')).toBeTruthy();
-  const ios = Platform.OS === 'ios';
-  expect(screen.getByText(ios ? /Swipe to Clock/ : /Drag Clock/)).toBeTruthy();
-  expect(Boolean(screen.queryByTestId('widget-lock'))).toBe(ios);
-});
+test.each(['ios', 'android'])(
+  'opens on the first widget of the version, with the steps for %s',
+  async (system) => {
+    await open(withSoldier({ version: 'soldier' }), system);
+    expect(screen.getByRole('radio', { name: 'Clock' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Olive' })).toBeChecked();
+    expect(inPreview('18:45')).toBeTruthy();
+    const ios = system === 'ios';
+    expect(screen.getByText(ios ? /Swipe to Clock/ : /Drag Clock/)).toBeTruthy();
+    expect(Boolean(screen.queryByTestId('widget-lock'))).toBe(ios);
+  }
+);
 
 test('changes to several widgets reach the home screen together, once saved', async () => {
   const { onHomeScreen } = await open(brothers);

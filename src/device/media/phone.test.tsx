@@ -119,7 +119,12 @@ test('a backup is shared, saved to a folder, picked again and restored', async (
   expect(await documents.pick('*/*', made.size - 1)).toBe('tooLarge');
   const picked = await documents.pick('*/*', made.size);
   const backup = await readBackup(picked, { cipher }, quiet);
-  await restoreBackup({ media, keeper: { restore: async () => null } }, backup, 'file', quiet);
+  await restoreBackup(
+    { media, keeper: { restore: async () => ({ ok: true }) } },
+    backup,
+    'file',
+    quiet
+  );
   picked.discard();
   expect(backup.states).toEqual(states);
   expect(bytesAt(await media.locate(audioName))).toEqual(VOICE);

@@ -1,0 +1,69 @@
+import { Stack } from 'expo-router';
+import { screen } from 'expo-router/testing-library';
+
+import { AccountScreen } from '@/components/account/account-screen';
+import { SignInScreen } from '@/components/account/sign-in-screen';
+import { CheerButton } from '@/components/cheers/cheer-button';
+import { FeedScreen } from '@/components/community/feed-screen';
+import { useOnlineSync } from '@/hooks/account/use-online-sync';
+
+import { fakeMedia } from '../fakes/media';
+import { refused } from '../fakes/network';
+import { fakeSession } from '../fakes/session';
+import { signedIn } from '../helpers/online';
+import { press, renderApp, sees, settle } from './render-app';
+
+function Layout() {
+  useOnlineSync();
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
+
+const ROUTES = {
+  _layout: Layout,
+  index: CheerButton,
+  community: FeedScreen,
+  account: AccountScreen,
+  'sign-in': SignInScreen,
+};
+
+const AT = '2025-05-06T02:00:00.000Z';
+const UNLINKED = { partner: null, code: 'K7M2QX', codeExpiresAt: AT, outgoing: null, incoming: [] };
+
+async function open(url, { saved, device }, own = {}) {
+  const app = await renderApp(ROUTES, { url, saved, device: { ...device, ...own } });
+  await settle();
+  return app;
+}
+
+test('signing out works with the server down, and leaves nothing of the account', async () => {
+  const { device, store } = await open('/account', signedIn({ 'GET /partner': UNLINKED }));
+  sees('K7M2QX');
+  await press('Sign out');
+  sees('Sign out?');
+  await press('Sign out');
+  expect(await device.session.read()).toBeNull();
+  expect([...device.storage.entries.values()].join()).not.toMatch(/K7M2QX|seoyeon/i);
+  expect(store.getState().soldiers.list).toHaveLength(1);
+});
+
+test('an account that a phone’s backup brought without its token is signed out', async () => {
+  await open('/account', signedIn({ 'GET /me': refused('signedOut') }), { session: fakeSession() });
+  sees('This needs an account');
+});
+
+test('deleting the account wipes the device only when asked, and only once it is done', async () => {
+  const media = fakeMedia({ 'voice.m4a': 'hello' });
+  const { device, store } = await open('/account', signedIn(), { media });
+  await press('Delete account');
+  expect(screen.queryAllByRole('checkbox', { checked: true })).toEqual([]);
+  await press(/Erase everything on this device/, 'checkbox');
+  await press('Delete for good');
+  expect(store.getState().soldiers.list).toHaveLength(1);
+
+  device.network.routes['DELETE /account'] = null;
+  await press('Delete for good');
+  sees('Your account is deleted');
+  expect(device.network.sent('DELETE /account')[1].data).toEqual({ deletePosts: false });
+  expect(store.getState().soldiers.list).toEqual([]);
+  expect(media.files.size).toBe(0);
+});

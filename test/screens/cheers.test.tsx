@@ -1,0 +1,105 @@
+import { Stack } from 'expo-router';
+import { act } from 'expo-router/testing-library';
+
+import { checkInboxWhileClosed } from '@/background/inbox';
+import { AccountScreen } from '@/components/account/account-screen';
+import { CheerButton } from '@/components/cheers/cheer-button';
+import { CheersScreen } from '@/components/cheers/cheers-screen';
+import { useOnlineSync } from '@/hooks/account/use-online-sync';
+
+import { scriptedPush } from '../../dev/scripted-push';
+import { fakeDevice } from '../fakes/device';
+import { fakeNetwork, silent } from '../fakes/network';
+import { fakeNotifications } from '../fakes/notifications';
+import { aPage, signedIn } from '../helpers/online';
+import { press, renderApp, sees, settle, type } from './render-app';
+
+function Layout() {
+  useOnlineSync();
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
+
+const ROUTES = {
+  _layout: Layout,
+  index: CheerButton,
+  cheers: CheersScreen,
+  account: AccountScreen,
+};
+
+const AT = '2025-05-06T02:00:00.000Z';
+const MINJUN = { uid: '22222222-2222-4222-8222-222222222222', displayName: 'Minjun' };
+const UNLINKED = { partner: null, code: 'K7M2QX', codeExpiresAt: AT, outgoing: null, incoming: [] };
+
+const aCheer = (id, text = '') => ({
+  id,
+  text,
+  stickerId: 'moon',
+  fromName: 'Minjun',
+  createdAt: AT,
+});
+const anInbox = (...cheers) => ({
+  ...aPage(cheers),
+  unread: cheers.filter(({ read }) => !read).length,
+});
+
+async function open(url, { saved, device }, own = {}) {
+  const app = await renderApp(ROUTES, { url, saved, device: { ...device, ...own } });
+  await settle();
+  return app;
+}
+
+async function change(happen) {
+  act(() => void happen());
+  await settle();
+}
+
+test('a link request is announced and accepted, and cheers then go both ways', async () => {
+  const { device } = await open(
+    '/',
+    signedIn({ 'GET /partner': { ...UNLINKED, incoming: [MINJUN] }, 'GET /cheers': anInbox() })
+  );
+  const { routes, sent } = device.network;
+  sees('Minjun asks to link with you');
+  await press('Open');
+  routes['GET /partner'] = routes['POST /partner/confirm'] = { ...UNLINKED, partner: MINJUN };
+  await press('Accept');
+  await press('Turn on');
+
+  routes['POST /cheers'] = aCheer('1');
+  await press('Stay safe', 'radio');
+  await press('Send');
+  expect(sent('POST /cheers')).toMatchObject([{ data: { stickerId: 'clover', text: '' } }]);
+
+  routes['GET /cheers'] = anInbox(aCheer('2'));
+  await change(() => device.push.emit({ type: 'cheer', cheer: aCheer('2') }));
+  expect(device.notifications.shown).toMatchObject([{ body: 'Sleep well' }]);
+  sees('Unread');
+  await press('Back');
+  expect(sent('POST /cheers/read')).toMatchObject([{ data: { upTo: '2' } }]);
+});
+
+test('without permission to notify, a scripted cheer is told inside the app', async () => {
+  await open('/', signedIn(), { push: scriptedPush() });
+  await settle(3000);
+  sees('군화 sent you a cheer');
+});
+
+test('the background check raises each unread cheer once, oldest first', async () => {
+  const network = fakeNetwork();
+  const notifications = fakeNotifications({ status: 'granted' });
+  const device = fakeDevice({ network, notifications });
+  const check = (answer) => {
+    network.routes['GET /cheers'] = answer;
+    return device.backgroundTasks.run('inbox');
+  };
+  checkInboxWhileClosed(device);
+  await check(anInbox(aCheer('9')));
+  expect(network.sent('GET /cheers')).toEqual([]);
+
+  await device.session.write('token');
+  const earlier = [aCheer('10', 'b'), aCheer('9', 'a'), { ...aCheer('8'), read: true }];
+  expect(await check(silent())).toBe(false);
+  expect(await check(anInbox(...earlier))).toBe(true);
+  await check(anInbox(aCheer('11', 'c'), ...earlier));
+  expect(notifications.shown.map(({ body }) => body)).toEqual(['a', 'b', 'c']);
+});

@@ -1,0 +1,134 @@
+import { screen } from 'expo-router/testing-library';
+
+import { DealScreen } from '@/components/operator/deal-screen';
+import { ItemScreen } from '@/components/operator/item-screen';
+import { OperatorScreen } from '@/components/operator/operator-screen';
+
+import { refused } from '../fakes/network';
+import { aPage, signedIn } from '../helpers/online';
+import { press, renderApp, settle, type } from './render-app';
+
+const ROUTES = {
+  index: () => null,
+  operator: OperatorScreen,
+  'operator-item': ItemScreen,
+  'operator-deal': DealScreen,
+};
+
+async function open(url, options) {
+  const app = await renderApp(ROUTES, { url, ...options });
+  await settle();
+  return app;
+}
+
+const createdAt = '2025-05-06T01:00:00.000Z';
+const COFFEE = { id: '1', name: 'Coffee', costPoints: 20, stock: 3, active: true, imageUrl: null };
+const ORDER = {
+  id: '7',
+  uid: 'u',
+  itemName: 'Coffee',
+  cost: 20,
+  status: 'pending',
+  createdAt,
+  displayName: 'Jiwoo',
+};
+const aDeal = (id, lastDay, url = 'https://www.example.com/bus') => ({
+  id,
+  url,
+  title: `Deal ${id}`,
+  imageUrl: '/images/a',
+  endsAt: `${lastDay}T15:00:00.000Z`,
+});
+
+describe('the operator’s screens', () => {
+  const REPORT = {
+    id: '1',
+    kind: 'comment',
+    targetId: '9',
+    text: 'Buy now',
+    authorUid: null,
+    authorName: null,
+    createdAt,
+    hidden: true,
+    reasons: { spam: 3 },
+  };
+  const operator = (routes) =>
+    signedIn(
+      {
+        'GET /operator/redemptions': aPage([ORDER]),
+        'GET /operator/reports': aPage([REPORT]),
+        ...routes,
+      },
+      { operator: true }
+    );
+
+  test('ask nothing of the server for a member', async () => {
+    const { device } = await open('/operator?desk=orders', signedIn());
+    expect(screen.getByText('For operators only')).toBeOnTheScreen();
+    expect(device.network.sent('GET /operator/redemptions')).toEqual([]);
+  });
+
+  test('list what each desk holds', async () => {
+    await open(
+      '/operator',
+      operator({
+        'GET /operator/items': aPage([{ ...COFFEE, active: false }]),
+        'GET /operator/deals': aPage([aDeal('1', '2025-05-01')]),
+        'GET /operator/suspensions': aPage([ORDER]),
+      })
+    );
+    expect(screen.getAllByText('1 waiting')).toHaveLength(2);
+    for (const [desk, shown] of [
+      [/^Reports/, 'Keep hidden'],
+      [/^Items/, 'Not on offer'],
+      [/^Deals/, 'Ended'],
+      [/^Suspended/, 'Suspended 2 h ago'],
+    ]) {
+      await press(desk);
+      expect(screen.getByText(shown)).toBeOnTheScreen();
+      await press('Back');
+    }
+  });
+
+  test('keep a voucher whose mail failed', async () => {
+    await open(
+      '/operator?desk=orders',
+      operator({ 'POST /operator/redemptions/7/send': refused('mailUnavailable') })
+    );
+    await press('Send voucher');
+    type('Voucher', 'GIFT-1');
+    for (const name of ['Mail it', 'Close', 'Send voucher']) await press(name);
+    expect(screen.getByText(/The email could not be sent/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('GIFT-1')).toBeOnTheScreen();
+  });
+
+  test('restock by a difference', async () => {
+    const { device } = await open(
+      '/operator-item?id=1',
+      operator({ 'GET /operator/items/1': COFFEE, 'PATCH /operator/items/1': COFFEE })
+    );
+    await press('Add 10 more');
+    await press('Save');
+    expect(device.network.sent('PATCH /operator/items/1')).toMatchObject([
+      { data: { stockChange: 10, costPoints: 20 } },
+    ]);
+  });
+
+  test('add a deal only with its picture, and leave no copy of that on the phone', async () => {
+    const { device } = await open(
+      '/operator-deal',
+      operator({ 'POST /images': { id: 'a', url: '/images/a' }, 'POST /operator/deals': {} })
+    );
+    type('Title', 'Bus');
+    type('Page address', 'example.com');
+    type('Last day, in Korea', '2025.05.31');
+    await press('Save');
+    expect(screen.getByText('Choose a picture for the deal.')).toBeOnTheScreen();
+    await press('Choose a picture');
+    await press('Save');
+    expect(device.network.sent('POST /operator/deals')).toMatchObject([
+      { data: { lastDay: '2025-05-31', imageId: 'a' } },
+    ]);
+    expect(device.media.files.size).toBe(0);
+  });
+});
