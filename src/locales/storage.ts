@@ -18,6 +18,8 @@ export const storageWords = defineWords('storage', {
       '이 노트가 가득 차서 저장하지 못했어요. 오래된 기록이나 긴 메모를 정리해 주세요.',
     'write.invalid': '저장할 수 있는 범위를 벗어난 내용이 있어 저장하지 않았어요.',
     'write.held': '읽지 못한 기록을 덮어쓰게 되어 저장하지 않았어요.',
+    'write.gone':
+      '다른 창이나 기기에서 삭제되어 저장하지 못했어요. 쓴 내용은 화면에 그대로 있어요.',
     'aside.action': '따로 보관하고 계속',
     'aside.title': '{{part, 을}} 따로 보관할까요?',
     'aside.message':
@@ -57,6 +59,8 @@ export const storageWords = defineWords('storage', {
     'write.tooLarge': 'Not saved: this note is full. Remove some old entries or long memos.',
     'write.invalid': 'Not saved: part of this is outside what the app can store.',
     'write.held': 'Not saved, because it would overwrite data that could not be read.',
+    'write.gone':
+      'Not saved: this, or its soldier, was deleted elsewhere. Your text is still here.',
     'aside.action': 'Set aside and go on',
     'aside.title': 'Set aside: {{part}}?',
     'aside.message':

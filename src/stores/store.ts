@@ -14,6 +14,7 @@ import type { Device } from '@/device';
 
 import type { SavedState } from './saved-slices';
 import { SLICE_TABLE } from './slice-table';
+import { refuseOrphans } from './storage/edits';
 import { createKeeper, type Keeper } from './storage/keeper';
 import { replaceable, storageStatus } from './storage/status';
 
@@ -37,10 +38,15 @@ export function joinStore(
 }
 
 export function createAppStore(device: Device) {
-  const keeper: Keeper = createKeeper(device, SLICE_TABLE, {
-    getState: () => ({ ...store.getState() }),
-    dispatch: (action) => store.dispatch(action),
-  });
+  const keeper: Keeper = createKeeper(
+    device,
+    SLICE_TABLE,
+    {
+      getState: () => ({ ...store.getState() }),
+      dispatch: (action) => store.dispatch(action),
+    },
+    (actions) => refuseOrphans(actions, store.getState().soldiers)
+  );
 
   // redux-persist decides when to read and write. The keeper does both, because redux-persist's
   // own read saves empty state over whatever it fails to read in time.

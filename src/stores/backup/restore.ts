@@ -58,6 +58,7 @@ export type Winner = 'file' | 'device';
 const WRITE_PROBLEMS = {
   failed: 'noRoom',
   held: 'noRoom',
+  gone: 'noRoom',
   tooLarge: 'overfull',
   invalid: 'overfull',
 } as const;

@@ -29,12 +29,16 @@ import {
   type WriteResult,
 } from './status';
 
+/** A function is given the state once other windows' writes are in it, and may throw `WriteRefused`. */
+export type Change<State = never> =
+  UnknownAction | ((latest: State) => UnknownAction | UnknownAction[]);
+
 export interface Keeper {
   /** The first read, for redux-persist. Nothing else runs until `start` is called. */
   open(): Promise<States & { storage: StorageStatus }>;
   start(): void;
   /** Stores the result of the actions and only then dispatches them: all of them, or none. */
-  save(actions: UnknownAction[]): Promise<WriteResult>;
+  save<State>(changes: Change<State>[]): Promise<WriteResult>;
   /** Saves whole slices made from the latest state, setting aside any of them that are unread. */
   restore(make: (present: States) => States): Promise<WriteResult>;
   /** Stores whatever plain dispatches have changed. */
@@ -54,7 +58,9 @@ const SLOW_READ_MS = 3000;
 export function createKeeper(
   services: StorageServices,
   slices: Slices,
-  store: { getState(): States; dispatch(action: UnknownAction): unknown }
+  store: { getState(): States; dispatch(action: UnknownAction): unknown },
+  /** Sees every save before it is stored, and may refuse it or add to it. */
+  review: (actions: UnknownAction[]) => UnknownAction[]
 ): Keeper {
   const { storage } = services;
   const names = Object.keys(slices);
@@ -175,7 +181,13 @@ export function createKeeper(
       storage.windows?.watch(() => void inTurn(() => {}));
     },
 
-    save: (actions) => inTurn(() => commit(actions)),
+    save: (changes) =>
+      inTurn(() => {
+        const latest = store.getState() as never;
+        return commit(
+          review(changes.flatMap((each) => (typeof each === 'function' ? each(latest) : each)))
+        );
+      }),
 
     restore: (make) =>
       inTurn(() => {

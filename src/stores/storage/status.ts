@@ -9,8 +9,11 @@ import {
 import type { SavedSlice } from '../saved-slice';
 
 export type ReadProblem = 'slow' | 'failed' | 'damaged' | 'newer' | 'noKey';
-/** `held`: the slice could not be read, so nothing may be written over it. */
-export type WriteProblem = 'failed' | 'tooLarge' | 'invalid' | 'held';
+/**
+ * `held`: the slice could not be read, so nothing may be written over it.
+ * `gone`: the record, or its soldier, was deleted meanwhile.
+ */
+export type WriteProblem = 'failed' | 'tooLarge' | 'invalid' | 'held' | 'gone';
 
 /** How every write to the device answers. */
 export type WriteResult<Problem = WriteProblem> =
