@@ -5,6 +5,12 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('woff2');
 // Paper takes this 1.3 MB font if it can find it, although it is given the app's own icons.
 config.resolver.blockList.push(/vector-icons[\\/]MaterialCommunityIcons\.js$/);
+// A module runs when it is first used, so that opening Home does not run every other screen's code.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (...given) => {
+  const options = await getTransformOptions(...given);
+  return { ...options, transform: { ...options.transform, inlineRequires: true } };
+};
 // Escaped, Korean text is twice the size.
 config.transformer.minifierConfig.output.ascii_only = false;
 // A release has these settings written into its code, and Metro's cache does not notice a change.
