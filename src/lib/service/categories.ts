@@ -2,11 +2,19 @@
 import type { Day } from '../dates/day';
 import * as eras from './eras';
 import type { Source } from './sources';
-import { type Branch, type Category, EARLIEST_ENLISTMENT, type Ladder } from './terms';
+import {
+  type Branch,
+  type Category,
+  EARLIEST_ENLISTMENT,
+  type Ladder,
+  type ServiceTerms,
+} from './terms';
 
 export interface CategoryRule {
   schedule: eras.Schedule | Record<Branch, eras.Schedule>;
   ladder?: Ladder;
+  /** For a category that belongs to one branch. */
+  branch?: Branch;
   /** The first and last entry dates that the category really had. */
   opened?: Day;
   closed?: Day;
@@ -34,13 +42,18 @@ const OFFICER = { ladder: 'officer', start: 'commission' } as const;
 const CIVILIAN = { start: 'assignment', end: 'completion' } as const;
 
 export const CATEGORY_RULES: Record<Category, CategoryRule> = {
-  army: { schedule: eras.ARMY, ladder: 'soldier' },
-  navy: { schedule: eras.NAVY, ladder: 'soldier' },
-  air_force: { schedule: eras.AIR_FORCE, ladder: 'soldier' },
-  marines: { schedule: eras.ARMY, ladder: 'soldier' },
+  army: { schedule: eras.ARMY, ladder: 'soldier', branch: 'army' },
+  navy: { schedule: eras.NAVY, ladder: 'soldier', branch: 'navy' },
+  air_force: { schedule: eras.AIR_FORCE, ladder: 'soldier', branch: 'air_force' },
+  marines: { schedule: eras.ARMY, ladder: 'soldier', branch: 'marines' },
   social: { schedule: eras.SOCIAL, ladder: 'grade', start: 'callUp', end: 'release' },
-  katusa: { schedule: eras.ARMY, ladder: 'soldier' },
-  fulltime_reserve: { schedule: eras.ARMY, ladder: 'soldier', opened: '1999-03-03' },
+  katusa: { schedule: eras.ARMY, ladder: 'soldier', branch: 'army' },
+  fulltime_reserve: {
+    schedule: eras.ARMY,
+    ladder: 'soldier',
+    branch: 'army',
+    opened: '1999-03-03',
+  },
   special_forces: { schedule: CONSCRIPT, ladder: 'soldier' },
   military_police: { schedule: CONSCRIPT, ladder: 'soldier' },
   industrial_active: { schedule: eras.INDUSTRIAL_ACTIVE, ...CIVILIAN },
@@ -64,6 +77,14 @@ export const CATEGORY_RULES: Record<Category, CategoryRule> = {
 
 export function followsBranch(category: Category): boolean {
   return 'army' in CATEGORY_RULES[category].schedule;
+}
+
+/** Undefined outside the armed forces, and where the category does not say which. */
+export function branchOf({
+  category,
+  branch = 'army',
+}: Pick<ServiceTerms, 'category' | 'branch'>): Branch | undefined {
+  return followsBranch(category) ? branch : CATEGORY_RULES[category].branch;
 }
 
 /** The key in `serviceWords` of 입대, 소집, 임관 or 편입. */

@@ -1,6 +1,6 @@
 /** The service rules. Nothing here loads zod or i18next: the page's start-up script bundles it. */
-export { endKey, followsBranch, startKey } from './categories';
-export { planService, type ServicePlan } from './plan';
+export { branchOf, endKey, followsBranch, startKey } from './categories';
+export { planService, type ServicePlan, trainingEnd } from './plan';
 export { formatPercent, type Progress, progressAt, progressOn } from './progress';
 export type { Promotion } from './promotions';
 export {
@@ -13,3 +13,4 @@ export {
 } from './standing';
 export { type Certainty, isEstimate, type Term, termEnd } from './term';
 export * from './terms';
+export type { Training } from './training';

@@ -4,6 +4,7 @@ import { CATEGORY_RULES } from './categories';
 import { adjustPromotions, duePromotions, type Promotion } from './promotions';
 import { type Term, workOutTerm } from './term';
 import { type Category, LADDERS, type Rank, type ServiceTerms } from './terms';
+import { type Training, trainingOf } from './training';
 
 export interface ServicePlan {
   category: Category;
@@ -16,6 +17,8 @@ export interface ServicePlan {
   firstRank: Rank | null;
   /** In order, and only those that come by the discharge date. */
   promotions: Promotion[];
+  /** Basic training, where its dates can be known. */
+  training?: Training;
   countFromEnlistment: boolean;
   /** What the rules alone give. */
   term: Term;
@@ -36,7 +39,13 @@ export function planService(terms: ServiceTerms): ServicePlan {
     promotions: adjustPromotions(duePromotions(terms, term), terms).filter(
       ({ date }) => date <= dischargeDate
     ),
+    training: trainingOf(terms, dischargeDate),
     countFromEnlistment: terms.countFromEnlistment ?? false,
     term,
   };
+}
+
+/** The day of the graduation from basic training, or undefined where it cannot be known. */
+export function trainingEnd(terms: ServiceTerms): Day | undefined {
+  return planService(terms).training?.end;
 }

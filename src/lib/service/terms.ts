@@ -60,6 +60,7 @@ export interface ServiceTerms {
   /** Counts promotions and pay steps from the enlistment day instead of the 1st of a month. */
   countFromEnlistment?: boolean;
   dischargeOverride?: Day;
+  graduationOverride?: Day;
   promotionOverrides?: Partial<Record<Rank, Day>>;
 }
 
