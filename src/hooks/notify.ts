@@ -1,4 +1,4 @@
-/** Short messages that pass over any screen. */
+/** Short messages that pass over any screen. One with an action stays while later ones come. */
 import Toast from 'react-native-toast-message';
 
 export interface ToastAction {
@@ -6,15 +6,36 @@ export interface ToastAction {
   onPress: () => void;
 }
 
-export function notify(text: string, action?: ToastAction): void {
+export interface Message {
+  id: number;
+  text: string;
+  error: boolean;
+  action?: ToastAction;
+  until: number;
+}
+
+const MOST_AT_ONCE = 4;
+let shown: Message[] = [];
+let lastId = 0;
+
+function show(messages: Message[]): void {
+  shown = messages.filter(({ until }) => until > Date.now()).slice(-MOST_AT_ONCE);
+  if (shown.length === 0) return Toast.hide();
   Toast.show({
-    type: 'info',
-    text1: text,
-    props: { action },
-    visibilityTime: action ? 8000 : 3000,
+    props: { messages: shown },
+    visibilityTime: Math.max(...shown.map(({ until }) => until)) - Date.now(),
+    onHide: () => void (shown = []),
   });
 }
 
-export function notifyError(text: string, action?: ToastAction): void {
-  Toast.show({ type: 'error', text1: text, props: { action }, visibilityTime: 8000 });
+function add(text: string, error: boolean, action?: ToastAction): void {
+  const until = Date.now() + (error || action ? 8000 : 3000);
+  show([...shown.filter((each) => each.action), { id: ++lastId, text, error, action, until }]);
 }
+
+export const notify = (text: string, action?: ToastAction): void => add(text, false, action);
+export const notifyError = (text: string, action?: ToastAction): void => add(text, true, action);
+
+/** Takes one message off the screen, or all of them. */
+export const dismiss = (message?: Message): void =>
+  show(shown.filter((each) => message && each !== message));

@@ -10,13 +10,18 @@ import { useWords } from './use-words';
 /** Stores a removal and offers to take it back. */
 export function useDelete(): (
   remove: UnknownAction,
-  restore: UnknownAction
+  restore: UnknownAction,
+  name?: string
 ) => Promise<WriteResult> {
   const t = useWords(commonWords);
   const save = useSave();
-  return async (remove, restore) => {
+  return async (remove, restore, name) => {
     const stored = await save(remove);
-    if (stored.ok) notify(t('deleted'), { label: t('undo'), onPress: () => void save(restore) });
+    if (stored.ok)
+      notify(name ? t('deletedNamed', { name }) : t('deleted'), {
+        label: t('undo'),
+        onPress: () => void save(restore),
+      });
     return stored;
   };
 }

@@ -9,8 +9,8 @@ import type { z } from 'zod';
 
 import { commonWords } from '@/locales/common';
 
-import { goBack } from './go-back';
 import { useConfirm } from './use-confirm';
+import { useGoBack } from './use-go-back';
 import { useWords } from './use-words';
 
 /** Read values with `useWatch` and state with `useFormState`: React Compiler cannot see `watch`. */
@@ -29,6 +29,7 @@ export function useDiscardGuard(dirty: boolean): (go?: () => void) => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const t = useWords(commonWords);
+  const goBack = useGoBack();
   const finished = useRef(false);
 
   usePreventRemove(dirty, async ({ data }) => {

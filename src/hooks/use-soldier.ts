@@ -26,3 +26,10 @@ export function useSoldier(): PlannedSoldier {
   if (!planned) throw new Error('useSoldier needs a route that is closed until there is a soldier');
   return planned;
 }
+
+/** For a screen's eyebrow: the name of the soldier on screen, where there are several. */
+export function useWhose(): string | undefined {
+  return useAppSelector((state) =>
+    state.soldiers.list.length > 1 ? selectActiveSoldier(state)?.nickname : undefined
+  );
+}

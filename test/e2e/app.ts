@@ -1,4 +1,6 @@
 /** What every browser test starts from. */
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { test as base, expect } from '@playwright/test';
 
 import { MID_SERVICE, withSoldier } from '../helpers/soldiers';
@@ -50,6 +52,17 @@ export const storedText = (page, slice) =>
 
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
+const lastPress = new WeakMap();
+
 /** Of two controls with one name it takes the later, which is the one in a dialog. */
-export const press = (page, name, role = 'button') =>
-  page.getByRole(role, { name, exact: true }).last().click();
+export async function press(page, name, role = 'button') {
+  const control = page.getByRole(role, { name, exact: true }).last();
+  await control.scrollIntoViewIfNeeded().catch(() => {});
+  const box = await control.boundingBox();
+  const y = box && box.y + box.height / 2;
+  const before = lastPress.get(page);
+  // Any sooner, and the app would take it for the second half of a double tap.
+  if (before && Math.abs(y - before.y) < 24) await sleep(before.at + 310 - Date.now());
+  await control.click();
+  lastPress.set(page, { y, at: Date.now() });
+}

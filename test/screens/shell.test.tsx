@@ -1,6 +1,6 @@
 /** The whole app as the router finds it under app/: its guards, tabs and background work. */
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { fakeStorage } from '../fakes/storage';
 import { APP } from './app-routes';
@@ -64,4 +64,29 @@ test('data from a newer version is held, set aside, and brought back once it rea
 test('a route that nobody listed needs a soldier', async () => {
   await renderApp({ ...APP, unlisted: () => null }, { url: '/unlisted', saved: {} });
   expect(screen).toHavePathname('/onboarding');
+});
+
+test.each([
+  ['/privacy', 'Back'],
+  ['/restore', 'Back'],
+  ['/nowhere', 'Go home'],
+])('with no soldier, %s leads to onboarding by %s', async (url, way) => {
+  await renderApp(APP, { url, saved: {} });
+  await press(new RegExp(way, 'i'));
+  expect(screen).toHavePathname('/onboarding');
+});
+
+test('the second half of a double tap does not land on what replaced the button', async () => {
+  await renderApp(APP, { saved: {} });
+  const tap = (name, role) =>
+    fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: { pageX: 195, pageY: 800 } });
+  type(/nickname/i, 'Minjun');
+  type('Enlistment date', '240304');
+  tap('Start counting', 'button');
+  await settle(150);
+  tap('Notes', 'tab');
+  await settle(400);
+  expect(screen).toHavePathname('/');
+  tap('Notes', 'tab');
+  expect(screen).toHavePathname('/notes');
 });

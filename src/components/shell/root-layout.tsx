@@ -5,11 +5,11 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { UnsavedBanner } from '@/components/storage/unsaved-banner';
-import { useBlockingParts } from '@/hooks/storage/use-unreadable';
+import { isOpen } from '@/constants/route-table';
+import { useSavedData } from '@/hooks/storage/use-saved-data';
 import { useIsDesktop } from '@/hooks/use-look';
-import { useAppSelector } from '@/hooks/use-store';
 
-import { ruleOf, type SavedData } from './route-table';
+import { sceneLayout } from './scene';
 import { SideNav } from './side-nav';
 import { useLater } from './use-later';
 
@@ -24,12 +24,10 @@ function useRouteNames(): string[] {
 }
 
 export function RootLayout(): ReactNode {
-  const unreadable = useBlockingParts().length > 0;
-  const hasSoldier = useAppSelector((state) => state.soldiers.list.length > 0);
+  const saved = useSavedData();
   const desktop = useIsDesktop();
   const { later } = useLater();
   const names = useRouteNames();
-  const saved: SavedData = unreadable ? 'unreadable' : hasSoldier ? 'soldier' : 'noSoldier';
 
   useEffect(hideSplash, []);
 
@@ -37,11 +35,9 @@ export function RootLayout(): ReactNode {
     <View className="flex-1 flex-row">
       {desktop && saved === 'soldier' && <SideNav />}
       <View role="main" className="flex-1">
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack screenLayout={sceneLayout} screenOptions={{ headerShown: false }}>
           {names.map((name) => (
-            <Stack.Protected
-              key={name}
-              guard={[saved, 'anything'].includes(ruleOf(name).opensWith)}>
+            <Stack.Protected key={name} guard={isOpen(name, saved)}>
               <Stack.Screen name={name} />
             </Stack.Protected>
           ))}
@@ -49,7 +45,7 @@ export function RootLayout(): ReactNode {
         <UnsavedBanner />
       </View>
       {/* Half-read state must not reach widgets, reminders or a family link. */}
-      {later && !unreadable && <later.BackgroundWork />}
+      {later && saved !== 'unreadable' && <later.BackgroundWork />}
     </View>
   );
 }

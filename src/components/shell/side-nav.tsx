@@ -6,10 +6,9 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
+import { tabOf, TABS } from '@/constants/route-table';
 import { useWords } from '@/hooks/use-words';
 import { commonWords } from '@/locales/common';
-
-import { tabOf, TABS } from './route-table';
 
 export function SideNav(): ReactNode {
   const t = useWords(commonWords);

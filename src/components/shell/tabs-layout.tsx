@@ -7,11 +7,12 @@ import { Divider } from 'react-native-paper';
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
+import { TABS } from '@/constants/route-table';
 import { useIsDesktop } from '@/hooks/use-look';
 import { useWords } from '@/hooks/use-words';
 import { commonWords } from '@/locales/common';
 
-import { TABS } from './route-table';
+import { sceneLayout } from './scene';
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const t = useWords(commonWords);
@@ -46,6 +47,7 @@ export function TabsLayout(): ReactNode {
   return (
     <Tabs
       backBehavior="history"
+      screenLayout={sceneLayout}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => !desktop && <TabBar {...props} />}>
       {TABS.map(({ name }) => (

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -8,6 +8,7 @@ import { usePalette } from '@/hooks/use-look';
 import { Icon, type IconName } from './icon';
 import { Tap } from './tap';
 import { Txt } from './txt';
+import { usePress } from './use-press';
 
 const KINDS = {
   main: { box: 'border border-accent bg-accent', tone: 'card' },
@@ -43,22 +44,9 @@ export function Button({
   testID,
 }: ButtonProps): ReactNode {
   const palette = usePalette();
-  const running = useRef(false);
-  const [pending, setPending] = useState(false);
+  const { press, pending } = usePress(busy ? undefined : onPress, { meaning: label });
   const { box, tone } = KINDS[kind];
   const working = busy || pending;
-
-  function press(): void {
-    if (running.current || busy) return;
-    const result = onPress();
-    if (!(result instanceof Promise)) return;
-    running.current = true;
-    setPending(true);
-    void result.finally(() => {
-      running.current = false;
-      setPending(false);
-    });
-  }
 
   return (
     <View className={`${box} ${disabled ? 'opacity-40' : ''} ${className}`}>
@@ -70,6 +58,7 @@ export function Button({
         onPress={press}
         rippleColor={`${palette[tone]}33`}
         style={{ flexGrow: 1, justifyContent: 'center' }}
+        {...(kind === 'main' && { dataSet: { main: '' } })}
         testID={testID}>
         <View
           className={`min-h-11 flex-row items-center justify-center gap-2 px-4 py-2 ${working ? 'opacity-0' : ''}`}>
@@ -101,7 +90,7 @@ export function IconButton({ icon, label, onPress, tone, disabled }: IconButtonP
     <Tap
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`h-11 w-11 items-center justify-center ${disabled ? 'opacity-40' : ''}`}>
       <Icon name={icon} size={22} tone={tone} />
     </Tap>

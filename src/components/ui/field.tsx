@@ -1,6 +1,6 @@
 /** A labelled input with its hint or error beneath it. */
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { usePalette } from '@/hooks/use-look';
 import { useWords } from '@/hooks/use-words';
@@ -49,6 +49,14 @@ export function Field({
   );
 }
 
+/** As in any form in a browser, Enter presses the main button of the dialog or screen. */
+function pressMainButton({ target }: { target: unknown }): void {
+  const form = (target as HTMLElement).closest('[aria-modal], [data-scene]');
+  form?.querySelector<HTMLElement>('[data-main]')?.click();
+}
+
+const ENTER = Platform.OS === 'web' && { onSubmitEditing: pressMainButton, blurOnSubmit: false };
+
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChange' | 'value'> {
   value: string;
   onChange: (text: string) => void;
@@ -96,6 +104,7 @@ export function TextField({
           scrollEnabled={!input.multiline}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 px-3 py-2.5 ${input.multiline ? 'min-h-28' : 'min-h-11'}`}
+          {...(!input.multiline && ENTER)}
           {...input}
           style={[text, input.multiline && { lineHeight }, input.style]}
         />

@@ -4,34 +4,27 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
-import type { ToastAction } from '@/hooks/notify';
+import { dismiss, type Message } from '@/hooks/notify';
 import { useAndroidKeyboardHeight } from '@/hooks/use-keyboard';
 
 import { Tap } from './tap';
 import { Txt } from './txt';
 
-type SlipProps = ToastConfigParams<{ action?: ToastAction }>;
-
 const ABOVE_TAB_BAR = 76;
 
-function Slip({ type, text1, props: { action }, isVisible, hide }: SlipProps): ReactNode {
-  useEffect(() => {
-    if (isVisible && text1) AccessibilityInfo.announceForAccessibility(text1);
-  }, [isVisible, text1]);
-
-  if (!isVisible) return null;
+function Slip({ message }: { message: Message }): ReactNode {
+  const { text, error, action } = message;
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
   return (
-    <View
-      role="alert"
-      className={`w-11/12 max-w-md flex-row items-center ${type === 'error' ? 'bg-danger' : 'bg-text'}`}>
+    <View role="alert" className={`flex-row items-center ${error ? 'bg-danger' : 'bg-text'}`}>
       <Txt tone="card" className="flex-1 px-4 py-3">
-        {text1}
+        {text}
       </Txt>
       {action && (
         <Tap
           className="min-h-11 justify-center px-4"
           onPress={() => {
-            hide();
+            dismiss(message);
             action.onPress();
           }}>
           <Txt kind="strong" tone="card" className="underline">
@@ -43,11 +36,20 @@ function Slip({ type, text1, props: { action }, isVisible, hide }: SlipProps): R
   );
 }
 
-const slip = (props: SlipProps): ReactNode => <Slip {...props} />;
-const CONFIG = { success: slip, info: slip, error: slip };
+const CONFIG = {
+  success: ({ isVisible, props }: ToastConfigParams<{ messages: Message[] }>): ReactNode =>
+    isVisible && (
+      <View className="w-11/12 max-w-md gap-1">
+        {props.messages.map((message) => (
+          <Slip key={message.id} message={message} />
+        ))}
+      </View>
+    ),
+};
 
 export function Toasts(): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  useEffect(() => () => dismiss(), []);
   // The library keeps clear of the keyboard on iOS only.
   const keyboard = useAndroidKeyboardHeight();
   return (

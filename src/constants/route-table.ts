@@ -51,9 +51,15 @@ const ROUTES: Record<string, Partial<RouteRule>> = {
 };
 
 /** Takes a route's name (`post/[id]`) or its address (`/post/12`). */
-export function ruleOf(route: string): RouteRule {
+function ruleOf(route: string): RouteRule {
   return { opensWith: 'soldier', tab: 'more', ...ROUTES[route.split('/').find(Boolean) ?? ''] };
 }
+
+export function isOpen(route: string, saved: SavedData): boolean {
+  return [saved, 'anything'].includes(ruleOf(route).opensWith);
+}
+
+export const START = { soldier: '/', noSoldier: '/onboarding', unreadable: '/recovery' } as const;
 
 export function tabOf(path: string): TabName {
   return TABS.find(({ href }) => href === path)?.name ?? ruleOf(path).tab;
