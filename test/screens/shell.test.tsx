@@ -69,10 +69,10 @@ test('a route that nobody listed needs a soldier', async () => {
 test.each([
   ['/privacy', 'Back'],
   ['/restore', 'Back'],
-  ['/nowhere', 'Go home'],
+  ['/nowhere', 'Go to Home'],
 ])('with no soldier, %s leads to onboarding by %s', async (url, way) => {
   await renderApp(APP, { url, saved: {} });
-  await press(new RegExp(way, 'i'));
+  await press(way);
   expect(screen).toHavePathname('/onboarding');
 });
 

@@ -44,7 +44,7 @@ export function Button({
   testID,
 }: ButtonProps): ReactNode {
   const palette = usePalette();
-  const { press, pending } = usePress(busy ? undefined : onPress, { meaning: label });
+  const { press, pending } = usePress(() => busy || onPress(), { meaning: label });
   const { box, tone } = KINDS[kind];
   const working = busy || pending;
 
@@ -90,7 +90,7 @@ export function IconButton({ icon, label, onPress, tone, disabled }: IconButtonP
     <Tap
       aria-label={label}
       disabled={disabled}
-      onPress={onPress}
+      onPress={() => onPress()}
       className={`h-11 w-11 items-center justify-center ${disabled ? 'opacity-40' : ''}`}>
       <Icon name={icon} size={22} tone={tone} />
     </Tap>

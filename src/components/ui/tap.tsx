@@ -5,8 +5,7 @@ import { usePress } from './use-press';
 
 const TOGGLES = ['checkbox', 'radio', 'switch', 'tab'];
 
-interface TapProps extends Omit<PressableProps, 'onPress'> {
-  onPress?: () => unknown;
+interface TapProps extends PressableProps {
   /** Two quick taps are both meant, as on Back. */
   repeats?: boolean;
 }

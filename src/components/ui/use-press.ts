@@ -21,14 +21,14 @@ function isStray(control: string, event?: GestureResponderEvent): boolean {
 }
 
 interface Press {
-  press(event?: GestureResponderEvent): void;
+  press(event: GestureResponderEvent): void;
   /** The promise that the last press gave has not settled, and further presses are ignored. */
   pending: boolean;
 }
 
 /** A control whose `meaning` changes counts as replaced. One that `repeats` takes every tap. */
 export function usePress(
-  onPress: (() => unknown) | undefined,
+  onPress: ((event: GestureResponderEvent) => unknown) | null | undefined,
   { meaning = '', repeats }: { meaning?: string; repeats?: boolean }
 ): Press {
   const id = useId();
@@ -39,7 +39,7 @@ export function usePress(
     pending,
     press(event) {
       if (running.current || (!repeats && isStray(id + meaning, event))) return;
-      const result = onPress?.();
+      const result = onPress?.(event);
       if (!(result instanceof Promise)) return;
       running.current = true;
       setPending(true);
