@@ -34,7 +34,7 @@ const server = testServer({}, { webRoot });
 const unbuilt = testServer({}, { webRoot: path.join(folder, 'missing') });
 const NAVIGATION = { Accept: 'text/html,application/xhtml+xml,*/*;q=0.8' };
 
-test.each(['/', '/timeline', '/post/12', '/cheers', '/deals', '/operator/reports?tab=a.b'])(
+test.each(['/', '/timeline', '/post/12', '/cheers', '/join?code=X', '/operator/reports?tab=a.b'])(
   'opening %s gives the app',
   async (screen) => {
     const { body, headers } = await server.guest.get(screen, NAVIGATION);
@@ -55,6 +55,7 @@ test('a call to the same path gets the API, and no cache may mix the two up', as
 test.each([
   '/f/some-token',
   '/health',
+  '/.well-known/apple-app-site-association',
   '/images/1',
   '/_expo/static/js/web/gone.js',
   '/..%2Fsecret.txt',

@@ -10,7 +10,7 @@ import helmet from 'helmet';
 /** Files whose names hold a hash of their content. */
 const FINGERPRINTED = /^\/(_expo\/static|assets)\//;
 /** What a browser may open that is not a screen: the server's own pages, and files. */
-const NOT_A_SCREEN = /^\/(f\/|images\/|health$)|\.\w+$/;
+const NOT_A_SCREEN = /^\/(f\/|images\/|\.well-known\/|health$)|\.\w+$/;
 
 export interface Web {
   /** Goes before the API, since a screen may share its path with a call. */

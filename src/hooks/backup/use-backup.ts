@@ -16,8 +16,6 @@ import { mediaNamesIn, SLICE_TABLE, type States } from '@/stores/slice-table';
 
 import { type BackupJob, useBackupJob } from './use-backup-job';
 
-const USUAL: BackupDraft = { locked: false, passphrase: '', repeated: '', recordings: true };
-
 const random = (length: number): Bytes => getRandomValues(new Uint8Array(length));
 
 export interface BackupForm {
@@ -36,8 +34,14 @@ export function useBackup(): BackupForm {
   const store = useAppStore();
   const job = useBackupJob();
   const cycleLock = useCycleLock();
-  const { control, handleSubmit } = useZodForm(backupFormSchema, USUAL);
   const states = useAppSelector((state) => statesToKeep({ ...state }, true), shallowEqual);
+  const { control, handleSubmit } = useZodForm(backupFormSchema, {
+    // Only a locked file can hold the sealed slices, and a backup is whole unless the user says otherwise.
+    locked: Object.keys(states).some((name) => SLICE_TABLE[name]!.keeping === 'sealed'),
+    passphrase: '',
+    repeated: '',
+    recordings: true,
+  });
   const [files, setFiles] = useState<MediaFile[]>([]);
   const [made, setMade] = useState<MadeBackup>();
 
