@@ -10,6 +10,7 @@ export function fakeNotifications({ status = 'undecided', answer = 'granted', ..
     ask: async () => (fake.status = fake.status === 'undecided' ? answer : fake.status),
     replaceScheduled: async (_channel, messages) => void (fake.scheduled = messages),
     show: async (_channel, message) => fake.status === 'granted' && fake.shown.push(message) > 0,
+    clear: async () => void Object.assign(fake, { scheduled: [], shown: [] }),
     onOpen(handler) {
       handlers.add(handler);
       return () => void handlers.delete(handler);

@@ -6,5 +6,6 @@ export function fakeVault(key = 'key') {
       sealed.startsWith(`${key}:`)
         ? Buffer.from(sealed.slice(key.length + 1), 'hex').toString()
         : null,
+    forgetKey: async () => void (key = `after-${key}`),
   };
 }

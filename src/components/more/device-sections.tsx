@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 
 import { Card, Section } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
+import { useEraseDevice } from '@/hooks/erase/use-erase-device';
 import { useKeptStorage } from '@/hooks/shell/use-desktop';
 import { useSetAsideParts } from '@/hooks/storage/use-set-aside';
 import { useDevice } from '@/hooks/use-device';
 import { useWords } from '@/hooks/use-words';
+import { eraseWords } from '@/locales/erase';
 import { moreWords } from '@/locales/more';
 
 export function BrowserSection(): ReactNode {
@@ -52,6 +54,24 @@ export function SetAsideSection(): ReactNode {
             onPress={bringBack}
           />
         ))}
+      </Card>
+    </Section>
+  );
+}
+
+export function EraseSection(): ReactNode {
+  const t = useWords(eraseWords);
+  const offerErasing = useEraseDevice();
+  return (
+    <Section title={t('section')}>
+      <Card ruled>
+        <Row
+          icon="trash-outline"
+          tone="danger"
+          title={t('erase')}
+          detail={t('erase.detail')}
+          onPress={() => offerErasing('everything')}
+        />
       </Card>
     </Section>
   );

@@ -10,7 +10,7 @@ import { settingsSchema } from '@/lib/saved/settings';
 import { moreWords } from '@/locales/more';
 import { settingsChanged } from '@/stores/slices/settings';
 
-import { BrowserSection, SetAsideSection } from './device-sections';
+import { BrowserSection, EraseSection, SetAsideSection } from './device-sections';
 
 export function SettingsScreen(): ReactNode {
   const t = useWords(moreWords);
@@ -44,6 +44,7 @@ export function SettingsScreen(): ReactNode {
       </Field>
       <BrowserSection />
       <SetAsideSection />
+      <EraseSection />
     </Screen>
   );
 }

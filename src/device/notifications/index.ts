@@ -53,7 +53,12 @@ const replace: Notifications['replaceScheduled'] = async (channel, messages) => 
   }
 };
 
-let replacing: Promise<void> = Promise.resolve();
+let lastChange: Promise<void> = Promise.resolve();
+
+function inTurn(change: () => Promise<void>): Promise<void> {
+  lastChange = lastChange.then(change, change);
+  return lastChange;
+}
 
 export const notifications: Notifications = {
   canSchedule: true,
@@ -66,11 +71,13 @@ export const notifications: Notifications = {
     return read(await System.requestPermissionsAsync());
   },
 
-  replaceScheduled(channel, messages) {
-    const run = (): Promise<void> => replace(channel, messages);
-    replacing = replacing.then(run, run);
-    return replacing;
-  },
+  replaceScheduled: (channel, messages) => inTurn(() => replace(channel, messages)),
+
+  clear: () =>
+    inTurn(async () => {
+      await System.cancelAllScheduledNotificationsAsync();
+      await System.dismissAllNotificationsAsync();
+    }),
 
   async show(channel, message) {
     if ((await notifications.permission()) !== 'granted') return false;

@@ -4,6 +4,7 @@ import type { Destination, NotificationPermission, Notifications } from './types
 const PERMISSIONS = { granted: 'granted', default: 'undecided', denied: 'denied' } as const;
 
 const handlers = new Set<(destination: Destination) => void>();
+const delivered = new Map<string, Notification>();
 
 async function permission(): Promise<NotificationPermission> {
   return 'Notification' in window ? PERMISSIONS[Notification.permission] : 'denied';
@@ -25,6 +26,7 @@ export const notifications: Notifications = {
     if ((await permission()) !== 'granted') return false;
     try {
       const shown = new Notification(title, { body, tag: id });
+      delivered.set(id, shown);
       shown.onclick = () => {
         window.focus();
         shown.close();
@@ -35,6 +37,11 @@ export const notifications: Notifications = {
       // Browsers on phones grant the permission, yet refuse a notification made by a page.
       return false;
     }
+  },
+
+  async clear() {
+    delivered.forEach((shown) => shown.close());
+    delivered.clear();
   },
 
   onOpen(handler) {

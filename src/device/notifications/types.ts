@@ -33,6 +33,8 @@ export interface Notifications {
   replaceScheduled(channel: Channel, messages: readonly (Message & { at: Date })[]): Promise<void>;
   /** Answers whether the system took the message. It never asks for permission. */
   show(channel: Channel, message: Message): Promise<boolean>;
+  /** Takes away every message, waiting or delivered. */
+  clear(): Promise<void>;
   /** Reports each tap, the one that started the app included. Returns the way to stop. */
   onOpen(handler: (destination: Destination) => void): () => void;
 }

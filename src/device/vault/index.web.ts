@@ -1,6 +1,6 @@
 /** AES-GCM under a key that the browser keeps in IndexedDB and lets no script export. */
 import { bytesToHex, concatBytes, hexToBytes } from '@noble/ciphers/utils.js';
-import { createStore, get, set } from 'idb-keyval';
+import { createStore, del, get, set } from 'idb-keyval';
 
 import type { Vault } from './types';
 
@@ -41,4 +41,6 @@ export const vault: Vault = {
       return null;
     }
   },
+
+  forgetKey: () => del('vault', keys),
 };

@@ -1,0 +1,37 @@
+import { notify, notifyError } from '@/hooks/notify';
+import { useConfirm } from '@/hooks/use-confirm';
+import { useDevice } from '@/hooks/use-device';
+import { useAppStore } from '@/hooks/use-store';
+import { useLanguage, useWords } from '@/hooks/use-words';
+import { eraseWords } from '@/locales/erase';
+import { eraseDevice } from '@/stores/jobs/erase-device';
+import { selectUid } from '@/stores/slices/account';
+
+/** `leftovers`: the last soldier has just been deleted, and the user's own data is still here. */
+type Occasion = 'everything' | 'leftovers';
+
+/** Asks, erases the device and says how it went. It goes on after its screen has closed. */
+export function useEraseDevice(): (occasion: Occasion) => Promise<void> {
+  const t = useWords(eraseWords);
+  const confirm = useConfirm();
+  const device = useDevice();
+  const store = useAppStore();
+  const language = useLanguage();
+
+  async function erase(): Promise<void> {
+    if (await eraseDevice(store, device, language)) notify(t('done'));
+    else notifyError(t('failed'), { label: t('retry'), onPress: () => void erase() });
+  }
+
+  return async (occasion) => {
+    const account = selectUid(store.getState()) ? ` ${t('account')}` : '';
+    const agreed = await confirm({
+      title: t(`${occasion}.title`),
+      message: t(`${occasion}.message`) + account,
+      confirm: t('confirm'),
+      cancel: t('keep'),
+      destructive: true,
+    });
+    if (agreed) await erase();
+  };
+}
