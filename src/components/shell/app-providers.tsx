@@ -8,6 +8,7 @@ import { Provider } from 'react-redux';
 
 import { ConfirmProvider } from '@/components/ui/confirm-provider';
 import { GestureRoot } from '@/components/ui/gesture-area';
+import { KeyboardRoot } from '@/components/ui/keyboard';
 import { Toasts } from '@/components/ui/toasts';
 import type { Device } from '@/device';
 import { DeviceContext } from '@/hooks/use-device';
@@ -47,7 +48,9 @@ export function AppProviders({ device, store, children }: AppProvidersProps): Re
           <WhenRead>
             <LookProvider>
               <GestureRoot>
-                <ConfirmProvider>{children}</ConfirmProvider>
+                <KeyboardRoot>
+                  <ConfirmProvider>{children}</ConfirmProvider>
+                </KeyboardRoot>
               </GestureRoot>
               <Toasts />
             </LookProvider>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '@/hooks/use-look';
@@ -8,6 +8,7 @@ import { commonWords } from '@/locales/common';
 
 import { IconButton } from './button';
 import { GestureRoot } from './gesture-area';
+import { AboveKeyboard } from './keyboard';
 import { PaletteScope } from './palette-scope';
 import { Txt } from './txt';
 
@@ -40,10 +41,14 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
             onStartShouldSetResponder={() => true}
             onResponderRelease={onClose}
           />
-          <KeyboardAvoidingView
-            behavior="padding"
+          <AboveKeyboard
             pointerEvents="box-none"
-            className="flex-1 items-center justify-center px-3">
+            style={{
+              flex: 1,
+              alignItems: 'center',
+              justifyContent: 'center',
+              paddingHorizontal: 12,
+            }}>
             <View
               className="w-full max-w-md shrink border border-rule bg-card"
               style={{ marginTop: top + 12, marginBottom: bottom + 12 }}>
@@ -59,7 +64,7 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
                 {children}
               </ScrollView>
             </View>
-          </KeyboardAvoidingView>
+          </AboveKeyboard>
         </PaletteScope>
       </GestureRoot>
     </Modal>

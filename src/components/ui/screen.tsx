@@ -1,17 +1,17 @@
 /** The frame of every screen: safe areas, title, scrolling, and room for the keyboard. */
 import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/hooks/go-back';
-import { useFieldInView } from '@/hooks/use-keyboard';
 import { useIsDesktop } from '@/hooks/use-look';
 import { useWords } from '@/hooks/use-words';
 import { commonWords } from '@/locales/common';
 
 import { Icon } from './icon';
+import { AboveKeyboard, FieldScroll } from './keyboard';
 import { Tap } from './tap';
 import { textColumn, Txt } from './txt';
 
@@ -23,6 +23,8 @@ interface HeaderProps {
   tab?: boolean;
   /** The small line above a tab's title. */
   eyebrow?: string;
+  /** Stands before the title. */
+  leading?: ReactNode;
   actions?: ReactNode;
 }
 
@@ -37,11 +39,19 @@ function useWindowTitle(title: string): void {
   );
 }
 
-function ScreenHeader({ title, titleLines, tab, eyebrow, actions }: HeaderProps): ReactNode {
+function ScreenHeader({
+  title,
+  titleLines,
+  tab,
+  eyebrow,
+  leading,
+  actions,
+}: HeaderProps): ReactNode {
   const t = useWords(commonWords);
   useWindowTitle(title);
   return (
     <View className="flex-row flex-wrap items-end justify-end gap-x-2 pb-3">
+      {leading}
       <View className={tab ? 'pt-4' : ''} style={textColumn(80)}>
         {tab ? (
           <Txt kind="label" maxFontSizeMultiplier={1.4}>
@@ -69,6 +79,8 @@ interface ScreenProps extends HeaderProps {
   scroll?: boolean;
   /** Room for two panes at desktop width. */
   wide?: boolean;
+  /** Fills the width behind the status bar and the title, in place of the page's colour. */
+  headerColour?: string;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -77,6 +89,7 @@ interface ScreenProps extends HeaderProps {
 export function Screen({
   scroll = true,
   wide,
+  headerColour,
   footer,
   children,
   ...header
@@ -84,39 +97,31 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const desktop = useIsDesktop();
   const column = `w-full self-center ${desktop ? 'px-8' : 'px-4'} ${wide && desktop ? 'max-w-6xl' : 'max-w-2xl'}`;
-  // An iOS scroll view makes room for the keyboard and brings the field into view by itself.
-  const selfAdjusting = Platform.OS === 'ios' && scroll && !footer;
-  const fieldInView = useFieldInView();
+  const bottom = header.tab ? 0 : insets.bottom;
+  const foot = footer ? (
+    <View className="bg-page">
+      <Divider bold />
+      <View className={`${column} gap-2 py-3`}>{footer}</View>
+    </View>
+  ) : null;
 
   return (
-    <View
-      className="flex-1 bg-page"
-      style={{
-        paddingTop: insets.top + (desktop ? 16 : 0),
-        paddingBottom: header.tab ? 0 : insets.bottom,
-      }}>
-      <KeyboardAvoidingView behavior="padding" enabled={!selfAdjusting} className="flex-1">
+    <View className="flex-1 bg-page" style={{ paddingBottom: bottom }}>
+      <View style={{ paddingTop: insets.top + (desktop ? 16 : 0), backgroundColor: headerColour }}>
         <View className={column}>
           <ScreenHeader {...header} />
         </View>
-        {scroll ? (
-          <ScrollView
-            {...fieldInView}
-            tabIndex={Platform.OS === 'web' ? 0 : undefined}
-            automaticallyAdjustKeyboardInsets={selfAdjusting}
-            keyboardShouldPersistTaps="handled">
-            <View className={`${column} gap-5 pb-8 pt-1`}>{children}</View>
-          </ScrollView>
-        ) : (
+      </View>
+      {scroll ? (
+        <FieldScroll footer={foot} restsAt={bottom}>
+          <View className={`${column} gap-5 pb-8 pt-1`}>{children}</View>
+        </FieldScroll>
+      ) : (
+        <AboveKeyboard style={{ flex: 1 }}>
           <View className={`${column} flex-1 gap-3 pt-1`}>{children}</View>
-        )}
-        {footer ? (
-          <View>
-            <Divider bold />
-            <View className={`${column} gap-2 py-3`}>{footer}</View>
-          </View>
-        ) : null}
-      </KeyboardAvoidingView>
+          {foot}
+        </AboveKeyboard>
+      )}
     </View>
   );
 }
