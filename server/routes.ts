@@ -1,5 +1,6 @@
 /** Every call of the API. docs/api.md describes them. */
 import { accountRoutes } from './account/routes';
+import { appLinkRoutes } from './app-links/routes';
 import { authRoutes } from './auth/routes';
 import { blockRoutes } from './blocks/routes';
 import { cheerRoutes } from './cheers/routes';
@@ -38,4 +39,5 @@ export const routes: Route[] = [
   ...dealRoutes,
   ...weatherRoutes,
   ...scoreRoutes,
+  ...appLinkRoutes,
 ];
