@@ -16,7 +16,7 @@ const file = (content: unknown): Content =>
 export const appLinkRoutes = [
   route('GET /.well-known/apple-app-site-association', PUBLIC, ({ parts }) => {
     const { APP_ID, APPLE_TEAM_ID } = parts.settings;
-    if (!APPLE_TEAM_ID) throw new ApiError('notFound');
+    if (!APP_ID || !APPLE_TEAM_ID) throw new ApiError('notFound');
     const components = APP_PATHS.map((path) => ({ '/': path }));
     return file({
       applinks: { details: [{ appIDs: [`${APPLE_TEAM_ID}.${APP_ID}`], components }] },
@@ -25,7 +25,7 @@ export const appLinkRoutes = [
 
   route('GET /.well-known/assetlinks.json', PUBLIC, ({ parts }) => {
     const { APP_ID, ANDROID_CERT_SHA256 } = parts.settings;
-    if (!ANDROID_CERT_SHA256) throw new ApiError('notFound');
+    if (!APP_ID || !ANDROID_CERT_SHA256) throw new ApiError('notFound');
     return file([
       {
         relation: ['delegate_permission/common.handle_all_urls'],

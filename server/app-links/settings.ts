@@ -7,7 +7,7 @@ export const appLinkSettings = {
   APP_ID: z
     .string()
     .regex(/^[a-z][\w-]*(\.[\w-]+)+$/i, 'must be an identifier such as app.majung')
-    .default('app.majung'),
+    .optional(),
   APPLE_TEAM_ID: z
     .string()
     .regex(/^[A-Z0-9]{10}$/, 'must be 10 capital letters and digits')
