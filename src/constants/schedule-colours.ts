@@ -8,6 +8,7 @@ export const ENTRY_TONES: Record<Entry['type'], Tone> = {
   visit: 'visit',
   overnight: 'visit',
   daypass: 'visit',
+  training: 'text',
   custom: 'faint',
   birthday: 'love',
   together: 'love',

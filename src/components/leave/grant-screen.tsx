@@ -13,7 +13,7 @@ import { useGrantForm } from '@/hooks/leave/use-grant-form';
 import { useLeave } from '@/hooks/leave/use-leave';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useWords } from '@/hooks/use-words';
-import { type Grant, LEAVE_KINDS, MAX_GRANT_TITLE } from '@/lib/leave/grant';
+import { type Grant, GRANT_KINDS, MAX_GRANT_TITLE } from '@/lib/leave/grant';
 import type { Serving } from '@/lib/schedule/entry';
 import { commonWords } from '@/locales/common';
 import { leaveWords } from '@/locales/leave';
@@ -33,7 +33,7 @@ function GrantForm({ serving, grant }: { serving: Serving; grant?: Grant }): Rea
           <Choices
             fill
             label={t('kind')}
-            options={LEAVE_KINDS.map((value) => ({ value, label: t(value) }))}
+            options={GRANT_KINDS.map((value) => ({ value, label: t(value) }))}
             value={kind.value}
             onChange={kind.onChange}
           />

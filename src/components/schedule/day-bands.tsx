@@ -19,6 +19,7 @@ const ICONS: Record<CalendarItem['type'], IconName> = {
   visit: 'people',
   overnight: 'moon',
   daypass: 'walk',
+  training: 'notifications-off',
   custom: 'bookmark',
   birthday: 'gift',
   together: 'heart',

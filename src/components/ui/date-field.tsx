@@ -4,6 +4,7 @@ import { Keyboard, Platform } from 'react-native';
 
 import { useToday } from '@/hooks/use-today';
 import { useLanguage, useWords } from '@/hooks/use-words';
+import type { Bearing } from '@/lib/dates/bearing';
 import type { Day } from '@/lib/dates/day';
 import { formatDay, formatDotted } from '@/lib/dates/format';
 import { parseDay } from '@/lib/dates/parse-day';
@@ -14,18 +15,23 @@ import { Dialog } from './dialog';
 import { TextField, type TextFieldProps } from './field';
 import { MonthGrid } from './month-grid';
 
+const NUMBER_KEYS = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'decimal-pad';
+
 export interface DateFieldProps extends TextFieldProps {
   /** Where the calendar opens while the field is empty; today by default. */
   opensAt?: Day;
+  /** The one that the field's rule has, if it takes `3.9` and `오늘`. */
+  bearing?: Bearing;
 }
 
-export function DateField({ opensAt, hint, ...field }: DateFieldProps): ReactNode {
+export function DateField({ opensAt, bearing, hint, ...field }: DateFieldProps): ReactNode {
   const t = useWords(commonWords);
   const language = useLanguage();
   const today = useToday();
   const [month, setMonth] = useState<Day>();
-  const parsed = parseDay(field.value);
+  const parsed = parseDay(field.value, 'solar', bearing);
   const day = parsed.ok ? parsed.day : undefined;
+  const read = day && formatDay(day, language);
 
   function open(): void {
     Keyboard.dismiss();
@@ -41,10 +47,10 @@ export function DateField({ opensAt, hint, ...field }: DateFieldProps): ReactNod
     <>
       <TextField
         placeholder={t('date.example', { example: formatDotted(opensAt ?? today) })}
-        keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'decimal-pad'}
+        keyboardType={bearing ? 'default' : NUMBER_KEYS}
         autoComplete="off"
         autoCorrect={false}
-        hint={hint ?? (day && formatDay(day, language))}
+        hint={bearing && read && hint ? `${read} · ${hint}` : (hint ?? read)}
         trailing={
           <IconButton
             icon="calendar-outline"

@@ -31,24 +31,24 @@ export function formatMonth(day: Day, language: Language): string {
   return language === 'ko' ? `${year}년 ${month}` : `${month} ${year}`;
 }
 
-/** `9월 8일 수` or `Wed, Sep 8`, with the year unless it is the year of `today`. */
+/** `9월 8일 (수)` or `Wed, Sep 8`, with the year unless it is the year of `today`. */
 export function formatDay(day: Day, language: Language, today?: Day): string {
   const { year, date } = dayParts(day);
   const month = formatMonthName(day, language);
   const weekday = formatWeekday(day, language);
   const thisYear = today !== undefined && dayParts(today).year === year;
   return language === 'ko'
-    ? `${thisYear ? '' : `${year}년 `}${month} ${date}일 ${weekday}`
+    ? `${thisYear ? '' : `${year}년 `}${month} ${date}일 (${weekday})`
     : `${weekday}, ${month} ${date}${thisYear ? '' : `, ${year}`}`;
 }
 
-/** `1월 22일 금 – 26일 화` or `Fri, Jan 22 – Tue, Jan 26` */
+/** `1월 22일 (금) – 26일 (화)` or `Fri, Jan 22 – Tue, Jan 26` */
 export function formatRange(start: Day, end: Day, language: Language, today?: Day): string {
   const first = formatDay(start, language, today);
   if (start === end) return first;
   const last =
     language === 'ko' && start.slice(0, 7) === end.slice(0, 7)
-      ? `${dayParts(end).date}일 ${formatWeekday(end, language)}`
+      ? `${dayParts(end).date}일 (${formatWeekday(end, language)})`
       : formatDay(end, language, start);
   return `${first} – ${last}`;
 }

@@ -45,6 +45,48 @@ it.each([
   for (const text of texts) expect(parseDay(text), text).toEqual({ ok: false, problem });
 });
 
+const readFrom = (text, direction, from) =>
+  parseDay(text, 'solar', { today: '2027-01-08', direction, from });
+
+it.each(['3.9', '3/9', '03-09', '0309', '3. 9.', '3월 9일', '3월9일', 'Mar 9', '9th March'])(
+  'reads %s as the next or the last 9 March',
+  (text) => {
+    expect(readFrom(text, 'next').day).toBe('2027-03-09');
+    expect(readFrom(text, 'last').day).toBe('2026-03-09');
+  }
+);
+
+it.each([
+  ['오늘', 'last', '2027-01-08'],
+  ['내일', 'next', '2027-01-09'],
+  ['내일 모레', 'next', '2027-01-10'],
+  ['Yesterday', 'last', '2027-01-07'],
+  ['1.8', 'next', '2027-01-08'],
+  ['1.8', 'last', '2027-01-08'],
+  ['1.7', 'next', '2028-01-07'],
+  ['2.29', 'last', '2024-02-29'],
+  ['3월 9일 (화)', 'next', '2027-03-09'],
+  ['3월 9일 화', 'next', '2027-03-09'],
+  ['2025.3.9', 'next', '2025-03-09'],
+])('reads %s, looking for the %s one, as %s', (text, direction, day) => {
+  expect(readFrom(text, direction)).toEqual({ ok: true, day });
+});
+
+it('reads an end by its start, across New Year and just before it', () => {
+  expect(readFrom('1.2', 'nearest', '2027-12-30').day).toBe('2028-01-02');
+  expect(readFrom('12.29', 'nearest', '2027-12-30').day).toBe('2027-12-29');
+});
+
+it.each([
+  ['2.30', 'noSuchDay'],
+  ['13.5', 'noSuchMonth'],
+  ['2027.3', 'incomplete'],
+  ['27년 3월', 'incomplete'],
+  ['3.9 (수)', 'wrongWeekday'],
+])('refuses %s as %s with a bearing too', (text, problem) => {
+  expect(readFrom(text, 'next')).toEqual({ ok: false, problem });
+});
+
 it('gives every lunar month a 30th and none a 31st', () => {
   expect(parseDay('2004.2.30', 'lunar')).toEqual({ ok: true, day: '2004-02-30' });
   expect(parseDay('2004.1.31', 'lunar')).toEqual({ ok: false, problem: 'noSuchDay' });

@@ -1,4 +1,5 @@
 /** Reads a day as people type or paste it: `2024.3.4`, `240304`, `2024년 3월 4일 (월)`, `Mar 4, 2024`. */
+import { type Bearing, namedDay, yearFor } from './bearing';
 import { type Day, isDay, makeDay, weekdayOf } from './day';
 import { WEEKDAYS } from './format';
 
@@ -6,7 +7,7 @@ export type DayProblem =
   | 'empty'
   /** `soon`, `2024-03-04-05` */
   | 'notADate'
-  /** `2024.3`, `3월 4일`, `2024034` */
+  /** `2024.3`, `2024034`, and `3월 4일` where there is no bearing. */
   | 'incomplete'
   /** `03/04/2024` is 4 March to some and 3 April to others. */
   | 'ambiguous'
@@ -23,7 +24,7 @@ export type ParsedDay = { ok: true; day: Day } | { ok: false; problem: DayProble
 export const CALENDARS = ['solar', 'lunar'] as const;
 export type Calendar = (typeof CALENDARS)[number];
 
-type Parts = [year: number, month: number, date: number];
+type Parts = [year: number | undefined, month: number, date: number];
 
 const MAX_LENGTH = 64;
 /** `490101` is in 2049 and `500101` in 1950. */
@@ -38,7 +39,7 @@ const TIME_OF_DAY = /[ t](오[전후] ?)?\d\d?(:\d\d(:\d\d)?( ?[ap]m)?|시( ?\d\
 const ENGLISH_WEEKDAY = /\b(sun|mon|tue|wed|thu|fri|sat)(s|nes|rs?|ur)?(day)?\b/;
 // A bare 월 or 일 straight after a number is a unit, not a weekday.
 const KOREAN_WEEKDAY =
-  /([일월화수목금토])(?:요일|(?=\)))|(?<=\d\D+\d+\D+\d+(?:일 ?|\.? (?!일)))([일월화수목금토])$/;
+  /([일월화수목금토])(?:요일|(?=\)))|(?<=\d\D+\d+(?:일 ?|\.? (?!일)))([일월화수목금토])$/;
 const NUMBERS_AND_SEPARATORS = /^[\d\s.,/_()'‘’`·ᆞ・。\-‐-―−년월일年月日]*$/;
 
 const fail = (problem: DayProblem): ParsedDay => ({ ok: false, problem });
@@ -48,10 +49,11 @@ function fullYear(digits: string): number {
   return +digits + (+digits < CENTURY_TURN ? 2000 : 1900);
 }
 
-/** Cuts `20240304`, `240304` and `2024 0304` into three numbers; leaves anything else as it is. */
+/** Cuts `20240304`, `240304`, `2024 0304` and `0304` into numbers; leaves anything else as it is. */
 function splitRun(numbers: string[]): string[] {
   const run = numbers.join(' ');
   const cut =
+    /^(0\d|1[0-2])(\d\d)$/.exec(run) ??
     /^((?:19|20)\d\d) ?(\d\d)(\d\d)$/.exec(run) ??
     /^(\d\d)(\d\d)((?:19|20)\d\d)$/.exec(run) ??
     /^(\d{4})(\d\d)(\d\d)$/.exec(run) ??
@@ -66,7 +68,12 @@ function numericParts(text: string): Parts | DayProblem {
     return 'notADate';
   }
   const [first, second, third] = numbers;
-  if (!first || !second || !third) return 'incomplete';
+  if (!first || !second) return 'incomplete';
+  if (!third) {
+    const hasYear = /[년年]/.test(text) || first.length > 2 || second.length > 2;
+    if (hasYear) return 'incomplete';
+    return /일.*\d ?월/.test(text) ? [undefined, +second, +first] : [undefined, +first, +second];
+  }
   const [year, month, date] = [/(\d+) ?년/, /(\d+) ?월/, /(\d+) ?일/].map(
     (unit) => unit.exec(text)?.[1]
   );
@@ -87,7 +94,8 @@ function namedMonthParts(text: string): Parts | DayProblem {
   if (!name || !month || !NUMBERS_AND_SEPARATORS.test(plain.replace(name, ''))) return 'notADate';
   const [date, year, extra] = (plain.match(/\d+/g) ?? []).sort((a, b) => a.length - b.length);
   if (extra) return 'notADate';
-  if (!date || !year) return 'incomplete';
+  if (!date || date.length > 2) return 'incomplete';
+  if (!year) return [undefined, month, +date];
   return year.length === 4 ? [+year, month, +date] : 'ambiguous';
 }
 
@@ -98,21 +106,30 @@ export function isCalendarDay(text: string, calendar: Calendar): boolean {
     : isDay(text);
 }
 
-export function parseDay(typed: string, calendar: Calendar = 'solar'): ParsedDay {
+/** With a `bearing` it also reads `3.9`, `3월 9일`, `오늘` and `내일`. */
+export function parseDay(
+  typed: string,
+  calendar: Calendar = 'solar',
+  bearing?: Bearing
+): ParsedDay {
   if (typed.trim().length > MAX_LENGTH) return fail('notADate');
   const whole = typed.normalize('NFKC').replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
   if (!whole) return fail('empty');
 
   const dated = whole.toLowerCase().replace(TIME_OF_DAY, '');
+  const byName = bearing && namedDay(dated, bearing.today);
+  if (byName) return { ok: true, day: byName };
   const weekday = ENGLISH_WEEKDAY.exec(dated) ?? KOREAN_WEEKDAY.exec(dated);
   const text = dated.replace(ENGLISH_WEEKDAY, '').replace(KOREAN_WEEKDAY, '');
   const parts = /[a-z]/.test(text) ? namedMonthParts(text) : numericParts(text);
   if (typeof parts === 'string') return fail(parts);
 
-  const [year, month] = parts;
+  const [typedYear, month, date] = parts;
+  const year = typedYear ?? (bearing && yearFor(month, date, bearing));
+  if (year === undefined) return fail('incomplete');
   if (year < 1900 || year > 2099) return fail('noSuchYear');
   if (month < 1 || month > 12) return fail('noSuchMonth');
-  const day = makeDay(...parts);
+  const day = makeDay(year, month, date);
   if (!isCalendarDay(day, calendar)) return fail('noSuchDay');
 
   const named = weekday?.[1] ?? weekday?.[2];

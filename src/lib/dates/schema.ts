@@ -1,6 +1,9 @@
-/** The rule for a day in stored data and requests. Apart from `day.ts`, which must load no zod. */
+/** The rules for days and times in stored data and requests. `day.ts` must load no zod. */
 import { z } from 'zod';
 
 import { isDay } from './day';
 
 export const daySchema = z.string().refine(isDay, 'noSuchDay');
+
+/** `21:00` */
+export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'notATime');

@@ -39,7 +39,7 @@ export function stayText(t: ScheduleTranslate, span: Span): string | undefined {
   return count > 1 ? t('stay', { count, nights: count - 1 }) : undefined;
 }
 
-/** `1월 22일 금 – 26일 화 · 4박 5일` or `5월 27일 토 · 음력 4월 8일` */
+/** `1월 22일 (금) – 26일 (화) · 4박 5일` or `5월 27일 (토) · 음력 4월 8일` */
 export function entryDates(
   entry: Entry,
   { soldier: { birthday, birthdayCalendar } }: Serving,

@@ -1,7 +1,7 @@
 /** Anything with a place on the timeline: an event that was entered, or a date that is worked out. */
 import type { Promotion, ServicePlan } from '../service';
 import type { Soldier } from '../service/soldier';
-import type { ScheduleEvent } from './event';
+import type { Occurrence } from './occurrences';
 import type { Span } from './span';
 
 export type Occasion =
@@ -10,7 +10,7 @@ export type Occasion =
   | { type: 'promotion'; promotion: Promotion };
 
 export type Milestone = Occasion & Span & { id: string };
-export type Entry = ScheduleEvent | Milestone;
+export type Entry = Occurrence | Milestone;
 
 /** A soldier with his service laid out. */
 export interface Serving {
@@ -18,6 +18,6 @@ export interface Serving {
   plan: ServicePlan;
 }
 
-export function isEvent(entry: Entry): entry is ScheduleEvent {
+export function isEvent(entry: Entry): entry is Occurrence {
   return 'soldierId' in entry;
 }

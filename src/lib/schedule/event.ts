@@ -1,24 +1,35 @@
-/** A leave, visit, pass or event of the user's own, as it is stored and shared. */
+/** A leave, visit, pass, training period or event of the user's own, as it is stored and shared. */
 import { z } from 'zod';
 
 import type { Day } from '../dates/day';
-import { daySchema } from '../dates/schema';
+import { daySchema, timeSchema } from '../dates/schema';
 import { LEAVE_KINDS } from '../leave/grant';
 import { optionalText } from '../text/fields';
-import { lastDay, type Span, spanDays } from './span';
+import { lastDay, type Span, spanDays, touches } from './span';
 
 export const MEETING_TYPES = ['leave', 'visit', 'overnight', 'daypass'] as const;
-export const EVENT_TYPES = [...MEETING_TYPES, 'custom'] as const;
+/** `training` is a time when he cannot be reached. */
+export const EVENT_TYPES = [...MEETING_TYPES, 'training', 'custom'] as const;
 export type EventType = (typeof EVENT_TYPES)[number];
 
 export const MAX_EVENT_TITLE = 40;
 export const MAX_EVENT_MEMO = 2000;
 const MAX_EVENT_DAYS = 366;
+export const MAX_REPEAT_WEEKS = 26;
+const MAX_SKIPPED = 1000;
 
 export function spanProblem(span: Span): string | undefined {
   if (lastDay(span) < span.start) return 'endBeforeStart';
   return span.end && spanDays(span) > MAX_EVENT_DAYS ? `tooManyDays:${MAX_EVENT_DAYS}` : undefined;
 }
+
+const repeatSchema = z.object({
+  weeks: z.int().min(1).max(MAX_REPEAT_WEEKS),
+  /** The last day on which it may start again. Left out, it goes on until discharge. */
+  until: daySchema.optional(),
+  /** The first days of the times that were deleted or moved. */
+  skipped: z.array(daySchema).max(MAX_SKIPPED).optional(),
+});
 
 /** What a family link may carry: parsing a whole event with it drops the memo and the draws. */
 export const sharedEventSchema = z
@@ -27,10 +38,17 @@ export const sharedEventSchema = z
     type: z.enum(EVENT_TYPES),
     start: daySchema,
     end: daySchema.optional(),
+    /** In Korea, on the first and on the last day. */
+    startTime: timeSchema.optional(),
+    endTime: timeSchema.optional(),
+    /** On a pass. `occurrences` gives each time that it comes round. */
+    repeat: repeatSchema.optional(),
     /** May be empty: the event then goes by the name of its type. */
     title: optionalText(MAX_EVENT_TITLE),
     /** On a leave that the unit has approved. Any other leave is only planned. */
     confirmed: z.boolean().optional(),
+    /** On a leave whose first day has come: the answer to "did he go?". */
+    went: z.boolean().optional(),
   })
   .refine((event) => !spanProblem(event), { path: ['end'], error: 'invalid' });
 
@@ -44,7 +62,22 @@ export const eventSchema = sharedEventSchema.safeExtend({
 export type SharedEvent = z.infer<typeof sharedEventSchema>;
 export type ScheduleEvent = z.infer<typeof eventSchema>;
 
-/** A leave that has begun took place, whether or not anyone marked it as confirmed. */
-export function isTentative(leave: Pick<SharedEvent, 'start' | 'confirmed'>, today: Day): boolean {
-  return !leave.confirmed && leave.start > today;
+type Standing = Pick<SharedEvent, 'start' | 'confirmed' | 'went'>;
+export type LeaveStatus = 'planned' | 'confirmed' | 'unanswered' | 'taken' | 'missed';
+
+/** A confirmed leave is taken when its day comes. A planned one waits to be told if he went. */
+export function leaveStatus({ start, confirmed, went }: Standing, today: Day): LeaveStatus {
+  if (went === false) return 'missed';
+  if (start > today) return confirmed ? 'confirmed' : 'planned';
+  return went || confirmed ? 'taken' : 'unanswered';
+}
+
+/** Whether a leave is no more than a plan, even once its day has come. */
+export function isTentative(leave: Standing, today: Day): boolean {
+  return ['planned', 'unanswered'].includes(leaveStatus(leave, today));
+}
+
+/** Whether it is known to be going on today. */
+export function isUnderWay(event: SharedEvent, today: Day): boolean {
+  return touches(event, today) && (event.type !== 'leave' || leaveStatus(event, today) === 'taken');
 }

@@ -48,7 +48,7 @@ function briefName(entry: Entry, { plan }: Serving, language: Language): string 
   }
 }
 
-/** Longest first: `전역 100일 전`, `D-100`. */
+/** Longest first: `전역 D-100`, `D-100`. */
 export function entryLabels(entry: Entry, serving: Serving, language: Language): string[] {
   return [entryName(entry, serving, language), briefName(entry, serving, language)];
 }

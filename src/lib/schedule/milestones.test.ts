@@ -24,7 +24,7 @@ inEveryZone(() => {
       '2024-06-11 입대 100일',
       '2024-12-01 상병 진급',
       '2024-12-03 복무 절반',
-      '2025-05-26 전역 100일 전',
+      '2025-05-26 전역 D-100',
       '2025-06-01 병장 진급',
       '2025-09-03 전역',
     ]);
@@ -55,7 +55,7 @@ test('the parent version has birthdays and no couple days', () => {
 
 test('social service is called up and released', () => {
   const names = named({ category: 'social' }, '2024-01-01', '2026-12-31').join();
-  expect(names).toMatch(/소집 100일.*소집해제 100일 전.*2025-12-03 소집해제$/);
+  expect(names).toMatch(/소집 100일.*소집해제 D-100.*2025-12-03 소집해제$/);
   expect(names).not.toMatch(/입대|전역|진급/);
 });
 
@@ -117,9 +117,9 @@ describe('the timeline', () => {
   });
 
   test('says how long a stay is, and the lunar date of a birthday', () => {
-    expect(entryDates(events[5], serving, 'ko', TODAY)).toBe('5월 22일 목 – 26일 월 · 4박 5일');
+    expect(entryDates(events[5], serving, 'ko', TODAY)).toBe('5월 22일 (목) – 26일 (월) · 4박 5일');
     expect(entryDates(coming('special')[0], serving, 'ko', TODAY)).toBe(
-      '5월 17일 토 · 음력 4월 20일'
+      '5월 17일 (토) · 음력 4월 20일'
     );
   });
 });

@@ -3,6 +3,7 @@ import { type Day, daysBetween, plusDays, plusMonths } from '../dates/day';
 import type { ServicePlan } from '../service';
 import type { Entry, Milestone, Occasion, Serving } from './entry';
 import type { ScheduleEvent } from './event';
+import { occurrences } from './occurrences';
 import { byStart, touches } from './span';
 import { yearlyReturns } from './yearly';
 
@@ -54,7 +55,7 @@ export function milestonesBetween({ soldier, plan }: Serving, from: Day, to: Day
   ];
 }
 
-/** All his events, with the milestones of the whole service and of the year ahead, in order. */
+/** His events' occurrences, with the milestones of the service and the year ahead, in order. */
 export function allEntries(
   serving: Serving,
   events: readonly ScheduleEvent[],
@@ -64,5 +65,7 @@ export function allEntries(
   const ahead = plusMonths(today, MONTHS_AHEAD);
   const from = today < enlistmentDate ? today : enlistmentDate;
   const to = ahead > dischargeDate ? ahead : dischargeDate;
-  return [...milestonesBetween(serving, from, to), ...events].sort(byStart);
+  return [...milestonesBetween(serving, from, to), ...occurrences(events, serving.plan)].sort(
+    byStart
+  );
 }

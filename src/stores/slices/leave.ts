@@ -24,5 +24,7 @@ export const selectGrantsOf = createSelector(
 export const savedLeave: SavedSlice<Grant[]> = {
   reducer: slice.reducer,
   schema: grantSchema.array(),
+  // Version 2 adds the day received and the kind `compensation`.
+  migrations: [(grants) => grants],
   keeping: 'record',
 };
