@@ -5,7 +5,7 @@ import { Platform, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { goBack } from '@/hooks/go-back';
+import { useGoBack } from '@/hooks/use-go-back';
 import { useIsDesktop } from '@/hooks/use-look';
 import { useWords } from '@/hooks/use-words';
 import { commonWords } from '@/locales/common';
@@ -21,7 +21,7 @@ interface HeaderProps {
   titleLines?: number;
   /** The screen is a tab, or has nothing to go back to. */
   tab?: boolean;
-  /** The small line above a tab's title. */
+  /** The small line above the title. */
   eyebrow?: string;
   /** Stands before the title. */
   leading?: ReactNode;
@@ -48,6 +48,7 @@ function ScreenHeader({
   actions,
 }: HeaderProps): ReactNode {
   const t = useWords(commonWords);
+  const goBack = useGoBack();
   useWindowTitle(title);
   return (
     <View className="flex-row flex-wrap items-end justify-end gap-x-2 pb-3">
@@ -59,12 +60,18 @@ function ScreenHeader({
           </Txt>
         ) : (
           <Tap
+            repeats
             onPress={goBack}
             className="z-10 -mb-2.5 -ml-1 min-h-11 flex-row items-center self-start pr-6">
             <Icon name="chevron-back" size={16} tone="faint" />
             <Txt kind="label">{t('back')}</Txt>
           </Tap>
         )}
+        {!tab && eyebrow ? (
+          <Txt kind="label" tone="accent">
+            {eyebrow}
+          </Txt>
+        ) : null}
         <Txt kind="title" role="heading" aria-level={1} numberOfLines={titleLines}>
           {title}
         </Txt>

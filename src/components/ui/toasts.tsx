@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { dismiss, type Message } from '@/hooks/notify';
-import { useAndroidKeyboardHeight } from '@/hooks/use-keyboard';
 
+import { useKeyboardHeight } from './keyboard';
 import { Tap } from './tap';
 import { Txt } from './txt';
 
@@ -51,8 +51,13 @@ export function Toasts(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   useEffect(() => () => dismiss(), []);
   // The library keeps clear of the keyboard on iOS only.
-  const keyboard = useAndroidKeyboardHeight();
+  const keyboard = useKeyboardHeight();
   return (
-    <Toast config={CONFIG} position="bottom" bottomOffset={bottom + keyboard + ABOVE_TAB_BAR} />
+    <Toast
+      config={CONFIG}
+      position="bottom"
+      avoidKeyboard={false}
+      bottomOffset={bottom + keyboard + ABOVE_TAB_BAR}
+    />
   );
 }
