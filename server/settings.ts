@@ -2,6 +2,8 @@
 import express from 'express';
 import { z } from 'zod';
 
+import { appLinkSettings } from './app-links/settings';
+
 const WEB_PROTOCOL = /^https?$/;
 
 function isPublicOrigin(address: string): boolean {
@@ -43,6 +45,7 @@ export const settingsSchema = z.object({
     .refine(isProxyList, 'must list addresses or subnets, such as 10.0.0.0/8')
     .default('loopback'),
   WEATHER_URL: z.url({ protocol: WEB_PROTOCOL, error: 'must be an http(s):// address' }).optional(),
+  ...appLinkSettings,
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
