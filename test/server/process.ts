@@ -15,6 +15,9 @@ export function testEnvironment(databaseUrl: string, smtpUrl: string) {
     AUTH_SECRET: 'a secret that only the tests ever use',
     PUBLIC_URL: 'https://majung.example',
     PORT: '0',
+    APP_ID: 'app.majung',
+    APPLE_TEAM_ID: 'ABCDE12345',
+    ANDROID_CERT_SHA256: Array(32).fill('1F').join(':'),
   };
 }
 
