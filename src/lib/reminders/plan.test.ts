@@ -35,9 +35,9 @@ test('a lone date gives its days, and several on one day share a reminder', () =
     anEvent('visit', '2025-05-22'),
   ];
   expect(plan({ events, topics: ['leave', 'visit'], language: 'ko' })).toMatchObject([
-    { title: '7일 뒤 · 면회', body: '5월 22일 목' },
+    { title: '7일 뒤 · 면회', body: '5월 22일 (목)' },
     { title: '내일 · 면회 외 1건', body: '7일 뒤 · 상병 휴가' },
-    { title: '내일 · 상병 휴가', body: '5월 28일 수 – 30일 금 · 2박 3일' },
+    { title: '내일 · 상병 휴가', body: '5월 28일 (수) – 30일 (금) · 2박 3일' },
   ]);
 });
 

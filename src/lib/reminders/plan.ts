@@ -20,6 +20,7 @@ const TOPIC_OF: Record<Entry['type'], Topic> = {
   visit: 'visit',
   overnight: 'visit',
   daypass: 'visit',
+  training: 'custom',
   custom: 'custom',
   promotion: 'promotion',
   birthday: 'special',
