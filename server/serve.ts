@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+import { fillMailboxHashes } from './account/mailbox';
 import { type AppOptions, createApp } from './app';
 import { sweepExpired } from './db/sweep';
 import type { Parts } from './parts';
@@ -20,7 +21,8 @@ export interface RunningServer {
 }
 
 export async function serve(parts: Parts, options: AppOptions = {}): Promise<RunningServer> {
-  const { settings, db, log, clock } = parts;
+  const { settings, db, log, clock, hash } = parts;
+  await fillMailboxHashes(db, hash);
   const server = createServer(
     { requestTimeout: 60_000, keepAliveTimeout: KEEP_ALIVE_MS },
     createApp(parts, options)
@@ -28,7 +30,10 @@ export async function serve(parts: Parts, options: AppOptions = {}): Promise<Run
   await once(server.listen(settings.PORT, settings.HOST), 'listening');
   const closePushHub = await openPushHub(parts, server);
   const sweeper = setInterval(() => {
-    sweepExpired(db, clock()).catch((err: unknown) => log.warn({ err }, 'sweep failed'));
+    // A process of the release before may still be making accounts.
+    Promise.all([sweepExpired(db, clock()), fillMailboxHashes(db, hash)]).catch((err: unknown) =>
+      log.warn({ err }, 'sweep failed')
+    );
   }, SWEEP_MS);
 
   return {

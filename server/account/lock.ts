@@ -1,4 +1,4 @@
-/** The lock that puts one user's writes in a row. */
+/** The locks that put one person's writes in a row. */
 import type { Db } from '../db/database';
 
 /**
@@ -7,4 +7,13 @@ import type { Db } from '../db/database';
  */
 export async function lockUser(db: Db, uid: string): Promise<boolean> {
   return (await db.run('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [uid])) === 1;
+}
+
+/** Locks the user, and holds up the mailbox's other accounts where they take this lock too. */
+export async function lockMailbox(db: Db, uid: string): Promise<void> {
+  await db.run(
+    `SELECT pg_advisory_xact_lock(hashtextextended(mailbox_hash::text, 0))
+     FROM (SELECT mailbox_hash FROM users WHERE id = $1 FOR NO KEY UPDATE) locked`,
+    [uid]
+  );
 }

@@ -1,19 +1,23 @@
 /** SQL for accounts. */
+import { givenName, NAME_DIGITS } from '../../src/lib/account/names';
 import type { ChangeMe, Me } from '../../src/lib/api/account';
 import type { Language } from '../../src/lib/words/define';
 import type { Db } from '../db/database';
 import { currentLinkCode } from '../partner/codes';
-import { randomCode } from '../secrets';
-
-// A first name is public, so it takes nothing from the mail address.
-const NAME_STEMS: Record<Language, string> = { ko: '마중', en: 'Majung' };
+import { type KeyedHash, randomCode } from '../secrets';
+import { mailboxHash } from './mailbox';
 
 /** Gives the uid for an address, making the account at its first sign-in. */
-export async function ensureAccount(db: Db, email: string, language: Language): Promise<string> {
+export async function ensureAccount(
+  db: Db,
+  email: string,
+  language: Language,
+  hash: KeyedHash
+): Promise<string> {
   const { id } = await db.one<{ id: string }>(
-    `INSERT INTO users (email, display_name, language) VALUES ($1, $2, $3)
-     ON CONFLICT (email) DO UPDATE SET language = $3 RETURNING id`,
-    [email, NAME_STEMS[language] + randomCode(4), language]
+    `INSERT INTO users (email, display_name, language, mailbox_hash) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (email) DO UPDATE SET language = $3, mailbox_hash = $4 RETURNING id`,
+    [email, givenName(language, randomCode(NAME_DIGITS)), language, mailboxHash(hash, email)]
   );
   return id;
 }

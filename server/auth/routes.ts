@@ -1,6 +1,7 @@
 /** Signing in by a mailed code, and signing out. */
 import { requestCodeSchema, verifySchema } from '../../src/lib/api/account';
 import { ensureAccount, readMe } from '../account/queries';
+import { inheritSuspension } from '../account/suspension';
 import { perHour } from '../http/limits';
 import { route } from '../http/route';
 import { announce } from '../push/notices';
@@ -23,7 +24,8 @@ export const authRoutes = [
       await countTry(parts, body.email);
       return parts.db.transaction(async (db) => {
         await spendCode(db, parts.hash, body.email, body.code);
-        const uid = await ensureAccount(db, body.email, body.language);
+        const uid = await ensureAccount(db, body.email, body.language, parts.hash);
+        await inheritSuspension(db, uid, now);
         const token = randomToken();
         await openSession(db, uid, parts.hash(token), now);
         return { token, user: await readMe(db, uid, now) };

@@ -20,6 +20,10 @@ export function insertCheer(
   );
 }
 
+export function readSentCheer(db: Db, fromUid: string, id: string): Promise<Cheer> {
+  return db.one(`SELECT ${CHEER} FROM cheers WHERE from_id = $1 AND id = $2`, [fromUid, id]);
+}
+
 export async function readInbox(db: Db, uid: string, cursor: string | undefined): Promise<Inbox> {
   const cheers = await db.rows<Cheer>(
     `SELECT ${CHEER} FROM cheers WHERE to_id = $1 AND id < $2 ORDER BY id DESC LIMIT ${PAGE_LIMIT}`,

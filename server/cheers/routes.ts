@@ -6,7 +6,7 @@ import { perHour } from '../http/limits';
 import { route } from '../http/route';
 import { findPartner } from '../partner/queries';
 import { announce } from '../push/notices';
-import { insertCheer, markRead, readInbox } from './queries';
+import { insertCheer, markRead, readInbox, readSentCheer } from './queries';
 
 export const cheerRoutes = [
   route('GET /cheers', { access: 'account', query: pageQuerySchema }, ({ db, user, query }) =>
@@ -15,10 +15,16 @@ export const cheerRoutes = [
 
   route(
     'POST /cheers',
-    { access: 'member', body: newCheerSchema, limit: perHour(120), status: 201 },
+    {
+      access: 'account',
+      body: newCheerSchema,
+      limit: perHour(120),
+      status: 201,
+      repeat: ({ db, user }, { id }) => readSentCheer(db, user.uid, id),
+    },
     async ({ db, user, body, now }) => {
       const partner = await findPartner(db, user.uid);
-      if (!partner) throw new ApiError('notLinked');
+      if (!partner || (body.toUid && body.toUid !== partner.uid)) throw new ApiError('notLinked');
       const cheer = await insertCheer(db, user.uid, partner.uid, body, now);
       await announce(db, partner.uid, { type: 'cheer', cheer });
       return cheer;

@@ -6,6 +6,8 @@ const EXPIRING_TABLES = [
   'sign_in_codes',
   'rate_limits',
   'idempotency_keys',
+  'past_earnings',
+  'past_suspensions',
   'link_codes',
   'link_requests',
   'images',

@@ -13,7 +13,7 @@ export interface CallerAt {
   optional: Caller | null;
   /** Signed in, even if suspended. */
   account: Caller;
-  /** Signed in and not suspended. */
+  /** Signed in and not suspended: for the community and the shop, and nothing else. */
   member: Caller;
   operator: Caller;
 }

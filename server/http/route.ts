@@ -14,7 +14,7 @@ import type { Db } from '../db/database';
 import type { Parts } from '../parts';
 import { type Access, admit, type CallerAt } from './access';
 import { ApiError } from './errors';
-import { once } from './idempotency';
+import { once, type Receipt, type Write } from './idempotency';
 import { type BodyReader, check, readJson } from './input';
 import { countUse, type Limit, networkOf, perMinute } from './limits';
 
@@ -72,16 +72,16 @@ const WRITE_LIMIT = perMinute(120);
 function write(
   { parts, request, user, now }: Omit<Call<Caller | null, unknown, unknown, unknown>, 'db'>,
   input: unknown,
-  work: (db: Db) => unknown,
+  work: Write,
   lasting?: boolean
 ): Promise<unknown> {
   const sent = request.get(IDEMPOTENCY_HEADER);
   const key = sent && check(idempotencyKeySchema, sent, IDEMPOTENCY_HEADER);
   return parts.db.transaction(async (db) => {
     if (user && !(await lockUser(db, user.uid))) throw new ApiError('signedOut');
-    if (!user || !key) return work(db);
+    if (!user || !key) return work.run(db);
     const requestHash = parts.hash(JSON.stringify(input));
-    return once(db, { uid: user.uid, key, requestHash, now, lasting }, () => work(db));
+    return once(db, { uid: user.uid, key, requestHash, now, lasting }, work);
   });
 }
 
@@ -105,6 +105,20 @@ type Answer<Name> = Name extends keyof Replies
     : Replies[Name]
   : Content;
 
+/**
+ * How a write answers when its key comes again: by reading the present state, or with `rerun` by
+ * running once more, where that does no harm.
+ */
+type Repeat<Context, Reply> =
+  'rerun' | ((call: Context, receipt: Receipt<Reply>) => Reply | Promise<Reply>);
+
+/** Every write that honours a key and has an answer must say. */
+type RepeatRule<Name, Context> = Name extends `GET ${string}`
+  ? unknown
+  : [Answer<Name>] extends [void]
+    ? unknown
+    : { transaction: false } | { repeat: Repeat<Context, Answer<Name>> };
+
 export function route<
   Name extends `${Method} /${string}`,
   Level extends Access,
@@ -113,7 +127,8 @@ export function route<
   Params = undefined,
 >(
   name: Name,
-  rules: Rules<Level, Body, Query, Params>,
+  rules: Rules<Level, Body, Query, Params> &
+    NoInfer<RepeatRule<Name, Call<CallerAt[Level], Body, Query, Params>>>,
   handle: (
     call: Call<CallerAt[Level], Body, Query, Params>
   ) => NoInfer<Answer<Name> | Promise<Answer<Name>>>
@@ -132,10 +147,15 @@ export function route<
     const body = (rules.body && check(rules.body, request.body ?? {}, 'body')) as Body;
 
     const call = { user, body, query, params, now: parts.clock(), parts, request };
-    const work = (db: Db): unknown => handle({ ...call, db });
+    const { repeat } = rules as { repeat?: Repeat<Parameters<typeof handle>[0], unknown> };
+    const again = repeat === 'rerun' ? handle : repeat;
+    const work: Write = {
+      run: (db) => handle({ ...call, db }),
+      repeat: (db, receipt) => again?.({ ...call, db }, receipt),
+    };
     return inTransaction
       ? write(call, [name, params, query, body], work, rules.lastingKey)
-      : work(parts.db);
+      : work.run(parts.db);
   }
 
   return {

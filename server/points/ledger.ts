@@ -10,7 +10,8 @@ import {
   type PointsReason,
 } from '../../src/lib/api/points';
 import { koreanDay, koreanMidnight, plusDays } from '../../src/lib/dates/day';
-import { lockUser } from '../account/lock';
+import { lockMailbox } from '../account/lock';
+import { accountsOfMailbox } from '../account/mailbox';
 import type { Db } from '../db/database';
 import { below, PAGE_LIMIT, toPage } from '../db/paging';
 import { ApiError } from '../http/errors';
@@ -37,19 +38,42 @@ async function record(
   return changed.points;
 }
 
+/** Narrows the ledger to what was earned from `$2` until `$3`. */
+const EARNED = `reason IN ('post', 'comment') AND created_at >= $2 AND created_at < $3`;
+
+function dayAround(now: Date): unknown[] {
+  const today = koreanDay(now);
+  return [koreanMidnight(today), koreanMidnight(plusDays(today, 1))];
+}
+
+/** The cap is the mailbox's, so `earnedToday` counts its other accounts, deleted ones too. */
 function readTotals(
   db: Db,
   uid: string,
   now: Date
 ): Promise<Pick<PointsHistory, 'balance' | 'earnedToday'>> {
-  const today = koreanDay(now);
   return db.one(
     `SELECT points AS balance, (
-       SELECT coalesce(sum(amount), 0)::int FROM points_ledger
-       WHERE user_id = $1 AND reason IN ('post', 'comment') AND created_at >= $2 AND created_at < $3
+       SELECT coalesce(sum(amount), 0)::int FROM (
+         SELECT amount FROM points_ledger
+         WHERE user_id = ANY (ARRAY(${accountsOfMailbox('$1')})) AND ${EARNED}
+         UNION ALL
+         SELECT amount FROM past_earnings WHERE mailbox_hash = u.mailbox_hash AND expires_at = $3
+       ) earned
      ) AS "earnedToday"
-     FROM users WHERE id = $1`,
-    [uid, koreanMidnight(today), koreanMidnight(plusDays(today, 1))]
+     FROM users u WHERE id = $1`,
+    [uid, ...dayAround(now)]
+  );
+}
+
+/** Call it before the account is deleted, so that the next one starts under the same cap. */
+export async function rememberEarnings(db: Db, uid: string, now: Date): Promise<void> {
+  await db.run(
+    `INSERT INTO past_earnings (mailbox_hash, amount, expires_at)
+     SELECT mailbox_hash, amount, $3
+     FROM users, (SELECT sum(amount) AS amount FROM points_ledger WHERE user_id = $1 AND ${EARNED}) today
+     WHERE id = $1 AND mailbox_hash IS NOT NULL AND amount > 0`,
+    [uid, ...dayAround(now)]
   );
 }
 
@@ -60,7 +84,7 @@ export async function earnPoints(
   reason: keyof typeof POINTS_FOR,
   now: Date
 ): Promise<number> {
-  await lockUser(db, uid);
+  await lockMailbox(db, uid);
   const { earnedToday } = await readTotals(db, uid, now);
   const amount = Math.min(POINTS_FOR[reason], DAILY_POINTS_CAP - earnedToday);
   if (amount <= 0) return 0;

@@ -15,12 +15,11 @@ export const scoreRoutes = [
 
   route(
     'POST /scores',
-    { access: 'member', body: newScoreSchema, limit: perHour(30) },
+    { access: 'member', body: newScoreSchema, limit: perHour(30), repeat: 'rerun' },
     async ({ db, user, body, now }) => {
       const earned = REPLAYS[body.game](body)?.score;
       if (!earned || earned !== body.score) throw new ApiError('impossibleScore');
       await saveScore(db, user.uid, body, now);
-      // Not the whole board: an answer is stored, and would keep others' scores past their deletion.
       return (await findPlacing(db, body.game, user.uid))!;
     }
   ),

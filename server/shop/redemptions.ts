@@ -38,6 +38,19 @@ export async function redeem(
   return { ...redemption, balance };
 }
 
+export function readRedemption(db: Db, id: string): Promise<Redemption> {
+  return db.one(`SELECT ${REDEMPTION} FROM redemptions r WHERE id = $1`, [id]);
+}
+
+/** With its buyer's balance as it is now. */
+export function readRedeemed(db: Db, id: string): Promise<Redeemed> {
+  return db.one(
+    `SELECT ${REDEMPTION}, u.points AS balance
+     FROM redemptions r JOIN users u ON u.id = r.user_id WHERE r.id = $1`,
+    [id]
+  );
+}
+
 export async function listRedemptions(
   db: Db,
   uid: string,

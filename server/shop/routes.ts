@@ -15,6 +15,8 @@ import {
   listOrders,
   listRedemptions,
   readBuyer,
+  readRedeemed,
+  readRedemption,
   redeem,
   settle,
 } from './redemptions';
@@ -27,7 +29,13 @@ export const shopRoutes = [
 
   route(
     'POST /shop/redeem',
-    { access: 'member', body: redeemSchema, status: 201, lastingKey: true },
+    {
+      access: 'member',
+      body: redeemSchema,
+      status: 201,
+      lastingKey: true,
+      repeat: ({ db }, { id }) => readRedeemed(db, id),
+    },
     ({ db, user, body, now }) => redeem(db, user.uid, body, now)
   ),
 
@@ -49,13 +57,23 @@ export const shopRoutes = [
 
   route(
     'POST /operator/items',
-    { access: 'operator', body: newItemSchema, status: 201 },
+    {
+      access: 'operator',
+      body: newItemSchema,
+      status: 201,
+      repeat: ({ db }, { id }) => readItem(db, id),
+    },
     ({ db, user, body }) => insertItem(db, user.uid, body)
   ),
 
   route(
     'PATCH /operator/items/:id',
-    { access: 'operator', params: idParamsSchema, body: itemChangeSchema },
+    {
+      access: 'operator',
+      params: idParamsSchema,
+      body: itemChangeSchema,
+      repeat: ({ db }, { id }) => readItem(db, id),
+    },
     ({ db, user, params, body }) => changeItem(db, user.uid, params.id, body)
   ),
 
@@ -67,7 +85,12 @@ export const shopRoutes = [
 
   route(
     'POST /operator/redemptions/:id/send',
-    { access: 'operator', params: idParamsSchema, body: voucherSchema },
+    {
+      access: 'operator',
+      params: idParamsSchema,
+      body: voucherSchema,
+      repeat: ({ db }, { id }) => readRedemption(db, id),
+    },
     async ({ db, params, body, parts }) => {
       const { email, language } = await readBuyer(db, params.id);
       const sent = await settle(db, params.id, 'sent');
@@ -84,7 +107,11 @@ export const shopRoutes = [
 
   route(
     'POST /operator/redemptions/:id/cancel',
-    { access: 'operator', params: idParamsSchema },
+    {
+      access: 'operator',
+      params: idParamsSchema,
+      repeat: ({ db }, { id }) => readRedemption(db, id),
+    },
     ({ db, params, now }) => cancelRedemption(db, params.id, now)
   ),
 ];

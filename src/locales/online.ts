@@ -10,7 +10,7 @@ export const onlineWords = defineWords('online', {
     signIn: '로그인',
     'signIn.title': '로그인이 필요해요',
     suspended:
-      '이용이 정지되어 글과 응원을 보낼 수 없어요. 이용약관에 적힌 운영자에게 문의해 주세요.',
+      '이용이 정지되어 글을 쓰거나 상점을 이용할 수 없어요. 이용약관에 적힌 운영자에게 문의해 주세요.',
     imageFailed: '사진을 불러오지 못했어요',
     copy: '복사',
     copied: '복사했어요',
@@ -26,7 +26,7 @@ export const onlineWords = defineWords('online', {
     signIn: 'Sign in',
     'signIn.title': 'This needs an account',
     suspended:
-      'This account is suspended and cannot post or send cheers. The terms of use say whom to contact.',
+      'This account is suspended and cannot post or use the shop. The terms of use say whom to contact.',
     imageFailed: 'The photo could not be loaded',
     copy: 'Copy',
     copied: 'Copied',

@@ -46,11 +46,15 @@ async function start(standIns: Partial<Parts>, options: AppOptions, cleanUps: ((
   const { db } = parts;
 
   /** A signed-in account that has accepted the terms, made without waiting for mail. */
-  async function member({ points = 0, operator = false, displayName = 'Member' } = {}) {
-    const email = freshEmail();
+  async function member({
+    points = 0,
+    operator = false,
+    displayName = 'Member',
+    email = freshEmail(),
+  } = {}) {
     const token = randomToken();
     const uid = await db.transaction(async (tx) => {
-      const id = await ensureAccount(tx, email, 'ko');
+      const id = await ensureAccount(tx, email, 'ko', parts.hash);
       await changeMe(tx, id, { displayName, termsAccepted: true }, clock.now());
       await openSession(tx, id, parts.hash(token), clock.now());
       if (points) await givePoints(tx, id, points);
@@ -63,6 +67,7 @@ async function start(standIns: Partial<Parts>, options: AppOptions, cleanUps: ((
   return {
     url,
     db,
+    parts,
     database,
     environment,
     mail,

@@ -7,17 +7,24 @@ import { RequestNotice } from '@/components/online/request-state';
 import { Button } from '@/components/ui/button';
 import { FormText } from '@/components/ui/form';
 import { Screen } from '@/components/ui/screen';
-import { Empty } from '@/components/ui/states';
+import { Empty, Loading } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
 import { useCodeStep, useEmailStep } from '@/hooks/account/use-sign-in';
-import { useAccount } from '@/hooks/use-account';
+import { useSignInSteps } from '@/hooks/account/use-sign-in-steps';
 import { useWords } from '@/hooks/use-words';
 import { CODE_MINUTES } from '@/lib/api/account';
 import { signInWords } from '@/locales/sign-in';
 
-function EmailStep({ email, onSent }: { email: string; onSent: (to: string) => void }): ReactNode {
+import { NameForm } from './name-form';
+
+interface StepProps {
+  email: string;
+  onSent: (to: string) => void;
+}
+
+function EmailStep({ email, onSent }: StepProps): ReactNode {
   const t = useWords(signInWords);
-  const { control, isSubmitting, submit } = useEmailStep(email, onSent);
+  const { control, isSubmitting, submit, skipSending } = useEmailStep(email, onSent);
 
   return (
     <>
@@ -33,9 +40,9 @@ function EmailStep({ email, onSent }: { email: string; onSent: (to: string) => v
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
-        onSubmitEditing={() => void (isSubmitting || submit())}
       />
       <Button kind="main" label={t('request')} busy={isSubmitting} onPress={submit} />
+      <Button kind="quiet" label={t('haveCode')} onPress={skipSending} />
       <Txt kind="caption" className="-mb-4 text-center">
         {t('conditions')}
       </Txt>
@@ -47,9 +54,9 @@ function EmailStep({ email, onSent }: { email: string; onSent: (to: string) => v
   );
 }
 
-function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
+function CodeStep({ email, onSent, onBack }: StepProps & { onBack: () => void }): ReactNode {
   const t = useWords(signInWords);
-  const { control, isSubmitting, submit, resend } = useCodeStep(email);
+  const { control, isSubmitting, submit, resend } = useCodeStep(email, onSent);
 
   return (
     <>
@@ -63,7 +70,6 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }): Rea
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        onSubmitEditing={() => void (isSubmitting || submit())}
       />
       <Button kind="main" label={t('verify')} busy={isSubmitting} onPress={submit} />
       <View className="flex-row flex-wrap justify-center">
@@ -74,24 +80,33 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }): Rea
   );
 }
 
+function NameStep(): ReactNode {
+  const t = useWords(signInWords);
+  return (
+    <>
+      <Txt kind="prose">{t('name.intro')}</Txt>
+      <NameForm name="" action={t('name.save')} />
+    </>
+  );
+}
+
 export function SignInScreen(): ReactNode {
   const t = useWords(signInWords);
-  const me = useAccount();
-  const [{ email, sent }, setStep] = useState({ email: '', sent: false });
+  const { step, email, toCode, toEmail } = useSignInSteps();
   return (
     <Screen title={t('title')}>
       <RequestNotice />
-      {sent ? (
-        <CodeStep email={email} onBack={() => setStep({ email, sent: false })} />
-      ) : me ? (
+      {step === 'email' && <EmailStep email={email} onSent={toCode} />}
+      {step === 'code' && <CodeStep email={email} onSent={toCode} onBack={toEmail} />}
+      {step === 'name' && <NameStep />}
+      {step === 'done' && <Loading />}
+      {step === 'already' && (
         <Empty
           icon="person-outline"
           title={t('already')}
-          message={me.email}
+          message={email}
           action={{ label: t('account'), onPress: () => router.replace('/account') }}
         />
-      ) : (
-        <EmailStep email={email} onSent={(to) => setStep({ email: to, sent: true })} />
       )}
     </Screen>
   );

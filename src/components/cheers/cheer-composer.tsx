@@ -11,6 +11,7 @@ import { useCheerForm } from '@/hooks/cheers/use-cheer-form';
 import { useOnline } from '@/hooks/use-online';
 import { useWords } from '@/hooks/use-words';
 import { CHEER_MAX, STICKER_IDS, type StickerId } from '@/lib/api/cheers';
+import type { Person } from '@/lib/api/common';
 import { cheerWords } from '@/locales/cheers';
 import { pushWords } from '@/locales/push';
 
@@ -44,14 +45,14 @@ function StickerPicker({ value, onChange }: PickerProps): ReactNode {
   );
 }
 
-export function CheerComposer({ name }: { name: string }): ReactNode {
+export function CheerComposer({ partner }: { partner: Person }): ReactNode {
   const t = useWords(cheerWords);
   const names = useWords(pushWords);
   const online = useOnline();
-  const { control, stickerId, isSubmitting, pick, submit } = useCheerForm(name);
+  const { control, stickerId, isSubmitting, pick, submit } = useCheerForm(partner);
 
   return (
-    <Section title={t('to', { name })}>
+    <Section title={t('to', { name: partner.displayName })}>
       <Card>
         <StickerPicker value={stickerId} onChange={pick} />
         <FormText

@@ -5,7 +5,6 @@ import { ScrollView, View } from 'react-native';
 import { PartnerSection } from '@/components/account/partner-section';
 import { RequestNotice } from '@/components/online/request-state';
 import { SignInPrompt } from '@/components/online/sign-in-prompt';
-import { SuspendedNotice } from '@/components/online/suspended-notice';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Loading } from '@/components/ui/states';
@@ -25,7 +24,6 @@ import { Sticker } from './sticker';
 
 function Sending(): ReactNode {
   const t = useWords(cheerWords);
-  const me = useAccount();
   const status = usePartner();
   const online = useOnline();
   const inbox = useInbox();
@@ -33,7 +31,6 @@ function Sending(): ReactNode {
   // On a phone the stickers would push new cheers out of sight, so they wait for a tap.
   const [folded, setFolded] = useState(!desktop && Boolean(inbox.data?.unread));
 
-  if (me?.suspended) return <SuspendedNotice />;
   if (!status.data) {
     if (status.fetching) return <Loading />;
     // Otherwise the inbox's own notice already says it.
@@ -51,7 +48,7 @@ function Sending(): ReactNode {
           onPress={() => setFolded(false)}
         />
       ) : (
-        <CheerComposer name={partner.displayName} />
+        <CheerComposer partner={partner} />
       )}
       <AlertsOffer />
     </>

@@ -1,5 +1,4 @@
 /** The reward shop. A phone shows one list at a time; at desktop width the shelf has its own pane. */
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -8,10 +7,10 @@ import { Choices } from '@/components/ui/choices';
 import type { IconName } from '@/components/ui/icon';
 import { Screen } from '@/components/ui/screen';
 import { Empty } from '@/components/ui/states';
+import { usePickedItem } from '@/hooks/shop/use-picked-item';
 import { useShop } from '@/hooks/shop/use-shop';
 import { useIsDesktop } from '@/hooks/use-look';
 import { useWords } from '@/hooks/use-words';
-import type { ShopItem } from '@/lib/api/shop';
 import { shopWords } from '@/locales/shop';
 
 import { BalanceCard } from './balance-card';
@@ -26,14 +25,10 @@ export function ShopScreen(): ReactNode {
   const desktop = useIsDesktop();
   const { items, redemptions, points, purse } = useShop();
   const [wanted, setWanted] = useState<ListName>('items');
-  const [picked, setPicked] = useState<ShopItem>();
+  const { chosen, pick, close } = usePickedItem(items);
 
   const offered = desktop ? LISTS.slice(1) : LISTS;
   const shown = offered.includes(wanted) ? wanted : 'redemptions';
-  // The dialog follows the shelf, so that a changed price is seen before it is agreed to.
-  const chosen =
-    picked &&
-    (items.pages.flatMap((page) => page.items).find(({ id }) => id === picked.id) ?? picked);
 
   const header = (
     <>
@@ -61,11 +56,7 @@ export function ShopScreen(): ReactNode {
         header={!desktop && header}
         empty={empty('items', 'gift-outline')}
         renderRow={(item) => (
-          <ItemRow
-            item={item}
-            balance={purse?.balance}
-            onPress={() => (purse ? setPicked(item) : router.push('/sign-in'))}
-          />
+          <ItemRow item={item} balance={purse?.balance} onPress={() => pick(item)} />
         )}
       />
     ),
@@ -97,9 +88,9 @@ export function ShopScreen(): ReactNode {
         <RedeemDialog
           item={chosen}
           purse={purse}
-          onClose={() => setPicked(undefined)}
+          onClose={close}
           onSeeStatus={() => {
-            setPicked(undefined);
+            close();
             setWanted('redemptions');
           }}
         />

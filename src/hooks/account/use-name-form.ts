@@ -3,10 +3,14 @@ import { z } from 'zod';
 
 import { useZodForm } from '@/hooks/use-form';
 import { useFailureText } from '@/hooks/use-online';
+import { isGivenName } from '@/lib/account/names';
 import { displayNameSchema } from '@/lib/api/account';
+import { fieldProblem } from '@/lib/api/failure';
 import { useChangeMeMutation } from '@/stores/api/account';
 
-const nameSchema = z.object({ displayName: displayNameSchema });
+const nameSchema = z.object({
+  displayName: displayNameSchema.refine((name) => !isGivenName(name), 'givenName'),
+});
 
 interface NameForm {
   control: Control<{ displayName: string }>;
@@ -15,10 +19,18 @@ interface NameForm {
   submit(): Promise<unknown>;
 }
 
-export function useNameForm(name: string, onSaved: () => void): NameForm {
+export function useNameForm(name: string, onSaved?: () => void): NameForm {
   const failureText = useFailureText();
   const [changeMe, { error, isLoading }] = useChangeMeMutation();
-  const { control, handleSubmit } = useZodForm(nameSchema, { displayName: name });
-  const submit = handleSubmit(async (change) => (await changeMe(change)).error ?? onSaved());
-  return { control, sending: isLoading, failure: error && failureText(error), submit };
+  const { control, handleSubmit, setError } = useZodForm(nameSchema, { displayName: name });
+
+  const submit = handleSubmit(async (change) => {
+    const answer = await changeMe(change);
+    const message = fieldProblem(answer.error, 'displayName');
+    if (message) setError('displayName', { message });
+    if (!answer.error) onSaved?.();
+  });
+
+  const failure = error && !fieldProblem(error, 'displayName') ? failureText(error) : undefined;
+  return { control, sending: isLoading, failure, submit };
 }

@@ -1,25 +1,19 @@
-/** The two steps of signing in by a mailed code. */
+/** The two forms of signing in by a mailed code. */
 import { useEffect, useEffectEvent } from 'react';
 import { type Control, useFormState, useWatch } from 'react-hook-form';
 
 import { notify } from '@/hooks/notify';
-import { useCloseWhenDone } from '@/hooks/use-close-when-done';
 import { useZodForm } from '@/hooks/use-form';
 import { useSend } from '@/hooks/use-online';
+import { useAppSelector } from '@/hooks/use-store';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { verifySchema } from '@/lib/api/account';
+import { fieldProblem } from '@/lib/api/failure';
 import { signInWords } from '@/locales/sign-in';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '@/stores/api/account';
 
 const emailStep = verifySchema.pick({ email: true });
 const codeStep = verifySchema.pick({ code: true });
-
-function useRequestCode(): (email: string) => Promise<boolean> {
-  const language = useLanguage();
-  const send = useSend();
-  const [requestCode] = useRequestCodeMutation();
-  return async (email) => Boolean(await send(requestCode({ email, language })));
-}
 
 interface Step<Fields extends object> {
   control: Control<Fields>;
@@ -27,33 +21,43 @@ interface Step<Fields extends object> {
   submit(): Promise<unknown>;
 }
 
-export function useEmailStep(email: string, onSent: (to: string) => void): Step<{ email: string }> {
-  const requestCode = useRequestCode();
-  const { control, handleSubmit } = useZodForm(emailStep, { email });
+export function useEmailStep(
+  email: string,
+  onSent: (to: string) => void
+): Step<{ email: string }> & { skipSending(): Promise<unknown> } {
+  const language = useLanguage();
+  const send = useSend();
+  const [requestCode] = useRequestCodeMutation();
+  const { control, handleSubmit, setError } = useZodForm(emailStep, { email });
   const { isSubmitting } = useFormState({ control });
-  const submit = handleSubmit(
-    async (typed) => (await requestCode(typed.email)) && onSent(typed.email)
-  );
-  return { control, isSubmitting, submit };
+
+  const submit = handleSubmit(async (typed) => {
+    const call = requestCode({ ...typed, language });
+    const message = fieldProblem((await call).error, 'email');
+    if (message) setError('email', { message });
+    else if (await send(call)) onSent(typed.email);
+  });
+  const skipSending = handleSubmit((typed) => onSent(typed.email));
+  return { control, isSubmitting, submit, skipSending };
 }
 
-export function useCodeStep(email: string): Step<{ code: string }> & { resend(): Promise<void> } {
+export function useCodeStep(
+  email: string,
+  onResent: (to: string) => void
+): Step<{ code: string }> & { resend(): Promise<void> } {
   const t = useWords(signInWords);
   const language = useLanguage();
   const send = useSend();
-  const requestCode = useRequestCode();
-  const close = useCloseWhenDone('/account');
+  const attempt = useAppSelector((state) => state.account.awaitedCode?.attempt);
+  const [requestCode] = useRequestCodeMutation();
   const [verifyCode] = useVerifyCodeMutation();
   const { control, handleSubmit, setError, reset } = useZodForm(codeStep, { code: '' });
   const { isSubmitting } = useFormState({ control });
 
   const submit = handleSubmit(async ({ code }) => {
-    const call = verifyCode({ email, code, language });
-    if ((await call).error?.code === 'wrongCode') return setError('code', { message: 'wrongCode' });
-    const sent = await send(call);
-    if (!sent) return;
-    notify(t('welcome', { name: sent.data.displayName }));
-    close();
+    const call = verifyCode({ email, code, language, attempt });
+    if ((await call).error?.code === 'wrongCode') setError('code', { message: 'wrongCode' });
+    else await send(call);
   });
 
   // A code that is complete goes by itself, whether typed, pasted or filled in by the system.
@@ -64,7 +68,8 @@ export function useCodeStep(email: string): Step<{ code: string }> & { resend():
   }, [complete]);
 
   async function resend(): Promise<void> {
-    if (!(await requestCode(email))) return;
+    if (!(await send(requestCode({ email, language })))) return;
+    onResent(email);
     reset();
     notify(t('resent'));
   }

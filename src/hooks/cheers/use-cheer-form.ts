@@ -6,6 +6,7 @@ import { useDiscardGuard, useZodForm } from '@/hooks/use-form';
 import { useSend } from '@/hooks/use-online';
 import { useWords } from '@/hooks/use-words';
 import { type NewCheer, newCheerSchema, type StickerId } from '@/lib/api/cheers';
+import type { Person } from '@/lib/api/common';
 import { cheerWords } from '@/locales/cheers';
 import { useSendCheerMutation } from '@/stores/api/cheers';
 
@@ -17,7 +18,7 @@ interface CheerForm {
   submit(): Promise<void>;
 }
 
-export function useCheerForm(name: string): CheerForm {
+export function useCheerForm(partner: Person): CheerForm {
   const t = useWords(cheerWords);
   const send = useSend();
   const [sendCheer] = useSendCheerMutation();
@@ -30,9 +31,9 @@ export function useCheerForm(name: string): CheerForm {
   useDiscardGuard(Boolean(dirtyFields.text));
 
   const submit = handleSubmit(async (cheer) => {
-    if (!(await send(sendCheer(cheer)))) return;
+    if (!(await send(sendCheer({ ...cheer, toUid: partner.uid })))) return;
     reset({ stickerId: cheer.stickerId, text: '' });
-    notify(t('sent', { name }));
+    notify(t('sent', { name: partner.displayName }));
   });
 
   return { control, stickerId, isSubmitting, pick: onChange, submit };

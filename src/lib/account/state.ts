@@ -15,5 +15,22 @@ const meSchema = z.object({
   suspended: z.boolean(),
 }) satisfies z.ZodType<Me>;
 
-export const accountSchema = z.object({ me: meSchema.nullable() });
+/** Why sign-in was opened. */
+const errandSchema = z.object({
+  /** The address to return to. */
+  from: z.string(),
+  /** The action that goes on afterwards. */
+  asked: z.object({ name: z.string(), details: z.array(z.string()) }).optional(),
+  /** Sign-in has ended well. */
+  due: z.boolean(),
+  until: z.number(),
+});
+export type Errand = z.infer<typeof errandSchema>;
+
+export const accountSchema = z.object({
+  me: meSchema.nullable(),
+  /** Where a code was last sent: the app may be closed or reloaded while the mail is fetched. */
+  awaitedCode: z.object({ email: z.string(), attempt: z.string(), until: z.number() }).optional(),
+  errand: errandSchema.optional(),
+});
 export type AccountState = z.infer<typeof accountSchema>;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { requiredText } from '../text/fields';
 import { LANGUAGES } from '../words/define';
-import type { Person } from './common';
+import { idempotencyKeySchema, type Person } from './common';
 
 export const CODE_MINUTES = 10;
 export const DISPLAY_NAME_MAX = 20;
@@ -31,7 +31,11 @@ export const requestCodeSchema = z.object({
   language: z.enum(LANGUAGES).default('ko'),
 });
 
-export const verifySchema = requestCodeSchema.extend({ code: signInCodeSchema });
+export const verifySchema = requestCodeSchema.extend({
+  code: signInCodeSchema,
+  /** A random id. A used code works again with the same one, in case the reply was lost. */
+  attempt: idempotencyKeySchema.optional(),
+});
 
 export const displayNameSchema = requiredText(DISPLAY_NAME_MAX).refine(
   (name) => !/[\p{Cc}\u2028-\u202e\u2066-\u2069]/u.test(name),

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { optionalText } from '../text/fields';
-import { idSchema, type Instant, type Page } from './common';
+import { idSchema, type Instant, type Page, personRefSchema } from './common';
 
 export const STICKER_IDS = [
   'heart',
@@ -21,6 +21,8 @@ export const CHEER_MAX = 60;
 export const newCheerSchema = z.object({
   stickerId: z.enum(STICKER_IDS),
   text: optionalText(CHEER_MAX).default(''),
+  /** Whom it is meant for, so that the same cheer to a new partner is a new write. */
+  toUid: personRefSchema.shape.uid.optional(),
 });
 export type NewCheer = z.infer<typeof newCheerSchema>;
 

@@ -20,3 +20,8 @@ export function refusal(status: number, body: unknown): Failure {
     errorBodySchema.safeParse(body).data?.error ?? { code: BY_STATUS[status] ?? 'serverFault' }
   );
 }
+
+/** The code with which the server refused one field of a form, if it did. */
+export function fieldProblem(error: object | undefined, field: string): string | undefined {
+  return (error as Partial<Failure> | undefined)?.fields?.[field];
+}

@@ -26,8 +26,18 @@ export function optionalText(max: number): z.ZodString {
     .refine((text) => textLength(text) <= max, `tooLong:${max}`);
 }
 
-/** Text of 1 to `max` characters. */
+/** Drops whatever draws nothing: spaces, zero-width marks, Hangul fillers and the blank in Braille. */
+export function visibleText(text: string): string {
+  return text.replace(/[\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/gu, '');
+}
+
+/** Text of 1 to `max` characters, of which one at least can be seen. */
 export function requiredText(max: number): z.ZodString {
+  return optionalText(max).refine((text) => visibleText(text) !== '', 'required');
+}
+
+/** `requiredText` for a stored record, which may be from a release that took invisible text. */
+export function storedText(max: number): z.ZodString {
   return optionalText(max).min(1, 'required');
 }
 

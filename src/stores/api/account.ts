@@ -37,7 +37,7 @@ export const accountApi = api.injectEndpoints({
     requestCode: build.mutation<Replies['POST /auth/request-code'], Address>({
       query: (data) => ({ method: 'POST', url: '/auth/request-code', data, anonymous: true }),
     }),
-    verifyCode: build.mutation<Me, Address & { code: string }>({
+    verifyCode: build.mutation<Me, Address & { code: string; attempt?: string }>({
       // The token goes straight to the session service, and never through an action.
       async queryFn(data, { extra }, _, call) {
         const answer = await call({ method: 'POST', url: '/auth/verify', data, anonymous: true });

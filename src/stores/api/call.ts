@@ -28,6 +28,9 @@ const writeKeys = createWriteKeys(
   () => Date.now()
 );
 
+/** The key would only be refused again: it was another write's, or what it made is gone. */
+const SPENT_KEY: Failure['code'][] = ['keyReused', 'notFound'];
+
 export async function callApi(
   services: ApiServices,
   request: ApiRequest,
@@ -62,6 +65,6 @@ export async function callApi(
   // A Wi-Fi sign-in page answers 200 with HTML.
   if (!error && status !== 204 && typeof data !== 'object')
     return { error: { code: 'unreachable' } };
-  if (writes && (!error || error.code === 'keyReused')) writeKeys.settle(sent);
+  if (writes && (!error || SPENT_KEY.includes(error.code))) writeKeys.settle(sent);
   return error ? { error } : { data: status === 204 ? null : data };
 }
