@@ -11,6 +11,7 @@ import { insertLink } from '../server/partner/queries';
 import { earnPoints } from '../server/points/ledger';
 import { insertComment, insertPost } from '../server/posts/queries';
 import { saveScore } from '../server/scores/queries';
+import type { KeyedHash } from '../server/secrets';
 import { seedShop } from './seed-shop';
 
 const NAMES = { partner: '곰신', soldier: '군화', parent: '부모님', operator: '운영자' };
@@ -68,10 +69,10 @@ async function drawSunset(): Promise<Picture> {
   return { jpeg, ...size };
 }
 
-async function seedAccounts(db: Db, now: Date): Promise<Record<Role, string>> {
+async function seedAccounts(db: Db, now: Date, hash: KeyedHash): Promise<Record<Role, string>> {
   const uids = {} as Record<Role, string>;
   for (const role of ROLES) {
-    uids[role] = await ensureAccount(db, loginOf(role), 'ko');
+    uids[role] = await ensureAccount(db, loginOf(role), 'ko', hash);
     await changeMe(db, uids[role], { displayName: NAMES[role], termsAccepted: true }, now);
   }
   await setOperator(db, loginOf('operator'), true);
@@ -98,9 +99,9 @@ async function seedPost(
 }
 
 /** Does nothing once the database has an account. */
-export async function seed(db: Db, now: Date): Promise<void> {
+export async function seed(db: Db, now: Date, hash: KeyedHash): Promise<void> {
   if (await db.run('SELECT FROM users LIMIT 1')) return;
-  const uids = await seedAccounts(db, now);
+  const uids = await seedAccounts(db, now, hash);
   for (const [index, post] of POSTS.entries()) {
     await seedPost(db, uids, post, subHours(now, 7 * (POSTS.length - index)));
   }

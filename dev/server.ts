@@ -46,7 +46,7 @@ runCommand(async () => {
   );
   const inventsWeather = !parts.settings.WEATHER_URL;
   if (inventsWeather) parts.weather = fakeWeather();
-  await parts.db.transaction((db) => seed(db, parts.clock()));
+  await parts.db.transaction((db) => seed(db, parts.clock(), parts.hash));
 
   // In development the app comes from Metro, on another port of this machine.
   const allowMetro = cors({

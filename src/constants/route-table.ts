@@ -55,7 +55,7 @@ const ROUTES: Record<string, Partial<RouteRule>> = {
 
 /** Takes a route's name (`post/[id]`) or its address (`/post/12`). */
 function ruleOf(route: string): RouteRule {
-  return { opensWith: 'soldier', tab: 'more', ...ROUTES[route.split('/').find(Boolean) ?? ''] };
+  return { opensWith: 'soldier', tab: 'more', ...ROUTES[route.split(/[/?#]/).find(Boolean) ?? ''] };
 }
 
 export function isOpen(route: string, saved: SavedData): boolean {
