@@ -1,66 +1,71 @@
-/** The calculator's themes. The notebook has no entry: it is the app's own look. */
+/** Every theme's colours by day and by night. The web page's splash reads this table too. */
 import type { ThemeId } from '../lib/appearance/schema';
-import { type Palette, PALETTES } from './tokens';
-
-export type Stops = readonly [string, string, ...string[]];
+import { type Palette, PALETTES, type Scheme } from '../lib/colour/palettes';
 
 export interface Theme {
   palette: Palette;
-  /** What the text stands on: a gradient from top to bottom, or the colours of a pattern. */
-  ground: Stops;
-  /** A gradient behind the scene. */
-  sky?: Stops;
+  /** From behind Home's title down to the scene's horizon. */
+  sky: readonly [top: string, horizon: string];
 }
 
-export type DrawnThemeId = Exclude<ThemeId, 'notebook'>;
+type Colours = [
+  page: string,
+  card: string,
+  sunk: string,
+  rule: string,
+  text: string,
+  faint: string,
+  accent: string,
+  ...sky: Theme['sky'],
+];
 
-/** The share of the square photo, from its top, that no text covers. */
-export const PHOTO_WINDOW = 0.5;
+/** The colours of the kinds of date are the notebook's in every theme, so they keep their meaning. */
+function inScheme(scheme: Scheme, colours: Colours): Theme {
+  const [page, card, sunk, rule, text, faint, accent, ...sky] = colours;
+  return { palette: { ...PALETTES[scheme], page, card, sunk, rule, text, faint, accent }, sky };
+}
 
-/** How opaque the ground is over the photo, at each share of the way down it. */
-export const PHOTO_SHADE = {
-  at: [0.24, 0.32, 0.39, 0.45, PHOTO_WINDOW, 0.56, 0.85, 1],
-  opacity: [0, 0.08, 0.28, 0.54, 0.68, 0.72, 0.8, 1],
-} as const;
+const theme = (day: Colours, night: Colours): Record<Scheme, Theme> => ({
+  day: inScheme('day', day),
+  night: inScheme('night', night),
+});
 
-const { day, night } = PALETTES;
+const skyless = (palette: Palette): Theme => ({ palette, sky: [palette.page, palette.page] });
 
 // prettier-ignore
-export const THEMES: Record<DrawnThemeId, Theme> = {
-  bear: {
-    sky: ['#BFE3F0', '#EFF7EC'],
-    ground: ['#FBF1D7', '#FBF1D7'],
-    palette: { ...day, card: '#FFFAEC', sunk: '#EBDAB2', rule: '#CDB585', text: '#3A2618', faint: '#6A5136', accent: '#8F4A16' },
-  },
-  blossom: {
-    ground: ['#FBD5DF', '#FDE9E4', '#EFE2F7'],
-    palette: { ...day, card: '#FFF8FA', sunk: '#F0C4D2', rule: '#DDA6B8', text: '#3A1A27', faint: '#6E4556', accent: '#A82454' },
-  },
-  dawn: {
-    sky: ['#F29A94', '#FFD9A0'],
-    ground: ['#6B2D5C', '#43235A', '#251A45'],
-    palette: { ...night, card: '#251A45', sunk: '#7A5385', rule: '#74548A', text: '#FFF4EE', faint: '#E6C9DC', accent: '#FFCF94' },
-  },
-  sea: {
-    sky: ['#A9DDF3', '#F1FAFB'],
-    ground: ['#11507A', '#0D3A60', '#082742'],
-    palette: { ...night, card: '#082742', sunk: '#2F6389', rule: '#3A6C92', text: '#F4FBFF', faint: '#BBD9EC', accent: '#93EBDD', visit: '#B3DAF8' },
-  },
-  stars: {
-    sky: ['#141A45', '#414A94'],
-    ground: ['#0C1030', '#161B47'],
-    palette: { ...night, card: '#161B47', sunk: '#30376E', rule: '#3D4580', text: '#F3F3FF', faint: '#B4BAE6', accent: '#FFE79A' },
-  },
-  letter: {
-    ground: ['#FFFCF2', '#FFFCF2'],
-    palette: { ...day, card: '#FFFCF2', sunk: '#E3E4E6', rule: '#9FB0CC', text: '#1B2F55', faint: '#4C5C7A', accent: '#B92F2B' },
-  },
-  camo: {
-    ground: ['#323C26', '#232A1B', '#434B30', '#453F2E'],
-    palette: { ...night, card: '#232A1B', sunk: '#5E6748', rule: '#6B7452', text: '#F7F5E6', faint: '#D5D6BC', accent: '#F1CF63' },
-  },
-  photo: {
-    ground: ['#0E0F0C', '#0E0F0C'],
-    palette: { ...night, card: '#171814', sunk: '#6B6C66', rule: '#55564F', text: '#FFFFFF', faint: '#E8E8E2', accent: '#FFFFFF', leave: '#FFE2AE', visit: '#CFE8FC' },
-  },
+export const THEMES: Record<ThemeId, Record<Scheme, Theme>> = {
+  notebook: { day: skyless(PALETTES.day), night: skyless(PALETTES.night) },
+  // page       card       sunk       rule       text       faint      accent     sky        horizon
+  bear: theme(
+    ['#FBF1D7', '#FFFBF0', '#F0E0B9', '#D3BB8A', '#3A2618', '#6A5136', '#8F4A16', '#C6E6F1', '#EFF7EC'],
+    ['#211913', '#2D221A', '#433427', '#5E4A37', '#F8EEDD', '#CDB99C', '#F2BC72', '#18213F', '#39425F'],
+  ),
+  blossom: theme(
+    ['#FCECEE', '#FFFAFA', '#F6D8DF', '#E2B3C0', '#3A1A27', '#6E4556', '#A82454', '#F9D3DE', '#FCECEE'],
+    ['#21121A', '#2E1A24', '#462836', '#654051', '#FBECF0', '#D4B0BD', '#F7A3BE', '#3A1B36', '#21121A'],
+  ),
+  dawn: theme(
+    ['#FCEDE2', '#FFF9F4', '#F6DAC8', '#DFB29E', '#361A2E', '#613B4A', '#822457', '#F9BCAC', '#FFDFAC'],
+    ['#1D1433', '#291C45', '#3F2C5E', '#5C4580', '#FFF2EC', '#DCC9E6', '#FFC58A', '#2B1C50', '#7E3A68'],
+  ),
+  sea: theme(
+    ['#E6F2F7', '#F9FDFE', '#CDE3EE', '#9CBFD2', '#0E2A40', '#3A566C', '#0F5585', '#B2E0F4', '#F1FAFB'],
+    ['#081C2E', '#0F2A42', '#1B3E5C', '#33597A', '#EEF7FD', '#AFCBDF', '#8CE3D6', '#0A1836', '#23486F'],
+  ),
+  stars: theme(
+    ['#ECEBF8', '#FAFAFF', '#DCDBF2', '#B0AFD6', '#1B1D45', '#42446F', '#3B3A94', '#B9BDEE', '#EBD9F0'],
+    ['#0C1030', '#161B47', '#283066', '#414A88', '#F3F3FF', '#C0C5EC', '#FFE79A', '#141A45', '#3B448A'],
+  ),
+  letter: theme(
+    ['#F6F1E3', '#FFFDF6', '#E6E2D6', '#A9B5CA', '#1B2F55', '#4A5977', '#B02B27', '#FFFDF6', '#F6F1E3'],
+    ['#121A2B', '#1A253B', '#2A3853', '#44557A', '#F5F1E4', '#B3BED4', '#FFB0A3', '#1E2B46', '#121A2B'],
+  ),
+  camo: theme(
+    ['#E7E8D3', '#F6F6E9', '#DBDDC0', '#A6AB83', '#1E2414', '#454B30', '#3D480F', '#C5CBA0', '#C5CBA0'],
+    ['#1A2014', '#252D1C', '#38422A', '#566140', '#F7F5E6', '#CED0B4', '#F1CF63', '#323C26', '#323C26'],
+  ),
+  photo: theme(
+    ['#F5F1ED', '#FFFFFF', '#E7E1DB', '#C6BEB6', '#211C19', '#5C544E', '#4A352B', '#F5F1ED', '#F5F1ED'],
+    ['#131110', '#1F1C1A', '#34302D', '#504A46', '#F6F3F0', '#BBB4AE', '#F3DFCB', '#131110', '#131110'],
+  ),
 };

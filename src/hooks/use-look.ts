@@ -2,7 +2,9 @@
 import { createContext, use } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
+import { type Theme, THEMES } from '@/constants/themes';
 import { DESKTOP_WIDTH, type Face, type Palette, type Scheme } from '@/constants/tokens';
+import type { ThemeId } from '@/lib/appearance/schema';
 
 import { useAppSelector } from './use-store';
 
@@ -28,6 +30,15 @@ export function useScheme(): Scheme {
   const chosen = useAppSelector((state) => state.settings.scheme);
   const system = useColorScheme() === 'dark' ? 'night' : 'day';
   return chosen === 'device' ? system : chosen;
+}
+
+export function useThemeId(): ThemeId {
+  return useAppSelector((state) => state.appearance.themeId);
+}
+
+/** A theme's colours at this hour. */
+export function useTheme(id: ThemeId): Theme {
+  return THEMES[id][useScheme()];
 }
 
 export function useIsDesktop(): boolean {

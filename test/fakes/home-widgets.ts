@@ -6,6 +6,8 @@ export function fakeHomeWidgets(system = 'ios') {
     pinned: [],
     canPin: true,
     show: async (source) => void fake.shown.push(source),
+    cleared: 0,
+    clear: async () => void fake.cleared++,
   };
   const pin = async (style) => fake.canPin && fake.pinned.push(style) > 0;
   return system === 'android' ? Object.assign(fake, { pin }) : fake;

@@ -1,6 +1,7 @@
 import { act, screen, within } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
 
+import { CropScreen } from '@/components/crop/crop-screen';
 import { WidgetsScreen } from '@/components/widgets/widgets-screen';
 import { useWidgetSync } from '@/hooks/widgets/use-widget-sync';
 import { soldierRemoved, soldierSaved } from '@/stores/slices/soldiers';
@@ -23,7 +24,10 @@ function Synced() {
 
 async function open(saved = withSoldier(), system = Platform.OS) {
   const homeWidgets = fakeHomeWidgets(system);
-  const app = await renderApp({ index: Synced }, { saved, device: { homeWidgets } });
+  const app = await renderApp(
+    { index: Synced, crop: CropScreen },
+    { saved, device: { homeWidgets } }
+  );
   return { ...app, homeWidgets, onHomeScreen: () => homeWidgets.shown.at(-1) };
 }
 

@@ -1,16 +1,16 @@
-/** Themes, the background photo and the font. A choice is stored and in force at once. */
+/** Themes, the user's pictures and the font. A choice is stored and in force at once. */
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Calculator } from '@/components/home/calculator';
+import { ChosenScene } from '@/components/themes/home-scene';
 import { Aside, Card, Section } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Panes, Screen } from '@/components/ui/screen';
-import type { Picture } from '@/device/pictures/types';
+import { useBackground } from '@/hooks/pictures/use-background';
 import { useDelete } from '@/hooks/use-delete';
 import { useIsDesktop } from '@/hooks/use-look';
-import { useMediaUri } from '@/hooks/use-media-uri';
-import { usePickPhoto } from '@/hooks/use-pick-photo';
 import { useSave } from '@/hooks/use-save';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useAppSelector } from '@/hooks/use-store';
@@ -18,20 +18,24 @@ import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
 import { customiseWords } from '@/locales/customise';
 import { messengerWords } from '@/locales/messenger';
+import { themeWords } from '@/locales/themes';
 import { appearanceChanged, backgroundRemoved } from '@/stores/slices/appearance';
 
-import { BackgroundCrop } from './background-crop';
-import { SIDE_TO_CROP } from './crop-dialog';
 import { FontPicker } from './font-picker';
 import { KeptPicture } from './kept-picture';
+import { PortraitSection } from './portrait-section';
 import { ThemePicker } from './theme-picker';
 
 function Preview(): ReactNode {
   const t = useWords(customiseWords);
   const { plan } = useSoldier();
+  const today = useToday();
   return (
     <Section title={t('preview')}>
-      <Calculator still plan={plan} today={useToday()} />
+      <View testID="preview" className="gap-2">
+        <ChosenScene plan={plan} today={today} />
+        <Calculator still plan={plan} today={today} />
+      </View>
     </Section>
   );
 }
@@ -39,14 +43,13 @@ function Preview(): ReactNode {
 export function CustomiseScreen(): ReactNode {
   const t = useWords(customiseWords);
   const messenger = useWords(messengerWords);
+  const themes = useWords(themeWords);
   const desktop = useIsDesktop();
   const save = useSave();
   const remove = useDelete();
-  const pickPhoto = usePickPhoto();
   const { themeId, fontId, backgroundName, logoName } = useAppSelector((state) => state.appearance);
-  const hasPhoto = useMediaUri(backgroundName) !== null;
-  const [picked, setPicked] = useState<Picture | null>(null);
-  const pick = async (): Promise<void> => setPicked(await pickPhoto(SIDE_TO_CROP));
+  const { uri: photoUri, choose: pick } = useBackground({ themeId: 'photo' });
+  const hasPhoto = photoUri !== null;
 
   const fonts = (
     <Section title={t('font')}>
@@ -58,10 +61,10 @@ export function CustomiseScreen(): ReactNode {
     <Screen wide title={t('title')}>
       <Panes>
         <>
-          <Section title={t('theme')}>
+          <Section title={themes('theme')}>
             <ThemePicker
               value={themeId}
-              hasPhoto={hasPhoto}
+              photoUri={photoUri}
               onChange={(id) =>
                 id === 'photo' && !hasPhoto ? pick() : save(appearanceChanged({ themeId: id }))
               }
@@ -94,6 +97,7 @@ export function CustomiseScreen(): ReactNode {
               )}
             </Card>
           </Section>
+          <PortraitSection />
           {!desktop && fonts}
           <Section title={messenger('messenger')}>
             <Card ruled>
@@ -107,7 +111,6 @@ export function CustomiseScreen(): ReactNode {
           </Section>
         </>
       </Panes>
-      {picked && <BackgroundCrop picture={picked} onClose={() => setPicked(null)} />}
     </Screen>
   );
 }

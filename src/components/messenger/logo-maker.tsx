@@ -1,25 +1,21 @@
 /** Pick a photo, crop it square, and keep or export it as a PNG. */
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ExportResult } from '@/components/capture/export-result';
-import { CropDialog, SIDE_TO_CROP } from '@/components/customise/crop-dialog';
 import { Photo } from '@/components/themes/photo';
 import { Button } from '@/components/ui/button';
 import { Empty, Loading } from '@/components/ui/states';
-import type { Picture } from '@/device/pictures/types';
 import { usePictureExport } from '@/hooks/capture/use-picture-export';
+import { useCrop } from '@/hooks/pictures/use-crop';
 import { useDelete } from '@/hooks/use-delete';
 import { useMediaUri } from '@/hooks/use-media-uri';
-import { usePickPhoto } from '@/hooks/use-pick-photo';
 import { useSave } from '@/hooks/use-save';
 import { useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import { customiseWords } from '@/locales/customise';
 import { messengerWords } from '@/locales/messenger';
 import { appearanceChanged } from '@/stores/slices/appearance';
-
-const LOGO_SIDE = 512;
 
 interface LogoProps {
   uri: string;
@@ -53,11 +49,9 @@ export function LogoMaker(): ReactNode {
   const customise = useWords(customiseWords);
   const save = useSave();
   const remove = useDelete();
-  const pickPhoto = usePickPhoto();
   const logoName = useAppSelector((state) => state.appearance.logoName);
   const uri = useMediaUri(logoName);
-  const [picked, setPicked] = useState<Picture | null>(null);
-  const pick = async (): Promise<void> => setPicked(await pickPhoto(SIDE_TO_CROP, 'png'));
+  const pick = useCrop('logo', (name) => save(appearanceChanged({ logoName: name })));
 
   return (
     <>
@@ -77,16 +71,6 @@ export function LogoMaker(): ReactNode {
           onRemove={() =>
             remove(appearanceChanged({ logoName: undefined }), appearanceChanged({ logoName }))
           }
-        />
-      )}
-      {picked && (
-        <CropDialog
-          title={t('logo.crop')}
-          picture={picked}
-          side={LOGO_SIDE}
-          format="png"
-          onKept={(name) => save(appearanceChanged({ logoName: name }))}
-          onClose={() => setPicked(null)}
         />
       )}
     </>

@@ -1,12 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CropDialog, SIDE_TO_CROP } from '@/components/customise/crop-dialog';
 import { Button } from '@/components/ui/button';
-import type { Picture } from '@/device/pictures/types';
-import { usePickPhoto } from '@/hooks/use-pick-photo';
+import { useCrop } from '@/hooks/pictures/use-crop';
 import { useWords } from '@/hooks/use-words';
-import { WIDGET_PHOTO_SIDE } from '@/lib/widgets/setup';
 import { widgetWords } from '@/locales/widgets';
 
 interface PhotoFieldProps {
@@ -17,28 +14,18 @@ interface PhotoFieldProps {
 
 export function PhotoField({ photo, onChange }: PhotoFieldProps): ReactNode {
   const t = useWords(widgetWords);
-  const pick = usePickPhoto();
-  const [picked, setPicked] = useState<Picture | null>(null);
+  const pick = useCrop('widget', onChange);
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
         className="grow"
         icon="image-outline"
         label={t(photo ? 'photo.change' : 'photo.pick')}
-        onPress={async () => setPicked(await pick(SIDE_TO_CROP))}
+        onPress={pick}
       />
       {photo ? (
         <Button className="grow" label={t('photo.remove')} onPress={() => onChange(undefined)} />
       ) : null}
-      {picked && (
-        <CropDialog
-          title={t('photo.crop')}
-          picture={picked}
-          side={WIDGET_PHOTO_SIDE}
-          onKept={onChange}
-          onClose={() => setPicked(null)}
-        />
-      )}
     </View>
   );
 }

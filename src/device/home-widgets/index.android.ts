@@ -25,6 +25,8 @@ export const homeWidgets: HomeWidgets | null = {
     }
   },
 
+  clear: () => homeWidgets!.show({ soldiers: [], setups: [], language: 'ko' }),
+
   redrawFrom(read) {
     registerWidgetTaskHandler(async ({ widgetAction, widgetInfo, renderWidget }) => {
       const style = WIDGET_STYLES.find((each) => NATIVE_NAMES[each] === widgetInfo.widgetName);

@@ -62,4 +62,5 @@ export const homeWidgets: HomeWidgets | null = {
     lastUpdate = done.catch(() => undefined);
     return done;
   },
+  clear: () => homeWidgets!.show({ soldiers: [], setups: [], language: 'ko' }),
 };

@@ -33,10 +33,20 @@ const STEPS: Step[] = [
   { name: 'right', icon: 'arrow-forward', keys: ['ArrowRight'], right: NUDGE },
 ];
 
+function Thirds(): ReactNode {
+  return (
+    <>
+      <View className="absolute inset-y-0 left-1/3 w-1/3 border-x border-white/50" />
+      <View className="absolute inset-x-0 top-1/3 h-1/3 border-y border-white/50" />
+    </>
+  );
+}
+
 interface CropFrameProps {
   picture: Picture;
   framing: Framing;
   onChange: Dispatch<SetStateAction<Framing>>;
+  /** Takes the place of the grid of thirds. */
   overlay?: ReactNode;
 }
 
@@ -104,9 +114,7 @@ export function CropFrame({ picture, framing, onChange, overlay }: CropFrameProp
             className="absolute"
             style={placement}
           />
-          {overlay}
-          <View className="absolute inset-y-0 left-1/3 w-1/3 border-x border-white/50" />
-          <View className="absolute inset-x-0 top-1/3 h-1/3 border-y border-white/50" />
+          {overlay ?? <Thirds />}
         </View>
       </GestureArea>
       <View className="flex-row flex-wrap justify-center">
