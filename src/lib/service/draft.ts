@@ -5,10 +5,10 @@ import { type Day, plusMonths } from '../dates/day';
 import { optionalTypedDay, typedDay } from '../dates/fields';
 import { formatDotted } from '../dates/format';
 import { type Calendar, parseDay } from '../dates/parse-day';
-import { typedInteger } from '../text/fields';
+import { requiredText, typedInteger } from '../text/fields';
 import { followsBranch } from './categories';
 import { ADJUSTABLE, applyOverrides, overrideOf, type TypedOverrides } from './overrides';
-import { type Soldier, soldierSchema } from './soldier';
+import { MAX_NICKNAME, type Soldier } from './soldier';
 import {
   type Branch,
   type Category,
@@ -101,7 +101,7 @@ export function draftSchema(today: Day): z.ZodType<Profile, Draft> {
       context.addIssue({ code: 'custom', path: field.split('.'), message });
     const read = fieldReader(draft, refuse);
     const { version, birthdayCalendar } = draft;
-    const nickname = read('nickname', soldierSchema.shape.nickname);
+    const nickname = read('nickname', requiredText(MAX_NICKNAME));
     const terms = readTerms(draft, today, refuse);
     const born = parseDay(draft.birthday, birthdayCalendar);
     if (!born.ok && born.problem !== 'empty') refuse('birthday', `day.${born.problem}`);

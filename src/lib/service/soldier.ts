@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { type Calendar, CALENDARS, isCalendarDay } from '../dates/parse-day';
 import { daySchema } from '../dates/schema';
-import { requiredText } from '../text/fields';
+import { storedText } from '../text/fields';
 import { VERSIONS } from '../words/define';
 import { CHECKLIST_ITEMS } from './checklists';
 import { overrideProblem } from './overrides';
@@ -59,7 +59,7 @@ export const soldierSchema = serviceTermsSchema
   .safeExtend({
     id: z.string().min(1).max(64),
     version: z.enum(VERSIONS),
-    nickname: requiredText(MAX_NICKNAME),
+    nickname: storedText(MAX_NICKNAME),
     /** In the calendar of `birthdayCalendar`, so a lunar one may read `2004-02-30`. */
     birthday: z.string().optional(),
     birthdayCalendar: z.enum(CALENDARS).optional(),
