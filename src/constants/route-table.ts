@@ -23,6 +23,7 @@ const ROUTES: Record<string, Partial<RouteRule>> = {
   recovery: { opensWith: 'unreadable' },
 
   profile: { tab: 'index' },
+  card: { tab: 'index' },
   explain: { tab: 'index' },
   'soldier-new': { tab: 'index' },
   follow: { tab: 'index', opensWith: 'anything' },
