@@ -5,7 +5,8 @@ import type { Occurrence } from './occurrences';
 import type { Span } from './span';
 
 export type Occasion =
-  | { type: 'enlistment' | 'halfway' | 'discharge' | 'birthday' }
+  | { type: 'enlistment' | 'graduation' | 'halfway' | 'discharge' }
+  | { type: 'birthday' | 'partnerBirthday' }
   | { type: 'served' | 'left' | 'together' | 'anniversary'; count: number }
   | { type: 'promotion'; promotion: Promotion };
 

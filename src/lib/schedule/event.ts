@@ -12,6 +12,10 @@ export const MEETING_TYPES = ['leave', 'visit', 'overnight', 'daypass'] as const
 export const EVENT_TYPES = [...MEETING_TYPES, 'training', 'custom'] as const;
 export type EventType = (typeof EVENT_TYPES)[number];
 
+export const isPass = (type: EventType): boolean => type === 'overnight' || type === 'daypass';
+/** Whether he goes out and has to be back. */
+export const isAway = (type: EventType): boolean => type === 'leave' || isPass(type);
+
 export const MAX_EVENT_TITLE = 40;
 export const MAX_EVENT_MEMO = 2000;
 const MAX_EVENT_DAYS = 366;

@@ -1,8 +1,9 @@
-/** Korea's public holidays, as the official gazette has published them so far. */
+/** Korea's public holidays, as the official gazette has published them and by rule after that. */
 import * as gazette from '@hyunbinseo/holidays-kr/all';
 
-import type { Day } from '../dates/day';
+import { type Day, dayParts } from '../dates/day';
 import type { Language } from '../words/define';
+import { type HolidayNames, holidaysByRule, isWeekend } from './holiday-rules';
 
 export interface Holiday {
   type: 'holiday';
@@ -10,9 +11,13 @@ export interface Holiday {
   name: string;
   /** The name and shorter ways to say it, longest first. */
   labels: string[];
+  /** Worked out by the rules, for a year that the gazette has yet to publish. */
+  expected: boolean;
 }
 
-const YEARS: Partial<Record<string, Record<Day, readonly string[]>>> = { ...gazette };
+const GAZETTE: Partial<Record<string, HolidayNames>> = { ...gazette };
+const RULES_SINCE = 2027;
+const workedOut = new Map<number, HolidayNames | undefined>();
 
 /** The first part found in the gazette's name decides. */
 const ENGLISH = Object.entries({
@@ -68,11 +73,28 @@ function holidayOn(start: Day, officials: readonly string[], language: Language)
     start,
     name,
     labels: [name, ...names, ...brief, ANY_HOLIDAY[language]],
+    expected: !GAZETTE[`y${dayParts(start).year}`],
   };
 }
 
-/** Undefined for a year that the data does not cover. */
+function namesIn(year: number): HolidayNames | undefined {
+  const published = GAZETTE[`y${year}`];
+  if (published || year < RULES_SINCE) return published;
+  if (!workedOut.has(year)) workedOut.set(year, holidaysByRule(year));
+  return workedOut.get(year);
+}
+
+/** Undefined for a year before the gazette's data or after 2050. */
 export function holidaysOf(year: number, language: Language): Holiday[] | undefined {
-  const days = YEARS[`y${year}`];
+  const days = namesIn(year);
   return days && Object.entries(days).map(([day, names]) => holidayOn(day, names, language));
+}
+
+export function isHoliday(day: Day): boolean {
+  return namesIn(dayParts(day).year)?.[day] !== undefined;
+}
+
+/** A Saturday, a Sunday or a public holiday. */
+export function isDayOff(day: Day): boolean {
+  return isWeekend(day) || isHoliday(day);
 }

@@ -39,7 +39,10 @@ function briefName(entry: Entry, { plan }: Serving, language: Language): string 
       return service(endKey(plan.category));
     case 'promotion':
       return service(entry.promotion.rank);
+    case 'graduation':
+      return t('graduation');
     case 'birthday':
+    case 'partnerBirthday':
       return t('birthday');
     case 'halfway':
       return t('brief.halfway');

@@ -20,6 +20,7 @@ inEveryZone(() => {
   test('a service has its promotions and landmarks', () => {
     expect(named({}, '2024-01-01', '2025-12-31')).toEqual([
       '2024-03-04 입대',
+      '2024-04-09 수료식',
       '2024-06-01 일병 진급',
       '2024-06-11 입대 100일',
       '2024-12-01 상병 진급',
@@ -53,6 +54,16 @@ test('the parent version has birthdays and no couple days', () => {
   expect(named(own, '2027-01-01', '2028-01-01')).toEqual(['2027-07-02 민준 생일']);
 });
 
+test.each([
+  ['partner', ['2027-05-13 내 생일', '2027-07-02 민준 생일']],
+  ['soldier', ['2027-05-13 곰신 생일', '2027-07-02 내 생일']],
+  ['parent', ['2027-07-02 민준 생일']],
+])('the %s version says whose birthday each is', (version, names) => {
+  const hers = { partnerBirthday: '2004-04-08', partnerBirthdayCalendar: 'lunar' };
+  const own = { version, birthday: '2003-07-02', ...hers };
+  expect(named(own, '2027-01-01', '2027-12-31')).toEqual(names);
+});
+
 test('social service is called up and released', () => {
   const names = named({ category: 'social' }, '2024-01-01', '2026-12-31').join();
   expect(names).toMatch(/소집 100일.*소집해제 D-100.*2025-12-03 소집해제$/);
@@ -61,7 +72,12 @@ test('social service is called up and released', () => {
 
 test('a service shorter than 100 days has no hundredth day', () => {
   const names = named({ dischargeOverride: '2024-04-30' }, '2023-01-01', '2025-12-31');
-  expect(names).toEqual(['2024-03-04 입대', '2024-04-01 복무 절반', '2024-04-30 전역']);
+  expect(names).toEqual([
+    '2024-03-04 입대',
+    '2024-04-01 복무 절반',
+    '2024-04-09 수료식',
+    '2024-04-30 전역',
+  ]);
 });
 
 describe('a yearly date', () => {

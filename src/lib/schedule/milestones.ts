@@ -26,6 +26,7 @@ function landmarks(plan: ServicePlan): Milestone[] {
   const halfway = on(plusDays(first, Math.ceil(totalDays / 2) - 1), { type: 'halfway' });
   return [
     on(first, { type: 'enlistment' }),
+    ...(plan.training ? [on(plan.training.end, { type: 'graduation' })] : []),
     ...plan.promotions.map((promotion) => on(promotion.date, { type: 'promotion', promotion })),
     ...[...hundreds, halfway].filter(({ start }) => start > first && start < last),
     on(last, { type: 'discharge' }),
@@ -44,14 +45,21 @@ function coupleDays(since: Day, from: Day, to: Day): Milestone[] {
   return days;
 }
 
-/** Every milestone from `from` to `to`, in no order. The parent version has no couple days. */
+/** Every milestone from `from` to `to`, in no order. The parent version has none of the couple's. */
 export function milestonesBetween({ soldier, plan }: Serving, from: Day, to: Day): Milestone[] {
-  const { birthday, birthdayCalendar = 'solar', anniversary, version } = soldier;
-  const birthdays = birthday ? yearlyReturns(birthday, birthdayCalendar, from, to) : [];
+  const couple = soldier.version !== 'parent';
+  const birthdays = (type: 'birthday' | 'partnerBirthday'): Milestone[] => {
+    const born = soldier[type];
+    const returns = born
+      ? yearlyReturns(born, soldier[`${type}Calendar`] ?? 'solar', from, to)
+      : [];
+    return returns.map(({ day }) => on(day, { type }));
+  };
   return [
     ...landmarks(plan).filter((landmark) => touches(landmark, from, to)),
-    ...birthdays.map(({ day }) => on(day, { type: 'birthday' })),
-    ...(anniversary && version !== 'parent' ? coupleDays(anniversary, from, to) : []),
+    ...birthdays('birthday'),
+    ...(couple ? birthdays('partnerBirthday') : []),
+    ...(couple && soldier.anniversary ? coupleDays(soldier.anniversary, from, to) : []),
   ];
 }
 

@@ -8,9 +8,18 @@ export const FILTERS = ['all', 'meetings', 'service', 'special'] as const;
 export type Filter = (typeof FILTERS)[number];
 
 const SHOWN: Record<Exclude<Filter, 'all'>, readonly Entry['type'][]> = {
-  meetings: MEETING_TYPES,
-  service: ['enlistment', 'served', 'promotion', 'halfway', 'left', 'discharge'],
-  special: ['birthday', 'together', 'anniversary'],
+  meetings: [...MEETING_TYPES, 'graduation'],
+  service: [
+    'enlistment',
+    'graduation',
+    'training',
+    'served',
+    'promotion',
+    'halfway',
+    'left',
+    'discharge',
+  ],
+  special: ['birthday', 'partnerBirthday', 'together', 'anniversary'],
 };
 
 /** An entry stays among the coming ones to the end of its last day. */

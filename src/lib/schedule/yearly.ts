@@ -6,15 +6,17 @@ import type { Calendar } from '../dates/parse-day';
 
 const moon = new KoreanLunarCalendar();
 
-/** Kept in the ordinary month, never the leap one, and on the 29th of a month with no 30th. */
-function lunarReturn(origin: Day, years: number): Day | undefined {
-  const { year, month, date } = dayParts(origin);
-  const known =
-    moon.setLunarDate(year + years, month, date, false) ||
-    (date === 30 && moon.setLunarDate(year + years, month, 29, false));
-  if (!known) return undefined;
+/** A date of an ordinary lunar month, never the leap one: 2027-01-01 is 2027-02-07. */
+export function solarDay(year: number, month: number, date: number): Day | undefined {
+  if (!moon.setLunarDate(year, month, date, false)) return undefined;
   const solar = moon.getSolarCalendar();
   return makeDay(solar.year, solar.month, solar.day);
+}
+
+/** Kept on the 29th of a month with no 30th. */
+function lunarReturn(origin: Day, years: number): Day | undefined {
+  const { year, month, date } = dayParts(origin);
+  return solarDay(year + years, month, date) ?? solarDay(year + years, month, Math.min(date, 29));
 }
 
 /** `origin` and its returns from `from` to `to`. 29 February returns on the 28th in other years. */
