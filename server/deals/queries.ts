@@ -27,6 +27,10 @@ export async function listAllDeals(db: Db, cursor?: string): Promise<Page<Deal>>
   );
 }
 
+export function readDeal(db: Db, id: string): Promise<Deal> {
+  return db.one(`SELECT ${DEAL} FROM deals WHERE id = $1`, [id]);
+}
+
 /** `uid` is the operator who uploaded the picture. */
 export async function insertDeal(db: Db, uid: string, deal: NewDeal): Promise<Deal> {
   await claimImage(db, uid, deal.imageId);

@@ -4,7 +4,7 @@ import { newDealSchema } from '../../src/lib/api/deals';
 import { koreanDay } from '../../src/lib/dates/day';
 import { ApiError } from '../http/errors';
 import { route } from '../http/route';
-import { deleteDeal, insertDeal, listAllDeals, listCurrentDeals } from './queries';
+import { deleteDeal, insertDeal, listAllDeals, listCurrentDeals, readDeal } from './queries';
 
 export const dealRoutes = [
   route('GET /deals', { access: 'public', query: pageQuerySchema }, ({ db, query, now }) =>
@@ -17,7 +17,12 @@ export const dealRoutes = [
 
   route(
     'POST /operator/deals',
-    { access: 'operator', body: newDealSchema, status: 201 },
+    {
+      access: 'operator',
+      body: newDealSchema,
+      status: 201,
+      repeat: ({ db }, { id }) => readDeal(db, id),
+    },
     ({ db, user, body, now }) => {
       if (body.lastDay < koreanDay(now))
         throw new ApiError('invalid', { fields: { lastDay: 'past' } });

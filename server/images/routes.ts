@@ -22,6 +22,7 @@ export const imageRoutes = [
       body: z.custom<Picture>(),
       limit: perDay(100),
       status: 201,
+      repeat: 'rerun',
     },
     ({ db, user, body, now }) => saveUpload(db, user.uid, body, now)
   ),

@@ -51,6 +51,10 @@ export async function listComments(
   return toPage(comments);
 }
 
+export function readComment(db: Db, id: string): Promise<Comment> {
+  return db.one(`SELECT ${COMMENT} FROM comments WHERE id = $1`, [id]);
+}
+
 export async function insertPost(db: Db, uid: string, post: NewPost, now: Date): Promise<Post> {
   const ratio = post.imageId && (await claimImage(db, uid, post.imageId));
   return db.one(

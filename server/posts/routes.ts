@@ -17,6 +17,7 @@ import {
   listComments,
   listPosts,
   lockWriting,
+  readComment,
   readPost,
 } from './queries';
 
@@ -42,7 +43,16 @@ export const postRoutes = [
 
   route(
     'POST /posts',
-    { access: 'member', body: newPostSchema, limit: perHour(40), status: 201 },
+    {
+      access: 'member',
+      body: newPostSchema,
+      limit: perHour(40),
+      status: 201,
+      repeat: async ({ db, user }, { id, earned }) => ({
+        ...(await readPost(db, user, id)),
+        earned,
+      }),
+    },
     async ({ db, user, body, now }) => {
       if (!user.termsAccepted) throw new ApiError('termsRequired');
       const post = await insertPost(db, user.uid, body, now);
@@ -58,6 +68,7 @@ export const postRoutes = [
       body: newCommentSchema,
       limit: perHour(200),
       status: 201,
+      repeat: async ({ db }, { id, earned }) => ({ ...(await readComment(db, id)), earned }),
     },
     async ({ db, user, params, body, now }) => {
       if (!user.termsAccepted) throw new ApiError('termsRequired');

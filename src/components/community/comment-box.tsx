@@ -1,11 +1,11 @@
 /** The foot of a post: the comment field, or the step that stands before it. */
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { SuspendedNotice } from '@/components/online/suspended-notice';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { FormText } from '@/components/ui/form';
+import { useOpenSignIn } from '@/hooks/account/use-sign-in-first';
 import { useCommentForm } from '@/hooks/community/use-comment-form';
 import { useAccount } from '@/hooks/use-account';
 import { useOnline } from '@/hooks/use-online';
@@ -64,8 +64,9 @@ export function CommentBox(props: CommentBoxProps): ReactNode {
   const t = useWords(communityWords);
   const me = useAccount();
   const online = useOnline();
+  const openSignIn = useOpenSignIn();
   if (!me) {
-    const signIn = (): void => router.push('/sign-in');
+    const signIn = (): void => openSignIn();
     return <Button label={t('comment.signIn')} disabled={!online} onPress={signIn} />;
   }
   if (me.suspended) return <SuspendedNotice />;

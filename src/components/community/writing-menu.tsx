@@ -1,5 +1,4 @@
 /** Deletes one's own post or comment, and reports or blocks over someone else's. */
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Divider } from 'react-native-paper';
 
@@ -9,6 +8,7 @@ import { Choices } from '@/components/ui/choices';
 import { Dialog } from '@/components/ui/dialog';
 import { Field } from '@/components/ui/field';
 import { Notice } from '@/components/ui/states';
+import { useSignInFirst } from '@/hooks/account/use-sign-in-first';
 import { useReportForm, useWritingActions } from '@/hooks/community/use-writing-actions';
 import { useAccount } from '@/hooks/use-account';
 import { useWords } from '@/hooks/use-words';
@@ -58,6 +58,7 @@ export function WritingMenu({ kind, writing, name, onGone }: WritingMenuProps): 
   const me = useAccount();
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
+  const show = useSignInFirst(`${kind}/${writing.id}`, () => setOpen(true));
   const target = { kind, targetId: writing.id };
   const { authorUid } = writing;
   const { remove, block } = useWritingActions(target, name, onGone);
@@ -78,7 +79,7 @@ export function WritingMenu({ kind, writing, name, onGone }: WritingMenuProps): 
         icon="ellipsis-horizontal"
         tone="faint"
         label={t(`menu.${kind}`, { name })}
-        onPress={() => (me ? setOpen(true) : router.push('/sign-in'))}
+        onPress={show}
       />
       {open && (
         <Dialog title={t('report.title')} onClose={close}>
