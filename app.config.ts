@@ -2,10 +2,14 @@
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
+import { withPlugins } from 'expo/config-plugins';
 
 import { withPhoneBackup } from './plugins/backup';
 import { APP_ID, identity, MAP_KEY } from './plugins/identity';
+import { withServerLinks } from './plugins/links';
 import { withPermissions } from './plugins/permissions';
+import { withPrivacyManifests } from './plugins/privacy';
+import { withScenes } from './plugins/scenes';
 import { withHomeWidgets } from './plugins/widgets';
 import { androidWidgetStrings, APP_NAMES, PERMISSION_TEXTS } from './plugins/words';
 import { PALETTES } from './src/constants/tokens';
@@ -57,5 +61,12 @@ export default function appConfig({ config: base }: { config: Partial<ExpoConfig
     ],
     experiments: { ...shared.experiments, typedRoutes: true },
   };
-  return withHomeWidgets(withPhoneBackup(withPermissions(config)), APP_ID);
+  return withPlugins(config, [
+    withPermissions,
+    withPhoneBackup,
+    withScenes,
+    withServerLinks,
+    withPrivacyManifests,
+    [withHomeWidgets, APP_ID],
+  ]);
 }

@@ -14,7 +14,9 @@ import { PERMISSION_TEXTS } from './words';
 const UNUSED = [
   'android.permission.ACCESS_FINE_LOCATION',
   'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.CAMERA',
   'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
   'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.VIBRATE',
@@ -85,7 +87,10 @@ export const withPermissions: ConfigPlugin = (config) =>
     withoutUnusedModes,
     [AndroidConfig.Permissions.withBlockedPermissions, UNUSED],
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
-    ['expo-image-picker', { photosPermission, microphonePermission, cameraPermission: false }],
+    [
+      'expo-image-picker',
+      { photosPermission, microphonePermission, cameraPermission: texts.NSCameraUsageDescription },
+    ],
     [
       'expo-media-library',
       {
@@ -100,7 +105,7 @@ export const withPermissions: ConfigPlugin = (config) =>
         locationWhenInUsePermission: texts.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: texts.NSMotionUsageDescription,
       },
     ],
     ['expo-local-authentication', { faceIDPermission }],

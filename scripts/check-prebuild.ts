@@ -10,6 +10,7 @@ import { checkIos } from './prebuild/ios';
 
 // Not the default, which shows that the setting reaches every file.
 const APP_ID = 'com.example.countdown';
+const HOST = 'majung.example';
 
 async function check(project: string): Promise<void> {
   // Prebuild may rewrite these, so it gets copies.
@@ -22,11 +23,13 @@ async function check(project: string): Promise<void> {
   execFileSync(process.execPath, [EXPO_CLI, 'prebuild', '--no-install'], {
     cwd: project,
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, ...EXPO_ENV, APP_ID },
+    env: { ...process.env, ...EXPO_ENV, APP_ID, EXPO_PUBLIC_API_URL: `https://${HOST}` },
   });
-  checkIos(path.join(project, 'ios'), APP_ID);
-  await checkAndroid(path.join(project, 'android/app/src/main'));
-  console.log('Both native projects have their widgets, permissions, texts and backup rules.');
+  checkIos(path.join(project, 'ios'), APP_ID, HOST);
+  await checkAndroid(path.join(project, 'android/app/src/main'), APP_ID, HOST);
+  console.log(
+    'Both native projects have their widgets, permissions, texts, links and backup rules.'
+  );
 }
 
 const project = mkdtempSync(path.join(tmpdir(), 'majung-prebuild-'));

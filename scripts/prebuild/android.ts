@@ -9,6 +9,7 @@ const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Ma
 const USED = [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_NETWORK_STATE',
+  'DETECT_SCREEN_CAPTURE',
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS',
   'POST_NOTIFICATIONS',
@@ -33,13 +34,15 @@ async function mergedPermissions(appManifest: string): Promise<string[]> {
   return [...new Set(tags.map(nameIn))].filter((name) => !removed.includes(name)).sort();
 }
 
-export async function checkAndroid(folder: string): Promise<void> {
+export async function checkAndroid(folder: string, appId: string, host: string): Promise<void> {
   const resource = (name: string): string =>
     readFileSync(path.join(folder, 'res', `${name.replace('@', '')}.xml`), 'utf8');
   const manifest = path.join(folder, 'AndroidManifest.xml');
-  const { $: app, receiver = [] } = getMainApplicationOrThrow(
-    await readAndroidManifestAsync(manifest)
-  );
+  const {
+    $: app,
+    activity = [],
+    receiver = [],
+  } = getMainApplicationOrThrow(await readAndroidManifestAsync(manifest));
 
   const widgets = receiver
     .map((each) => JSON.stringify(each))
@@ -64,4 +67,27 @@ export async function checkAndroid(folder: string): Promise<void> {
     assert.match(resource(app[rules]!), /<include domain="database" path="RKStorage"\/>/);
     assert.doesNotMatch(resource(app[rules]!), /sharedpref/);
   }
+
+  // The vault's key travels, but only where the cloud cannot read it.
+  assert.doesNotMatch(resource('xml/backup_rules'), /vault\.key/);
+  assert.deepEqual(resource('xml-v28/backup_rules').match(/(?<=vault\.key")[^/]*/g), [
+    ' requireFlags="clientSideEncryption"',
+    ' requireFlags="deviceToDeviceTransfer"',
+  ]);
+  assert.equal(resource('xml/data_extraction_rules').match(/vault\.key/g)?.length, 2);
+  assert.equal(app['android:fullBackupOnly'], 'true');
+  const agent = `java/${(appId + app['android:backupAgent']).replaceAll('.', '/')}.kt`;
+  assert.match(
+    readFileSync(path.join(folder, agent), 'utf8'),
+    /FLAG_CLIENT_SIDE_ENCRYPTION_ENABLED/
+  );
+
+  const links = activity
+    .flatMap((each) => each['intent-filter'] ?? [])
+    .filter(({ $ }) => $?.['android:autoVerify'] === 'true')
+    .flatMap(({ data = [] }) => data.map(({ $ }) => Object.values($).join(' ')));
+  assert.deepEqual(
+    links,
+    ['/join', '/follow', `/f/${'.'.repeat(22)}`].map((link) => `https ${host} ${link}`)
+  );
 }

@@ -5,7 +5,16 @@ import path from 'node:path';
 import { galleryWords } from '../../plugins/words';
 import { NATIVE_NAMES, WIDGET_STYLES } from '../../src/lib/widgets/styles';
 
-const ASKS_FOR = ['FaceID', 'LocationWhenInUse', 'Microphone', 'PhotoLibraryAdd', 'PhotoLibrary'];
+/** The App Store wants a reason for every such API that is linked, whether or not it is called. */
+const LINKED = [
+  'Camera',
+  'FaceID',
+  'LocationWhenInUse',
+  'Microphone',
+  'Motion',
+  'PhotoLibraryAdd',
+  'PhotoLibrary',
+];
 /** The development client's. A build phase takes it out of a release. */
 const DEBUG_ONLY = 'NSLocalNetworkUsageDescription';
 
@@ -19,9 +28,40 @@ function stringsAt(plist: string, key: string): string[] {
   return all(value?.[0] ?? '', /<string>(.*?)<\/string>/g);
 }
 
-export function checkIos(folder: string, appId: string): void {
-  const read = (file: string): string => readFileSync(path.join(folder, file), 'utf8');
+type Read = (file: string) => string;
+
+function checkScenes(read: Read): void {
+  assert.deepEqual(stringsAt(read('Majung/Info.plist'), 'UISceneDelegateClassName'), [
+    'EXExpoAppSceneDelegate',
+  ]);
+  const delegate = read('Majung/AppDelegate.swift');
+  assert.match(delegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(delegate, /UIWindow\(frame:/);
+  assert.match(
+    delegate,
+    /connectedScenes\.isEmpty {\s+factory\.rootViewFactory\.initializeReactHost/
+  );
+}
+
+function checkPrivacyManifest(read: Read, target: string): void {
+  const manifest = read(`${target}/PrivacyInfo.xcprivacy`);
+  const defaults = manifest.slice(manifest.indexOf('CategoryUserDefaults'));
+  assert.deepEqual(stringsAt(defaults, 'NSPrivacyAccessedAPITypeReasons'), ['1C8F.1', 'CA92.1']);
+
+  const project = read('Majung.xcodeproj/project.pbxproj');
+  const nativeTarget = all(project, /isa = PBXNativeTarget;(.*?)};/gs).find((each) =>
+    new RegExp(`\\bname = "?${target}"?;`).test(each)
+  );
+  const [phase] = all(nativeTarget ?? '', /(\w+) \/\* Resources \*\//g);
+  const [resources] = all(project, new RegExp(`${phase} /\\* Resources \\*/ = {(.*?)};`, 'gs'));
+  assert.equal(resources?.match(/PrivacyInfo\.xcprivacy/g)?.length, 1, `${target} bundles one`);
+}
+
+export function checkIos(folder: string, appId: string, host: string): void {
+  const read: Read = (file) => readFileSync(path.join(folder, file), 'utf8');
   const info = read('Majung/Info.plist');
+
+  checkScenes(read);
 
   const bundled = all(read('ExpoWidgetsTarget/index.swift'), /(Majung\w+)\(\)/g);
   assert.equal(bundled.length, 5);
@@ -40,14 +80,18 @@ export function checkIos(folder: string, appId: string): void {
   for (const target of ['Majung', 'ExpoWidgetsTarget']) {
     const groups = 'com.apple.security.application-groups';
     const entitlements = read(`${target}/${target}.entitlements`);
-    assert.deepEqual(keysOf(entitlements), [groups]);
+    const domains = 'com.apple.developer.associated-domains';
+    const isApp = target === 'Majung';
+    assert.deepEqual(keysOf(entitlements).sort(), isApp ? [domains, groups] : [groups]);
+    if (isApp) assert.deepEqual(stringsAt(entitlements, domains), [`applinks:${host}`]);
+    checkPrivacyManifest(read, target);
     assert.deepEqual(stringsAt(entitlements, groups), [`group.${appId}`]);
     assert.deepEqual(stringsAt(read(`${target}/Info.plist`), 'ExpoWidgetsAppGroupIdentifier'), [
       `group.${appId}`,
     ]);
   }
 
-  const reasons = ASKS_FOR.map((what) => `NS${what}UsageDescription`);
+  const reasons = LINKED.map((what) => `NS${what}UsageDescription`);
   const asked = keysOf(info).filter(
     (key) => key.endsWith('UsageDescription') && key !== DEBUG_ONLY
   );
