@@ -3,6 +3,7 @@ import { defineWords } from '@/lib/words/define';
 export const pictureWords = defineWords('pictures', {
   ko: {
     notImage: '사진으로 열 수 없는 파일이에요. JPEG나 PNG 사진을 골라 주세요.',
+    damaged: '사진 파일이 중간에 끊겨 손상됐어요. 다시 내려받거나 다른 사진을 골라 주세요.',
     tooLarge: '사진이 너무 커요. {{limit}}메가픽셀 이하인 사진을 골라 주세요.',
     capture: '계산기를 사진으로 저장',
     'capture.title': '오늘의 한 장',
@@ -25,6 +26,7 @@ export const pictureWords = defineWords('pictures', {
   },
   en: {
     notImage: 'That file does not open as a picture. Please choose a JPEG or PNG photo.',
+    damaged: 'That photo is damaged: its end is missing. Download it again or choose another.',
     tooLarge: 'That photo is too large. Please choose one of up to {{limit}} megapixels.',
     capture: 'Save the calculator as a picture',
     'capture.title': 'Today’s picture',

@@ -14,6 +14,6 @@ export interface Documents {
   pick(type: string, maxBytes: number): Promise<TemporaryFile | 'tooLarge' | null>;
   /** Makes a temporary file to hand over, in the place of the last one. */
   make(name: string, fill: Fill): Promise<MadeFile>;
-  /** Erases the last file that was made, and the copies that picking a photo leaves behind. */
+  /** Erases the last file that was made, and the copies that picking and recording leave behind. */
   eraseCopies(): void;
 }

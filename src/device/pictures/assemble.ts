@@ -1,6 +1,6 @@
 /** The steps and checks of picking a photo, which phones and browsers share. */
-import type { ImagePickerResult } from 'expo-image-picker';
-
+import type { ByteSource } from '@/lib/files/bytes';
+import { isCutShort } from '@/lib/files/cut-short';
 import { type Area, isTooLarge } from '@/lib/pictures/size';
 
 import type { Picture, PictureFormat, Pictures } from './types';
@@ -15,15 +15,16 @@ export type Redraw = (
   area?: Area
 ) => Promise<Picture>;
 
-export function assemblePictures(
-  openPicker: () => Promise<ImagePickerResult>,
-  redraw: Redraw
-): Pictures {
+/** Gives the photo as it was picked, or `undefined` when the user cancels. */
+export type OpenPicker = () => Promise<(Picture & { file: ByteSource }) | undefined>;
+
+export function assemblePictures(openPicker: OpenPicker, redraw: Redraw): Pictures {
   return {
     async pick(side, format = 'jpeg') {
       try {
-        const photo = (await openPicker()).assets?.[0];
+        const photo = await openPicker();
         if (!photo) return 'cancelled';
+        if (await isCutShort(photo.file)) return 'damaged';
         return isTooLarge(photo) ? 'tooLarge' : await redraw(photo.uri, side, format);
       } catch {
         return 'notImage';

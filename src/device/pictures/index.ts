@@ -1,9 +1,11 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { fitWithin } from '@/lib/pictures/size';
 
-import { assemblePictures, JPEG_QUALITY, type Redraw } from './assemble';
+import { fileSource } from '../media/files';
+import { assemblePictures, JPEG_QUALITY, type OpenPicker, type Redraw } from './assemble';
 import type { Pictures } from './types';
 
 const redraw: Redraw = async (uri, side, format, area) => {
@@ -27,7 +29,9 @@ const redraw: Redraw = async (uri, side, format, area) => {
   }
 };
 
-export const pictures: Pictures = assemblePictures(
-  () => launchImageLibraryAsync({ mediaTypes: 'images' }),
-  redraw
-);
+const openPicker: OpenPicker = async () => {
+  const photo = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0];
+  return photo && { ...photo, file: fileSource(new File(photo.uri)) };
+};
+
+export const pictures: Pictures = assemblePictures(openPicker, redraw);

@@ -7,7 +7,7 @@ export interface Picture extends Size {
 }
 
 export type PictureFormat = 'jpeg' | 'png';
-export type PictureProblem = 'notImage' | 'tooLarge';
+export type PictureProblem = 'notImage' | 'damaged' | 'tooLarge';
 
 export interface Pictures {
   /** Opens the system's picker, which needs no permission, and fits the photo within `side`. */
