@@ -14,6 +14,7 @@ export function fakeAudio() {
       audio.recording = true;
       return {
         seconds: () => (Date.now() - startedAt) / 1000,
+        state: () => 'recording',
         async stop() {
           audio.recording = false;
           return { ...sourceOf(M4A), uri: 'file:///cache/take.m4a', discard() {} };

@@ -2,6 +2,8 @@
 export function fakeUnlock() {
   const unlock = {
     owner: true,
+    shielded: false,
+    shieldScreen: async (shielded) => void (unlock.shielded = shielded),
     availability: async () => 'ready',
     ask: async () => unlock.owner,
   };

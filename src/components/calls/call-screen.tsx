@@ -6,15 +6,17 @@ import { Platform, View } from 'react-native';
 
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
 import { Button } from '@/components/ui/button';
+import { Choices } from '@/components/ui/choices';
 import { FormDate, FormText } from '@/components/ui/form';
 import { Screen } from '@/components/ui/screen';
 import { textColumn, Txt } from '@/components/ui/txt';
 import { useCallForm } from '@/hooks/calls/use-call-form';
+import { useWhose } from '@/hooks/use-soldier';
 import { useAppSelector } from '@/hooks/use-store';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import type { Call } from '@/lib/calls/call';
-import { MAX_CALL_MEMO } from '@/lib/calls/form';
-import { formatTime, parseTime } from '@/lib/calls/time';
+import { LENGTH_FIELDS, MAX_CALL_MEMO, USUAL_LENGTHS } from '@/lib/calls/form';
+import { formatDuration, formatTime, parseTime } from '@/lib/calls/time';
 import { callWords } from '@/locales/calls';
 import { commonWords } from '@/locales/common';
 import { selectCalls } from '@/stores/slices/calls';
@@ -25,13 +27,16 @@ function CallForm({ call }: { call?: Call }): ReactNode {
   const t = useWords(callWords);
   const common = useWords(commonWords);
   const language = useLanguage();
-  const { control, voice, audioName, dropAudio, submit, remove } = useCallForm(call);
+  const whose = useWhose();
+  const { control, bearing, length, setLength, voice, audioName, dropAudio, submit, remove } =
+    useCallForm(call);
   const time = parseTime(useWatch({ control, name: 'time' }));
   const bound = { control, problems: callWords };
 
   return (
     <Screen
       title={t(call ? 'form.edit' : 'form.new')}
+      eyebrow={whose}
       footer={
         <Button
           kind="main"
@@ -42,7 +47,7 @@ function CallForm({ call }: { call?: Call }): ReactNode {
       }>
       <View className="flex-row flex-wrap gap-x-2 gap-y-5">
         <View style={textColumn(160)}>
-          <FormDate {...bound} name="day" label={t('day')} />
+          <FormDate {...bound} name="day" label={t('day')} bearing={bearing} />
         </View>
         <View style={textColumn(112)}>
           <FormText
@@ -57,8 +62,18 @@ function CallForm({ call }: { call?: Call }): ReactNode {
       </View>
       <View role="group" aria-label={t('length')} className="gap-1.5">
         <Txt kind="prose">{t('length')}</Txt>
+        <Choices
+          fill
+          label={t('length.usual')}
+          options={USUAL_LENGTHS.map((value) => ({
+            value,
+            label: formatDuration(value, language),
+          }))}
+          value={length}
+          onChange={setLength}
+        />
         <View className="flex-row flex-wrap gap-2">
-          {(['hours', 'minutes', 'seconds'] as const).map((name) => (
+          {LENGTH_FIELDS.map((name) => (
             <View key={name} style={textColumn(64)}>
               <FormText
                 {...bound}

@@ -8,6 +8,7 @@ import { Field } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
+import type { Recording } from '@/device/audio/types';
 import type { VoiceMemo } from '@/hooks/calls/use-voice-memo';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useSettingsAction } from '@/hooks/use-permission';
@@ -22,15 +23,17 @@ import { Player } from './player';
 
 const LIMITS = { minutes: MAX_RECORDING_SECONDS / 60, size: formatSize(MAX_AUDIO_BYTES) };
 
-function Recorder({ clock, stop }: { clock: () => number; stop: () => unknown }): ReactNode {
+function Recorder({ recording, stop }: { recording: Recording; stop: () => unknown }): ReactNode {
   const t = useWords(callWords);
   const [seconds, setSeconds] = useState(0);
+  const [paused, setPaused] = useState(false);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const tick = useEffectEvent(() => {
-    const elapsed = Math.floor(clock());
+    const elapsed = Math.floor(recording.seconds());
     setSeconds(elapsed);
-    if (elapsed >= MAX_RECORDING_SECONDS) stop();
+    setPaused(recording.state() === 'paused');
+    if (recording.state() === 'ended' || elapsed >= MAX_RECORDING_SECONDS) stop();
   });
 
   useEffect(() => {
@@ -40,13 +43,14 @@ function Recorder({ clock, stop }: { clock: () => number; stop: () => unknown })
 
   return (
     <View className="flex-row flex-wrap items-center gap-3 border border-danger bg-card p-3">
-      <Icon name="mic" tone="danger" size={22} />
+      <Icon name={paused ? 'pause' : 'mic'} tone="danger" size={22} />
       <View className="grow">
         <Txt kind="label" tone="danger" aria-live="polite">
-          {t('voice.recording')}
+          {t(paused ? 'voice.paused' : 'voice.recording')}
         </Txt>
         <Txt kind="figure">{formatClock(seconds)}</Txt>
       </View>
+      {paused && <Button label={t('voice.resume')} onPress={recording.resume} />}
       <Button icon="stop" label={t('voice.stop')} spoken={t('voice.stop.spoken')} onPress={stop} />
     </View>
   );
@@ -77,7 +81,7 @@ export function VoiceField({ voice, name, onDrop }: VoiceFieldProps): ReactNode 
       return <Player key={name} name={name} title={t('voice.listen')} trailing={bin} />;
     }
     if (stage.is === 'recording') {
-      return <Recorder clock={stage.recording.seconds} stop={voice.finish} />;
+      return <Recorder recording={stage.recording} stop={voice.finish} />;
     }
     const buttons =
       stage.is === 'unkept'

@@ -1,4 +1,4 @@
-/** Logged and expected days on a month, over the soldier's leave. A tapped day can be logged. */
+/** Logged and expected days on a month, over the soldier's outings. A tapped day can be logged. */
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -16,13 +16,13 @@ import { type Span, touches } from '@/lib/schedule/span';
 import { commonWords } from '@/locales/common';
 import { cycleWords } from '@/locales/cycle';
 
-const MARKS = ['logged', 'expected', 'leave', 'both'] as const;
+const MARKS = ['logged', 'expected', 'outing', 'both'] as const;
 type Mark = (typeof MARKS)[number];
 
 const STRIPES = {
   logged: 'h-1.5 bg-love',
   expected: 'mx-px h-1.5 border border-love',
-  leave: 'h-1.5 bg-leave',
+  outing: 'h-1.5 bg-leave',
   none: 'h-1.5',
 };
 
@@ -60,12 +60,12 @@ function ChosenDay({ day, cycle }: { day: Day; cycle: Cycle }): ReactNode {
 
 export function CycleCalendar({ cycle }: { cycle: Cycle }): ReactNode {
   const t = useWords(cycleWords);
-  const { today, forecast, leaves } = cycle;
+  const { today, forecast, outings } = cycle;
   const [month, setMonth] = useState(today);
   const [chosen, setChosen] = useState<Day>();
 
   const [first, last] = [monthStart(month), monthEnd(month)];
-  const shown = [forecast?.logged, forecast?.expected, leaves].map((spans: readonly Span[] = []) =>
+  const shown = [forecast?.logged, forecast?.expected, outings].map((spans: readonly Span[] = []) =>
     spans.filter((span) => touches(span, first, last))
   );
 
@@ -73,8 +73,8 @@ export function CycleCalendar({ cycle }: { cycle: Cycle }): ReactNode {
     const [logged, expected, away] = shown.map((spans) => spans.some((span) => touches(span, day)));
     const period = logged ? 'logged' : expected ? 'expected' : 'none';
     const marks: (Mark | 'none')[] = [period];
-    if (away) marks.push('leave');
-    if (away && period === 'expected') marks.push('both');
+    if (away) marks.push('outing');
+    if (away && expected) marks.push('both');
     return {
       spoken: marks.flatMap((mark) => (mark === 'none' ? [] : t(`mark.${mark}`))).join(', '),
       below: marks.map((mark) => <Sign key={mark} mark={mark} />),

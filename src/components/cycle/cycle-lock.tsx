@@ -4,13 +4,14 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/card';
 import { SwitchRow } from '@/components/ui/row';
 import { Empty } from '@/components/ui/states';
-import { useCycleLock } from '@/hooks/cycle/use-cycle-lock';
+import { useCycleLock, useNoteInView } from '@/hooks/cycle/use-cycle-lock';
 import { useWords } from '@/hooks/use-words';
 import { cycleWords } from '@/locales/cycle';
 
 export function WhenUnlocked({ children }: { children: ReactNode }): ReactNode {
   const t = useWords(cycleWords);
   const { shut, open } = useCycleLock();
+  useNoteInView();
   if (!shut) return children;
   return (
     <Empty

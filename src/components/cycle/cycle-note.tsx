@@ -10,7 +10,7 @@ import { Empty, Notice } from '@/components/ui/states';
 import { type Cycle, useCycle } from '@/hooks/cycle/use-cycle';
 import { useIsDesktop } from '@/hooks/use-look';
 import { useLanguage, useVersion, useWords } from '@/hooks/use-words';
-import { leaveOverlaps } from '@/lib/cycle/forecast';
+import { overlapsOf } from '@/lib/cycle/forecast';
 import { formatRange } from '@/lib/dates/format';
 import { eventName, scheduleWords } from '@/lib/schedule/words';
 import { cycleWords } from '@/locales/cycle';
@@ -27,9 +27,9 @@ function Outlook({ cycle }: { cycle: Cycle }): ReactNode {
   const t = useWords(cycleWords);
   const schedule = useWords(scheduleWords);
   const language = useLanguage();
-  const { today, forecast, leaves } = cycle;
+  const { today, forecast, outings } = cycle;
   const step = cycle.stepOn(today);
-  const overlaps = leaveOverlaps(forecast?.expected ?? [], leaves, today).slice(0, OVERLAPS_TOLD);
+  const overlaps = overlapsOf(forecast?.expected ?? [], outings, today).slice(0, OVERLAPS_TOLD);
   return (
     <>
       {forecast ? (
@@ -53,13 +53,13 @@ function Outlook({ cycle }: { cycle: Cycle }): ReactNode {
           onPress={() => router.push('/cycle')}
         />
       </View>
-      {forecast?.question && <GapQuestion gap={forecast.question} />}
-      {overlaps.map(({ leave, start, end }) => (
+      {forecast?.question && <GapQuestion gap={forecast.question} cycle={cycle} />}
+      {overlaps.map(({ outing, start, end }) => (
         <Notice
-          key={leave.id + start}
+          key={outing.id + start}
           kind="warning"
           text={t('overlap', {
-            leave: eventName(schedule, leave),
+            outing: eventName(schedule, outing),
             range: formatRange(start, end, language, today),
           })}
         />

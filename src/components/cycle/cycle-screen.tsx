@@ -12,7 +12,6 @@ import { Screen } from '@/components/ui/screen';
 import { useCycleLock } from '@/hooks/cycle/use-cycle-lock';
 import { usePeriodForm } from '@/hooks/cycle/use-period-form';
 import { useUnreadable } from '@/hooks/storage/use-unreadable';
-import { useLocalToday } from '@/hooks/use-today';
 import { useVersion, useWords } from '@/hooks/use-words';
 import { commonWords } from '@/locales/common';
 import { cycleWords } from '@/locales/cycle';
@@ -25,9 +24,9 @@ function PeriodForm(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const { shut } = useCycleLock();
   // The form lives outside the gate, so that typed text is still there after unlocking again.
-  const { control, entry, gapDays, submit, remove } = usePeriodForm(id);
+  const { control, bearing, entry, gapDays, submit, remove } = usePeriodForm(id);
   const { value: missed, onChange: setMissed } = useController({ control, name: 'missed' }).field;
-  const bound = { control, problems: cycleWords, opensAt: useLocalToday() };
+  const bound = { control, problems: cycleWords, bearing, opensAt: bearing.today };
 
   return (
     <Screen

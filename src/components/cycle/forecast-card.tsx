@@ -6,14 +6,13 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Tag } from '@/components/ui/tag';
 import { Txt } from '@/components/ui/txt';
-import { useSave } from '@/hooks/use-save';
+import type { Cycle } from '@/hooks/cycle/use-cycle';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import type { Forecast } from '@/lib/cycle/forecast';
-import { type Gap, withAnswer } from '@/lib/cycle/gaps';
+import type { Gap } from '@/lib/cycle/gaps';
 import { type Day, daysBetween } from '@/lib/dates/day';
 import { formatDDay, formatDotted, formatWeekday } from '@/lib/dates/format';
 import { cycleWords } from '@/locales/cycle';
-import { periodSaved } from '@/stores/slices/cycle';
 
 export function ForecastCard({ forecast, today }: { forecast: Forecast; today: Day }): ReactNode {
   const t = useWords(cycleWords);
@@ -55,11 +54,10 @@ export function ForecastCard({ forecast, today }: { forecast: Forecast; today: D
   );
 }
 
-export function GapQuestion({ gap }: { gap: Gap }): ReactNode {
+export function GapQuestion({ gap, cycle }: { gap: Gap; cycle: Cycle }): ReactNode {
   const t = useWords(cycleWords);
-  const save = useSave();
   const [from, to] = [formatDotted(gap.from), formatDotted(gap.entry.start)];
-  const answer = (missed: boolean) => () => save(periodSaved(withAnswer(gap, missed)));
+  const answer = (missed: boolean) => () => cycle.answer(gap, missed);
   return (
     <Card>
       <View className="gap-1">

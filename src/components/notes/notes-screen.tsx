@@ -7,7 +7,9 @@ import { CycleNote } from '@/components/cycle/cycle-note';
 import { ScheduleNote } from '@/components/schedule/schedule-note';
 import { Choices } from '@/components/ui/choices';
 import { Screen } from '@/components/ui/screen';
-import { useVersion, useWords } from '@/hooks/use-words';
+import { usePeriodTab } from '@/hooks/cycle/use-period-tab';
+import { useWhose } from '@/hooks/use-soldier';
+import { useWords } from '@/hooks/use-words';
 import { commonWords } from '@/locales/common';
 import { notesHubWords } from '@/locales/notes-hub';
 
@@ -18,13 +20,21 @@ export function NotesScreen(): ReactNode {
   const t = useWords(notesHubWords);
   const common = useWords(commonWords);
   const { tab } = useLocalSearchParams();
-  const version = useVersion();
-  const names = NAMES.filter((name) => name !== 'cycle' || version !== 'parent');
+  const whose = useWhose();
+  const periodTab = usePeriodTab();
+  const names = NAMES.filter((name) => name !== 'cycle' || periodTab.shown);
   const shown = names.find((name) => name === tab) ?? 'schedule';
   const Note = NOTES[shown];
+  // The period note is the user's own, whichever soldier is on screen.
+  const owner = whose && shown !== 'cycle' ? `${whose} · ` : '';
 
   return (
-    <Screen tab wide scroll={false} eyebrow={t(`about.${shown}`)} title={common('tab.notes')}>
+    <Screen
+      tab
+      wide
+      scroll={false}
+      eyebrow={owner + t(`about.${shown}`)}
+      title={common('tab.notes')}>
       <Choices
         tabs
         fill

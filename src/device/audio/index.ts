@@ -38,12 +38,24 @@ export const audio: Audio = {
       recorder.release();
       throw error;
     }
+    // After iOS resets its media services, the recorder points at a new, empty file.
+    const file = new File(recorder.uri!);
+    let ended = false;
+    const watching = recorder.addListener('recordingStatusUpdate', ({ isFinished }) => {
+      ended ||= isFinished;
+    });
     return {
       seconds: () => recorder.getStatus().durationMillis / 1000,
+      state: () => (ended ? 'ended' : recorder.isRecording ? 'recording' : 'paused'),
+      resume() {
+        // iOS may have halted it without the library knowing, which then ignores `record`.
+        recorder.pause();
+        recorder.record();
+      },
       async stop() {
         try {
+          watching.remove();
           await recorder.stop();
-          const file = new File(recorder.uri!);
           return { ...fileSource(file), uri: file.uri, discard: () => deleteFile(file) };
         } finally {
           recorder.release();

@@ -25,6 +25,8 @@ export const audio: AudioService = {
     const startedAt = performance.now();
     return {
       seconds: () => (performance.now() - startedAt) / 1000,
+      state: () => (recorder.state === 'inactive' ? 'ended' : recorder.state),
+      resume: () => recorder.resume(),
       async stop() {
         recorder.stop();
         const blob = await recorded;

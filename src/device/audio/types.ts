@@ -5,6 +5,9 @@ export const VOICE_BITS_PER_SECOND = 64_000;
 
 export interface Recording {
   seconds(): number;
+  /** The system pauses a recording for a call, and ends one when the microphone or the disk fails. */
+  state(): 'recording' | 'paused' | 'ended';
+  resume(): void;
   /** Frees the microphone. Called once. */
   stop(): Promise<TemporaryFile>;
 }

@@ -1,21 +1,34 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { type Control, useController, useFormState } from 'react-hook-form';
+import { type Control, useController, useFormState, useWatch } from 'react-hook-form';
 
 import { useDelete } from '@/hooks/use-delete';
 import { useDiscardGuard, useZodForm } from '@/hooks/use-form';
 import { useSave } from '@/hooks/use-save';
 import { useSoldier } from '@/hooks/use-soldier';
+import { useLocalToday } from '@/hooks/use-today';
 import type { Call } from '@/lib/calls/call';
-import { type CallDetails, type CallDraft, callDraft, callFormSchema } from '@/lib/calls/form';
-import { callRemoved, callSaved } from '@/stores/slices/calls';
+import {
+  type CallDetails,
+  type CallDraft,
+  callDraft,
+  callFormSchema,
+  LENGTH_FIELDS,
+  lengthDraft,
+} from '@/lib/calls/form';
+import { joinSeconds } from '@/lib/calls/time';
+import type { Bearing } from '@/lib/dates/bearing';
+import { callRemoved, callSaved, selectCalls } from '@/stores/slices/calls';
+import { withEdits } from '@/stores/storage/edits';
 
 import { useVoiceMemo, type VoiceMemo } from './use-voice-memo';
 
-const schema = callFormSchema(() => new Date());
-
 interface CallForm {
   control: Control<CallDraft, unknown, CallDetails>;
+  bearing: Bearing;
+  /** In seconds, as far as it is typed. */
+  length: number;
+  setLength(seconds: number): void;
   voice: VoiceMemo;
   audioName: string;
   dropAudio(): void;
@@ -30,13 +43,24 @@ export function useCallForm(call: Call | undefined): CallForm {
   const { soldier } = useSoldier();
   const [{ id, soldierId }] = useState(() => call ?? { id: randomUUID(), soldierId: soldier.id });
   const [draft] = useState(() => callDraft(call, new Date()));
-  const { control, handleSubmit } = useZodForm(schema, draft);
+  const [opened] = useState(call);
+  const bearing: Bearing = { today: useLocalToday(), direction: 'last' };
+  const schema = callFormSchema(() => new Date(), bearing, opened?.at);
+  const { control, handleSubmit, setValue, clearErrors } = useZodForm(schema, draft);
+  const [hours, minutes, seconds] = useWatch({ control, name: LENGTH_FIELDS });
   const { value, onChange } = useController({ control, name: 'audioName' }).field;
   const voice = useVoiceMemo(onChange);
   const close = useDiscardGuard(useFormState({ control }).isDirty || voice.stage.is !== 'idle');
 
   return {
     control,
+    bearing,
+    length: joinSeconds(Number(hours), Number(minutes), Number(seconds)),
+    setLength(length) {
+      const typed = lengthDraft(length);
+      for (const name of LENGTH_FIELDS) setValue(name, typed[name], { shouldDirty: true });
+      clearErrors(LENGTH_FIELDS);
+    },
     voice,
     audioName: value,
     dropAudio: () => onChange(''),
@@ -44,7 +68,11 @@ export function useCallForm(call: Call | undefined): CallForm {
     async submit() {
       if (!(await voice.finish())) return;
       await handleSubmit(async (details) => {
-        if ((await save(callSaved({ id, soldierId, ...details }))).ok) close();
+        const { ok } = await save((latest) => {
+          const stored = selectCalls(latest).find((each) => each.id === id);
+          return callSaved(withEdits(stored, opened, { id, soldierId, ...details }));
+        });
+        if (ok) close();
       })();
     },
 

@@ -1,4 +1,5 @@
-/** The period note's lock. One unlocking opens every screen, until the app leaves the foreground. */
+/** The period note's lock. One unlocking lasts until the user leaves the note or the app. */
+import { usePathname } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
@@ -21,6 +22,7 @@ interface Door {
 
 function watchDoor(unlock: Unlock) {
   let door: Door = { proven: false, inFront: true };
+  let screens = 0;
   const listeners = new Set<() => void>();
 
   function change(to: Partial<Door>): void {
@@ -38,9 +40,22 @@ function watchDoor(unlock: Unlock) {
     if (state === 'active') void look();
   });
 
+  // The note must open even where the system refuses.
+  const shield = (shielded: boolean): void => void unlock.shieldScreen(shielded).catch(() => {});
+
   return {
-    change,
     look,
+    /** Counts one of the note's screens as open, until the answer is called. */
+    enter(): () => void {
+      if (++screens === 1) shield(true);
+      return () => {
+        if (--screens > 0) return;
+        shield(false);
+        change({ proven: false });
+      };
+    },
+    /** Proof that was given elsewhere, as for a backup, does not leave the note open. */
+    prove: (): void => change({ proven: screens > 0 }),
     read: (): Door => door,
     subscribe(listener: () => void): () => void {
       listeners.add(listener);
@@ -54,6 +69,15 @@ const doors = new WeakMap<Unlock, ReturnType<typeof watchDoor>>();
 function doorOf(unlock: Unlock): ReturnType<typeof watchDoor> {
   if (!doors.has(unlock)) doors.set(unlock, watchDoor(unlock));
   return doors.get(unlock)!;
+}
+
+const NOTE_PATHS = ['/notes', '/cycle'];
+
+/** For whatever draws the note: shields the screen while it is in view, and locks it afterwards. */
+export function useNoteInView(): void {
+  const door = doorOf(useDevice().unlock);
+  const inView = NOTE_PATHS.includes(usePathname());
+  useEffect(() => (inView ? door.enter() : undefined), [door, inView]);
 }
 
 interface CycleLock {
@@ -80,7 +104,7 @@ export function useCycleLock(): CycleLock {
 
   async function open(): Promise<boolean> {
     const owner = await unlock.ask(t('lock.prompt'), common('cancel')).catch(() => false);
-    if (owner) door.change({ proven: true });
+    if (owner) door.prove();
     else notifyError(t('lock.refused'));
     return owner;
   }

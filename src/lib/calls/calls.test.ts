@@ -47,6 +47,7 @@ describe('the call form', () => {
     [{ hours: '24' }, 'overADay'],
     [{ seconds: '60' }, 'tooLarge:59'],
     [{ minutes: '1.5' }, 'notANumber'],
+    [{ minutes: '-5' }, 'tooSmall:0'],
     [{ time: '25시' }, 'notATime'],
     [{ day: '2025.05.07' }, 'notYet'],
     [{ memo: '가'.repeat(1001) }, 'tooLong:1000'],
@@ -59,6 +60,19 @@ describe('the call form', () => {
   });
 
   inEveryZone(() => {
+    test('refuses a time later today, unless the call was saved with it', () => {
+      const noon = new Date(2027, 0, 8, 12);
+      const problem = (time, storedAt) =>
+        callFormSchema(() => noon, undefined, storedAt).safeParse({
+          ...callDraft(undefined, noon),
+          minutes: '5',
+          time,
+        }).error?.issues[0].message;
+      expect(problem('12:00')).toBeUndefined();
+      expect(problem('12:01')).toBe('timeNotYet');
+      expect(problem('12:01', '2027-01-08T12:01')).toBeUndefined();
+    });
+
     test('saves an untouched call unchanged, in a form that storage accepts', () => {
       const schema = callFormSchema(() => new Date('2040-01-01'));
       const unchanged = (call) => {

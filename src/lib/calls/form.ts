@@ -1,15 +1,19 @@
 /** The call form: its typed text, and the rules that turn it into a call. */
 import { z } from 'zod';
 
+import type { Bearing } from '../dates/bearing';
 import { type Day, koreanDay, localDay } from '../dates/day';
-import { typedDay } from '../dates/fields';
+import { typedDayFrom } from '../dates/fields';
 import { formatDotted } from '../dates/format';
 import { optionalText, typedInteger } from '../text/fields';
 import { type Call, callDay, callTime, MAX_CALL_SECONDS } from './call';
-import { localTime, parseTime, splitSeconds } from './time';
+import { joinSeconds, localTime, parseTime, splitSeconds } from './time';
 
 /** A memo this long on every day of eighteen months still fits one storage entry. */
 export const MAX_CALL_MEMO = 1000;
+
+/** The lengths that one tap enters, in seconds. */
+export const USUAL_LENGTHS = [600, 1800, 3600];
 
 const count = (max: number): z.ZodType<number, string> =>
   z
@@ -32,10 +36,21 @@ export type CallDetails = Omit<Call, 'id' | 'soldierId'>;
 /** A call abroad may be dated by either calendar, so it is refused only when ahead of both. */
 const hasCome = (day: Day, now: Date): boolean => day <= localDay(now) || day <= koreanDay(now);
 
-export function callFormSchema(clock: () => Date): z.ZodType<CallDetails, CallDraft> {
+/** A time goes by the user's clock, or by Korea's on a day that has come only there. */
+function isLaterToday(day: Day, time: string, now: Date): boolean {
+  if (day === localDay(now)) return time > localTime(now);
+  return day > localDay(now) && new Date(`${day}T${time}:00+09:00`) > now;
+}
+
+/** `storedAt` is a saved call's time, which stays good after a flight has put the clock back. */
+export function callFormSchema(
+  clock: () => Date,
+  bearing?: Bearing,
+  storedAt?: string
+): z.ZodType<CallDetails, CallDraft> {
   return z
     .object({
-      day: typedDay.refine((day) => hasCome(day, clock()), 'notYet'),
+      day: typedDayFrom(bearing).refine((day) => hasCome(day, clock()), 'notYet'),
       time: z.string().refine((text) => !text.trim() || parseTime(text), 'notATime'),
       hours: count(24),
       minutes: count(24 * 60),
@@ -44,13 +59,18 @@ export function callFormSchema(clock: () => Date): z.ZodType<CallDetails, CallDr
       audioName: z.string(),
     })
     .transform(({ day, time, hours, minutes, seconds, memo, audioName }, context) => {
-      const durationSec = hours * 3600 + minutes * 60 + seconds;
+      const durationSec = joinSeconds(hours, minutes, seconds);
       if (durationSec === 0 || durationSec > MAX_CALL_SECONDS) {
         const message = durationSec ? 'overADay' : 'noLength';
         context.addIssue({ code: 'custom', path: ['minutes'], message });
       }
+      const read = parseTime(time);
+      const at = read ? `${day}T${read}` : day;
+      if (read && at !== storedAt && isLaterToday(day, read, clock())) {
+        context.addIssue({ code: 'custom', path: ['time'], message: 'timeNotYet' });
+      }
       return {
-        at: time.trim() ? `${day}T${parseTime(time)}` : day,
+        at,
         durationSec,
         memo: memo || undefined,
         audioName: audioName || undefined,
@@ -58,15 +78,23 @@ export function callFormSchema(clock: () => Date): z.ZodType<CallDetails, CallDr
     });
 }
 
-/** The form's text for a call, or for a new one that has just ended. */
-export function callDraft(call: CallDetails | undefined, now: Date): CallDraft {
-  const [hours, minutes, seconds] = splitSeconds(call?.durationSec ?? 0);
+export const LENGTH_FIELDS = ['hours', 'minutes', 'seconds'] as const;
+
+export function lengthDraft(durationSec: number): Pick<CallDraft, (typeof LENGTH_FIELDS)[number]> {
+  const [hours, minutes, seconds] = splitSeconds(durationSec);
   return {
-    day: formatDotted(call ? callDay(call) : localDay(now)),
-    time: call ? callTime(call) : localTime(now),
     hours: String(hours || ''),
     minutes: String(minutes || ''),
     seconds: String(seconds || ''),
+  };
+}
+
+/** The form's text for a call, or for a new one that has just ended. */
+export function callDraft(call: CallDetails | undefined, now: Date): CallDraft {
+  return {
+    day: formatDotted(call ? callDay(call) : localDay(now)),
+    time: call ? callTime(call) : localTime(now),
+    ...lengthDraft(call?.durationSec ?? 0),
     memo: call?.memo ?? '',
     audioName: call?.audioName ?? '',
   };

@@ -45,6 +45,10 @@ export function splitSeconds(total: number): [hours: number, minutes: number, se
   return [Math.floor(total / 3600), Math.floor(total / 60) % 60, Math.floor(total) % 60];
 }
 
+export function joinSeconds(hours: number, minutes: number, seconds: number): number {
+  return hours * 3600 + minutes * 60 + seconds;
+}
+
 const UNITS = { ko: ['시간', '분', '초'], en: ['h', 'm', 's'] };
 
 /** `1시간 12분 5초` or `1h 12m 5s`, without the parts that are zero. */

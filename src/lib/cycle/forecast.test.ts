@@ -2,9 +2,10 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { anyDay, inEveryZone } from '../../../test/helpers/time-zones';
-import { forecastOf, leaveOverlaps } from './forecast';
+import { forecastOf, overlapsOf } from './forecast';
 import { periodProblem } from './form';
 import { withAnswer } from './gaps';
+import { stepOn } from './step';
 
 const periods = (...starts) => starts.map((start) => ({ id: start, start }));
 const after = (day, days) => new Date(Date.parse(day) + days * 864e5).toISOString().slice(0, 10);
@@ -87,7 +88,7 @@ test('only the days that an expected period shares with a coming leave are told'
     { start: '2025-01-31', end: '2025-02-05' },
     { start: '2025-02-26' },
   ];
-  const told = (today) => leaveOverlaps(expected, leaves, today).map((at) => [at.start, at.end]);
+  const told = (today) => overlapsOf(expected, leaves, today).map((at) => [at.start, at.end]);
   expect(told('2025-01-20')).toEqual([
     ['2025-01-31', '2025-02-01'],
     ['2025-02-26', '2025-02-26'],
@@ -107,4 +108,21 @@ test.each([
   const others = [{ start: '2025-04-01', end: '2025-04-05' }];
   const problem = periodProblem({ start, end }, others, '2025-05-06');
   expect(problem && `${problem.field} ${problem.code}`).toBe(expected);
+});
+
+test.each([
+  ['that started today', ['2026-12-11', '2027-01-08'], '2027-01-12'],
+  ['on its fourth day', ['2027-01-05'], '2027-01-09'],
+  ['that is a week late', ['2026-12-04'], '2027-01-12'],
+])('on 01-08, a period %s overlaps a leave from tomorrow', (_, starts, end) => {
+  const { expected } = forecastOf(periods(...starts), '2027-01-08');
+  const leave = { start: '2027-01-09', end: '2027-01-13' };
+  expect(overlapsOf(expected, [leave], '2027-01-08')).toMatchObject([{ start: leave.start, end }]);
+});
+
+test('a tap starts a period, and can end it only on a later day', () => {
+  const kindOn = (day, ...starts) => stepOn(periods(...starts), day, day)?.kind;
+  expect(kindOn('2027-01-08')).toBe('started');
+  expect(kindOn('2027-01-08', '2027-01-08')).toBeUndefined();
+  expect(kindOn('2027-01-09', '2027-01-08')).toBe('ended');
 });

@@ -1,6 +1,7 @@
 /** The period prediction: the last start plus the mean of the last three gaps. */
 import { type Day, daysBetween, plusDays } from '../dates/day';
 import { sum } from '../numbers';
+import type { EventType } from '../schedule/event';
 import { byStart, lastDay, type Span, spanDays, touches } from '../schedule/span';
 import type { CycleEntry } from './entry';
 import { countedGaps, doubtfulGap, type Gap, gapsOf, USUAL_CYCLE_DAYS } from './gaps';
@@ -20,11 +21,13 @@ export interface Forecast {
   state: 'ahead' | 'late' | 'stale';
   /** The period that has started and not yet ended. */
   ongoing?: CycleEntry;
-  /** The days that were logged, and those that are expected. */
   logged: Span[];
+  /** From today on: the rest of the period under way, and those to come. A late one is due today. */
   expected: Required<Span>[];
   question?: Gap;
 }
+
+const later = (a: Day, b: Day): Day => (a > b ? a : b);
 
 function mean(values: number[], otherwise: number): number {
   if (!values.length) return otherwise;
@@ -55,6 +58,9 @@ export function forecastOf(entries: readonly CycleEntry[], today: Day): Forecast
   const late = daysBetween(next, today);
   const stale = late > STALE_DAYS;
   const ongoing = openOn(ordered, today);
+  const starts = Array.from({ length: stale ? 0 : CYCLES_AHEAD }, (_, index) =>
+    plusDays(later(next, today), index * cycleDays)
+  );
 
   return {
     next,
@@ -63,27 +69,32 @@ export function forecastOf(entries: readonly CycleEntry[], today: Day): Forecast
     state: stale ? 'stale' : late > 0 ? 'late' : 'ahead',
     ongoing,
     logged: ordered.map((entry) => (entry === ongoing ? { ...entry, end: today } : entry)),
-    expected: Array.from({ length: stale ? 0 : CYCLES_AHEAD }, (_, index) => {
-      const start = plusDays(next, index * cycleDays);
-      return { start, end: plusDays(start, periodDays - 1) };
-    }),
+    expected: (ongoing ? [ongoing.start, ...starts] : starts).map((start) => ({
+      start: later(start, today),
+      end: later(plusDays(start, periodDays - 1), today),
+    })),
     question: doubtfulGap(gaps),
   };
 }
 
-/** The days, from today on, that an expected period shares with a leave. */
-export function leaveOverlaps<Leave extends Span>(
+/** A leave or a pass: any time that he is let out. */
+export function isOuting({ type }: { type: EventType }): boolean {
+  return type === 'leave' || type === 'overnight' || type === 'daypass';
+}
+
+/** The days, from today on, that an expected period shares with an outing. */
+export function overlapsOf<Outing extends Span>(
   expected: readonly Required<Span>[],
-  leaves: readonly Leave[],
+  outings: readonly Outing[],
   today: Day
-): (Required<Span> & { leave: Leave })[] {
+): (Required<Span> & { outing: Outing })[] {
   return expected.flatMap(({ start, end }) =>
-    leaves
-      .filter((leave) => touches(leave, start, end))
-      .map((leave) => ({
-        leave,
-        start: leave.start > start ? leave.start : start,
-        end: lastDay(leave) < end ? lastDay(leave) : end,
+    outings
+      .filter((outing) => touches(outing, start, end))
+      .map((outing) => ({
+        outing,
+        start: later(outing.start, start),
+        end: lastDay(outing) < end ? lastDay(outing) : end,
       }))
       .filter((shared) => shared.end >= today)
   );

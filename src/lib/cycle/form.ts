@@ -1,8 +1,9 @@
 /** What a period's dates must satisfy, whether typed or tapped on the calendar. */
 import { z } from 'zod';
 
+import type { Bearing } from '../dates/bearing';
 import { type Day, plusDays } from '../dates/day';
-import { optionalTypedDay, typedDay } from '../dates/fields';
+import { optionalTypedDayFrom, typedDayFrom } from '../dates/fields';
 import { formatDotted } from '../dates/format';
 import { lastDay, type Span, spanDays, touches } from '../schedule/span';
 import { MIN_GAP_DAYS } from './gaps';
@@ -45,12 +46,16 @@ export type PeriodDetails = Span & Pick<PeriodDraft, 'missed'>;
 
 export function periodFormSchema(
   others: readonly Span[],
-  today: Day
+  bearing: Bearing
 ): z.ZodType<PeriodDetails, PeriodDraft> {
   return z
-    .object({ start: typedDay, end: optionalTypedDay, missed: z.boolean().optional() })
+    .object({
+      start: typedDayFrom(bearing),
+      end: optionalTypedDayFrom(bearing),
+      missed: z.boolean().optional(),
+    })
     .transform((period, context) => {
-      const problem = periodProblem(period, others, today);
+      const problem = periodProblem(period, others, bearing.today);
       if (problem)
         context.addIssue({ code: 'custom', path: [problem.field], message: problem.code });
       return period;

@@ -1,4 +1,4 @@
-/** The language and the day or night theme. */
+/** The choices made in Settings. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { type Settings, settingsSchema } from '@/lib/saved/settings';
@@ -23,5 +23,6 @@ export const { settingsChanged } = slice.actions;
 export const savedSettings: SavedSlice<Settings> = {
   reducer: slice.reducer,
   schema: settingsSchema,
+  migrations: [(settings) => settings],
   keeping: 'record',
 };
