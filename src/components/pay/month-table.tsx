@@ -1,9 +1,9 @@
-/** Amounts by month, closed by their totals. Large text wraps a row between its cells, never inside a number. */
+/** Amounts by month, closed by their totals. Large text wraps every row alike, between its cells. */
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card, Section } from '@/components/ui/card';
-import { Txt } from '@/components/ui/txt';
+import { textColumn, Txt, useReadingSize } from '@/components/ui/txt';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
 import { type Day, monthStart } from '@/lib/dates/day';
@@ -19,21 +19,27 @@ interface MonthTableProps {
 }
 
 const ROW = 'flex-row flex-wrap items-center justify-end gap-x-1 px-3 py-2';
-/** Beside the month, which takes all spare room, amounts keep their width. Below it they spread out. */
-const CELL = 'min-w-[26%] grow text-right';
+const SIZE = 12;
+/** The widths of `26.03` and of `18,308,064`, in ems. */
+const MONTH_EMS = 3.5;
+const AMOUNT_EMS = 6.1;
 
 export function MonthTable({ columns, rows, totals }: MonthTableProps): ReactNode {
   const t = useWords(payWords);
   const thisMonth = monthStart(useToday());
+  const em = useReadingSize(SIZE);
+  // No width depends on what a cell holds, so a long rank wraps in its cell and moves no column.
+  const month = { ...textColumn(MONTH_EMS * em), flexGrow: 8 };
+  const cell = { className: 'text-right', style: textColumn(AMOUNT_EMS * em) };
   return (
     <Section title={t('table')}>
       <Card ruled role="table" aria-label={t('table')}>
         <View role="row" className={ROW}>
-          <Txt role="columnheader" kind="tiny" tone="faint" className="grow-[999]">
+          <Txt role="columnheader" kind="tiny" tone="faint" style={month}>
             {t('month')}
           </Txt>
           {columns.map((name) => (
-            <Txt key={name} role="columnheader" kind="tiny" tone="faint" className={CELL}>
+            <Txt key={name} role="columnheader" kind="tiny" tone="faint" {...cell}>
               {name}
             </Txt>
           ))}
@@ -43,23 +49,23 @@ export function MonthTable({ columns, rows, totals }: MonthTableProps): ReactNod
             key={day}
             role="row"
             className={`${ROW} ${monthStart(day) === thisMonth ? 'bg-sunk' : ''}`}>
-            <Txt role="rowheader" kind="digits" size={12} className="shrink grow-[999]">
+            <Txt role="rowheader" kind="digits" size={SIZE} style={month}>
               {formatDotted(day).slice(2, 7)}
-              {note && <Txt kind="caption" size={12}>{`  ${note}`}</Txt>}
+              {note && <Txt kind="caption" size={SIZE}>{`  ${note}`}</Txt>}
             </Txt>
             {amounts.map((amount, column) => (
-              <Txt key={columns[column]} role="cell" kind="digits" size={12} className={CELL}>
+              <Txt key={columns[column]} role="cell" kind="digits" size={SIZE} {...cell}>
                 {formatWon(amount)}
               </Txt>
             ))}
           </View>
         ))}
         <View role="row" className={ROW}>
-          <Txt role="rowheader" kind="label" tone="text" className="grow-[999]">
+          <Txt role="rowheader" kind="label" tone="text" style={month}>
             {t('sum')}
           </Txt>
           {totals.map((total, column) => (
-            <Txt key={columns[column]} role="cell" kind="number" size={12} className={CELL}>
+            <Txt key={columns[column]} role="cell" kind="number" size={SIZE} {...cell}>
               {total !== null && formatWon(total)}
             </Txt>
           ))}

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Choices } from '@/components/ui/choices';
 import { Screen } from '@/components/ui/screen';
 import { Empty, Notice } from '@/components/ui/states';
-import { useSoldier } from '@/hooks/use-soldier';
+import { useSoldier, useWhose } from '@/hooks/use-soldier';
 import { useWords } from '@/hooks/use-words';
 import { FIRST_PAY_YEAR, payGap } from '@/lib/pay/pay';
 import { serviceWords } from '@/lib/service/words';
@@ -18,11 +18,12 @@ export function PayScreen(): ReactNode {
   const t = useWords(payWords);
   const service = useWords(serviceWords);
   const { soldier, plan } = useSoldier();
+  const whose = useWhose();
   const [view, setView] = useState<(typeof VIEWS)[number]>('pay');
   const gap = payGap(plan);
 
   return (
-    <Screen wide title={t('title')}>
+    <Screen wide eyebrow={whose} title={t('title')}>
       {gap ? (
         <Empty
           icon="wallet-outline"
@@ -40,7 +41,11 @@ export function PayScreen(): ReactNode {
             onChange={setView}
           />
           {plan.term.extension && <Notice text={t('conscriptOnly')} />}
-          {view === 'pay' ? <PayView plan={plan} /> : <SavingsView soldier={soldier} plan={plan} />}
+          {view === 'pay' ? (
+            <PayView plan={plan} />
+          ) : (
+            <SavingsView key={soldier.id} soldier={soldier} plan={plan} />
+          )}
         </>
       )}
     </Screen>

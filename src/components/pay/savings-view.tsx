@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import { Panes } from '@/components/ui/screen';
 import { Empty, Notice } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
+import { useSavings } from '@/hooks/pay/use-savings';
 import type { PlannedSoldier } from '@/hooks/use-soldier';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import { formatDotted } from '@/lib/dates/format';
 import { formatWon, lastConscriptDay, runningSums, sumOf } from '@/lib/pay/pay';
 import { depositDays, savingsByMonth } from '@/lib/pay/savings';
 import { payWords } from '@/locales/pay';
-import { savingsChosen, selectSavings } from '@/stores/slices/savings';
 
 import { MonthChart } from './month-chart';
 import { MonthTable } from './month-table';
@@ -22,8 +21,8 @@ const TONES = { deposit: 'accent', interest: 'leave', state: 'visit' } as const;
 
 export function SavingsView({ soldier, plan }: PlannedSoldier): ReactNode {
   const t = useWords(payWords);
-  const dispatch = useAppDispatch();
-  const choice = useAppSelector((state) => selectSavings(state, soldier.id));
+  const savings = useSavings(soldier.id);
+  const { choice } = savings;
   const deposits = savingsByMonth(plan, choice);
   const capped = deposits.find(({ deposit }) => deposit < choice.deposit);
 
@@ -36,12 +35,7 @@ export function SavingsView({ soldier, plan }: PlannedSoldier): ReactNode {
           label={t('savingsTotal', { day: formatDotted(lastConscriptDay(plan)) })}
           parts={PARTS.map((part) => ({ name: t(part), won: sumOf(deposits, part) }))}
         />
-        <SavingsFields
-          key={soldier.id}
-          choice={choice}
-          days={depositDays(plan)}
-          onChange={(change) => dispatch(savingsChosen({ soldierId: soldier.id, ...change }))}
-        />
+        <SavingsFields savings={savings} days={depositDays(plan)} />
         {capped && <Notice text={t('capped', { amount: formatWon(capped.deposit) })} />}
         <MonthChart
           title={t('savingsChart')}

@@ -13,6 +13,8 @@ import { TEXT_KINDS, type TextKindName, type Tone } from '@/constants/tokens';
 import { useLook } from '@/hooks/use-look';
 
 const MAX_SCALE = 2;
+/** Where text is enlarged, as it is in the parent version, none is smaller than this. */
+const SMALLEST_ENLARGED = 16;
 
 // A browser applies the reader's text size to rem only; a phone scales points by itself.
 function scalable(points: number, maxScale: number): number {
@@ -28,20 +30,26 @@ export function textColumn(points: number): FlexStyle {
 
 const maxScaleOf = (kind: TextKindName): number => TEXT_KINDS[kind].maxScale ?? MAX_SCALE;
 
+/** The points at which text of `size` is set in the version on screen. A `maxScale` of 1 fixes it. */
+export function useReadingSize(size: number, maxScale = MAX_SCALE): number {
+  const scale = Math.min(useLook().textScale, maxScale);
+  return scale > 1 ? Math.max(size * scale, SMALLEST_ENLARGED) : size;
+}
+
 export function useTextStyle(
   kind: TextKindName,
   tone: Tone,
   ownSize?: number,
   maxScale = maxScaleOf(kind)
 ): TextStyle {
-  const { palette, faces, textScale } = useLook();
+  const { palette, faces } = useLook();
   const { face, size, line } = TEXT_KINDS[kind];
-  const scale = Math.min(textScale, maxScale) * ((ownSize ?? size) / size);
+  const points = useReadingSize(ownSize ?? size, maxScale);
   return {
     color: palette[tone],
     fontFamily: faces[face],
-    fontSize: scalable(size * scale, maxScale),
-    lineHeight: scalable(Math.round(line * scale), maxScale),
+    fontSize: scalable(points, maxScale),
+    lineHeight: scalable(Math.round((line * points) / size), maxScale),
     fontVariant: face === 'digits' || face === 'strongDigits' ? ['tabular-nums'] : undefined,
   };
 }

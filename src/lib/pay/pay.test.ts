@@ -96,6 +96,20 @@ describe('savings', () => {
     expect(savingsByMonth(plan('2027-05-31'), USUAL_SAVINGS)).toHaveLength(18);
   });
 
+  it.each([
+    ['2027-09-09', 18],
+    ['2027-11-20', 18],
+    ['2027-08-09', 17],
+  ])('with the discharge moved to %s has %i deposits', (dischargeOverride, count) => {
+    const rows = savingsByMonth(plan('2026-03-09', { dischargeOverride }), USUAL_SAVINGS);
+    expect(rows).toHaveLength(count);
+  });
+
+  it('names a minus sign as the problem', () => {
+    for (const rule of [typedDeposit, typedRate])
+      expect(rule.safeParse('-5').error.issues[0].message).toBe('negative');
+  });
+
   it('has nothing before the scheme, and nothing from the state before October 2021', () => {
     expect(savingsByMonth(plan('2016-01-04'), USUAL_SAVINGS)).toEqual([]);
     expect(sumOf(savingsByMonth(plan('2019-06-10'), USUAL_SAVINGS), 'state')).toBe(0);

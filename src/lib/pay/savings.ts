@@ -1,6 +1,6 @@
 /** What a monthly deposit in the soldiers' savings scheme (장병내일준비적금) comes to at discharge. */
 import { type Day, daysBetween, plusMonths } from '../dates/day';
-import { type ServicePlan, termEnd } from '../service';
+import type { ServicePlan } from '../service';
 import { lastConscriptDay, payGap } from './pay';
 
 /** The terms that apply to a deposit, by the day on which it is paid in. */
@@ -39,14 +39,17 @@ export interface Deposit {
   total: number;
 }
 
-/** One day in each month of service since the scheme began: the day number of enlistment. */
+/**
+ * One day in each of the category's months since the scheme began: the day number of enlistment.
+ * The account takes nothing on discharge day, and runs no longer when a service does.
+ */
 export function depositDays(plan: ServicePlan): Day[] {
   if (payGap(plan)) return [];
-  const days: Day[] = [];
-  while (termEnd(plan.enlistmentDate, days.length) < lastConscriptDay(plan)) {
-    days.push(plusMonths(plan.enlistmentDate, days.length));
-  }
-  return days.filter((day) => day >= SCHEME[0]!.from).slice(-MAX_DEPOSITS);
+  return Array.from({ length: plan.term.months }, (_, month) =>
+    plusMonths(plan.enlistmentDate, month)
+  )
+    .filter((day) => day >= SCHEME[0]!.from && day < lastConscriptDay(plan))
+    .slice(-MAX_DEPOSITS);
 }
 
 export function savingsByMonth(plan: ServicePlan, choice: SavingsChoice): Deposit[] {

@@ -1,7 +1,7 @@
 /** The rules for a savings choice, as it is stored and as it is typed. */
 import { z } from 'zod';
 
-import { typedInteger } from '../text/fields';
+import { isUnsigned, typedInteger } from '../text/fields';
 import { MAX_DEPOSIT, MAX_DEPOSITS, MAX_RATE } from './savings';
 
 const rate = z.number(`tooLarge:${MAX_RATE}`).min(0).max(MAX_RATE, `tooLarge:${MAX_RATE}`);
@@ -32,6 +32,7 @@ export const typedDeposit = compact
 export const typedRate = compact
   .min(1, 'required')
   .overwrite((text) => text.replace(/^연|%$/g, '').replace(',', '.'))
+  .refine(isUnsigned, 'negative')
   .regex(/^\d+(\.\d{0,2})?$/, 'notARate')
   .transform(Number)
   .pipe(rate);
