@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { type Calendar, CALENDARS, isCalendarDay } from '../dates/parse-day';
-import { daySchema } from '../dates/schema';
+import { daySchema, timeSchema } from '../dates/schema';
 import { storedText } from '../text/fields';
 import { VERSIONS } from '../words/define';
 import { CHECKLIST_ITEMS } from './checklists';
@@ -41,10 +41,9 @@ export const serviceTermsSchema = z
     { path: ['dischargeOverride'], error: 'outsideService' }
   ) satisfies z.ZodType<ServiceTerms>;
 
-const clockTime = z.iso.time({ precision: -1 });
 /** Null on days when he has no phone. */
 const hoursSchema = z
-  .object({ from: clockTime, to: clockTime })
+  .object({ from: timeSchema, to: timeSchema })
   .refine(({ from, to }) => from < to, 'endBeforeStart')
   .nullable();
 

@@ -64,26 +64,20 @@ interface StepRule {
 function stepRule(plan: ServicePlan, day: Day): StepRule {
   const { enlistmentDate, term } = plan;
   const rank = rankOn(plan, day);
-  if (plan.countFromEnlistment) {
-    return {
-      since: enlistmentDate,
-      months: 1,
-      lastStep: term.months + (term.extension?.months ?? 0),
-    };
-  }
-  if (!rank) return { since: enlistmentDate, months: 1 };
-  if (isCareerRank(rank)) {
+  if (rank && isCareerRank(rank)) {
     const appointment = plan.promotions.find((each) => each.rank === 'staff_sergeant');
     return { since: appointment?.date ?? enlistmentDate, months: 12 };
   }
+  if (plan.countFromEnlistment) return { since: enlistmentDate, months: 1, lastStep: term.months };
+  if (!rank) return { since: enlistmentDate, months: 1 };
   const since = lastPromotion(plan, day)?.date ?? enlistmentDate;
   return { since, origin: monthStart(since), months: 1, until: nextPromotion(plan, day)?.date };
 }
 
 /**
  * A conscript's step is his month in the present rank and turns on the 1st; an officer's or NCO's
- * is his year of service. Without ranks, or when counting from enlistment, it is the month of
- * service. Null outside the service.
+ * is his year of service. Without ranks, or for a conscript counted from enlistment, it is the month
+ * of service. Null outside the service.
  */
 export function payStepOn(plan: ServicePlan, day: Day): PayStep | null {
   if (day < plan.enlistmentDate || day > plan.dischargeDate) return null;

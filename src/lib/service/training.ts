@@ -33,6 +33,8 @@ const SOCIAL_COURSE_DAYS = 21;
 /** A holiday can delay a graduation by up to a week. */
 const LONGEST_DELAY = 7;
 
+const mondayOf = (day: Day): Day => plusDays(day, -((weekdayOf(day) + 6) % 7));
+
 function courseOf(terms: ServiceTerms): Course | undefined {
   if (terms.category === 'social') return COURSES.social;
   const branch = branchOf(terms);
@@ -46,8 +48,7 @@ export function dueGraduation(terms: ServiceTerms): Day | undefined {
   const { enlistmentDate: entry } = terms;
   const course = courseOf(terms);
   if (!course || entry < course.since) return undefined;
-  const sinceMonday = (weekdayOf(entry) + 6) % 7;
-  return plusDays(entry, course.days - (course.fromEntry ? 0 : sinceMonday));
+  return plusDays(course.fromEntry ? entry : mondayOf(entry), course.days);
 }
 
 /** Undefined where the entry date does not tell: for officers, civilians and earlier eras. */
@@ -61,4 +62,13 @@ export function trainingOf(terms: ServiceTerms, dischargeDate: Day): Training | 
     end,
     adjusted: terms.graduationOverride !== undefined,
   };
+}
+
+/** From 1. A week turns on Monday, except in social service, whose courses begin on a Thursday. */
+export function trainingWeek(
+  { category }: Pick<ServiceTerms, 'category'>,
+  { start }: Training,
+  day: Day
+): number {
+  return Math.floor(daysBetween(category === 'social' ? start : mondayOf(start), day) / 7) + 1;
 }

@@ -22,6 +22,7 @@ export type WordKey<W> = W extends Words<infer Key> ? Key : never;
 /**
  * A key may have variants per version (`title_parent`) and per count (`days_one`, `days_other`).
  * `{{name, 을}}` adds the particle that fits the name; 이, 은, 와 and 으로 work the same way.
+ * `{{name, called}}` and `{{name, called, 을}}` say a soldier's name as his own people do: 민준이를.
  */
 export function defineWords<Ko extends Table, En extends Table>(
   name: string,

@@ -2,6 +2,7 @@
 import { createInstance } from 'i18next';
 
 import { PARTICLES, withParticle } from '../text/particle';
+import { called } from './called';
 import { type Language, LANGUAGES, type Version, type Words } from './define';
 
 export type Translate<Key extends string> = (
@@ -19,6 +20,7 @@ void i18n.init({
   nsSeparator: false,
   interpolation: { escapeValue: false },
 });
+i18n.services.formatter?.add('called', (name) => called(String(name)));
 for (const particle of PARTICLES) {
   i18n.services.formatter?.add(particle, (word) => withParticle(String(word), particle));
 }
