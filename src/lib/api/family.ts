@@ -3,13 +3,13 @@ import { z } from 'zod';
 
 import { sharedEventSchema } from '../schedule/event';
 import { MAX_NICKNAME, serviceTermsSchema } from '../service/soldier';
-import { requiredText } from '../text/fields';
+import { storedText } from '../text/fields';
 import type { Instant } from './common';
 
 export const MAX_SHARED_EVENTS = 200;
 
 export const sharedSoldierSchema = serviceTermsSchema.safeExtend({
-  nickname: requiredText(MAX_NICKNAME),
+  nickname: storedText(MAX_NICKNAME),
 });
 
 export const countdownSchema = z.object({
