@@ -1,5 +1,6 @@
 /** Draws the user's own countdown from saved state, before any of the app has loaded. */
-import { PALETTES } from '../constants/tokens';
+import { THEMES } from '../constants/themes';
+import type { Appearance } from '../lib/appearance/schema';
 import { koreanDay } from '../lib/dates/day';
 import { formatDDay, formatDotted } from '../lib/dates/format';
 import type { Envelope } from '../lib/saved/format';
@@ -17,20 +18,22 @@ import type { Soldier } from '../lib/service/soldier';
 import { serviceWords } from '../lib/service/words';
 import { pickLanguage } from '../lib/words/define';
 
-/** The script has no room for migrations, so any other version waits for the app. */
-const READABLE_VERSION = 1;
+/** The script has no room for migrations: up to these versions, the fields that it reads are alike. */
+export const READABLE_VERSIONS = { soldiers: 1, settings: 2, appearance: 2 };
 
-function saved<State>(slice: string): State | undefined {
+function saved<State>(slice: keyof typeof READABLE_VERSIONS): State | undefined {
   const text = localStorage.getItem(currentKey(Object.keys(localStorage), slice));
   const envelope = JSON.parse(text ?? '{}') as Envelope;
-  return envelope.version === READABLE_VERSION ? (envelope.data as State) : undefined;
+  return envelope.version <= READABLE_VERSIONS[slice] ? (envelope.data as State) : undefined;
 }
 
 /** Answers whether there was a countdown to draw. Throws on state that it cannot read. */
 export function drawSplash(splash: HTMLElement): boolean {
   const { scheme = 'device', language = 'device' } = saved<Settings>('settings') ?? {};
   const system = matchMedia('(prefers-color-scheme: dark)').matches ? 'night' : 'day';
-  for (const [name, colour] of Object.entries(PALETTES[scheme === 'device' ? system : scheme])) {
+  const { themeId = 'notebook' } = saved<Appearance>('appearance') ?? {};
+  const { palette } = THEMES[themeId][scheme === 'device' ? system : scheme];
+  for (const [name, colour] of Object.entries(palette)) {
     splash.style.setProperty(`--${name}`, colour);
   }
 
