@@ -50,5 +50,7 @@ export const selectLeavesOf = createSelector([selectEventsOf], (events): readonl
 export const savedEvents: SavedSlice<ScheduleEvent[]> = {
   reducer: slice.reducer,
   schema: eventSchema.array(),
+  // 2 added training and optional fields: the audience, author, times, repeat and whether he went.
+  migrations: [(events) => events],
   keeping: 'record',
 };

@@ -47,5 +47,7 @@ export const { selectSoldiers, selectActiveSoldier } = slice.selectors;
 export const savedSoldiers: SavedSlice<SoldiersState> = {
   reducer: slice.reducer,
   schema: soldiersSchema,
+  // 2 added only optional fields: his space, graduation, phone hours, checklists and her birthday.
+  migrations: [(soldiers) => soldiers],
   keeping: 'record',
 };

@@ -1,0 +1,45 @@
+/** Reads a space's outbox: what the user sees with it, and what in it needs an answer. */
+import { editedFields, withFields } from './merge';
+import { type Compared, type Content, type Contents, kindOf } from './records';
+import { isRefused, type OutboxEntry, type Space } from './state';
+
+/** The server's records with this device's edits on top. */
+export function currentContents({ records, outbox }: Pick<Space, 'records' | 'outbox'>): Contents {
+  const contents = { ...records };
+  for (const entry of outbox) {
+    if (entry.stuck && !isRefused(entry)) continue;
+    const { key, from, to } = entry;
+    const current = contents[key];
+    if (!to) delete contents[key];
+    else contents[key] = current ? withFields(current, to, editedFields(from ?? {}, to)) : to;
+  }
+  return contents;
+}
+
+/** The name that every member and the link know him by. */
+export function sharedName(space: Space): string {
+  return String(currentContents(space).soldier?.name ?? '');
+}
+
+/** The record as it would be if a stuck change had its way. */
+export function wantedBy({ to, fields }: OutboxEntry, theirs: Content | null): Content | null {
+  return to && theirs && fields ? withFields(theirs, to, fields) : to;
+}
+
+export type Question = Compared<'mine' | 'theirs'> & {
+  id: string;
+  key: string;
+  reason: NonNullable<OutboxEntry['stuck']>;
+};
+
+/** The conflicts and refused changes that wait for the user. */
+export function questionsOf(space: Space): Question[] {
+  const contents = currentContents(space);
+  return space.outbox.flatMap((entry) => {
+    const { id, key, stuck: reason } = entry;
+    if (!reason) return [];
+    const theirs = (isRefused(entry) ? space.records : contents)[key] ?? null;
+    const mine = wantedBy(entry, theirs);
+    return { id, key, reason, kind: kindOf(key), mine, theirs } as Question;
+  });
+}

@@ -1,0 +1,80 @@
+/** Who is in a space, and in which role. */
+import { z } from 'zod';
+
+export const ROLES = ['soldier', 'partner', 'family'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const PLACES: Record<Role, number> = { soldier: 1, partner: 1, family: 10 };
+
+export const applicantSchema = z.object({
+  uid: z.string(),
+  displayName: z.string(),
+  role: z.enum(ROLES),
+});
+export type Applicant = z.infer<typeof applicantSchema>;
+
+/** `since` is the space's `seq` when this membership began. */
+const memberSchema = applicantSchema.extend({ since: z.int() });
+export type Member = z.infer<typeof memberSchema>;
+
+export const rosterSchema = z.object({
+  /** The longest-standing first. */
+  members: z.array(memberSchema),
+  /** Names the partner link between its soldier and its partner, while there is one. */
+  coupleId: z.string().nullable(),
+  /** A family link from release 1.0, whose owner has not yet agreed to send anything more. */
+  linkOnly: z.boolean(),
+});
+export type Roster = z.infer<typeof rosterSchema>;
+
+/** One member's place in a space. */
+export interface Viewer {
+  uid: string;
+  roster: Roster;
+}
+
+export function memberOf({ uid, roster }: Viewer): Member | undefined {
+  return roster.members.find((member) => member.uid === uid);
+}
+
+export function holderOf({ members }: Roster, role: Role): Member | undefined {
+  return members.find((member) => member.role === role);
+}
+
+export function ownerOf(roster: Roster): Member | undefined {
+  return holderOf(roster, 'soldier') ?? roster.members[0];
+}
+
+export function isOwner({ uid, roster }: Viewer): boolean {
+  return ownerOf(roster)?.uid === uid;
+}
+
+const COUNTERPARTS: Partial<Record<Role, Role>> = { soldier: 'partner', partner: 'soldier' };
+
+/** The role of the viewer's other half. Family has none. */
+export function counterpartRole(viewer: Viewer): Role | undefined {
+  return COUNTERPARTS[memberOf(viewer)?.role ?? 'family'];
+}
+
+export function inCouple(viewer: Viewer): boolean {
+  return counterpartRole(viewer) !== undefined;
+}
+
+/** Whoever holds the couple's other place, whether or not the two have linked. */
+export function otherHalf(viewer: Viewer): Member | undefined {
+  const role = counterpartRole(viewer);
+  return role && holderOf(viewer.roster, role);
+}
+
+export function linkedHalf(viewer: Viewer): Member | undefined {
+  return viewer.roster.coupleId ? otherHalf(viewer) : undefined;
+}
+
+export function hasPlace({ members }: Roster, role: Role): boolean {
+  return members.filter((member) => member.role === role).length < PLACES[role];
+}
+
+/** The owner invites anyone. One of the couple may also invite the other. */
+export function mayInvite(viewer: Viewer, role: Role): boolean {
+  return !viewer.roster.linkOnly && (isOwner(viewer) || counterpartRole(viewer) === role);
+}

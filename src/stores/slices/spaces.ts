@@ -1,0 +1,59 @@
+/** The spaces that this device syncs, each with its outbox. */
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { type Parting, type Space, spacesSchema, type SpacesState } from '@/lib/space/state';
+
+import type { SavedSlice } from '../saved-slice';
+import { selectUid, signedOut } from './account';
+
+const initialState: SpacesState = {
+  list: [],
+  partings: [],
+  unlinked: [],
+  offer: null,
+  waiting: [],
+  stalled: false,
+};
+
+const slice = createSlice({
+  name: 'spaces',
+  initialState,
+  reducers: {
+    editsQueued: (_, { payload }: PayloadAction<SpacesState>) => payload,
+    newsRead({ list }, { payload: spaceId }: PayloadAction<string>) {
+      for (const space of list) if (space.id === spaceId && space.news.length) space.news = [];
+    },
+    partingRead({ partings }, { payload: soldierId }: PayloadAction<string>) {
+      for (const parting of partings) if (parting.soldierId === soldierId) parting.soldierId = null;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(signedOut, (state) => {
+      state.offer = null;
+      if (state.waiting.length) state.waiting = [];
+    }),
+  selectors: {
+    /** Also while signed out, and when its `uid` is not the account that is signed in. */
+    selectSpaceOf: ({ list }, soldierId: string): Space | undefined =>
+      list.find((space) => space.soldierId === soldierId),
+    /** Why a soldier became a private copy, until the user has read that. */
+    selectPartingOf: ({ partings }, soldierId: string): Parting | undefined =>
+      partings.find((parting) => parting.soldierId === soldierId),
+  },
+});
+
+export const { editsQueued, newsRead, partingRead } = slice.actions;
+export const { selectSpaceOf, selectPartingOf } = slice.selectors;
+
+/** The spaces of the account that is signed in. */
+export const selectOwnSpaces = createSelector(
+  [slice.selectSlice, selectUid],
+  ({ list }, uid): Space[] => list.filter((space) => space.uid === uid)
+);
+
+// Out of backups: a file must carry neither a membership nor edits that have since been sent.
+export const savedSpaces: SavedSlice<SpacesState> = {
+  reducer: slice.reducer,
+  schema: spacesSchema,
+  keeping: 'local',
+};
