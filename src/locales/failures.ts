@@ -21,6 +21,11 @@ export const failureWords = defineWords('failures', {
     notFound: '삭제됐거나 찾을 수 없어요.',
     unknownLinkCode: '연결 코드가 틀렸거나 만료됐어요.',
     noLinkRequest: '연결 요청이 취소됐거나 만료됐어요.',
+    unknownInvitation:
+      '없거나 이미 쓴 초대예요. 초대는 7일 동안 한 사람만 쓸 수 있으니 새로 받아 주세요.',
+    noJoinRequest: '취소됐거나 기한이 지난 요청이에요.',
+    placeTaken: '그 자리는 이미 찼어요. 본인과 연인은 한 명씩, 가족은 10명까지예요.',
+    tooManySpaces: '한 계정으로는 5명의 일정까지 함께 볼 수 있어요.',
     alreadyLinked: '두 사람 중 한 명이 이미 다른 사람과 연결되어 있어요.',
     notLinked: '먼저 상대와 연결해 주세요.',
     notEnoughPoints: '포인트가 부족해요.',
@@ -58,6 +63,11 @@ export const failureWords = defineWords('failures', {
     notFound: 'This was deleted or cannot be found.',
     unknownLinkCode: 'That link code is wrong or has expired.',
     noLinkRequest: 'The request was withdrawn or has expired.',
+    unknownInvitation:
+      'That invitation is wrong or used. Each admits one person within 7 days, so ask for a new one.',
+    noJoinRequest: 'That request was withdrawn or has expired.',
+    placeTaken: 'That place is taken. There is room for him, one partner and ten of the family.',
+    tooManySpaces: 'An account can share the dates of five soldiers at most.',
     alreadyLinked: 'One of you is already linked with someone.',
     notLinked: 'Link with your partner first.',
     notEnoughPoints: 'Not enough points.',

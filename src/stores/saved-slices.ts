@@ -16,6 +16,7 @@ import { savedReminders } from './slices/reminders';
 import { savedSavings } from './slices/savings';
 import { savedSettings } from './slices/settings';
 import { savedSoldiers } from './slices/soldiers';
+import { savedSpaces } from './slices/spaces';
 import { savedWidgets } from './slices/widgets';
 
 export const SAVED_SLICES = {
@@ -35,6 +36,7 @@ export const SAVED_SLICES = {
   reminders: savedReminders,
   savings: savedSavings,
   settings: savedSettings,
+  spaces: savedSpaces,
   widgets: savedWidgets,
 };
 

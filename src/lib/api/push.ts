@@ -20,7 +20,9 @@ export type PushMessage =
   | { type: 'ready' }
   | { type: 'cheer'; cheer: Cheer }
   /** A link was asked for, confirmed, declined or ended. */
-  | { type: 'partner' };
+  | { type: 'partner' }
+  /** Something that this account can see of a space has changed. */
+  | { type: 'space' };
 
 export interface PushReplies {
   'PUT /push': null;

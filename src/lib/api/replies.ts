@@ -11,6 +11,7 @@ import type { PostReplies } from './posts';
 import type { PushReplies } from './push';
 import type { ScoreReplies } from './scores';
 import type { ShopReplies } from './shop';
+import type { SpaceReplies } from './spaces';
 import type { WeatherReplies } from './weather';
 
 export interface Replies
@@ -27,6 +28,7 @@ export interface Replies
     PushReplies,
     ScoreReplies,
     ShopReplies,
+    SpaceReplies,
     WeatherReplies {
   'GET /health': { status: 'ok' };
 }
