@@ -70,6 +70,8 @@ export const soldierSchema = serviceTermsSchema
     phoneHours: phoneHoursSchema.optional(),
     /** True for each item that has been ticked. */
     checklist: z.partialRecord(z.enum(CHECKLIST_ITEMS), z.boolean()).optional(),
+    /** The space that he is in, by which a restored copy of him is known again. */
+    spaceId: z.string().optional(),
     /** Set on a soldier followed through a family link, who is read-only. */
     followedToken: z.string().min(1).max(200).optional(),
   })
