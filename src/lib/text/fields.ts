@@ -41,12 +41,15 @@ export function storedText(max: number): z.ZodString {
   return optionalText(max).min(1, 'required');
 }
 
+export const isUnsigned = (text: string): boolean => !/^[-−–] ?\d/.test(text);
+
 /** A whole number as people type it: `24`, `２４`, `550,000`, `24일`. */
 export function typedInteger(min: number, max: number): z.ZodType<number, string> {
   return z
     .string()
     .overwrite((text) => text.normalize('NFKC').trim())
     .min(1, 'required')
+    .refine(isUnsigned, 'negative')
     .regex(/^(\d+|\d{1,3}(,\d{3})+) ?(일|개월|분|초|원|개|점)?$/, 'notANumber')
     .transform((text) => Number(text.replace(/\D/g, '')))
     .pipe(z.number(`tooLarge:${max}`).min(min, `tooSmall:${min}`).max(max, `tooLarge:${max}`));
