@@ -1,0 +1,59 @@
+/** One line on Home, while something about the shared dates needs the user. */
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { IconName } from '@/components/ui/icon';
+import { Notice } from '@/components/ui/states';
+import { useMatters } from '@/hooks/together/use-matters';
+import { useSoldier } from '@/hooks/use-soldier';
+import { useAppSelector } from '@/hooks/use-store';
+import { useWords } from '@/hooks/use-words';
+import type { Matter } from '@/lib/together/matters';
+import { noticeWords } from '@/locales/together-notice';
+import { selectFollowEnded } from '@/stores/slices/family';
+
+import { UnsentMark } from './sharing-mark';
+
+const ICONS: Record<Matter['kind'], IconName> = {
+  questions: 'git-compare-outline',
+  arrived: 'people-outline',
+  request: 'person-add-outline',
+  offer: 'mail-outline',
+  parted: 'unlink-outline',
+  news: 'time-outline',
+  signedOut: 'cloud-offline-outline',
+};
+
+export function MatterNotice({ matter }: { matter: Matter }): ReactNode {
+  const t = useWords(noticeWords);
+  const { open } = useMatters();
+  const { kind, name = '', count = 1 } = matter;
+  return (
+    <Notice
+      kind={kind === 'news' ? 'info' : 'warning'}
+      icon={ICONS[kind]}
+      text={t(kind === 'news' && !name ? 'moreNews' : kind, { name, count })}
+      action={{ label: t('open'), onPress: () => open(matter) }}
+    />
+  );
+}
+
+export function TogetherNotice(): ReactNode {
+  const t = useWords(noticeWords);
+  const { soldier } = useSoldier();
+  const linkEnded = useAppSelector((state) => selectFollowEnded(state, soldier));
+  // That a copy is now private is said only over that copy.
+  const matter = useMatters().matters.find(
+    ({ kind, soldierId }) => kind !== 'parted' || soldierId === soldier.id
+  );
+  if (matter) return <MatterNotice matter={matter} />;
+  if (!linkEnded) return <UnsentMark row={soldier} />;
+  return (
+    <Notice
+      kind="warning"
+      icon="unlink-outline"
+      text={t('linkEnded')}
+      action={{ label: t('open'), onPress: () => router.push('/profile') }}
+    />
+  );
+}

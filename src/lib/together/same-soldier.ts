@@ -1,0 +1,44 @@
+/** Recognising a soldier who was typed in twice: in a backup file, a space or a family link. */
+import type { Soldier } from '../service/soldier';
+
+export type Known = Pick<Soldier, 'nickname' | 'enlistmentDate'> & Partial<Pick<Soldier, 'id'>>;
+
+const plain = (name: string): string => name.toLowerCase().replace(/\s/g, '');
+
+/** `민준` is like `김민준` and `민준이`. */
+function namesAlike(one: string, other: string): boolean {
+  return plain(one).includes(plain(other)) || plain(other).includes(plain(one));
+}
+
+/** Each member has a name of their own for him, so the entry date counts for more. */
+function likeness(one: Known, other: Known): number {
+  if (one.id !== undefined && one.id === other.id) return 4;
+  const sameEntry = one.enlistmentDate === other.enlistmentDate;
+  return (sameEntry ? 2 : 0) + (namesAlike(one.nickname, other.nickname) ? 1 : 0);
+}
+
+/** The candidate who is most like him. Nobody, when none is like him or two are equally so. */
+export function likeliest<Candidate extends Known>(
+  him: Known,
+  candidates: readonly Candidate[]
+): Candidate | undefined {
+  const best = Math.max(1, ...candidates.map((each) => likeness(him, each)));
+  const found = candidates.filter((each) => likeness(him, each) === best);
+  return found.length === 1 ? found[0] : undefined;
+}
+
+/** A name alone is only worth a question: both sons may be "아들". */
+export const isSurelyHim = (one: Known, other: Known): boolean => likeness(one, other) > 1;
+
+export interface Pair {
+  theirs: Soldier;
+  ours: Soldier;
+}
+
+/** Those of two lists who are each other's likeliest. */
+export function pairSoldiers(theirs: readonly Soldier[], ours: readonly Soldier[]): Pair[] {
+  return theirs.flatMap((him) => {
+    const match = likeliest(him, ours);
+    return match && likeliest(match, theirs) === him ? [{ theirs: him, ours: match }] : [];
+  });
+}
