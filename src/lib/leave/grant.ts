@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import { daySchema } from '../dates/schema';
+import { authorshipSchema } from '../space/audience';
 import { optionalText } from '../text/fields';
 
 export const GRANT_KINDS = ['regular', 'reward', 'comfort', 'compensation', 'other'] as const;
@@ -16,6 +17,7 @@ export const MAX_GRANT_TITLE = 40;
 export const grantSchema = z.object({
   id: z.string().min(1),
   soldierId: z.string().min(1),
+  ...authorshipSchema.shape,
   kind: z.enum(GRANT_KINDS),
   days: z.int().min(0).max(MAX_GRANT_DAYS),
   title: optionalText(MAX_GRANT_TITLE),

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Day } from '../dates/day';
 import { daySchema, timeSchema } from '../dates/schema';
 import { LEAVE_KINDS } from '../leave/grant';
+import { authorshipSchema } from '../space/audience';
 import { optionalText } from '../text/fields';
 import { lastDay, type Span, spanDays, touches } from './span';
 
@@ -58,6 +59,7 @@ export const sharedEventSchema = z
 
 export const eventSchema = sharedEventSchema.safeExtend({
   soldierId: z.string().min(1),
+  ...authorshipSchema.shape,
   memo: optionalText(MAX_EVENT_MEMO).optional(),
   /** The days that a leave takes from each kind. Left out, all its days are regular leave. */
   draws: z.partialRecord(z.enum(LEAVE_KINDS), z.int().min(1).max(MAX_EVENT_DAYS)).optional(),
