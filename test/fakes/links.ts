@@ -8,6 +8,7 @@ export function fakeLinks() {
     opened,
     openPage: async (address) => isWebAddress(address) && open(address),
     openApp: (app) => open(app.androidPackage),
+    dial: (number) => open(`tel:${number}`),
     openSettings: () => open('settings'),
   };
 }

@@ -9,8 +9,9 @@ import { Aside, Card, Section } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Panes, Screen } from '@/components/ui/screen';
 import { Txt } from '@/components/ui/txt';
+import { useCanEdit } from '@/hooks/space/use-space';
 import { useDevice } from '@/hooks/use-device';
-import { useSoldier } from '@/hooks/use-soldier';
+import { useSoldier, useWhose } from '@/hooks/use-soldier';
 import { useWords } from '@/hooks/use-words';
 import { formatDotted } from '@/lib/dates/format';
 import { isEstimate, termEnd } from '@/lib/service';
@@ -25,6 +26,8 @@ export function ExplainScreen(): ReactNode {
   const service = useWords(serviceWords);
   const { links } = useDevice();
   const { soldier, plan } = useSoldier();
+  const whose = useWhose();
+  const canEdit = useCanEdit(soldier);
   const { era, certainty, fullEnd } = plan.term;
   const address = SOURCE_ADDRESSES[era.source];
   const bounds = {
@@ -35,9 +38,10 @@ export function ExplainScreen(): ReactNode {
   return (
     <Screen
       wide
+      eyebrow={whose}
       title={t('title')}
       footer={
-        !soldier.followedToken && (
+        canEdit('service') && (
           <Button
             kind={isEstimate(plan.term) ? 'main' : 'plain'}
             label={t('adjust')}

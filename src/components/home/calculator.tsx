@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 
-import { CalculatorTheme } from '@/components/themes/calculator-theme';
+import { Card } from '@/components/ui/card';
 
-import { CountdownCard, type CountdownProps } from './countdown-card';
+import { Countdown, type CountdownProps } from './countdown';
 import { DayTotals } from './day-totals';
-import { StepsCard } from './steps-card';
+import { Steps } from './steps';
 
-/** The part of Home that wears the theme and goes into a capture. */
-export function Calculator({ plan, today, still }: CountdownProps): ReactNode {
+/** All the figures of a service: the part of Home that goes into a capture. */
+export function Calculator(props: CountdownProps): ReactNode {
   return (
-    <CalculatorTheme plan={plan} today={today}>
-      <CountdownCard plan={plan} today={today} still={still} />
-      <DayTotals plan={plan} today={today} />
-      <StepsCard plan={plan} today={today} />
-    </CalculatorTheme>
+    <Card ruled>
+      <Countdown {...props} />
+      <DayTotals {...props} />
+      <Steps {...props} />
+    </Card>
   );
 }

@@ -1,29 +1,24 @@
-/** How long is left, and when do we next meet? */
+/** What matters today, how long is left, and when do we next meet? */
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CaptureButton } from '@/components/capture/capture-button';
+import { CardButton } from '@/components/cards/card-button';
 import { CheerButton } from '@/components/cheers/cheer-button';
 import { useLater } from '@/components/shell/use-later';
-import { NextMeetings } from '@/components/timeline/next-meetings';
-import { Button, IconButton } from '@/components/ui/button';
-import { Aside } from '@/components/ui/card';
+import { HomeScene, useSky } from '@/components/themes/home-scene';
+import { Portrait } from '@/components/themes/portrait';
+import { IconButton } from '@/components/ui/button';
 import { Panes, Screen } from '@/components/ui/screen';
-import { Notice } from '@/components/ui/states';
+import { textColumn } from '@/components/ui/txt';
+import { useCompact } from '@/hooks/home/use-compact';
+import { type HomeDay, useHomeDay } from '@/hooks/home/use-home-day';
 import { useIsDesktop } from '@/hooks/use-look';
-import { useSoldier } from '@/hooks/use-soldier';
-import { useAppSelector } from '@/hooks/use-store';
-import { useToday } from '@/hooks/use-today';
-import { useLanguage, useWords } from '@/hooks/use-words';
-import { formatDay } from '@/lib/dates/format';
-import { payGap } from '@/lib/pay/pay';
-import { quoteOn } from '@/lib/quotes';
-import { progressOn, type ServicePlan } from '@/lib/service';
+import { useWords } from '@/hooks/use-words';
 import { homeWords } from '@/locales/home';
-import { selectFollowEnded } from '@/stores/slices/family';
 
-import { Calculator } from './calculator';
+import { CaptureDashboard, Dashboard } from './dashboard';
+import { ParentSummary } from './parent-summary';
 import { SoldierSwitch } from './soldier-switch';
 
 function Timeline(): ReactNode {
@@ -31,77 +26,58 @@ function Timeline(): ReactNode {
   return later && <later.TimelinePane />;
 }
 
-const openProfile = (): void => router.push('/profile');
-
-function Shortcuts({ plan }: { plan: ServicePlan }): ReactNode {
-  const t = useWords(homeWords);
+function Buttons({ day }: { day: HomeDay }): ReactNode {
+  if (day.serving.soldier.version === 'parent') return <CheerButton />;
   return (
-    <View className="flex-row flex-wrap justify-center">
-      {!payGap(plan) && (
-        <Button
-          kind="quiet"
-          icon="wallet-outline"
-          label={t('pay')}
-          onPress={() => router.push('/pay')}
-        />
-      )}
-      <Button
-        kind="quiet"
-        icon="person-add-outline"
-        label={t('add')}
-        onPress={() => router.push('/soldier-new')}
-      />
+    <View className="flex-row flex-wrap gap-2">
+      <View className="justify-center border border-rule bg-card">
+        <CaptureDashboard day={day} />
+      </View>
+      <CardButton />
+      <View style={textColumn(120)}>
+        <CheerButton />
+      </View>
     </View>
   );
 }
 
 export function HomeScreen(): ReactNode {
   const t = useWords(homeWords);
-  const language = useLanguage();
-  const today = useToday();
   const desktop = useIsDesktop();
-  const { soldier, plan } = useSoldier();
-  const linkEnded = useAppSelector((state) => selectFollowEnded(state, soldier));
-  const title = t(`title.${progressOn(plan, today).state}`, { name: soldier.nickname });
-  const quote = quoteOn(plan, today, soldier.version, language);
+  const compact = useCompact();
+  const sky = useSky();
+  const day = useHomeDay();
+  const { soldier, plan } = day.serving;
 
   return (
     <Screen
       tab
       wide
-      eyebrow={t('today', { day: formatDay(today, language, today) })}
-      title={title}
+      headerColour={sky}
+      leading={<Portrait soldierId={soldier.id} />}
+      eyebrow={day.eyebrow}
+      title={day.title}
       titleLines={2}
       actions={
         <>
-          <SoldierSwitch activeId={soldier.id} today={today} />
-          <CaptureButton title={title} quote={quote}>
-            <Calculator still plan={plan} today={today} />
-          </CaptureButton>
+          <SoldierSwitch activeId={soldier.id} today={day.today} />
           <IconButton
-            icon={soldier.followedToken ? 'link-outline' : 'create-outline'}
-            label={t(soldier.followedToken ? 'following' : 'edit')}
-            onPress={openProfile}
+            icon="create-outline"
+            label={t('edit')}
+            onPress={() => router.push('/profile')}
           />
         </>
-      }>
-      {linkEnded && (
-        <Notice
-          kind="warning"
-          icon="unlink-outline"
-          text={t('linkEnded')}
-          action={{ label: t('whatNext'), onPress: openProfile }}
-        />
-      )}
+      }
+      footer={!desktop && <Buttons day={day} />}>
       <Panes>
-        <View className="gap-3.5">
-          <Calculator plan={plan} today={today} />
-          <NextMeetings />
-          <Aside>{quote}</Aside>
-          <View className="gap-1">
-            <CheerButton />
-            <Shortcuts plan={plan} />
-          </View>
+        <View className={compact ? 'gap-2' : 'gap-2.5'}>
+          <HomeScene plan={plan} today={day.today} />
+          {soldier.version === 'parent' ? (
+            <ParentSummary day={day} />
+          ) : (
+            <Dashboard day={day} compact={compact} />
+          )}
+          {desktop && <Buttons day={day} />}
         </View>
         {desktop && <Timeline />}
       </Panes>

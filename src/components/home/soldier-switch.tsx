@@ -1,7 +1,8 @@
 /** The header button that switches between soldiers, shown once there are two. */
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { IconButton } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Dialog } from '@/components/ui/dialog';
 import { Row } from '@/components/ui/row';
@@ -10,8 +11,8 @@ import { useSave } from '@/hooks/use-save';
 import { useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import { type Day, daysBetween } from '@/lib/dates/day';
-import { formatDDay } from '@/lib/dates/format';
-import { planService } from '@/lib/service';
+import { formatDDay, formatDotted } from '@/lib/dates/format';
+import { countedTo, planService } from '@/lib/service';
 import { serviceWords } from '@/lib/service/words';
 import { homeWords } from '@/locales/home';
 import { selectSoldiers, soldierChosen } from '@/stores/slices/soldiers';
@@ -28,6 +29,11 @@ export function SoldierSwitch({ activeId, today }: { activeId: string; today: Da
     void save(soldierChosen(id));
   }
 
+  function add(): void {
+    setOpen(false);
+    router.push('/soldier-new');
+  }
+
   if (soldiers.length < 2) return null;
   return (
     <>
@@ -37,22 +43,20 @@ export function SoldierSwitch({ activeId, today }: { activeId: string; today: Da
           <Card ruled>
             {soldiers.map((soldier) => {
               const active = soldier.id === activeId;
+              const { event, day } = countedTo(planService(soldier), today);
               return (
                 <Row
                   key={soldier.id}
                   icon={active ? 'radio-button-on' : 'radio-button-off'}
                   title={soldier.nickname}
-                  detail={service(soldier.category) + (active ? ` · ${t('onScreen')}` : '')}
-                  trailing={
-                    <Txt kind="number">
-                      {formatDDay(daysBetween(today, planService(soldier).dischargeDate))}
-                    </Txt>
-                  }
+                  detail={`${service(event)} ${formatDotted(day)}${active ? ` · ${t('onScreen')}` : ''}`}
+                  trailing={<Txt kind="number">{formatDDay(daysBetween(today, day))}</Txt>}
                   onPress={() => choose(soldier.id)}
                 />
               );
             })}
           </Card>
+          <Button icon="person-add-outline" label={t('add')} onPress={add} />
         </Dialog>
       )}
     </>

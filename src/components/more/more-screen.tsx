@@ -1,93 +1,91 @@
 /** The way to everything that is not a tab. */
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { MessengerRow } from '@/components/messenger/messenger-row';
+import { Button } from '@/components/ui/button';
 import { Card, Section } from '@/components/ui/card';
-import type { IconName } from '@/components/ui/icon';
-import { Row } from '@/components/ui/row';
 import { Panes, Screen } from '@/components/ui/screen';
 import { useAccount } from '@/hooks/use-account';
-import { useWords } from '@/hooks/use-words';
+import { useWhose } from '@/hooks/use-soldier';
+import { useVersion, useWords } from '@/hooks/use-words';
 import { moreWords } from '@/locales/more';
 
-const ICONS = {
-  leave: 'ticket-outline',
-  pay: 'wallet-outline',
-  reminders: 'notifications-outline',
-  cheers: 'heart-outline',
-  map: 'map-outline',
-  family: 'link-outline',
-  widgets: 'apps-outline',
-  customise: 'color-palette-outline',
-  games: 'game-controller-outline',
-  shop: 'gift-outline',
-  deals: 'pricetag-outline',
-  account: 'person-outline',
-  backup: 'archive-outline',
-  settings: 'settings-outline',
-  about: 'information-circle-outline',
-  operator: 'key-outline',
-} satisfies Record<string, IconName>;
+import { type Place, PlaceRow, PlaceTiles } from './places';
 
-function Place({ name }: { name: keyof typeof ICONS }): ReactNode {
+const GROUPS = {
+  service: ['leave', 'pay', 'reminders', 'helplines'],
+  together: ['together', 'cheers', 'map'],
+  look: ['customise', 'widgets', 'card'],
+  fun: ['games', 'shop', 'deals'],
+  app: ['soldier-new', 'account', 'backup', 'settings', 'about'],
+} satisfies Record<string, Place[]>;
+
+const FOR_PARENTS: Place[] = ['together', 'reminders', 'map', 'helplines', 'settings'];
+
+const rows = (places: Place[]): ReactNode[] =>
+  places.map((place) => <PlaceRow key={place} place={place} />);
+
+function Group({ name, children }: { name: keyof typeof GROUPS; children?: ReactNode }): ReactNode {
   const t = useWords(moreWords);
   return (
-    <Row
-      icon={ICONS[name]}
-      title={t(name)}
-      detail={t(`${name}.detail`)}
-      onPress={() => router.push(`/${name}`)}
-    />
+    <Section title={t(`group.${name}`)}>
+      <Card ruled>
+        {name === 'app' ? rows(GROUPS.app) : <PlaceTiles places={GROUPS[name]} />}
+        {children}
+      </Card>
+    </Section>
   );
 }
 
-function Group({ title, children }: { title: string; children: ReactNode }): ReactNode {
+function ParentPlaces({ last }: { last: ReactNode }): ReactNode {
+  const t = useWords(moreWords);
+  const [all, setAll] = useState(false);
+  const others = Object.values(GROUPS)
+    .flat()
+    .filter((place) => !FOR_PARENTS.includes(place));
   return (
-    <Section title={title}>
-      <Card ruled>{children}</Card>
-    </Section>
+    <>
+      <Card ruled>{rows(FOR_PARENTS)}</Card>
+      <Button
+        icon={all ? 'chevron-up' : 'chevron-down'}
+        label={t(all ? 'fewer' : 'others')}
+        onPress={() => setAll(!all)}
+      />
+      {all && (
+        <Card ruled>
+          <MessengerRow />
+          {rows(others)}
+          {last}
+        </Card>
+      )}
+    </>
   );
 }
 
 export function MoreScreen(): ReactNode {
   const t = useWords(moreWords);
-  const me = useAccount();
+  const whose = useWhose();
+  const parent = useVersion() === 'parent';
+  const operator = useAccount()?.operator && <PlaceRow place="operator" />;
   return (
-    <Screen tab wide title={t('title')}>
-      <Panes>
-        <>
-          <Group title={t('group.service')}>
-            <Place name="leave" />
-            <Place name="pay" />
-            <Place name="reminders" />
-          </Group>
-          <Group title={t('group.together')}>
-            <Place name="cheers" />
-            <MessengerRow />
-            <Place name="map" />
-            <Place name="family" />
-          </Group>
-          <Group title={t('group.look')}>
-            <Place name="widgets" />
-            <Place name="customise" />
-          </Group>
-        </>
-        <>
-          <Group title={t('group.fun')}>
-            <Place name="games" />
-            <Place name="shop" />
-            <Place name="deals" />
-          </Group>
-          <Group title={t('group.app')}>
-            <Place name="account" />
-            <Place name="backup" />
-            <Place name="settings" />
-            <Place name="about" />
-            {me?.operator && <Place name="operator" />}
-          </Group>
-        </>
-      </Panes>
+    <Screen tab wide={!parent} eyebrow={whose} title={t('title')}>
+      {parent ? (
+        <ParentPlaces last={operator} />
+      ) : (
+        <Panes>
+          <>
+            <Group name="service" />
+            <Group name="together">
+              <MessengerRow />
+            </Group>
+            <Group name="look" />
+          </>
+          <>
+            <Group name="fun" />
+            <Group name="app">{operator}</Group>
+          </>
+        </Panes>
+      )}
     </Screen>
   );
 }

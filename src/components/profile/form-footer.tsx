@@ -1,4 +1,5 @@
 /** The discharge date as the form stands, above the button that saves it. */
+import type { UnknownAction } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -19,12 +20,15 @@ interface FormFooterProps {
   form: SoldierForm;
   label: string;
   onSaved?: () => void;
+  /** Saved with the soldier. */
+  along?: UnknownAction[];
 }
 
 export function FormFooter({
   form: { draft, terms, submit },
   label,
   onSaved,
+  along,
 }: FormFooterProps): ReactNode {
   const t = useWords(profileWords);
   const service = useWords(serviceWords);
@@ -56,7 +60,12 @@ export function FormFooter({
           </Txt>
         )}
       </View>
-      <Button kind="main" className="lg:flex-1" label={label} onPress={() => submit(onSaved)} />
+      <Button
+        kind="main"
+        className="lg:flex-1"
+        label={label}
+        onPress={() => submit(onSaved, along)}
+      />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Panes } from '@/components/ui/screen';
 import type { SoldierForm } from '@/hooks/profile/use-soldier-form';
 
-import { PersonalFields } from './personal-fields';
+import { BirthdayField, CoupleFields } from './personal-fields';
 import { ServiceFields, WhoFields } from './service-fields';
 
 interface NewSoldierFieldsProps {
@@ -21,7 +21,8 @@ export function NewSoldierFields({ form, children }: NewSoldierFieldsProps): Rea
       </>
       <>
         <ServiceFields form={form} />
-        <PersonalFields form={form} />
+        <BirthdayField form={form} name="birthday" />
+        <CoupleFields form={form} />
       </>
     </Panes>
   );

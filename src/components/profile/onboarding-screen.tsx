@@ -1,34 +1,32 @@
 /** The first screen. Saving the first soldier closes this route, and the router opens Home. */
 import { router } from 'expo-router';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Insignia } from '@/components/service/insignia';
+import { ThemeChoice } from '@/components/themes/theme-choice';
+import { ThemeScope } from '@/components/themes/theme-scope';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
 import { Screen } from '@/components/ui/screen';
 import { Txt } from '@/components/ui/txt';
 import { useSoldierForm } from '@/hooks/profile/use-soldier-form';
+import { useStartingTheme } from '@/hooks/themes/use-starting-theme';
 import { useSave } from '@/hooks/use-save';
 import { useLanguage, useWords } from '@/hooks/use-words';
-import { LADDERS } from '@/lib/service';
 import { profileWords } from '@/locales/profile';
+import { appearanceChanged } from '@/stores/slices/appearance';
 import { settingsChanged } from '@/stores/slices/settings';
 
 import { FormFooter } from './form-footer';
 import { NewSoldierFields } from './new-soldier-fields';
 
-function RoadHome(): ReactNode {
+/** For someone whose dates exist already. */
+function OtherWaysIn(): ReactNode {
+  const t = useWords(profileWords);
   return (
-    <View className="flex-row items-center gap-1.5">
-      {LADDERS.soldier.map((rank) => (
-        <Fragment key={rank}>
-          <Insignia rank={rank} size={34} />
-          <View className="h-px flex-1 bg-rule" />
-        </Fragment>
-      ))}
-      <Icon name="home" size={26} tone="love" />
+    <View className="-mx-4 -mb-3 flex-row flex-wrap justify-center">
+      <Button kind="quiet" label={t('follow')} onPress={() => router.push('/follow')} />
+      <Button kind="quiet" label={t('restore')} onPress={() => router.push('/restore')} />
     </View>
   );
 }
@@ -38,47 +36,39 @@ export function OnboardingScreen(): ReactNode {
   const language = useLanguage();
   const save = useSave();
   const form = useSoldierForm();
+  const theme = useStartingTheme();
+  const themeId = theme.themeFor(form.draft.version);
   const switchLanguage = (): unknown =>
     save(settingsChanged({ language: language === 'ko' ? 'en' : 'ko' }));
 
   return (
-    <Screen
-      tab
-      wide
-      title={t('welcome')}
-      actions={
-        <Button
-          kind="quiet"
-          className="-mr-4"
-          label={t('otherLanguage')}
-          onPress={switchLanguage}
-        />
-      }
-      footer={<FormFooter form={form} label={t('start')} />}>
-      <NewSoldierFields form={form}>
-        <Card ruled>
-          <View className="gap-3 p-4">
-            <RoadHome />
-            <Txt kind="prose" size={15}>
-              {t('promise')}
-            </Txt>
+    <ThemeScope id={themeId}>
+      <Screen
+        tab
+        noTabBar
+        wide
+        title={t('welcome')}
+        actions={
+          <Button
+            kind="quiet"
+            className="-mr-4"
+            label={t('otherLanguage')}
+            onPress={switchLanguage}
+          />
+        }
+        footer={
+          <FormFooter form={form} label={t('start')} along={[appearanceChanged({ themeId })]} />
+        }>
+        <NewSoldierFields form={form}>
+          <View className="gap-2">
+            <Txt kind="caption">{t('promise')}</Txt>
+            <Card ruled>
+              <ThemeChoice value={themeId} onChange={theme.choose} />
+            </Card>
+            <OtherWaysIn />
           </View>
-          <View className="flex-row flex-wrap">
-            <Button
-              kind="quiet"
-              className="shrink grow"
-              label={t('restore')}
-              onPress={() => router.push('/restore')}
-            />
-            <Button
-              kind="quiet"
-              className="shrink grow"
-              label={t('follow')}
-              onPress={() => router.push('/follow')}
-            />
-          </View>
-        </Card>
-      </NewSoldierFields>
-    </Screen>
+        </NewSoldierFields>
+      </Screen>
+    </ThemeScope>
   );
 }

@@ -15,43 +15,52 @@ import { useProblemText, useWords } from '@/hooks/use-words';
 import { formatDotted } from '@/lib/dates/format';
 import type { ServiceTerms } from '@/lib/service';
 import {
+  type Adjustable,
   type AdjustableDate,
   adjustableDates,
+  adjustableGraduation,
   followingMoves,
-  type TypedOverrides,
 } from '@/lib/service/overrides';
-import { endDateName, promotionName, serviceWords } from '@/lib/service/words';
+import {
+  endDateName,
+  promotionName,
+  type ServiceTranslate,
+  serviceWords,
+} from '@/lib/service/words';
 import { profileWords } from '@/locales/profile';
 
 interface OverrideFieldProps {
   form: SoldierForm;
   terms: ServiceTerms;
   adjustable: AdjustableDate;
-  droppedOut: boolean;
+  hint?: string;
+}
+
+function nameOf(service: ServiceTranslate, key: Adjustable, { category }: ServiceTerms): string {
+  if (key === 'discharge') return endDateName(service, category);
+  return key === 'graduation' ? service(key) : promotionName(service, key);
 }
 
 function OverrideField({
   form,
   terms,
   adjustable: { key, calculated, date },
-  droppedOut,
+  hint,
 }: OverrideFieldProps): ReactNode {
   const t = useWords(profileWords);
   const service = useWords(serviceWords);
   const problemText = useProblemText(profileWords);
   const {
-    field: { value, ref, onBlur },
+    field: { ref, onBlur },
     fieldState: { error, isDirty },
   } = useController({ control: form.control, name: `overrides.${key}` });
-  const label =
-    key === 'discharge' ? endDateName(service, terms.category) : promotionName(service, key);
+  const label = nameOf(service, key, terms);
+
   const adjusted = date !== calculated;
   const moves = isDirty ? followingMoves(terms, key) : [];
 
-  const write = (typed: TypedOverrides): void =>
-    form.change({ overrides: { ...form.draft.overrides, ...typed } });
   const moveLater = (): void =>
-    write(
+    form.adjust(
       Object.fromEntries(moves.map((move) => [move.key, adjusted ? formatDotted(move.date) : null]))
     );
 
@@ -60,13 +69,13 @@ function OverrideField({
       <DateField
         ref={ref}
         label={label}
-        value={value ?? formatDotted(calculated)}
-        onChange={(text) => write({ [key]: text })}
+        value={form.draft.overrides[key] ?? formatDotted(calculated)}
+        onChange={(text) => form.adjust({ [key]: text })}
         onBlur={onBlur}
         placeholder={formatDotted(calculated)}
         opensAt={calculated}
         error={problemText(error?.message)}
-        hint={droppedOut ? t('droppedOut') : undefined}
+        hint={hint}
         badge={adjusted && <Tag label={service('adjusted')} tone="visit" />}
       />
       {(adjusted || error) && (
@@ -75,7 +84,7 @@ function OverrideField({
           <Button
             label={t('reset')}
             spoken={t('resetOne', { label })}
-            onPress={() => write({ [key]: null })}
+            onPress={() => form.adjust({ [key]: null })}
           />
         </View>
       )}
@@ -89,10 +98,29 @@ function OverrideField({
   );
 }
 
+function Dates({ form, terms }: Pick<OverrideFieldProps, 'form' | 'terms'>): ReactNode {
+  const t = useWords(profileWords);
+  const [discharge, ...promotions] = adjustableDates(terms);
+
+  function hintFor({ key, date }: AdjustableDate): string | undefined {
+    if (key === 'graduation') return t(terms.category === 'social' ? 'workedFirst' : 'expected');
+    return date > discharge.date ? t('droppedOut') : undefined;
+  }
+
+  return [discharge, ...adjustableGraduation(terms), ...promotions].map((adjustable) => (
+    <OverrideField
+      key={adjustable.key}
+      form={form}
+      terms={terms}
+      adjustable={adjustable}
+      hint={hintFor(adjustable)}
+    />
+  ));
+}
+
 export function OverrideFields({ form }: { form: SoldierForm }): ReactNode {
   const t = useWords(profileWords);
   const { terms, draft, change } = form;
-  const dates = terms && adjustableDates(terms);
   return (
     <>
       <View className="gap-1">
@@ -101,16 +129,7 @@ export function OverrideFields({ form }: { form: SoldierForm }): ReactNode {
         </Txt>
         <Txt kind="caption">{t('adjustHint')}</Txt>
       </View>
-      {terms &&
-        dates?.map((adjustable) => (
-          <OverrideField
-            key={adjustable.key}
-            form={form}
-            terms={terms}
-            adjustable={adjustable}
-            droppedOut={adjustable.date > dates[0].date}
-          />
-        ))}
+      {terms && <Dates form={form} terms={terms} />}
       <Card ruled>
         <SwitchRow
           title={t('plainCount')}

@@ -13,34 +13,52 @@ import { profileWords } from '@/locales/profile';
 
 const USUAL_AGE = 21;
 
-export function PersonalFields({
-  form: { control, draft, change },
-}: {
+interface BirthdayFieldProps {
   form: SoldierForm;
-}): ReactNode {
-  const t = useWords(profileWords);
+  name: 'birthday' | 'partnerBirthday';
+}
+
+export function BirthdayField({
+  form: { control, draft, change },
+  name,
+}: BirthdayFieldProps): ReactNode {
+  const t = useWords(profileWords, draft.version);
   const today = useToday();
+  const calendar = draft[`${name}Calendar`];
+  return (
+    <View className="gap-2">
+      <FormDate
+        control={control}
+        name={name}
+        optional
+        label={t(name)}
+        problems={profileWords}
+        hint={calendar === 'lunar' ? t('lunarHint') : undefined}
+        opensAt={plusMonths(today, -12 * USUAL_AGE)}
+      />
+      <Choices
+        label={t('calendar', { birthday: t(name) })}
+        options={CALENDARS.map((value) => ({ value, label: t(value) }))}
+        value={calendar}
+        onChange={(value) => change({ [`${name}Calendar`]: value })}
+      />
+    </View>
+  );
+}
+
+export function CoupleFields({ form }: { form: SoldierForm }): ReactNode {
+  const t = useWords(profileWords);
+  if (form.draft.version === 'parent') return null;
   return (
     <>
-      <View className="gap-2">
-        <FormDate
-          control={control}
-          name="birthday"
-          optional
-          label={t('birthday')}
-          hint={draft.birthdayCalendar === 'lunar' ? t('lunarHint') : undefined}
-          opensAt={plusMonths(today, -12 * USUAL_AGE)}
-        />
-        <Choices
-          label={t('calendar')}
-          options={CALENDARS.map((value) => ({ value, label: t(value) }))}
-          value={draft.birthdayCalendar}
-          onChange={(birthdayCalendar) => change({ birthdayCalendar })}
-        />
-      </View>
-      {draft.version !== 'parent' && (
-        <FormDate control={control} name="anniversary" optional label={t('anniversary')} />
-      )}
+      <BirthdayField form={form} name="partnerBirthday" />
+      <FormDate
+        control={form.control}
+        name="anniversary"
+        optional
+        label={t('anniversary')}
+        problems={profileWords}
+      />
     </>
   );
 }

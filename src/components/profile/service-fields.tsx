@@ -18,6 +18,7 @@ import { MAX_NICKNAME } from '@/lib/service/soldier';
 import { serviceWords, startDateName } from '@/lib/service/words';
 import { profileWords } from '@/locales/profile';
 
+import { RecalculateChoice } from './recalculate-choice';
 import { VersionField } from './version-field';
 
 const GROUPS = Object.keys(CATEGORY_GROUPS) as CategoryGroup[];
@@ -41,11 +42,8 @@ export function WhoFields({ form: { control, draft, change } }: { form: SoldierF
   );
 }
 
-export function ServiceFields({
-  form: { control, draft, change },
-}: {
-  form: SoldierForm;
-}): ReactNode {
+export function ServiceFields({ form }: { form: SoldierForm }): ReactNode {
+  const { control, draft, change } = form;
   const { version, category, branch, ruleSet } = draft;
   const t = useWords(profileWords, version);
   const service = useWords(serviceWords);
@@ -56,7 +54,7 @@ export function ServiceFields({
       label:
         group === 'common' || group === 'own'
           ? service(value)
-          : `${t(`group.${group}`)} · ${service(value)}`,
+          : t(`group.${group}`, { name: service(value) }),
     }))
   );
 
@@ -94,6 +92,7 @@ export function ServiceFields({
         label={startDateName(service, category)}
         problems={profileWords}
       />
+      <RecalculateChoice form={form} />
       <Select
         label={t('ruleSet')}
         hint={t(`ruleSet.${ruleSet}`)}

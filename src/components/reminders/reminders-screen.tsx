@@ -1,21 +1,20 @@
-/** Turns reminders on, chooses them, and shows the next few as they will read. */
+/** Turns reminders on, chooses them, and shows them as they will read. */
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Card, Section } from '@/components/ui/card';
-import { CheckRow, Row, SwitchRow } from '@/components/ui/row';
+import { CheckRow, SwitchRow } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Select } from '@/components/ui/select';
 import { Empty, Notice } from '@/components/ui/states';
 import { useReminders } from '@/hooks/reminders/use-reminders';
 import { useDevice } from '@/hooks/use-device';
 import { useSettingsAction } from '@/hooks/use-permission';
-import { useLocalToday } from '@/hooks/use-today';
-import { useLanguage, useWords } from '@/hooks/use-words';
-import { localDay } from '@/lib/dates/day';
-import { formatDay } from '@/lib/dates/format';
+import { useWords } from '@/hooks/use-words';
 import { LEAD_DAYS, TOPICS } from '@/lib/reminders/choices';
 import { remindersWords } from '@/locales/reminders';
+
+import { ReminderPreview } from './reminder-preview';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 
@@ -54,8 +53,6 @@ function Checklist<Value extends string | number>({
 
 function ReminderSettings(): ReactNode {
   const t = useWords(remindersWords);
-  const language = useLanguage();
-  const today = useLocalToday();
   const toSettings = useSettingsAction();
   const { on, blocked, choices, next, turn, change } = useReminders();
   const hourName = (hour: number): string => t(hour < 12 ? 'am' : 'pm', { hour: hour % 12 || 12 });
@@ -90,20 +87,7 @@ function ReminderSettings(): ReactNode {
             onChange={(hour) => change({ hour: Number(hour) })}
           />
           <Section title={t('next')}>
-            {next.length ? (
-              <Card ruled>
-                {next.map(({ id, title, at }) => (
-                  <Row
-                    key={id}
-                    icon="notifications-outline"
-                    title={title}
-                    detail={`${formatDay(localDay(at), language, today)} · ${hourName(choices.hour)}`}
-                  />
-                ))}
-              </Card>
-            ) : (
-              <Empty title={t('none')} message={t('noneDetail')} />
-            )}
+            <ReminderPreview reminders={next} />
           </Section>
         </>
       ) : (

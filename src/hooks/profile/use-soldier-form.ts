@@ -1,4 +1,5 @@
 /** The form behind onboarding, adding a soldier and editing one. */
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
@@ -8,42 +9,75 @@ import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import type { ServiceTerms } from '@/lib/service';
 import { type Draft, draftOf, draftSchema, type Profile, readTerms } from '@/lib/service/draft';
+import { editedPromotions, outdatedOverrides, withoutOverrides } from '@/lib/service/edits';
+import type { TypedOverrides } from '@/lib/service/overrides';
 import type { Soldier } from '@/lib/service/soldier';
 import { soldierSaved } from '@/stores/slices/soldiers';
+import { withEdits } from '@/stores/storage/edits';
+
+import { soldierChanged } from './soldier-changed';
 
 export interface SoldierForm extends Pick<UseFormReturn<Draft, unknown, Profile>, 'control'> {
   draft: Draft;
   /** The service as typed so far, once it can be counted. */
   terms: ServiceTerms | undefined;
   dirty: boolean;
+  /** Set while dates that were adjusted for another category or entry date await a choice. */
+  outdated?: { count: number; kept: boolean; keep: (kept: boolean) => void };
   change: (fields: Partial<Draft>) => void;
-  submit: (onSaved?: () => void) => Promise<void>;
+  adjust: (dates: TypedOverrides) => void;
+  /** `along` is saved with the soldier, or not at all. */
+  submit: (onSaved?: () => void, along?: UnknownAction[]) => Promise<void>;
 }
 
-export function useSoldierForm(start: Partial<Soldier> = {}): SoldierForm {
+export function useSoldierForm(start: Soldier | Partial<Profile> = {}): SoldierForm {
   const today = useToday();
   const save = useSave();
-  const [id] = useState(() => start.id ?? randomUUID());
+  const [opened] = useState(start);
+  const [newId] = useState(() => randomUUID());
+  const [kept, keep] = useState(false);
+
+  const openedDraft = draftOf(opened);
+  const settle = (typed: Draft): Draft =>
+    kept ? typed : withoutOverrides(typed, outdatedOverrides(openedDraft, typed));
   const { control, handleSubmit, setValue, trigger } = useZodForm(
-    draftSchema(today),
-    draftOf(start)
+    draftSchema(today, settle),
+    openedDraft
   );
   const { isDirty, isSubmitted } = useFormState({ control });
-  const draft = useWatch({ control }) as Draft;
+  const typed = useWatch({ control }) as Draft;
+  const draft = settle(typed);
+  const count = outdatedOverrides(openedDraft, typed).length;
+
+  function change(fields: Partial<Draft>): void {
+    for (const [name, value] of Object.entries(fields))
+      setValue(name as keyof Draft, value, { shouldDirty: true });
+    if (isSubmitted) void trigger();
+  }
+
+  function saved(profile: Profile): Parameters<typeof save>[number] {
+    if (!('id' in opened)) return soldierSaved({ ...profile, id: newId });
+    return soldierChanged(opened.id, (latest) => ({
+      ...withEdits(latest, opened, { ...opened, ...profile }),
+      promotionOverrides: editedPromotions(latest, opened, profile),
+    }));
+  }
 
   return {
     control,
     draft,
     terms: readTerms(draft, today),
     dirty: isDirty,
-    change(fields) {
-      for (const [name, value] of Object.entries(fields))
-        setValue(name as keyof Draft, value, { shouldDirty: true });
-      if (isSubmitted) void trigger();
+    outdated: count ? { count, kept, keep } : undefined,
+    change,
+    adjust(dates) {
+      // Typing over recalculated dates settles the matter: what the fields show is what is saved.
+      if (count) keep(true);
+      change({ overrides: { ...draft.overrides, ...dates } });
     },
-    submit: (onSaved) =>
+    submit: (onSaved, along = []) =>
       handleSubmit(async (profile) => {
-        if ((await save(soldierSaved({ ...profile, id }))).ok) onSaved?.();
+        if ((await save(saved(profile), ...along)).ok) onSaved?.();
       })(),
   };
 }

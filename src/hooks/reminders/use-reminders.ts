@@ -11,8 +11,6 @@ import type { WriteResult } from '@/stores/storage/status';
 
 import { useReminderSources } from './use-reminder-sync';
 
-const PREVIEWED = 5;
-
 interface Reminders {
   /** Chosen by the user and allowed by the system. */
   on: boolean;
@@ -37,7 +35,7 @@ export function useReminders(): Reminders {
     // Android can refuse and still say that it may be asked again.
     blocked: asked ? seen?.permission !== 'granted' : seen?.permission === 'denied',
     choices: sources.choices,
-    next: on ? planReminders(sources, seen.at, PREVIEWED) : [],
+    next: on ? planReminders(sources, seen.at) : [],
     change,
     async turn(enabled) {
       if (enabled) {

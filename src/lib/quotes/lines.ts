@@ -18,7 +18,7 @@ export const FOR_EVERYONE: readonly Line[] = [
   ['지운 날짜는 다시 돌아오지 않아요.', 'A day crossed off stays crossed off.'],
   ['잘 보낸 하루도, 겨우 보낸 하루도 한 칸.', 'A day well spent and a day scraped through fill the same square.'],
   ['해는 담장 안팎에서 같이 져요.', 'The sun sets on both sides of the fence.'],
-  ['세 자리 숫자도 언젠가 두 자리가 돼요.', 'Three digits turn into two in the end.'],
+  ['어떤 숫자도 하루에 하나씩은 꼭 줄어요.', 'However large the number, it loses one a day.'],
   ['밥 세 끼면 하루가 가요.', 'A day is only three meals long.'],
   ['월요일도 쓸모가 있어요. 하루를 줄여 주니까.', 'Even Monday is good for one day off the count.'],
   ['돌아보면 벌써, 내다보면 아직. 둘 다 맞아요.', '“Already” looking back, “not yet” looking ahead. Both are true.'],

@@ -6,7 +6,7 @@ export const CHECKLISTS = {
     leaveBehind: ['tobacco', 'valuables', 'electronics', 'glass'],
   },
   after: {
-    savings: ['certificate', 'closeSavings', 'stateAddition'],
+    savings: ['closeSavings', 'certificate', 'stateAddition'],
     life: ['readmission', 'reserve'],
   },
 } as const;

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { type Day, plusMonths } from '../dates/day';
-import { optionalTypedDay, typedDay } from '../dates/fields';
+import { typedDay } from '../dates/fields';
 import { formatDotted } from '../dates/format';
 import { type Calendar, parseDay } from '../dates/parse-day';
 import { requiredText, typedInteger } from '../text/fields';
@@ -18,7 +18,10 @@ import {
   type ServiceTerms,
 } from './terms';
 
-export type Profile = Omit<Soldier, 'id' | 'followedToken'>;
+export type Profile = Omit<
+  Soldier,
+  'id' | 'spaceId' | 'followedToken' | 'phoneHours' | 'checklist'
+>;
 
 export interface Draft extends Pick<Soldier, 'version' | 'nickname' | 'category' | 'ruleSet'> {
   enlistmentDate: string;
@@ -27,6 +30,8 @@ export interface Draft extends Pick<Soldier, 'version' | 'nickname' | 'category'
   countFromEnlistment: boolean;
   birthday: string;
   birthdayCalendar: Calendar;
+  partnerBirthday: string;
+  partnerBirthdayCalendar: Calendar;
   anniversary: string;
   overrides: TypedOverrides;
 }
@@ -50,6 +55,8 @@ export function draftOf(profile: Partial<Profile> = {}): Draft {
     countFromEnlistment: profile.countFromEnlistment ?? false,
     birthday: typed(profile.birthday),
     birthdayCalendar: profile.birthdayCalendar ?? 'solar',
+    partnerBirthday: typed(profile.partnerBirthday),
+    partnerBirthdayCalendar: profile.partnerBirthdayCalendar ?? 'solar',
     anniversary: typed(profile.anniversary),
     overrides: Object.fromEntries(
       ADJUSTABLE.map((key) => [key, typed(overrideOf(profile, key)) || null])
@@ -95,28 +102,45 @@ export function readTerms(
   );
 }
 
-export function draftSchema(today: Day): z.ZodType<Profile, Draft> {
-  return z.custom<Draft>().transform((draft, context) => {
+/** `settle` has the last word on the draft before it is read. */
+export function draftSchema(
+  today: Day,
+  settle = (typed: Draft): Draft => typed
+): z.ZodType<Profile, Draft> {
+  return z.custom<Draft>().transform((typed, context) => {
+    const draft = settle(typed);
+    const { version } = draft;
     const refuse: Refuse = (field, message) =>
       context.addIssue({ code: 'custom', path: field.split('.'), message });
-    const read = fieldReader(draft, refuse);
-    const { version, birthdayCalendar } = draft;
-    const nickname = read('nickname', requiredText(MAX_NICKNAME));
+
+    function pastDay(
+      field: 'birthday' | 'partnerBirthday' | 'anniversary',
+      calendar?: Calendar
+    ): Day | undefined {
+      const parsed = parseDay(draft[field], calendar);
+      if (parsed.ok && parsed.day <= today) return parsed.day;
+      // The parent version hides the couple's fields, so they cannot block the save.
+      if (version === 'parent' && field !== 'birthday') return parsed.ok ? parsed.day : undefined;
+      if (parsed.ok) refuse(field, field === 'anniversary' ? 'notYet' : 'notBornYet');
+      else if (parsed.problem !== 'empty') refuse(field, `day.${parsed.problem}`);
+      return undefined;
+    }
+
+    const nickname = fieldReader(draft, refuse)('nickname', requiredText(MAX_NICKNAME));
     const terms = readTerms(draft, today, refuse);
-    const born = parseDay(draft.birthday, birthdayCalendar);
-    if (!born.ok && born.problem !== 'empty') refuse('birthday', `day.${born.problem}`);
-    // The parent version hides this field: a good date is kept, and a bad one cannot block the save.
-    const anniversary =
-      version === 'parent'
-        ? optionalTypedDay.safeParse(draft.anniversary).data
-        : read('anniversary', optionalTypedDay);
+    const birthday = pastDay('birthday', draft.birthdayCalendar);
+    const partnerBirthday = pastDay('partnerBirthday', draft.partnerBirthdayCalendar);
+    const anniversary = pastDay('anniversary');
     if (!nickname || !terms) return z.NEVER;
     return {
       ...terms,
       version,
       nickname,
+      birthday,
+      birthdayCalendar: birthday ? draft.birthdayCalendar : undefined,
+      partnerBirthday,
+      partnerBirthdayCalendar: partnerBirthday ? draft.partnerBirthdayCalendar : undefined,
       anniversary,
-      ...(born.ok && { birthday: born.day, birthdayCalendar }),
     };
   });
 }

@@ -1,7 +1,7 @@
 /** The service rules. Nothing here loads zod or i18next: the page's start-up script bundles it. */
 export { branchOf, endKey, followsBranch, startKey } from './categories';
 export { planService, type ServicePlan, trainingEnd } from './plan';
-export { formatPercent, type Progress, progressAt, progressOn } from './progress';
+export { countedTo, formatPercent, type Progress, progressAt, progressOn } from './progress';
 export type { Promotion } from './promotions';
 export {
   nextPromotion,

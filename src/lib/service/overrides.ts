@@ -4,9 +4,10 @@ import { parseDay } from '../dates/parse-day';
 import { duePromotions } from './promotions';
 import { workOutTerm } from './term';
 import { MAX_TERM_MONTHS, type Rank, RANKS, type ServiceTerms } from './terms';
+import { dueGraduation } from './training';
 
-export type Adjustable = Rank | 'discharge';
-export const ADJUSTABLE: readonly Adjustable[] = ['discharge', ...RANKS];
+export type Adjustable = Rank | 'discharge' | 'graduation';
+export const ADJUSTABLE: readonly Adjustable[] = ['discharge', 'graduation', ...RANKS];
 
 /** The text in each field; null while the field follows the calculated date. */
 export type TypedOverrides = Partial<Record<Adjustable, string | null>>;
@@ -18,7 +19,8 @@ export interface AdjustableDate {
 }
 
 export function overrideOf(terms: Partial<ServiceTerms>, key: Adjustable): Day | undefined {
-  return key === 'discharge' ? terms.dischargeOverride : terms.promotionOverrides?.[key];
+  if (key === 'discharge' || key === 'graduation') return terms[`${key}Override`];
+  return terms.promotionOverrides?.[key];
 }
 
 /** Why `day` cannot be a date in a service that began on `start`, if it cannot. */
@@ -47,13 +49,22 @@ export function adjustableDates(terms: ServiceTerms): [AdjustableDate, ...Adjust
   return [discharge, ...promotions];
 }
 
+/** The graduation, where the rules give one. */
+export function adjustableGraduation(terms: ServiceTerms): AdjustableDate[] {
+  const calculated = dueGraduation(terms);
+  if (!calculated) return [];
+  return [{ key: 'graduation', calculated, date: terms.graduationOverride ?? calculated }];
+}
+
 /** Adds the typed dates to `terms`. One that is blank or equals the calculated date is no override. */
 export function applyOverrides(
   terms: ServiceTerms,
   typed: TypedOverrides,
   refuse: (key: Adjustable, code: string) => void
 ): ServiceTerms {
-  const calculated = new Map(adjustableDates(terms).map(({ key, date }) => [key, date]));
+  const calculated = new Map(
+    [...adjustableDates(terms), ...adjustableGraduation(terms)].map(({ key, date }) => [key, date])
+  );
   const days: Partial<Record<Adjustable, Day>> = {};
   const problems: Partial<Record<Adjustable, string>> = {};
   for (const key of ADJUSTABLE) {
@@ -65,8 +76,12 @@ export function applyOverrides(
     problems[key] = overrideProblem(terms.enlistmentDate, parsed.day);
     if (!problems[key] && parsed.day !== calculated.get(key)) days[key] = parsed.day;
   }
-  const { discharge: dischargeOverride, ...promotionOverrides } = days;
-  const adjusted = { ...terms, dischargeOverride, promotionOverrides };
+  const {
+    discharge: dischargeOverride,
+    graduation: graduationOverride,
+    ...promotionOverrides
+  } = days;
+  const adjusted = { ...terms, dischargeOverride, graduationOverride, promotionOverrides };
 
   // Only the fields in sight can be refused. Those of another category's ranks are just kept.
   const [discharge, ...promotions] = adjustableDates(adjusted);
@@ -76,7 +91,11 @@ export function applyOverrides(
     if (days[key]) problems[key] ??= 'notAfterLowerRank';
     else if (days[below.key]) problems[below.key] ??= 'notBeforeHigherRank';
   });
-  for (const { key } of [discharge, ...promotions]) if (problems[key]) refuse(key, problems[key]);
+  if (graduationOverride && graduationOverride >= discharge.date) {
+    problems.graduation = 'notBeforeEnd';
+  }
+  for (const { key } of [discharge, ...adjustableGraduation(adjusted), ...promotions])
+    if (problems[key]) refuse(key, problems[key]);
   return adjusted;
 }
 

@@ -1,6 +1,7 @@
 /** How far a service has come, on a day or at an instant. Days turn at midnight in Korea. */
 import { type Day, daysBetween, koreanDay, koreanMidnight } from '../dates/day';
 import { clamp } from '../numbers';
+import { endKey, startKey } from './categories';
 import type { ServicePlan } from './plan';
 
 export interface Progress {
@@ -27,6 +28,16 @@ export function progressOn({ enlistmentDate, dischargeDate, totalDays }: Span, d
     countdown: daysBetween(day, before ? enlistmentDate : dischargeDate),
     percent: (servedDays * 100) / totalDays,
   };
+}
+
+/** The date that `countdown` counts to, with the key of its name in `serviceWords`. */
+export function countedTo(
+  { category, enlistmentDate, dischargeDate }: ServicePlan,
+  day: Day
+): { event: ReturnType<typeof startKey | typeof endKey>; day: Day } {
+  return day < enlistmentDate
+    ? { event: startKey(category), day: enlistmentDate }
+    : { event: endKey(category), day: dischargeDate };
 }
 
 /** The live percentage runs from the first midnight to the last, so it is 100 when no days remain. */

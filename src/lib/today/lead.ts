@@ -1,5 +1,5 @@
 /** The one thing that matters on a day, which Home says above all its figures. */
-import { type Day, koreanMidnight, plusDays, plusMonths } from '../dates/day';
+import { type Day, plusDays, plusMonths } from '../dates/day';
 import type { Entry, Milestone, Serving } from '../schedule/entry';
 import { milestonesBetween } from '../schedule/milestones';
 import type { Occurrence } from '../schedule/occurrences';
@@ -7,7 +7,7 @@ import { byStart, lastDay } from '../schedule/span';
 import { nextMeetings } from '../schedule/timeline';
 import { trainingWeek } from '../service/training';
 import { occasionsOn } from './occasion';
-import { nextPhoneTime } from './phone';
+import { contactDay } from './phone';
 import { exerciseOn, isMeeting, isRecruit, type Meeting, meetingOn } from './whereabouts';
 
 export type Situation =
@@ -29,6 +29,15 @@ function lastInRun(events: readonly Occurrence[], meeting: Meeting): Meeting {
   return next && staysOut ? lastInRun(events, next) : meeting;
 }
 
+/** The first leave, visit or pass that begins after `day` and before the discharge. */
+export function nextMeeting(
+  { plan }: Serving,
+  events: readonly Occurrence[],
+  day: Day
+): Meeting | undefined {
+  return events.filter(isMeeting).find(({ start }) => start > day && start < plan.dischargeDate);
+}
+
 /** `events` are his occurrences, in order. */
 export function situationOn(serving: Serving, events: readonly Occurrence[], day: Day): Situation {
   const { plan } = serving;
@@ -38,16 +47,12 @@ export function situationOn(serving: Serving, events: readonly Occurrence[], day
   const meeting = meetingOn(events, day);
   if (meeting) return { kind: 'meeting', meeting, last: lastInRun(events, meeting) };
   const exercise = exerciseOn(events, day);
-  if (exercise) {
-    const contact = nextPhoneTime(serving, events, koreanMidnight(day)).day;
-    return { kind: 'exercise', exercise, contact };
-  }
+  if (exercise) return { kind: 'exercise', exercise, contact: contactDay(serving, events, day) };
   if (plan.training && isRecruit(plan, day)) {
     const week = trainingWeek(plan, plan.training, day);
     return { kind: 'recruit', week, graduation: plan.training.end };
   }
-  const next = events.filter(isMeeting).find(({ start }) => start > day);
-  return { kind: 'waiting', next: next && next.start < plan.dischargeDate ? next : undefined };
+  return { kind: 'waiting', next: nextMeeting(serving, events, day) };
 }
 
 export function leadOn(serving: Serving, events: readonly Occurrence[], day: Day): Lead {

@@ -1,5 +1,5 @@
 /** When he next has his phone. */
-import { type Day, koreanDay, plusDays } from '../dates/day';
+import { type Day, koreanDay, koreanMidnight, plusDays } from '../dates/day';
 import type { Serving } from '../schedule/entry';
 import { isDayOff } from '../schedule/holidays';
 import type { Occurrence } from '../schedule/occurrences';
@@ -55,4 +55,9 @@ export function nextPhoneTime(
     const time = phoneTimeOn(serving, coming, day);
     if (time && (time.kind !== 'hours' || time.closes > now)) return time;
   }
+}
+
+/** The first day from `day` on which he has his phone. */
+export function contactDay(serving: Serving, events: readonly Occurrence[], day: Day): Day {
+  return nextPhoneTime(serving, events, koreanMidnight(day)).day;
 }

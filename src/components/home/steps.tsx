@@ -1,9 +1,9 @@
-/** The next pay step and the next promotion. Outside the service, its first day and the reserve. */
+/** The pay step and the next promotion. Outside the service, its other end and the reserve. */
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { DischargeTag } from '@/components/service/discharge-tag';
 import { Bar } from '@/components/ui/bar';
-import { Card } from '@/components/ui/card';
 import { Tag } from '@/components/ui/tag';
 import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
@@ -17,8 +17,10 @@ import {
   reserveOn,
   type ServicePlan,
 } from '@/lib/service';
-import { promotionName, serviceWords, startDateName } from '@/lib/service/words';
+import { endDateName, promotionName, serviceWords, startDateName } from '@/lib/service/words';
 import { homeWords } from '@/locales/home';
+
+import { Cells } from './cells';
 
 interface GoalProps {
   title: string;
@@ -27,38 +29,41 @@ interface GoalProps {
   date?: Day;
   daysAway?: number;
   share?: number;
+  testID?: string;
 }
 
-function Goal({ title, tag, note, date, daysAway, share }: GoalProps): ReactNode {
+function Goal({ title, tag, note, date, daysAway, share, testID }: GoalProps): ReactNode {
   return (
-    <View className="gap-1.5 px-3.5 py-2.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <View className="shrink flex-row items-center gap-2">
-          <Txt kind="prose" className="shrink">
-            {title}
-          </Txt>
-          {tag}
-        </View>
-        <View className="shrink flex-row flex-wrap items-baseline gap-x-1.5">
-          {note && <Txt kind="caption">{note}</Txt>}
-          {date && (
-            <Txt kind="digits" size={12} tone="faint">
-              {formatDotted(date)}
-            </Txt>
-          )}
-          {daysAway !== undefined && (
-            <Txt kind="number" size={13}>
-              {formatDDay(daysAway)}
-            </Txt>
-          )}
-        </View>
+    <View testID={testID} className="grow justify-end gap-1 px-3.5 py-2">
+      <View className="grow flex-row flex-wrap items-start gap-x-1.5">
+        <Txt kind="label" tone="text" className="shrink">
+          {title}
+        </Txt>
+        {tag}
       </View>
       {share !== undefined && <Bar share={share} label={title} />}
+      <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+        {note && (
+          <Txt kind="caption" size={12}>
+            {note}
+          </Txt>
+        )}
+        {date && (
+          <Txt kind="digits" size={12} tone="faint">
+            {formatDotted(date)}
+          </Txt>
+        )}
+        {daysAway !== undefined && (
+          <Txt kind="number" size={12} className="ml-auto">
+            {formatDDay(daysAway)}
+          </Txt>
+        )}
+      </View>
     </View>
   );
 }
 
-export function StepsCard({ plan, today }: { plan: ServicePlan; today: Day }): ReactNode {
+export function Steps({ plan, today }: { plan: ServicePlan; today: Day }): ReactNode {
   const t = useWords(homeWords);
   const service = useWords(serviceWords);
   const rank = rankOn(plan, today);
@@ -68,8 +73,20 @@ export function StepsCard({ plan, today }: { plan: ServicePlan; today: Day }): R
   const unit = rank ? 'Step' : 'Month';
 
   return (
-    <Card ruled>
-      {pay ? (
+    <Cells ems={10.5}>
+      {today < plan.enlistmentDate && (
+        <Goal
+          testID="discharge"
+          title={endDateName(service, plan.category)}
+          tag={<DischargeTag plan={plan} />}
+          date={plan.dischargeDate}
+          daysAway={daysBetween(today, plan.dischargeDate)}
+        />
+      )}
+      {today > plan.dischargeDate && (
+        <Goal title={startDateName(service, plan.category)} date={plan.enlistmentDate} />
+      )}
+      {pay && (
         <Goal
           title={
             rank
@@ -80,8 +97,6 @@ export function StepsCard({ plan, today }: { plan: ServicePlan; today: Day }): R
           daysAway={pay.next ? daysBetween(today, pay.next) : undefined}
           share={pay.fraction}
         />
-      ) : (
-        <Goal title={startDateName(service, plan.category)} date={plan.enlistmentDate} />
       )}
       {promotion && (
         <Goal
@@ -101,6 +116,6 @@ export function StepsCard({ plan, today }: { plan: ServicePlan; today: Day }): R
           share={reserve.fraction}
         />
       )}
-    </Card>
+    </Cells>
   );
 }

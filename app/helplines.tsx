@@ -1,0 +1,1 @@
+export { HelplinesScreen as default } from '@/components/more/helplines-screen';

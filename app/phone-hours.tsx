@@ -1,0 +1,1 @@
+export { PhoneHoursScreen as default } from '@/components/profile/phone-hours-screen';

@@ -1,0 +1,70 @@
+/** The next leave, visit and passes in one line, with a birthday or couple day where there is room. */
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Tap } from '@/components/ui/tap';
+import { Txt } from '@/components/ui/txt';
+import { ENTRY_TONES } from '@/constants/schedule-colours';
+import type { HomeDay } from '@/hooks/home/use-home-day';
+import { useLanguage, useWords } from '@/hooks/use-words';
+import { dayParts, daysBetween } from '@/lib/dates/day';
+import { formatDDay } from '@/lib/dates/format';
+import { entryDates, entryName } from '@/lib/schedule/describe';
+import type { Entry } from '@/lib/schedule/entry';
+import { scheduleWords } from '@/lib/schedule/words';
+import { comingDates } from '@/lib/today/lead';
+import { homeWords } from '@/locales/home';
+
+import { Cells } from './cells';
+
+const CELL = 'min-h-12 grow items-center justify-center px-1.5 py-1';
+const PLACES = 3;
+
+function ComingDate({ entry, day: { serving, today } }: { entry: Entry; day: HomeDay }): ReactNode {
+  const t = useWords(homeWords);
+  const schedule = useWords(scheduleWords);
+  const language = useLanguage();
+  const away = daysBetween(today, entry.start);
+  return (
+    <Tap
+      testID="entry"
+      accessibilityHint={entryDates(entry, serving, language, today)}
+      onPress={() => router.navigate('/timeline')}
+      className={CELL}>
+      <Txt kind="number" tone={ENTRY_TONES[entry.type]}>
+        {away < 0 ? schedule('nthDay', { count: 1 - away }) : formatDDay(away)}
+      </Txt>
+      <Txt kind="caption" size={12} tone="text" numberOfLines={1} className="max-w-full">
+        {entryName(entry, serving, language)}
+        <Txt kind="caption" size={12}>{` ${t('briefDay', dayParts(entry.start))}`}</Txt>
+      </Txt>
+    </Tap>
+  );
+}
+
+export function ComingDates({ day }: { day: HomeDay }): ReactNode {
+  const t = useWords(homeWords);
+  const { serving, events, today } = day;
+  const entries = comingDates(serving, events, today);
+  const invites = entries.length < PLACES && today < serving.plan.dischargeDate;
+  if (!entries.length && !invites) return null;
+  return (
+    <Card ruled testID="next-meetings">
+      <Cells ems={5.4}>
+        {entries.map((entry) => (
+          <ComingDate key={entry.id} entry={entry} day={day} />
+        ))}
+        {invites && (
+          <Tap onPress={() => router.push('/event')} className={CELL}>
+            <Icon name="add" size={22} tone="accent" />
+            <Txt kind="caption" size={12} className="text-center">
+              {t('addMeeting')}
+            </Txt>
+          </Tap>
+        )}
+      </Cells>
+    </Card>
+  );
+}

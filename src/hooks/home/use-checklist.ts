@@ -1,0 +1,31 @@
+import { soldierChanged } from '@/hooks/profile/soldier-changed';
+import { useCanEdit } from '@/hooks/space/use-space';
+import { useSave } from '@/hooks/use-save';
+import { useSoldier } from '@/hooks/use-soldier';
+import { useToday } from '@/hooks/use-today';
+import type { ChecklistItem } from '@/lib/service/checklists';
+import { checklistOn, type ChecklistState } from '@/lib/today/checklist';
+
+interface TickedChecklist extends ChecklistState {
+  editable: boolean;
+  tick: (item: ChecklistItem, done: boolean) => void;
+}
+
+/** The checklist that suits today, for the soldier on screen. */
+export function useChecklist(): TickedChecklist {
+  const serving = useSoldier();
+  const today = useToday();
+  const save = useSave();
+  const canEdit = useCanEdit(serving.soldier);
+  return {
+    ...checklistOn(serving, today),
+    editable: canEdit('service'),
+    tick: (item, done) =>
+      void save(
+        soldierChanged(serving.soldier.id, (latest) => ({
+          ...latest,
+          checklist: { ...latest.checklist, [item]: done },
+        }))
+      ),
+  };
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { type Control, useFormState } from 'react-hook-form';
+
+import { useCanEdit } from '@/hooks/space/use-space';
+import { useDiscardGuard, useZodForm } from '@/hooks/use-form';
+import { useSave } from '@/hooks/use-save';
+import { useSoldier } from '@/hooks/use-soldier';
+import type { PhoneHours } from '@/lib/service/soldier';
+import { USUAL_PHONE_HOURS } from '@/lib/today/phone';
+import { phoneHoursForm, type TypedPhoneHours, typedPhoneHours } from '@/lib/today/phone-form';
+import { withEdits } from '@/stores/storage/edits';
+
+import { soldierChanged } from './soldier-changed';
+
+interface PhoneHoursForm {
+  control: Control<TypedPhoneHours, unknown, PhoneHours>;
+  editable: boolean;
+  submit: () => Promise<void>;
+  /** Set while he has hours of his own. */
+  reset?: () => Promise<void>;
+}
+
+export function usePhoneHoursForm(): PhoneHoursForm {
+  const [soldier] = useState(useSoldier().soldier);
+  const save = useSave();
+  const canEdit = useCanEdit(soldier);
+  const opened: PhoneHours = soldier.phoneHours ?? USUAL_PHONE_HOURS;
+  const { control, handleSubmit } = useZodForm(phoneHoursForm, typedPhoneHours(opened));
+  const close = useDiscardGuard(useFormState({ control }).isDirty);
+
+  async function store(hours?: PhoneHours): Promise<void> {
+    const change = soldierChanged(soldier.id, (latest) => ({
+      ...latest,
+      phoneHours: hours && withEdits(latest.phoneHours ?? USUAL_PHONE_HOURS, opened, hours),
+    }));
+    if ((await save(change)).ok) close();
+  }
+
+  return {
+    control,
+    editable: canEdit('service'),
+    submit: () => handleSubmit((hours) => store(hours))(),
+    reset: soldier.phoneHours && (() => store()),
+  };
+}
