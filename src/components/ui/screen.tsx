@@ -88,6 +88,8 @@ interface ScreenProps extends HeaderProps {
   wide?: boolean;
   /** Fills the width behind the status bar and the title, in place of the page's colour. */
   headerColour?: string;
+  /** With `tab`: no tab bar stands between the screen and the phone's home bar. */
+  noTabBar?: boolean;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -97,6 +99,7 @@ export function Screen({
   scroll = true,
   wide,
   headerColour,
+  noTabBar,
   footer,
   children,
   ...header
@@ -104,7 +107,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const desktop = useIsDesktop();
   const column = `w-full self-center ${desktop ? 'px-8' : 'px-4'} ${wide && desktop ? 'max-w-6xl' : 'max-w-2xl'}`;
-  const bottom = header.tab ? 0 : insets.bottom;
+  const bottom = header.tab && !noTabBar ? 0 : insets.bottom;
   const foot = footer ? (
     <View className="bg-page">
       <Divider bold />
