@@ -16,6 +16,11 @@ export function currentContents({ records, outbox }: Pick<Space, 'records' | 'ou
   return contents;
 }
 
+/** What goes out at the next sync. A link alone takes no habits. */
+export function sendable({ outbox, roster }: Space): OutboxEntry[] {
+  return outbox.filter(({ key, stuck }) => !stuck && !(roster.linkOnly && key === 'habits'));
+}
+
 /** The name that every member and the link know him by. */
 export function sharedName(space: Space): string {
   return String(currentContents(space).soldier?.name ?? '');

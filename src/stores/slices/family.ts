@@ -20,6 +20,9 @@ const slice = createSlice({
     publicationDropped(state, { payload: writerId }: PayloadAction<string>) {
       if (state.publication?.writerId === writerId) state.publication = null;
     },
+    publicationUpgraded(state) {
+      state.publication = null;
+    },
     followEnded(state, { payload: token }: PayloadAction<string>) {
       state.endedTokens = [...state.endedTokens, token].slice(-MAX_SOLDIERS);
     },
@@ -35,7 +38,8 @@ const slice = createSlice({
   },
 });
 
-export const { publicationSaved, publicationDropped, followEnded } = slice.actions;
+export const { publicationSaved, publicationDropped, publicationUpgraded, followEnded } =
+  slice.actions;
 export const { selectPublication, selectFollowEnded } = slice.selectors;
 
 // Out of backups, or a restored desktop would become a second writer beside the phone.

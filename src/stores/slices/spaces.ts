@@ -1,6 +1,7 @@
 /** The spaces that this device syncs, each with its outbox. */
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { sendable } from '@/lib/space/outbox';
 import { type Parting, type Space, spacesSchema, type SpacesState } from '@/lib/space/state';
 
 import type { SavedSlice } from '../saved-slice';
@@ -20,6 +21,9 @@ const slice = createSlice({
   initialState,
   reducers: {
     editsQueued: (_, { payload }: PayloadAction<SpacesState>) => payload,
+    syncStalled(state) {
+      state.stalled = true;
+    },
     newsRead({ list }, { payload: spaceId }: PayloadAction<string>) {
       for (const space of list) if (space.id === spaceId && space.news.length) space.news = [];
     },
@@ -42,13 +46,21 @@ const slice = createSlice({
   },
 });
 
-export const { editsQueued, newsRead, partingRead } = slice.actions;
+export const { editsQueued, syncStalled, newsRead, partingRead } = slice.actions;
 export const { selectSpaceOf, selectPartingOf } = slice.selectors;
 
 /** The spaces of the account that is signed in. */
 export const selectOwnSpaces = createSelector(
   [slice.selectSlice, selectUid],
   ({ list }, uid): Space[] => list.filter((space) => space.uid === uid)
+);
+
+/** Whether the account that is signed in has something to tell the server. */
+export const selectHasToSend = createSelector(
+  [slice.selectSlice, selectOwnSpaces, selectUid],
+  ({ partings }, spaces, uid): boolean =>
+    spaces.some((space) => space.startAs || sendable(space).length > 0) ||
+    partings.some((parting) => parting.uid === uid && !parting.told)
 );
 
 // Out of backups: a file must carry neither a membership nor edits that have since been sent.

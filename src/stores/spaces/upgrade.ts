@@ -1,0 +1,52 @@
+/** Turns the family link that release 1.0 published from this device into a space. */
+import type { ScheduleEvent } from '@/lib/schedule/event';
+import type { Publication } from '@/lib/family/state';
+import { SHARED_MEETINGS } from '@/lib/space/habits';
+import { contentsOf } from '@/lib/space/rows';
+
+import { publicationUpgraded } from '../slices/family';
+import { selectSpaceOf } from '../slices/spaces';
+import {
+  changesBetween,
+  type Holdings,
+  holdingsChanged,
+  rowsOf,
+  type SpaceChange,
+  withParting,
+  withRows,
+} from './holdings';
+import { newSpace } from './placing';
+import { withShown } from './showing';
+
+/** The server's migration gave each link's space the id of its writer, and a `seq` of 1. */
+function withLink(held: Holdings, publication: Publication): Holdings {
+  const { writerId: id, uid, soldierId, picks, newMeetings } = publication;
+  if (soldierId === null) {
+    return withParting(held, { id, uid, soldierId, since: 1, reason: 'left', told: false });
+  }
+  const old = rowsOf(held, soldierId);
+  if (!old || selectSpaceOf(held, soldierId)) return held;
+
+  const events = old.events.map((event): ScheduleEvent => {
+    const picked = picks[event.id] ?? (newMeetings && event.type in SHARED_MEETINGS);
+    return { ...event, audience: picked ? 'family' : 'self' };
+  });
+  const rows = { ...old, events };
+  const records = contentsOf(rows, true);
+  records.soldier = { ...records.soldier, name: publication.name || old.soldier.nickname };
+  const member = { uid, displayName: '', role: 'family', since: 1 } as const;
+  return withShown(withRows(held, rows), {
+    ...newSpace(id, soldierId, member, member.role),
+    roster: { members: [member], coupleId: null, linkOnly: true },
+    link: { open: true, token: null, seq: 1 },
+    records,
+    outbox: changesBetween({}, newMeetings ? { habits: SHARED_MEETINGS } : {}, 1),
+    upgraded: true,
+  });
+}
+
+export const linkUpgraded: SpaceChange = (latest) => {
+  const { publication } = latest.family;
+  if (!publication) return [];
+  return [...holdingsChanged((held) => withLink(held, publication))(latest), publicationUpgraded()];
+};
