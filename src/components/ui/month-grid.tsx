@@ -19,6 +19,7 @@ import { commonWords } from '@/locales/common';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { MonthJump } from './month-jump';
+import { useMonthKeys } from './month-keys';
 import { Tap } from './tap';
 import { Txt } from './txt';
 
@@ -37,6 +38,10 @@ interface MonthGridProps {
   onMonthChange: (month: Day) => void;
   today: Day;
   selected?: Day;
+  /** The last day of a range that begins on `selected`. */
+  until?: Day;
+  /** Shows only the week of `selected`. */
+  folded?: boolean;
   onSelect: (day: Day) => void;
   marksOf?: (day: Day) => DayMarks | undefined;
 }
@@ -57,6 +62,8 @@ export function MonthGrid({
   onMonthChange,
   today,
   selected,
+  until,
+  folded,
   onSelect,
   marksOf,
 }: MonthGridProps): ReactNode {
@@ -65,6 +72,9 @@ export function MonthGrid({
   const [jumping, setJumping] = useState(false);
   const first = monthStart(month);
   const title = formatMonth(first, language);
+  const weeks = weeksOf(first).filter((week) => !folded || !selected || week.includes(selected));
+  const shown = weeks.flat().filter((day) => day !== null);
+  const keys = useMonthKeys(shown, [selected, today], (day) => onMonthChange(monthStart(day)));
 
   if (jumping) {
     const pick = (picked: Day): void => {
@@ -77,16 +87,18 @@ export function MonthGrid({
   function cell(day: Day | null, weekday: number): ReactNode {
     if (!day) return <View key={weekday} className="flex-1" />;
     const marks = marksOf?.(day);
-    const chosen = day === selected;
+    const chosen = day === selected || day === until;
+    const inRange = Boolean(selected && until && day >= selected && day <= until);
     const spoken = [formatDay(day, language), day === today && t('today'), marks?.spoken];
     return (
       <Tap
         key={weekday}
         role="radio"
-        aria-checked={chosen}
+        aria-checked={chosen || inRange}
+        tabIndex={keys.tabIndexOf(day)}
         aria-label={spoken.filter(Boolean).join(', ')}
         onPress={() => onSelect(day)}
-        className={`flex-1 gap-0.5 py-1 ${marksOf ? 'min-h-14' : 'min-h-11 justify-center'}`}>
+        className={`flex-1 gap-0.5 py-1 ${marks?.below ? 'min-h-14' : 'min-h-11 justify-center'} ${inRange ? 'bg-sunk' : ''}`}>
         <View
           className={`min-h-7 min-w-7 items-center justify-center self-center border ${chosen ? 'bg-text' : ''} ${chosen || day === today ? 'border-text' : 'border-transparent'}`}>
           <Txt
@@ -136,9 +148,9 @@ export function MonthGrid({
           </Txt>
         ))}
       </View>
-      <View role="radiogroup" aria-label={title}>
-        {weeksOf(first).map((week, index) => (
-          <View key={index} className="flex-row">
+      <View role="radiogroup" aria-label={title} {...keys.group}>
+        {weeks.map((week) => (
+          <View key={week.find(Boolean)} className="flex-row">
             {week.map(cell)}
           </View>
         ))}
