@@ -26,5 +26,6 @@ export const links: Links = {
   openApp: async (app) =>
     (await launch(app)) ||
     links.openPage(storePage(app, Platform.OS === 'ios' ? 'apple' : 'google')),
+  dial: (number) => opens(() => openURL(`tel:${number}`)),
   openSettings: () => opens(openSettings),
 };

@@ -15,5 +15,9 @@ export const links: Links = {
     links.openPage(
       storePage(app, /iPhone|iPad|Macintosh/.test(navigator.userAgent) ? 'apple' : 'google')
     ),
+  async dial(number) {
+    location.assign(`tel:${number}`);
+    return true;
+  },
   openSettings: null,
 };

@@ -6,6 +6,8 @@ export interface Links {
   openPage(address: string): Promise<boolean>;
   /** Opens the app, or its store page where it is absent or out of reach. */
   openApp(app: OtherApp): Promise<boolean>;
+  /** Hands a phone number to the dialler. */
+  dial(number: string): Promise<boolean>;
   /** Majung's page in the system's Settings. A browser has none, so there it is `null`. */
   openSettings: (() => Promise<boolean>) | null;
 }
