@@ -5,13 +5,13 @@ export type NotificationPermission = 'granted' | 'undecided' | 'denied';
 
 /** Android lists a channel under its name, and lets the user silence it alone. */
 export interface Channel {
-  id: 'reminders' | 'cheers';
+  id: 'reminders' | 'cheers' | 'changes';
   name: string;
 }
 
 /** Where a tap leads. */
 export type Destination = {
-  path: '/timeline' | '/cheers';
+  path: '/timeline' | '/cheers' | '/changes';
   soldierId?: string;
 };
 
