@@ -4,6 +4,12 @@ export const timelineWords = defineWords('timeline', {
   ko: {
     progress: '{{total}}일 중 {{served}}일',
     addEvent: '일정 추가',
+    calendar: '달력 보기',
+    overview: '복무 한눈에 보기',
+    wholeMonth: '한 달 모두 보기',
+    freeDay: '이날은 일정이 없어요',
+    noHolidays: '{{year}}년 공휴일 자료가 없어서 공휴일은 표시하지 않았어요.',
+    expectedHolidays: '{{year}}년 공휴일은 발표 전이라 지금 규정으로 계산한 예상이에요.',
     grid: '복무 전체를 하루 한 칸으로 그린 그림. {{total}}일 중 {{served}}일을 복무했어요.',
     'layer.served': '복무',
     'layer.leave': '휴가',
@@ -25,11 +31,17 @@ export const timelineWords = defineWords('timeline', {
     'empty.special': '복무 정보에 생일과 사귀기 시작한 날을 적어 보세요.',
     'empty.special_parent': '복무 정보에 생일을 적어 보세요.',
     editProfile: '복무 정보 수정',
-    followed: '가족 링크로 함께 보는 일정이에요. 링크를 만든 사람만 고칠 수 있어요.',
   },
   en: {
     progress: '{{served}} of {{total}} days',
     addEvent: 'Add an event',
+    calendar: 'Open the calendar',
+    overview: 'The service at a glance',
+    wholeMonth: 'Show the whole month',
+    freeDay: 'Nothing on this day',
+    noHolidays: 'Majung has no list of public holidays for {{year}}, so none are marked.',
+    expectedHolidays:
+      'The holidays of {{year}} are expected by today’s rules, and not yet announced.',
     grid: 'The whole service, one square a day. {{served}} of {{total}} days are served.',
     'layer.served': 'Served',
     'layer.leave': 'Leave',
@@ -52,6 +64,5 @@ export const timelineWords = defineWords('timeline', {
     'empty.special': 'Add a birthday and your first day together to the profile.',
     'empty.special_parent': 'Add a birthday to the profile.',
     editProfile: 'Edit profile',
-    followed: 'These dates come from a family link. Only the person who made it can change them.',
   },
 });

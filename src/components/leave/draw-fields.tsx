@@ -5,22 +5,21 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Field } from '@/components/ui/field';
+import { CheckRow } from '@/components/ui/row';
 import { Txt } from '@/components/ui/txt';
-import { useLeave } from '@/hooks/leave/use-leave';
-import { useToday } from '@/hooks/use-today';
+import type { Charge } from '@/hooks/leave/use-charge';
+import type { EventForm } from '@/hooks/schedule/use-event-form';
 import { useWords } from '@/hooks/use-words';
-import { leaveBalance } from '@/lib/leave/balance';
-import { LEAVE_KINDS, type LeaveKind } from '@/lib/leave/grant';
-import { drawsFor, regularDays, SHARES, type Shares } from '@/lib/schedule/draft';
-import type { Serving } from '@/lib/schedule/entry';
-import { byStart, type Span } from '@/lib/schedule/span';
+import { FIRST_LEAVE_DAYS, type LeaveKind } from '@/lib/leave/grant';
+import { drawsFor, regularDays, SHARES } from '@/lib/leave/shares';
+import { isFirstLeave } from '@/lib/schedule/draft';
 import { leaveWords } from '@/locales/leave';
 
 import { Overdrawn } from './overdrawn';
 
 interface ShareRowProps {
   kind: string;
-  detail: string;
+  detail?: string;
   days: number;
   onChange?: (days: number) => void;
   full?: boolean;
@@ -32,7 +31,7 @@ function ShareRow({ kind, detail, days, onChange, full }: ShareRowProps): ReactN
     <View className="min-h-14 flex-row items-center py-1.5 pl-4 pr-1">
       <View className="flex-1">
         <Txt kind="prose">{kind}</Txt>
-        <Txt kind="caption">{detail}</Txt>
+        {detail ? <Txt kind="caption">{detail}</Txt> : null}
       </View>
       {onChange && (
         <IconButton
@@ -61,50 +60,53 @@ function ShareRow({ kind, detail, days, onChange, full }: ShareRowProps): ReactN
   );
 }
 
-interface DrawFieldsProps {
-  serving: Serving;
-  /** The leave being edited, which the balance counts as typed and not as stored. */
-  id: string;
-  span: Span;
-  shares: Shares;
-  onChange: (shares: Shares) => void;
-}
-
-export function DrawFields({ serving, id, span, shares, onChange }: DrawFieldsProps): ReactNode {
+export function DrawFields({ form, charge }: { form: EventForm; charge: Charge }): ReactNode {
   const t = useWords(leaveWords);
-  const today = useToday();
-  const { grants, leaves } = useLeave(serving);
-  const regular = Math.max(0, regularDays(span, shares));
-  const draws = drawsFor(span, shares);
-  const withThis = [...leaves.filter((leave) => leave.id !== id), { ...span, draws }].sort(byStart);
-  const balance = leaveBalance(grants, withThis, today);
+  const { draft, span, change } = form;
+  const { shares } = draft;
+  const { balance, draws, shortfalls } = charge;
+  const first = isFirstLeave(draft);
+  const regular = (span && drawsFor(span, shares, first).regular) ?? 0;
 
-  function leftOf(kind: LeaveKind): string {
+  function leftOf(kind: LeaveKind): string | undefined {
+    if (!balance) return undefined;
+    const why = shortfalls.find((each) => each.kind === kind)?.mistimed?.why;
+    if (why) return t(`lacking.${why}`);
     const count = balance.kinds[kind].left;
     if (count <= 0) return t('spent');
-    return t(draws[kind] ? 'leftAfter' : 'unspent', { count });
+    return t(draws?.[kind] ? 'leftAfter' : 'unspent', { count });
+  }
+
+  function setFirst(chosen: boolean): void {
+    change({ first: chosen });
+    if (chosen) form.range.suggestDays(FIRST_LEAVE_DAYS);
   }
 
   return (
     <Field label={t('draws')}>
       <Card ruled>
-        <ShareRow kind={t('regular')} detail={leftOf('regular')} days={regular} />
-        {SHARES.map((share) => (
-          <ShareRow
-            key={share}
-            kind={t(share)}
-            detail={share === 'free' ? t('freeDetail') : leftOf(share)}
-            days={shares[share]}
-            full={regular === 0}
-            onChange={(days) => onChange({ ...shares, [share]: days })}
+        {form.offersFirst && (
+          <CheckRow
+            title={t('kindLeave', { kind: t('first') })}
+            detail={t('firstDetail', { count: FIRST_LEAVE_DAYS })}
+            value={first}
+            onChange={setFirst}
           />
-        ))}
+        )}
+        <ShareRow kind={t('regular')} detail={leftOf('regular')} days={regular} />
+        {span &&
+          SHARES.map((share) => (
+            <ShareRow
+              key={share}
+              kind={t(share)}
+              detail={share === 'free' ? t('freeDetail') : leftOf(share)}
+              days={shares[share] ?? 0}
+              full={regularDays(span, shares) <= 0}
+              onChange={(days) => change({ shares: { ...shares, [share]: days } })}
+            />
+          ))}
       </Card>
-      <Overdrawn
-        balance={balance}
-        kinds={LEAVE_KINDS.filter((kind) => draws[kind])}
-        advice={t('savesAnyway')}
-      />
+      <Overdrawn shortfalls={shortfalls} advice={t('savesAnyway')} />
     </Field>
   );
 }

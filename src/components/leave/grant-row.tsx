@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { UnsentMark } from '@/components/together/sharing-mark';
 import { Row } from '@/components/ui/row';
 import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
@@ -19,11 +21,12 @@ interface GrantRowProps {
 
 export function GrantRow({ grant, unspent, assumed, today }: GrantRowProps): ReactNode {
   const t = useWords(leaveWords);
-  const { id, kind, title, days, expires } = grant;
+  const { id, kind, title, days, received, expires } = grant;
   const expired = expires !== undefined && expires < today;
   const details = [
     title && t(kind),
     unspent ? t(expired ? 'lost' : 'unspent', { count: unspent }) : t('spent'),
+    received && t('since', { day: formatDotted(received) }),
     expires && t('until', { day: formatDotted(expires) }),
     assumed && t('usual'),
   ];
@@ -32,7 +35,12 @@ export function GrantRow({ grant, unspent, assumed, today }: GrantRowProps): Rea
       title={title || t('kindLeave', { kind: t(kind) })}
       detail={details.filter(Boolean).join(' · ')}
       tone={expired ? 'faint' : undefined}
-      trailing={<Txt kind="number">{t('days', { count: days })}</Txt>}
+      trailing={
+        <View className="max-w-full items-end">
+          <Txt kind="number">{t('days', { count: days })}</Txt>
+          <UnsentMark row={grant} />
+        </View>
+      }
       onPress={() => router.push({ pathname: '/grant', params: { id } })}
     />
   );

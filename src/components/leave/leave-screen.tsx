@@ -5,23 +5,28 @@ import { type ReactNode, useState } from 'react';
 import { BesideList } from '@/components/timeline/beside-list';
 import { EntryRow } from '@/components/timeline/entry-row';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { Choices } from '@/components/ui/choices';
+import { Row } from '@/components/ui/row';
 import { RuledList } from '@/components/ui/ruled-list';
 import { Screen } from '@/components/ui/screen';
 import { Empty, Notice } from '@/components/ui/states';
+import { useDrawsText } from '@/hooks/leave/use-draws-text';
 import { useBalance, useLeave } from '@/hooks/leave/use-leave';
-import { useSoldier } from '@/hooks/use-soldier';
+import { useCanEdit } from '@/hooks/space/use-space';
+import { useSoldier, useWhose } from '@/hooks/use-soldier';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
 import { formatDotted } from '@/lib/dates/format';
-import { daysDrawn, expiringSoon } from '@/lib/leave/balance';
-import { type Grant, LEAVE_KINDS } from '@/lib/leave/grant';
+import { expiringSoon } from '@/lib/leave/balance';
+import type { Grant } from '@/lib/leave/grant';
 import { usualGrantId, usualRegularDays } from '@/lib/leave/usual';
 import type { ScheduleEvent } from '@/lib/schedule/event';
 import { commonWords } from '@/locales/common';
 import { leaveWords } from '@/locales/leave';
 
 import { BalanceTable } from './balance-table';
+import { DidHeGo } from './did-he-go';
 import { GrantRow } from './grant-row';
 import { LeaveSummary } from './leave-summary';
 import { Overdrawn } from './overdrawn';
@@ -38,11 +43,13 @@ export function LeaveScreen(): ReactNode {
   const today = useToday();
   const serving = useSoldier();
   const { soldier, plan } = serving;
-  const own = !soldier.followedToken;
+  const whose = useWhose();
+  const drawsText = useDrawsText();
+  const keepsBalance = useCanEdit(soldier)('leave');
   const { grants, leaves } = useLeave(serving);
   const balance = useBalance(serving, today);
   const [chosen, setChosen] = useState<ListName>('grants');
-  const list = own ? chosen : 'leaves';
+  const list = keepsBalance ? chosen : 'leaves';
   const { form, add, empty } = LISTS[list];
 
   function renderRow(row: Grant | ScheduleEvent): ReactNode {
@@ -51,8 +58,7 @@ export function LeaveScreen(): ReactNode {
       const unspent = balance?.unspent.get(row.id) ?? 0;
       return <GrantRow grant={row} {...{ unspent, assumed, today }} />;
     }
-    const draws = LEAVE_KINDS.filter((kind) => own && daysDrawn(row, kind) > 0);
-    const note = draws.map((kind) => `${t(kind)} ${daysDrawn(row, kind)}`).join(' + ');
+    const note = balance && drawsText(balance.charges.get(row));
     return <EntryRow entry={row} {...{ serving, today, note }} />;
   }
 
@@ -60,7 +66,8 @@ export function LeaveScreen(): ReactNode {
   const summary = (
     <>
       <LeaveSummary left={balance?.total.left} {...{ plan, leaves, today }} />
-      {balance && <Overdrawn balance={balance} kinds={LEAVE_KINDS} advice={t('shortAdvice')} />}
+      <DidHeGo />
+      {balance && <Overdrawn shortfalls={balance.shortfalls} advice={t('shortAdvice')} />}
       {expiring && (
         <Notice
           icon="hourglass-outline"
@@ -70,11 +77,21 @@ export function LeaveScreen(): ReactNode {
           })}
         />
       )}
+      {balance && today < plan.dischargeDate && (
+        <Card ruled>
+          <Row
+            icon="sparkles-outline"
+            title={t('bestDays')}
+            detail={t('bestDaysDetail')}
+            onPress={() => router.push('/best-days')}
+          />
+        </Card>
+      )}
       {balance && <BalanceTable balance={balance} />}
-      {!own && <Notice icon="link-outline" text={t('followed')} />}
+      {!keepsBalance && <Notice icon="people-outline" text={t('notShared')} />}
     </>
   );
-  const tabs = own && (
+  const tabs = keepsBalance && (
     <Choices
       tabs
       fill
@@ -84,7 +101,7 @@ export function LeaveScreen(): ReactNode {
       onChange={setChosen}
     />
   );
-  const addButton = own && (
+  const addButton = (
     <Button
       kind="main"
       icon="add"
@@ -95,7 +112,7 @@ export function LeaveScreen(): ReactNode {
   );
 
   return (
-    <Screen wide scroll={false} title={t('title')} actions={addButton}>
+    <Screen wide scroll={false} eyebrow={whose} title={t('title')} actions={addButton}>
       <BesideList lead={summary}>
         {(above) => (
           <RuledList<Grant | ScheduleEvent>
@@ -108,13 +125,7 @@ export function LeaveScreen(): ReactNode {
                 {tabs}
               </>
             }
-            empty={
-              <Empty
-                icon="ticket-outline"
-                title={t(empty)}
-                message={own ? t(`${empty}Detail`) : undefined}
-              />
-            }
+            empty={<Empty icon="ticket-outline" title={t(empty)} message={t(`${empty}Detail`)} />}
           />
         )}
       </BesideList>

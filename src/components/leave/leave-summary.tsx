@@ -6,7 +6,8 @@ import { Card } from '@/components/ui/card';
 import { textColumn, Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
 import type { Day } from '@/lib/dates/day';
-import { type Leave, timeOnBase } from '@/lib/leave/balance';
+import { timeOnBase } from '@/lib/leave/balance';
+import type { Leave } from '@/lib/leave/charges';
 import { endKey, type ServicePlan } from '@/lib/service';
 import { leaveWords } from '@/locales/leave';
 

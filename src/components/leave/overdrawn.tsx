@@ -2,22 +2,29 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/states';
 import { useWords } from '@/hooks/use-words';
-import type { Balance } from '@/lib/leave/balance';
-import type { LeaveKind } from '@/lib/leave/grant';
+import { formatDotted } from '@/lib/dates/format';
+import type { Shortfall } from '@/lib/leave/balance';
+import { LEAVE_KINDS } from '@/lib/leave/grant';
+import { sum } from '@/lib/numbers';
 import { leaveWords } from '@/locales/leave';
 
 interface OverdrawnProps {
-  balance: Balance;
-  kinds: readonly LeaveKind[];
+  shortfalls: readonly Shortfall[];
   advice: string;
 }
 
-/** Warns of those among `kinds` that fall short. With no grants at all, no balance is being kept. */
-export function Overdrawn({ balance, kinds, advice }: OverdrawnProps): ReactNode {
+/** One message for each kind that falls short: the date that is in the way, or else by how much. */
+export function Overdrawn({ shortfalls, advice }: OverdrawnProps): ReactNode {
   const t = useWords(leaveWords);
-  const lines = kinds
-    .filter((kind) => balance.kinds[kind].short > 0)
-    .map((kind) => t('short', { kind: t(kind), count: balance.kinds[kind].short }));
-  if (!lines.length || !balance.unspent.size) return null;
-  return <Notice kind="warning" text={[...lines, advice].join(' ')} />;
+  const lines = LEAVE_KINDS.flatMap((name) => {
+    const kind = t(name);
+    const own = shortfalls.filter((each) => each.kind === name);
+    const { mistimed, leave } = own.find((each) => each.mistimed) ?? {};
+    if (mistimed && leave) {
+      const days = { day: formatDotted(mistimed.day), start: formatDotted(leave.start) };
+      return t(`mistimed.${mistimed.why}`, { kind, ...days });
+    }
+    return own.length ? t('short', { kind, count: sum(own.map(({ days }) => days)) }) : [];
+  });
+  return lines.length > 0 && <Notice kind="warning" text={[...lines, advice].join(' ')} />;
 }

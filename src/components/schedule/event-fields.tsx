@@ -1,103 +1,130 @@
 /** The fields of the event form, which follow the kind of event. */
 import type { ReactNode } from 'react';
-import { type Control, useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
-import { DrawFields } from '@/components/leave/draw-fields';
 import { Choices } from '@/components/ui/choices';
 import { Field } from '@/components/ui/field';
-import { FormDate, FormText } from '@/components/ui/form';
-import { useLanguage, useWords } from '@/hooks/use-words';
-import { formatDay } from '@/lib/dates/format';
-import { stayText } from '@/lib/schedule/describe';
-import { type EventDetails, type EventDraft, readSpan } from '@/lib/schedule/draft';
-import type { Serving } from '@/lib/schedule/entry';
-import { EVENT_TYPES, MAX_EVENT_MEMO, MAX_EVENT_TITLE } from '@/lib/schedule/event';
+import { FormText } from '@/components/ui/form';
+import { Select } from '@/components/ui/select';
+import { textColumn } from '@/components/ui/txt';
+import type { EventForm } from '@/hooks/schedule/use-event-form';
+import { useWords } from '@/hooks/use-words';
+import { SCOPES } from '@/lib/schedule/changes';
+import { hasBegun } from '@/lib/schedule/draft';
+import { EVENT_TYPES, isAway, MAX_REPEAT_WEEKS } from '@/lib/schedule/event';
 import { scheduleWords } from '@/lib/schedule/words';
+import { didHeGoWords } from '@/locales/did-he-go';
 import { eventWords } from '@/locales/event';
 
-interface EventFieldsProps {
-  control: Control<EventDraft, unknown, EventDetails>;
-  serving: Serving;
-  id: string;
+interface FormProps {
+  form: EventForm;
 }
 
-export function EventFields({ control, serving, id }: EventFieldsProps): ReactNode {
+export function TypeField({ form: { draft, change } }: FormProps): ReactNode {
   const t = useWords(eventWords);
   const schedule = useWords(scheduleWords);
-  const language = useLanguage();
-  const type = useController({ control, name: 'type' }).field;
-  const confirmed = useController({ control, name: 'confirmed' }).field;
-  const shares = useController({ control, name: 'shares' }).field;
-  const [start, end] = useWatch({ control, name: ['start', 'end'] });
-  const span = readSpan({ type: type.value, start, end });
-  // An end that was typed stays in sight, even for a kind that is over in a day.
-  const oneDay = (type.value === 'visit' || type.value === 'daypass') && !end;
-
-  function endHint(): string | undefined {
-    if (!end) return t(type.value === 'overnight' ? 'overnightHint' : 'endHint');
-    const stay = span && stayText(schedule, span);
-    return span?.end && stay && `${formatDay(span.end, language)} · ${stay}`;
-  }
-
   return (
-    <>
-      <Field label={t('type')}>
-        <Choices
-          fill
-          label={t('type')}
-          options={EVENT_TYPES.map((value) => ({
-            value,
-            label: value === 'custom' ? t('custom') : schedule(value),
-          }))}
-          value={type.value}
-          onChange={type.onChange}
-        />
-      </Field>
-      <FormDate control={control} name="start" label={t(oneDay ? 'day' : 'start')} />
-      {!oneDay && (
-        <FormDate
-          optional
-          control={control}
-          name="end"
-          label={t('end')}
-          hint={endHint()}
-          opensAt={readSpan({ type: type.value, start, end: '' })?.start}
-          problems={eventWords}
-        />
-      )}
-      <FormText
-        optional
-        control={control}
-        name="title"
-        label={t('name')}
-        placeholder={t(`example.${type.value}`)}
-        limit={MAX_EVENT_TITLE}
+    <Choices
+      fill
+      label={t('type')}
+      options={EVENT_TYPES.map((value) => ({
+        value,
+        label: value === 'custom' ? t('custom') : schedule(value),
+      }))}
+      value={draft.type}
+      onChange={(type) => change({ type })}
+    />
+  );
+}
+
+export function ScopeField({ form: { scope, setScope } }: FormProps): ReactNode {
+  const t = useWords(eventWords);
+  const options = SCOPES.map((value) => ({ value, label: t(`scope.${value}`) }));
+  return (
+    <Field label={t('scope')}>
+      <Choices fill label={t('scope')} options={options} value={scope} onChange={setScope} />
+    </Field>
+  );
+}
+
+interface EitherProps {
+  label: string;
+  /** For false and for true. */
+  answers: [string, string];
+  value: boolean | null;
+  onChange: (value: boolean) => void;
+}
+
+function Either({ label, answers, value, onChange }: EitherProps): ReactNode {
+  return (
+    <Field label={label}>
+      <Choices
+        fill
+        label={label}
+        options={answers.map((answer, index) => ({ value: index, label: answer }))}
+        value={value === null ? undefined : Number(value)}
+        onChange={(index) => onChange(index === 1)}
       />
-      {type.value === 'leave' && (
-        <Field label={t('status')}>
-          <Choices
-            fill
-            label={t('status')}
-            options={(['planned', 'confirmed'] as const).map((value) => ({
-              value,
-              label: t(value),
-            }))}
-            value={confirmed.value ? 'confirmed' : 'planned'}
-            onChange={(status) => confirmed.onChange(status === 'confirmed')}
+    </Field>
+  );
+}
+
+/** Planned or confirmed, and from a leave's first day on, whether he went. */
+export function StatusField({ form: { draft, span, change } }: FormProps): ReactNode {
+  const t = useWords(eventWords);
+  const asked = useWords(didHeGoWords);
+  return span && hasBegun(draft, span) ? (
+    <Either
+      label={t('status')}
+      answers={[asked('no'), asked('yes')]}
+      value={draft.went ?? (draft.confirmed || null)}
+      onChange={(went) => change({ went })}
+    />
+  ) : (
+    <Either
+      label={t('status')}
+      answers={[t('planned'), t('confirmed')]}
+      value={draft.confirmed}
+      onChange={(confirmed) => change({ confirmed })}
+    />
+  );
+}
+
+export function TimeFields({ form: { control, draft } }: FormProps): ReactNode {
+  const t = useWords(eventWords);
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {(['startTime', 'endTime'] as const).map((name) => (
+        <View key={name} style={textColumn(140)}>
+          <FormText
+            optional
+            control={control}
+            name={name}
+            label={t(isAway(draft.type) ? `away.${name}` : name)}
+            placeholder={t(`example.${name}`)}
+            autoCorrect={false}
+            problems={eventWords}
           />
-        </Field>
-      )}
-      {type.value === 'leave' && span && (
-        <DrawFields {...{ serving, id, span }} shares={shares.value} onChange={shares.onChange} />
-      )}
-      <FormText
-        optional
-        multiline
-        control={control}
-        name="memo"
-        label={t('memo')}
-        limit={MAX_EVENT_MEMO}
-      />
-    </>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function RepeatField({ form: { draft, change } }: FormProps): ReactNode {
+  const t = useWords(eventWords);
+  const schedule = useWords(scheduleWords);
+  const options = Array.from({ length: MAX_REPEAT_WEEKS + 1 }, (_, count) => ({
+    value: String(count),
+    label: count ? schedule('everyWeeks', { count }) : t('repeat.never'),
+  }));
+  return (
+    <Select
+      label={t('repeat')}
+      hint={t('repeat.hint')}
+      options={options}
+      value={String(draft.repeat?.weeks ?? 0)}
+      onChange={(weeks) => change({ repeat: +weeks ? { ...draft.repeat, weeks: +weeks } : null })}
+    />
   );
 }

@@ -2,64 +2,122 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { ChargeLine } from '@/components/leave/charge-line';
+import { DrawFields } from '@/components/leave/draw-fields';
+import { AudienceField } from '@/components/together/audience-field';
 import { Button } from '@/components/ui/button';
-import { Screen } from '@/components/ui/screen';
+import { FormText } from '@/components/ui/form';
+import { Panes, Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
+import { useCharge } from '@/hooks/leave/use-charge';
 import { useEventForm } from '@/hooks/schedule/use-event-form';
-import { useEvents } from '@/hooks/schedule/use-events';
-import { useSoldier } from '@/hooks/use-soldier';
+import { useEventById } from '@/hooks/schedule/use-events';
+import { useCanEdit } from '@/hooks/space/use-space';
+import { useSoldier, useWhose } from '@/hooks/use-soldier';
 import { useWords } from '@/hooks/use-words';
 import { type Day, isDay } from '@/lib/dates/day';
+import { isFirstLeave, leaveFields } from '@/lib/schedule/draft';
 import type { Serving } from '@/lib/schedule/entry';
-import type { ScheduleEvent } from '@/lib/schedule/event';
+import { isPass, MAX_EVENT_MEMO, MAX_EVENT_TITLE } from '@/lib/schedule/event';
+import type { Occurrence } from '@/lib/schedule/occurrences';
 import { commonWords } from '@/locales/common';
 import { eventWords } from '@/locales/event';
-import { timelineWords } from '@/locales/timeline';
 
-import { EventFields } from './event-fields';
+import { AudienceLine } from './audience-line';
+import { ClashNotice, ReplaceDialog } from './clashes';
+import { RepeatField, ScopeField, StatusField, TimeFields, TypeField } from './event-fields';
+import { MemoForm } from './memo-form';
+import { RangePicker } from './range-picker';
 
 interface EventFormProps {
   serving: Serving;
-  event?: ScheduleEvent;
+  event?: Occurrence;
   start?: Day;
 }
 
 function EventForm({ serving, event, start }: EventFormProps): ReactNode {
   const t = useWords(eventWords);
   const common = useWords(commonWords);
-  const { id, control, submit, remove } = useEventForm(serving, event, start);
+  const [whose] = useState(useWhose());
+  const keepsBalance = useCanEdit(serving.soldier)('leave');
+  const form = useEventForm(serving, event, start);
+  const { control, draft, span } = form;
+  const isLeave = draft.type === 'leave';
+  const charge = useCharge(serving, event?.id, span && { ...span, ...leaveFields(draft, span) });
+  const sharing = { soldierId: serving.soldier.id, type: draft.type };
+  const footer = (
+    <>
+      {isLeave && keepsBalance && <ChargeLine charge={charge} first={isFirstLeave(draft)} />}
+      <AudienceLine {...sharing} audience={form.audience} />
+      <Button kind="main" label={common('save')} onPress={form.submit} />
+    </>
+  );
 
   return (
-    <Screen
-      title={t(event ? 'editTitle' : 'newTitle')}
-      footer={<Button kind="main" label={common('save')} onPress={submit} />}>
-      <EventFields {...{ control, serving, id }} />
-      {event && (
-        <Button
-          kind="danger"
-          icon="trash-outline"
-          label={common('delete')}
-          onPress={() => remove(event)}
-        />
-      )}
+    <Screen wide eyebrow={whose} title={t(event ? 'editTitle' : 'newTitle')} footer={footer}>
+      <Panes>
+        <>
+          {event?.seriesId !== undefined && <ScopeField form={form} />}
+          <TypeField form={form} />
+          <RangePicker form={form} />
+          <ClashNotice form={form} plan={serving.plan} />
+        </>
+        <>
+          <FormText
+            optional
+            control={control}
+            name="title"
+            label={t('name')}
+            placeholder={t(`example.${isLeave && form.offersFirst ? 'first' : draft.type}`)}
+            limit={MAX_EVENT_TITLE}
+          />
+          <AudienceField
+            {...sharing}
+            event={event}
+            value={form.audience}
+            onChange={(audience) => form.change({ audience })}
+          />
+          {isLeave && <StatusField form={form} />}
+          {isLeave && keepsBalance && <DrawFields form={form} charge={charge} />}
+          {isPass(draft.type) && form.scope === 'onward' && <RepeatField form={form} />}
+          <TimeFields form={form} />
+          <FormText
+            optional
+            multiline
+            control={control}
+            name="memo"
+            label={t('memo')}
+            limit={MAX_EVENT_MEMO}
+          />
+          {event && (
+            <Button
+              kind="danger"
+              icon="trash-outline"
+              label={event.seriesId ? t(`delete.${form.scope}`) : common('delete')}
+              onPress={form.remove}
+            />
+          )}
+        </>
+      </Panes>
+      {form.question && <ReplaceDialog {...form.question} />}
     </Screen>
   );
 }
 
 export function EventScreen(): ReactNode {
   const t = useWords(eventWords);
-  const timeline = useWords(timelineWords);
   const { id, day = '' } = useLocalSearchParams<{ id?: string; day?: string }>();
   // The form keeps what it opened on, whatever another window changes meanwhile.
   const [serving] = useState(useSoldier());
-  const events = useEvents(serving);
-  const [event] = useState(() => events.find((each) => each.id === id));
-  const refusal = serving.soldier.followedToken ? timeline('followed') : id && !event && t('gone');
-  if (!refusal)
+  const [event] = useState(useEventById(serving, id));
+  const canEdit = useCanEdit(serving.soldier);
+  const [readOnly] = useState(event && !canEdit(event));
+  if (event && readOnly) return <MemoForm serving={serving} event={event} />;
+  if (event || !id)
     return <EventForm serving={serving} event={event} start={isDay(day) ? day : undefined} />;
   return (
     <Screen title={t('editTitle')}>
-      <Notice text={refusal} />
+      <Notice text={t('gone')} />
     </Screen>
   );
 }

@@ -1,87 +1,69 @@
 /** The month's calendar, and what falls on the chosen day. */
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
 
 import { BesideList } from '@/components/timeline/beside-list';
 import { ListRow } from '@/components/timeline/list-row';
 import { Button } from '@/components/ui/button';
-import type { Motion } from '@/components/ui/gesture';
-import { GestureArea } from '@/components/ui/gesture-area';
-import { type DayMarks, MonthGrid } from '@/components/ui/month-grid';
 import { RuledList } from '@/components/ui/ruled-list';
-import { Empty, Notice } from '@/components/ui/states';
+import { Empty } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
 import { useMonth } from '@/hooks/schedule/use-month';
+import { useIsDesktop } from '@/hooks/use-look';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useToday } from '@/hooks/use-today';
 import { useLanguage, useWords } from '@/hooks/use-words';
-import { type Day, dayParts, monthStart, plusMonths } from '@/lib/dates/day';
+import { type Day, monthStart } from '@/lib/dates/day';
 import { formatDay } from '@/lib/dates/format';
+import type { Entry } from '@/lib/schedule/entry';
+import { scheduleWords } from '@/lib/schedule/words';
 import { commonWords } from '@/locales/common';
-import { notesHubWords } from '@/locales/notes-hub';
 import { timelineWords } from '@/locales/timeline';
 
-import { DayBands } from './day-bands';
+import { MonthCalendar } from './month-calendar';
 
-const MOST_SPOKEN = 3;
-const TURNS_AT = 56;
+/** What the day's heading and each of its rows need under the month, in points. */
+const ROOM = { heading: 76, row: 60 };
 
 export function ScheduleNote(): ReactNode {
-  const t = useWords(notesHubWords);
-  const timeline = useWords(timelineWords);
+  const t = useWords(timelineWords);
+  const schedule = useWords(scheduleWords);
   const common = useWords(commonWords);
   const language = useLanguage();
   const today = useToday();
+  const desktop = useIsDesktop();
   const serving = useSoldier();
-  const own = !serving.soldier.followedToken;
-  const [picked, setPicked] = useState<Day>();
-  const day = picked ?? today;
-  const [dayWidth, setDayWidth] = useState(0);
-  const { days, holidaysKnown, nameOf, labelsOf } = useMonth(serving, monthStart(day));
-  const items = days.get(day)?.items ?? [];
-  const holiday = items.find((item) => item.type === 'holiday');
+  const [picked, setPicked] = useState<{ day?: Day; folded?: boolean }>({});
+  const { day = today } = picked;
+  const folded = picked.folded && !desktop;
+  const heights = useRef({ note: 0, month: 0 });
+  const month = useMonth(serving, monthStart(day));
+  const holiday = month.days.get(day)?.items.find((item) => item.type === 'holiday');
 
-  function marksOf(each: Day): DayMarks | undefined {
-    const layout = days.get(each);
-    if (!layout) return undefined;
-    const names = layout.items.slice(0, MOST_SPOKEN).map(nameOf).join(', ');
-    const count = layout.items.length - MOST_SPOKEN;
-    return {
-      tone: layout.items.some(({ type }) => type === 'holiday') ? 'danger' : undefined,
-      spoken: count > 0 ? t('andMore', { names, count }) : names,
-      below: <DayBands {...{ layout, labelsOf, dayWidth, today }} />,
-    };
+  const entriesOn = (each: Day): Entry[] =>
+    month.days.get(each)?.items.filter((item) => item.type !== 'holiday') ?? [];
+
+  function measure(part: 'note' | 'month', { nativeEvent }: LayoutChangeEvent): void {
+    if (part === 'note' || !folded) heights.current[part] = nativeEvent.layout.height;
   }
 
-  function turnTo(month: Day): void {
-    setPicked(month === monthStart(today) ? undefined : month);
-  }
-
-  function swiped({ dx }: Motion): void {
-    if (Math.abs(dx) > TURNS_AT) turnTo(plusMonths(monthStart(day), -Math.sign(dx)));
+  // Where a tapped day's events would not fit under the month, it folds to that week.
+  function select(tapped: Day): void {
+    const spare = heights.current.note - heights.current.month;
+    const needed = ROOM.heading + entriesOn(tapped).length * ROOM.row;
+    setPicked({ day: tapped, folded: folded || (heights.current.note > 0 && spare < needed) });
   }
 
   const calendar = (
-    <>
-      <View className="border border-rule bg-card px-1 pb-1">
-        <GestureArea
-          sideways
-          testID="calendar"
-          onEnd={swiped}
-          onLayout={({ nativeEvent }) => setDayWidth(nativeEvent.layout.width / 7)}>
-          <MonthGrid
-            month={day}
-            onMonthChange={turnTo}
-            today={today}
-            selected={day}
-            onSelect={setPicked}
-            marksOf={marksOf}
-          />
-        </GestureArea>
-      </View>
-      {!holidaysKnown && <Notice text={t('noHolidays', { year: dayParts(day).year })} />}
-    </>
+    <View onLayout={(event) => measure('month', event)}>
+      <MonthCalendar
+        {...{ month, day, today }}
+        onSelect={select}
+        onTurn={(first) => setPicked(first === monthStart(today) ? {} : { day: first })}
+        onUnfold={folded ? () => setPicked({ day }) : undefined}
+      />
+    </View>
   );
 
   const heading = (
@@ -92,41 +74,41 @@ export function ScheduleNote(): ReactNode {
         </Txt>
         {holiday && (
           <Txt kind="label" tone="danger">
-            {holiday.name}
+            {holiday.expected ? schedule('expectedHoliday', { name: holiday.name }) : holiday.name}
           </Txt>
         )}
       </View>
       {day !== today && (
-        <Button kind="quiet" label={common('today')} onPress={() => setPicked(undefined)} />
+        <Button kind="quiet" label={common('today')} onPress={() => setPicked({})} />
       )}
-      {own && (
-        <Button
-          kind="main"
-          icon="add"
-          label={common('add')}
-          spoken={timeline('addEvent')}
-          onPress={() => router.push({ pathname: '/event', params: { day } })}
-        />
-      )}
+      <Button
+        kind="main"
+        icon="add"
+        label={common('add')}
+        spoken={t('addEvent')}
+        onPress={() => router.push({ pathname: '/event', params: { day } })}
+      />
     </View>
   );
 
   return (
-    <BesideList lead={calendar}>
-      {(above) => (
-        <RuledList
-          data={items.filter((item) => item.type !== 'holiday')}
-          keyExtractor={({ id }) => id}
-          renderRow={(entry) => <ListRow {...{ entry, serving, today }} />}
-          header={
-            <>
-              {above}
-              {heading}
-            </>
-          }
-          empty={<Empty title={t('freeDay')} message={timeline(own ? 'empty.all' : 'followed')} />}
-        />
-      )}
-    </BesideList>
+    <View className="flex-1" onLayout={(event) => measure('note', event)}>
+      <BesideList lead={calendar}>
+        {(above) => (
+          <RuledList
+            data={entriesOn(day)}
+            keyExtractor={({ id }) => id}
+            renderRow={(entry) => <ListRow {...{ entry, serving, today }} />}
+            header={
+              <>
+                {above}
+                {heading}
+              </>
+            }
+            empty={<Empty title={t('freeDay')} message={t('empty.all')} />}
+          />
+        )}
+      </BesideList>
+    </View>
   );
 }

@@ -1,9 +1,10 @@
-/** One date with its D-day. An event of the user's own opens its form. */
+/** One date with its D-day. An event opens its form. */
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { type PressableProps, View } from 'react-native';
 
 import { DischargeTag } from '@/components/service/discharge-tag';
+import { SharingMark } from '@/components/together/sharing-mark';
 import { Tag } from '@/components/ui/tag';
 import { Tap } from '@/components/ui/tap';
 import { textColumn, Txt } from '@/components/ui/txt';
@@ -13,8 +14,8 @@ import { type Day, daysBetween } from '@/lib/dates/day';
 import { formatDDay } from '@/lib/dates/format';
 import { entryDates, entryName } from '@/lib/schedule/describe';
 import { type Entry, isEvent, type Serving } from '@/lib/schedule/entry';
-import { isTentative } from '@/lib/schedule/event';
-import { touches } from '@/lib/schedule/span';
+import { isTentative, isUnderWay } from '@/lib/schedule/event';
+import { lastDay } from '@/lib/schedule/span';
 import { scheduleWords } from '@/lib/schedule/words';
 import { serviceWords } from '@/lib/service/words';
 
@@ -32,16 +33,22 @@ function EntryTag({ entry, serving, today }: EntryProps): ReactNode {
     case 'leave':
     case 'visit':
     case 'overnight':
-    case 'daypass': {
+    case 'daypass':
+    case 'training': {
+      if (entry.went === false) return <Tag label={t('missedLeave')} />;
       const planned = entry.type === 'leave' && isTentative(entry, today);
       const type = t(planned ? 'plannedLeave' : entry.type);
-      return <Tag tone={tone} label={touches(entry, today) ? t(`${entry.type}Now`) : type} />;
+      return <Tag tone={tone} label={isUnderWay(entry, today) ? t(`${entry.type}Now`) : type} />;
     }
     case 'birthday':
+    case 'partnerBirthday':
       return <Tag tone={tone} label={t('birthday')} />;
     case 'together':
     case 'anniversary':
       return <Tag tone={tone} label={t('coupleDay')} />;
+    case 'graduation':
+      if (serving.plan.training?.adjusted) return <Tag tone="visit" label={service('adjusted')} />;
+      return <Tag label={service('expected')} />;
     case 'promotion':
       if (entry.promotion.adjusted) return <Tag tone="visit" label={service('adjusted')} />;
       return entry.promotion.earliest && <Tag label={service('earliest')} />;
@@ -63,8 +70,10 @@ export function EntryRow({ entry, serving, today, note, ...press }: EntryRowProp
   const t = useWords(scheduleWords);
   const language = useLanguage();
   const away = daysBetween(today, entry.start);
-  const now = touches(entry, today);
-  const past = away < 0 && !now;
+  const now = isEvent(entry) ? isUnderWay(entry, today) : away === 0;
+  const past = lastDay(entry) < today;
+  const dates = entryDates(entry, serving, language, today);
+  const repeat = isEvent(entry) && entry.repeat && t('everyWeeks', { count: entry.repeat.weeks });
 
   const content = (
     <>
@@ -78,7 +87,12 @@ export function EntryRow({ entry, serving, today, note, ...press }: EntryRowProp
           </Txt>
           <EntryTag {...{ entry, serving, today }} />
         </View>
-        <Txt kind="caption">{entryDates(entry, serving, language, today)}</Txt>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Txt kind="caption" className="max-w-full">
+            {repeat ? `${dates} · ${repeat}` : dates}
+          </Txt>
+          {isEvent(entry) && <SharingMark event={entry} />}
+        </View>
         {note ? (
           <Txt kind="caption" numberOfLines={2}>
             {note}
@@ -88,7 +102,7 @@ export function EntryRow({ entry, serving, today, note, ...press }: EntryRowProp
     </>
   );
 
-  return isEvent(entry) && !serving.soldier.followedToken ? (
+  return isEvent(entry) ? (
     <Tap
       testID="entry"
       className={LINE}

@@ -6,10 +6,11 @@ import type { Motion } from '@/components/ui/gesture';
 import { GestureArea } from '@/components/ui/gesture-area';
 import { Icon } from '@/components/ui/icon';
 import { Txt } from '@/components/ui/txt';
-import { useDeleteEvent } from '@/hooks/schedule/use-events';
+import { useDeleteEvent } from '@/hooks/schedule/use-delete-event';
+import { useCanEdit } from '@/hooks/space/use-space';
 import { useWords } from '@/hooks/use-words';
 import { isEvent } from '@/lib/schedule/entry';
-import type { ScheduleEvent } from '@/lib/schedule/event';
+import type { Occurrence } from '@/lib/schedule/occurrences';
 import { commonWords } from '@/locales/common';
 import type { WriteResult } from '@/stores/storage/status';
 
@@ -18,7 +19,7 @@ import { type EntryProps, EntryRow } from './entry-row';
 const DELETES_AT = 112;
 const inBrowser = Platform.OS === 'web';
 
-function EventRow({ entry, ...row }: EntryProps & { entry: ScheduleEvent }): ReactNode {
+function EventRow({ entry, ...row }: EntryProps & { entry: Occurrence }): ReactNode {
   const t = useWords(commonWords);
   const deleteEvent = useDeleteEvent();
   const [shift] = useState(() => new Animated.Value(0));
@@ -79,8 +80,9 @@ function EventRow({ entry, ...row }: EntryProps & { entry: ScheduleEvent }): Rea
 }
 
 export function ListRow({ entry, ...row }: EntryProps): ReactNode {
+  const canEdit = useCanEdit(row.serving.soldier);
   // The key keeps a recycled row from carrying one event's swipe over to the next.
-  return isEvent(entry) && !row.serving.soldier.followedToken ? (
+  return isEvent(entry) && canEdit(entry) ? (
     <EventRow key={entry.id} entry={entry} {...row} />
   ) : (
     <EntryRow entry={entry} {...row} />

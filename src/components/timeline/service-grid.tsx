@@ -24,7 +24,8 @@ export function ServiceGrid({ serving, today }: { serving: Serving; today: Day }
   const rowHeight = useIsDesktop() ? 17 : 12;
   const { plan } = serving;
   const end = useWords(serviceWords)(endKey(plan.category));
-  const { columns, labels, paths } = dayGrid(plan, useLeave(serving).leaves, today);
+  const leaves = useLeave(serving).leaves.filter(({ went }) => went !== false);
+  const { columns, labels, paths } = dayGrid(plan, leaves, today);
   const fills: Record<Layer, string> = {
     ...GRID_FILLS,
     ahead: palette.sunk,

@@ -6,14 +6,13 @@ import { View } from 'react-native';
 import { Choices } from '@/components/ui/choices';
 import { Icon } from '@/components/ui/icon';
 import { RuledList } from '@/components/ui/ruled-list';
-import { Empty, Notice } from '@/components/ui/states';
+import { Empty } from '@/components/ui/states';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
-import { useEvents } from '@/hooks/schedule/use-events';
+import { useEntries } from '@/hooks/schedule/use-entries';
 import { useWords } from '@/hooks/use-words';
 import type { Day } from '@/lib/dates/day';
 import type { Entry, Serving } from '@/lib/schedule/entry';
-import { allEntries } from '@/lib/schedule/milestones';
 import { type Filter, FILTERS, splitAtToday } from '@/lib/schedule/timeline';
 import { timelineWords } from '@/locales/timeline';
 
@@ -21,11 +20,11 @@ import { ListRow } from './list-row';
 
 type TimelineItem = Entry | 'fold' | 'today';
 
-function NothingComing({ filter, own }: { filter: Filter; own: boolean }): ReactNode {
+function NothingComing({ filter }: { filter: Filter }): ReactNode {
   const t = useWords(timelineWords);
   const add = { label: t('addEvent'), onPress: () => router.push('/event') };
   const profile = { label: t('editProfile'), onPress: () => router.push('/profile') };
-  const next = own && {
+  const next = {
     message: t(`empty.${filter}`),
     action: { all: add, meetings: add, service: undefined, special: profile }[filter],
   };
@@ -43,8 +42,7 @@ export function TimelineList({ serving, today, above }: TimelineListProps): Reac
   const t = useWords(timelineWords);
   const [filter, setFilter] = useState<Filter>('all');
   const [unfolded, setUnfolded] = useState(false);
-  const own = !serving.soldier.followedToken;
-  const entries = allEntries(serving, useEvents(serving), today);
+  const entries = useEntries(serving, today);
   const { past, coming } = splitAtToday(entries, today, filter);
 
   const items: TimelineItem[] = [
@@ -83,7 +81,6 @@ export function TimelineList({ serving, today, above }: TimelineListProps): Reac
       header={
         <>
           {above}
-          {!own && <Notice icon="link-outline" text={t('followed')} />}
           <Choices
             label={t('filter')}
             options={FILTERS.map((value) => ({ value, label: t(`filter.${value}`) }))}
@@ -92,7 +89,7 @@ export function TimelineList({ serving, today, above }: TimelineListProps): Reac
           />
         </>
       }
-      footer={!coming.length && <NothingComing filter={filter} own={own} />}
+      footer={!coming.length && <NothingComing filter={filter} />}
     />
   );
 }

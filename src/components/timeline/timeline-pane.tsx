@@ -4,11 +4,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card, Section } from '@/components/ui/card';
+import { useEntries } from '@/hooks/schedule/use-entries';
 import { useEvents } from '@/hooks/schedule/use-events';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
-import { allEntries } from '@/lib/schedule/milestones';
+import type { Entry } from '@/lib/schedule/entry';
 import { nextMeetings, splitAtToday } from '@/lib/schedule/timeline';
 import { commonWords } from '@/locales/common';
 import { timelineWords } from '@/locales/timeline';
@@ -23,10 +24,9 @@ export function TimelinePane(): ReactNode {
   const common = useWords(commonWords);
   const today = useToday();
   const serving = useSoldier();
-  const events = useEvents(serving);
-  const onHome = nextMeetings(events, today);
-  const others = events.filter((event) => !onHome.includes(event));
-  const { coming } = splitAtToday(allEntries(serving, others, today), today);
+  const onHome: Entry[] = nextMeetings(useEvents(serving), today);
+  const others = useEntries(serving, today).filter((entry) => !onHome.includes(entry));
+  const { coming } = splitAtToday(others, today);
   return (
     <View className="gap-3.5">
       <ServiceGrid serving={serving} today={today} />

@@ -1,11 +1,11 @@
 /** What comes next, and how far have we come? */
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { DidHeGo } from '@/components/leave/did-he-go';
+import { Button, IconButton } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { useSoldier } from '@/hooks/use-soldier';
+import { useSoldier, useWhose } from '@/hooks/use-soldier';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
 import { progressOn } from '@/lib/service';
@@ -13,8 +13,7 @@ import { commonWords } from '@/locales/common';
 import { timelineWords } from '@/locales/timeline';
 
 import { BesideList } from './beside-list';
-import { LeaveLink } from './leave-link';
-import { ServiceGrid } from './service-grid';
+import { Overview } from './overview';
 import { TimelineList } from './timeline-list';
 
 export function TimelineScreen(): ReactNode {
@@ -22,22 +21,34 @@ export function TimelineScreen(): ReactNode {
   const common = useWords(commonWords);
   const today = useToday();
   const serving = useSoldier();
+  const whose = useWhose();
   const { soldier, plan } = serving;
+  const progress = t('progress', {
+    total: plan.totalDays,
+    served: progressOn(plan, today).servedDays,
+  });
 
-  const actions = !soldier.followedToken && (
-    <Button
-      kind="main"
-      icon="add"
-      label={common('add')}
-      spoken={t('addEvent')}
-      onPress={() => router.push('/event')}
-    />
+  const actions = (
+    <>
+      <IconButton
+        icon="calendar-outline"
+        label={t('calendar')}
+        onPress={() => router.navigate({ pathname: '/notes', params: { tab: 'schedule' } })}
+      />
+      <Button
+        kind="main"
+        icon="add"
+        label={common('add')}
+        spoken={t('addEvent')}
+        onPress={() => router.push('/event')}
+      />
+    </>
   );
-  const overview = (
-    <View>
-      <ServiceGrid serving={serving} today={today} />
-      <LeaveLink serving={serving} today={today} />
-    </View>
+  const lead = (
+    <>
+      <DidHeGo />
+      <Overview serving={serving} today={today} />
+    </>
   );
 
   return (
@@ -45,10 +56,10 @@ export function TimelineScreen(): ReactNode {
       tab
       wide
       scroll={false}
-      eyebrow={t('progress', { total: plan.totalDays, served: progressOn(plan, today).servedDays })}
+      eyebrow={whose ? `${whose} · ${progress}` : progress}
       title={common('tab.timeline')}
       actions={actions}>
-      <BesideList lead={overview}>
+      <BesideList lead={lead}>
         {(above) => <TimelineList key={soldier.id} {...{ serving, today, above }} />}
       </BesideList>
     </Screen>

@@ -1,3 +1,6 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+
+import { useCanEdit } from '@/hooks/space/use-space';
 import { useAppSelector } from '@/hooks/use-store';
 import type { Day } from '@/lib/dates/day';
 import { type Balance, leaveBalance } from '@/lib/leave/balance';
@@ -8,6 +11,9 @@ import type { ScheduleEvent } from '@/lib/schedule/event';
 import { selectLeavesOf } from '@/stores/slices/events';
 import { selectGrantsOf } from '@/stores/slices/leave';
 
+const grantsOf = lruMemoize(withUsualGrant);
+const balanceOf = lruMemoize(leaveBalance);
+
 /** What a soldier was granted, his regular leave included, and the leave that he takes. */
 export function useLeave({ soldier, plan }: Serving): {
   grants: readonly Grant[];
@@ -15,12 +21,12 @@ export function useLeave({ soldier, plan }: Serving): {
 } {
   const stored = useAppSelector((state) => selectGrantsOf(state, soldier.id));
   const leaves = useAppSelector((state) => selectLeavesOf(state, soldier.id));
-  return { grants: withUsualGrant(stored, soldier.id, plan), leaves };
+  return { grants: grantsOf(stored, soldier.id, plan), leaves };
 }
 
-/** Undefined where his grants are not known: none are entered, or he is followed by a link. */
+/** Undefined where his grants are not known: none are entered, or they are not the user's to see. */
 export function useBalance(serving: Serving, today: Day): Balance | undefined {
   const { grants, leaves } = useLeave(serving);
-  const known = grants.length > 0 && !serving.soldier.followedToken;
-  return known ? leaveBalance(grants, leaves, today) : undefined;
+  const known = useCanEdit(serving.soldier)('leave') && grants.length > 0;
+  return known ? balanceOf(grants, leaves, today, serving.plan) : undefined;
 }

@@ -1,13 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { useDelete } from '@/hooks/use-delete';
 import { useAppSelector } from '@/hooks/use-store';
 import type { Serving } from '@/lib/schedule/entry';
-import type { ScheduleEvent } from '@/lib/schedule/event';
 import { type Occurrence, occurrences } from '@/lib/schedule/occurrences';
 import type { ServicePlan } from '@/lib/service';
-import { eventRemoved, eventSaved, selectEventsOf } from '@/stores/slices/events';
-import type { WriteResult } from '@/stores/storage/status';
+import { selectEventsOf, selectLeavesOf } from '@/stores/slices/events';
 
 const selectOccurrences = createSelector(
   [selectEventsOf, (_: unknown, __: string, plan: ServicePlan) => plan],
@@ -19,7 +16,9 @@ export function useEvents({ soldier, plan }: Serving): readonly Occurrence[] {
   return useAppSelector((state) => selectOccurrences(state, soldier.id, plan));
 }
 
-export function useDeleteEvent(): (event: ScheduleEvent) => Promise<WriteResult> {
-  const remove = useDelete();
-  return (event) => remove(eventRemoved(event.id), eventSaved(event));
+/** One time of an event, or else a leave that he did not go on, which has none. */
+export function useEventById(serving: Serving, id?: string): Occurrence | undefined {
+  const times = useEvents(serving);
+  const leaves = useAppSelector((state) => selectLeavesOf(state, serving.soldier.id));
+  return id ? [...times, ...leaves].find((event) => event.id === id) : undefined;
 }

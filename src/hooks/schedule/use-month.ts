@@ -12,9 +12,9 @@ import { useEvents } from './use-events';
 
 export type CalendarItem = Entry | Holiday;
 
-interface Month {
+export interface Month {
   days: Map<Day, DayLayout<CalendarItem>>;
-  holidaysKnown: boolean;
+  holidays: 'published' | 'expected' | 'unknown';
   nameOf: (item: CalendarItem) => string;
   /** Its name and shorter ways to say it, longest first. */
   labelsOf: (item: CalendarItem) => string[];
@@ -29,7 +29,7 @@ export function useMonth(serving: Serving, first: Day): Month {
   const milestones = milestonesBetween(serving, first, last);
   return {
     days: layOutMonth([...(holidays ?? []), ...milestones, ...events].sort(byStart), first),
-    holidaysKnown: holidays !== undefined,
+    holidays: !holidays ? 'unknown' : holidays[0]?.expected ? 'expected' : 'published',
     nameOf: (item) => (item.type === 'holiday' ? item.name : entryName(item, serving, language)),
     labelsOf: (item) =>
       item.type === 'holiday' ? item.labels : entryLabels(item, serving, language),

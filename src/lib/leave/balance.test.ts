@@ -11,10 +11,13 @@ const leave = (days, draws, own) => anEvent('leave', days, { draws, ...own });
 const dayAround = fc.integer({ min: -150, max: 150 }).map((days) => plusDays(TODAY, days));
 
 describe('the balance', () => {
-  test('counts a leave as used once it begins, from each kind that it draws on', () => {
+  test('counts a confirmed leave as used once it begins, from each kind that it draws on', () => {
     const { kinds, total } = leaveBalance(
       [aGrant('regular', 24), aGrant('reward', 4)],
-      [leave('2025-05-06/2025-05-10'), leave('2025-07-01/2025-07-06', { regular: 3, reward: 2 })],
+      [
+        leave('2025-05-06/2025-05-10', undefined, { confirmed: true }),
+        leave('2025-07-01/2025-07-06', { regular: 3, reward: 2 }),
+      ],
       TODAY
     );
     expect(kinds.regular).toMatchObject({ granted: 24, used: 5, planned: 3, left: 16 });
@@ -40,6 +43,63 @@ describe('the balance', () => {
     expect(leaveBalance(grants, [leave('2025-06-01', { reward: 1 })], TODAY).total.short).toBe(1);
   });
 
+  test('lets no earlier trip draw on a grant', () => {
+    const grants = [
+      aGrant('regular', 24),
+      aGrant('reward', 4),
+      aGrant('reward', 3, { received: '2027-01-08', expires: '2027-01-20' }),
+    ];
+    const leaves = [leave('2026-11-10/2026-11-13', { reward: 4 }, { went: true })];
+    const now = leaveBalance(grants, leaves, '2027-01-08');
+    expect(expiringSoon(grants, now, '2027-01-08')).toEqual({ days: 3, first: '2027-01-20' });
+    expect(leaveBalance(grants, leaves, '2027-01-25').total.left).toBe(24);
+    expect(leaveBalance([grants[2]], leaves, '2027-01-08').shortfalls).toMatchObject([
+      { days: 4, mistimed: { why: 'received', day: '2027-01-08' } },
+    ]);
+  });
+
+  test('gives the first leave its own days, once', () => {
+    const first = leave('2024-06-01/2024-06-04', { first: 4 }, { went: true });
+    const grants = [aGrant('regular', 24)];
+    expect(leaveBalance(grants, [first], TODAY).total).toMatchObject({ used: 4, left: 24 });
+    const again = leave('2024-08-01/2024-08-02', { first: 2 });
+    expect(leaveBalance(grants, [first, again], TODAY).kinds.first.short).toBe(2);
+  });
+
+  test('deducts a day away once, and none outside the service', () => {
+    const { plan } = aServing({ enlistmentDate: '2026-03-09' });
+    const left = (...trips) =>
+      leaveBalance(
+        [aGrant('regular', 24)],
+        trips.map((days) => leave(days)),
+        '2027-01-08',
+        plan
+      ).total.left;
+    const march = '2027-03-10/2027-03-14';
+    expect(left('2026-01-05/2026-01-09', march, march, '2027-10-01/2027-10-05')).toBe(19);
+    expect(left(march, '2027-03-13/2027-03-16', '2027-09-07/2027-09-12')).toBe(15);
+  });
+
+  test.each([
+    [undefined, { used: 0, planned: 4, left: 20 }],
+    [true, { used: 4, planned: 0, left: 20 }],
+    [false, { used: 0, planned: 0, left: 24 }],
+  ])('counts a planned leave whose day has come by whether he went: %s', (went, tally) => {
+    const leaves = [leave('2025-05-06/2025-05-09', undefined, { went })];
+    expect(leaveBalance([aGrant('regular', 24)], leaves, TODAY).total).toMatchObject(tally);
+  });
+
+  test('says once that a grant expires before the trip that draws on it', () => {
+    const grants = [aGrant('reward', 4, { expires: '2027-01-20' })];
+    const balance = leaveBalance(
+      grants,
+      [leave('2027-02-10/2027-02-11', { reward: 2 })],
+      '2027-01-08'
+    );
+    expect(balance.shortfalls).toMatchObject([{ mistimed: { why: 'expires', day: '2027-01-20' } }]);
+    expect(expiringSoon(grants, balance, '2027-01-08')).toBeUndefined();
+  });
+
   test('warns of the unspent days that expire within 30 days', () => {
     const grants = ['2025-05-05', '2025-05-10', '2025-05-20', '2025-06-05', '2025-06-06'].map(
       (expires) => aGrant('reward', 2, { id: expires, expires })
@@ -59,7 +119,8 @@ describe('the balance', () => {
       // Leave from any day on can draw only on the grants still good that day.
       const lacking = leaves.map(({ start: day }) => {
         const good = grants.filter(({ expires = day }) => expires >= day);
-        const wanted = leaves.filter(({ start }) => start >= day).flatMap(daysOf).length;
+        const away = (spans) => new Set(spans.flatMap(daysOf)).size;
+        const wanted = away(leaves) - away(leaves.filter(({ start }) => start < day));
         return wanted - good.reduce((sum, { days }) => sum + days, 0);
       });
       const { total, unspent } = leaveBalance(grants, leaves, TODAY);
@@ -76,7 +137,8 @@ describe('time on base', () => {
 
   test('counts overlapping leave once, and none before tomorrow or after discharge', () => {
     const leaves = [
-      leave('2025-05-05/2025-05-08'),
+      leave('2025-05-05/2025-05-08', undefined, { went: true }),
+      leave('2025-05-06/2025-05-20', undefined, { went: false }),
       leave('2025-06-01/2025-06-05', undefined, { confirmed: true }),
       leave('2025-06-04/2025-06-07'),
       leave('2025-09-01/2025-09-10'),

@@ -1,16 +1,47 @@
 /** A grant as it is typed into its form. */
 import type { z } from 'zod';
 
-import { optionalTypedDay } from '../dates/fields';
+import type { Bearing } from '../dates/bearing';
+import type { Day } from '../dates/day';
+import { optionalTypedDayFrom } from '../dates/fields';
 import { formatDotted } from '../dates/format';
 import { typedInteger } from '../text/fields';
 import { type Grant, grantSchema, MAX_GRANT_DAYS } from './grant';
 
-export const grantDraftSchema = grantSchema
-  .pick({ kind: true, title: true })
-  .extend({ days: typedInteger(0, MAX_GRANT_DAYS), expires: optionalTypedDay });
+type Chosen = 'kind' | 'audience';
+type Typed = 'title' | 'days' | 'received' | 'expires';
+export type GrantDetails = Pick<Grant, Chosen | Typed>;
+export type GrantDraft = Pick<Grant, Chosen> & Record<Typed, string>;
 
-export function grantDraftOf(grant?: Grant): z.input<typeof grantDraftSchema> {
-  const { kind = 'reward', title = '', days = '', expires = '' } = grant ?? {};
-  return { kind, title, days: String(days), expires: formatDotted(expires) };
+export function grantBearings(today: Day): Record<'received' | 'expires', Bearing> {
+  return { received: { today, direction: 'last' }, expires: { today, direction: 'next' } };
+}
+
+export function grantDraftSchema(today: Day): z.ZodType<GrantDetails, GrantDraft> {
+  const bearings = grantBearings(today);
+  return grantSchema
+    .pick({ kind: true, title: true, audience: true })
+    .extend({
+      days: typedInteger(0, MAX_GRANT_DAYS),
+      received: optionalTypedDayFrom(bearings.received),
+      expires: optionalTypedDayFrom(bearings.expires),
+    })
+    .refine(({ received, expires }) => !received || !expires || received <= expires, {
+      path: ['expires'],
+      error: 'expiresBeforeReceived',
+    });
+}
+
+/** A new grant is received `today`. */
+export function grantDraftOf(grant?: Grant, today?: Day): GrantDraft {
+  const known: Partial<Grant> = grant ?? { received: today };
+  const { kind = 'reward', title = '', days = '', received = '', expires = '' } = known;
+  return {
+    kind,
+    audience: known.audience,
+    title,
+    days: String(days),
+    received: formatDotted(received),
+    expires: formatDotted(expires),
+  };
 }

@@ -1,14 +1,18 @@
 /** An event as it is typed into its form, and the way from there to the stored one. */
 import { z } from 'zod';
 
-import { plusDays } from '../dates/day';
-import { optionalTypedDay, typedDay } from '../dates/fields';
+import { parseTime } from '../calls/time';
+import type { Bearing } from '../dates/bearing';
+import { type Day, plusDays } from '../dates/day';
 import { formatDotted } from '../dates/format';
-import { sum } from '../numbers';
+import { parseDay } from '../dates/parse-day';
+import { drawsFor, namesFirstLeave, regularDays, SHARES, sharesOf } from '../leave/shares';
+import { AUDIENCES } from '../space/audience';
 import { optionalText } from '../text/fields';
 import {
   EVENT_TYPES,
-  type EventType,
+  isOneDay,
+  isPass,
   MAX_EVENT_MEMO,
   MAX_EVENT_TITLE,
   type ScheduleEvent,
@@ -16,77 +20,141 @@ import {
 } from './event';
 import { type Span, spanDays } from './span';
 
-/** The parts of a leave that the user sets. The rest of its days are regular leave. */
-export const SHARES = ['reward', 'comfort', 'other', 'free'] as const;
-export type Shares = Record<(typeof SHARES)[number], number>;
-
 export type EventDetails = Omit<ScheduleEvent, 'id' | 'soldierId'>;
 
-const totalOf = (days: Partial<Record<string, number>>): number =>
-  sum(Object.values(days).map((each) => each ?? 0));
+const typedTime = z
+  .string()
+  .refine((text) => !text.trim() || parseTime(text), 'notATime')
+  .transform(parseTime);
 
-/** Negative when the shares add up to more than the leave. */
-export function regularDays(span: Span, shares: Shares): number {
-  return spanDays(span) - totalOf(shares);
+const fieldsSchema = z.object({
+  type: z.enum(EVENT_TYPES),
+  start: z.string(),
+  end: z.string(),
+  /** Fixed when the form opens, so that `내일` is saved as the day that the field showed. */
+  bearing: z.custom<Bearing>().optional(),
+  startTime: typedTime,
+  endTime: typedTime,
+  title: optionalText(MAX_EVENT_TITLE),
+  memo: optionalText(MAX_EVENT_MEMO),
+  /** Null until one is chosen. */
+  audience: z.enum(AUDIENCES).nullable(),
+  repeat: z.custom<ScheduleEvent['repeat'] | null>(),
+  confirmed: z.boolean(),
+  /** Null while nobody has said. */
+  went: z.boolean().nullable(),
+  /** Whether it is the first leave. Null until the user says, and the title decides meanwhile. */
+  first: z.boolean().nullable(),
+  shares: z.partialRecord(z.enum(SHARES), z.int().min(0)),
+});
+
+export const memoDraftSchema = fieldsSchema.pick({ memo: true });
+
+export type EventDraft = z.input<typeof fieldsSchema>;
+export type TypedDates = Pick<EventDraft, 'type' | 'start' | 'end' | 'bearing'>;
+
+interface ReadDates extends Partial<Span> {
+  problem?: { field: 'start' | 'end'; code: string };
 }
 
-export function drawsFor(span: Span, shares: Shares): NonNullable<ScheduleEvent['draws']> {
-  const { free: _, ...kinds } = { regular: regularDays(span, shares), ...shares };
-  return Object.fromEntries(Object.entries(kinds).filter(([, days]) => days > 0));
+/** Each day that can be read. A visit or a day pass is one day; an overnight pass defaults to two. */
+export function readDates({ type, bearing, ...typed }: TypedDates): ReadDates {
+  const first = parseDay(typed.start, 'solar', bearing);
+  const start = first.ok ? first.day : undefined;
+  const byStart: Bearing | undefined =
+    bearing && start ? { ...bearing, direction: 'nearest', from: start } : bearing;
+  const last = parseDay(isOneDay(type) ? '' : typed.end, 'solar', byStart);
+  const end = last.ok ? last.day : undefined;
+  if (!first.ok) return { end, problem: { field: 'start', code: `day.${first.problem}` } };
+  if (!last.ok && last.problem === 'empty') {
+    return type === 'overnight' ? { start, end: plusDays(first.day, 1) } : { start };
+  }
+  const code = last.ok ? spanProblem({ start: first.day, end }) : `day.${last.problem}`;
+  return { start, end, ...(code && { problem: { field: 'end', code } }) };
 }
-
-/** An overnight pass with no end lasts one night. */
-function spanOf({ type, start, end }: Span & { type: EventType }): Span {
-  if (end) return { start, end };
-  return type === 'overnight' ? { start, end: plusDays(start, 1) } : { start };
-}
-
-const datesSchema = z.object({ type: z.enum(EVENT_TYPES), start: typedDay, end: optionalTypedDay });
-
-export const eventDraftSchema = datesSchema
-  .extend({
-    title: optionalText(MAX_EVENT_TITLE),
-    memo: optionalText(MAX_EVENT_MEMO),
-    confirmed: z.boolean(),
-    shares: z.record(z.enum(SHARES), z.int().min(0)),
-  })
-  .transform((draft, context): EventDetails => {
-    const { type, title, memo, confirmed, shares } = draft;
-    const span = spanOf(draft);
-    const problem = spanProblem(span);
-    if (problem) {
-      context.addIssue({ code: 'custom', path: ['end'], message: problem });
-    } else if (type === 'leave' && regularDays(span, shares) < 0) {
-      context.addIssue({ code: 'custom', path: ['end'], message: `overShared:${totalOf(shares)}` });
-    }
-    return {
-      type,
-      ...span,
-      title,
-      ...(memo && { memo }),
-      ...(type === 'leave' && { confirmed, draws: drawsFor(span, shares) }),
-    };
-  });
-
-export type EventDraft = z.input<typeof eventDraftSchema>;
 
 /** The days as typed so far, once they make sense. */
-export function readSpan(draft: Pick<EventDraft, 'type' | 'start' | 'end'>): Span | undefined {
-  const { data } = datesSchema.safeParse(draft);
-  return data && !spanProblem(data) ? spanOf(data) : undefined;
+export function readSpan(draft: TypedDates): Span | undefined {
+  const { start, end, problem } = readDates(draft);
+  return start && !problem ? { start, ...(end && { end }) } : undefined;
 }
 
-export function eventDraftOf(event: Partial<EventDetails>): EventDraft {
-  const { type = 'leave', start, end, title = '', memo = '', confirmed = false, draws } = event;
-  const { reward = 0, comfort = 0, other = 0 } = draws ?? {};
-  const free = start && draws ? Math.max(0, spanDays({ start, end }) - totalOf(draws)) : 0;
+export function isFirstLeave({ first, title }: Pick<EventDraft, 'first' | 'title'>): boolean {
+  return first ?? namesFirstLeave(title);
+}
+
+export function hasBegun({ bearing }: Pick<EventDraft, 'bearing'>, { start }: Span): boolean {
+  return bearing !== undefined && start <= bearing.today;
+}
+
+/** The fields that only a leave has. Whether he went is forgotten when it moves to a later day. */
+export function leaveFields(
+  draft: Pick<EventDraft, 'bearing' | 'confirmed' | 'went' | 'first' | 'title' | 'shares'>,
+  span: Span
+): Pick<EventDetails, 'confirmed' | 'went' | 'draws'> {
+  const { confirmed, went, shares } = draft;
+  return {
+    confirmed,
+    draws: drawsFor(span, shares, isFirstLeave(draft)),
+    ...(hasBegun(draft, span) && went !== null && { went }),
+  };
+}
+
+export const eventDraftSchema = fieldsSchema.transform((draft, context): EventDetails => {
+  function refuse(field: keyof EventDraft, message: string): never {
+    context.addIssue({ code: 'custom', path: [field], message });
+    return z.NEVER;
+  }
+  const { type, title, memo, audience, startTime, endTime, shares } = draft;
+  const { problem } = readDates(draft);
+  if (problem) return refuse(problem.field, problem.code);
+  const span = readSpan(draft)!;
+  const days = spanDays(span);
+  const repeat = isPass(type) && draft.repeat;
+  const regular = type === 'leave' ? regularDays(span, shares) : 0;
+  if (regular < 0) return refuse('end', `overShared:${days - regular}`);
+  if (repeat && days > repeat.weeks * 7) return refuse('end', `outlastsRepeat:${repeat.weeks}`);
+  if (days === 1 && startTime && endTime && endTime < startTime) {
+    return refuse('endTime', 'endTimeBeforeStart');
+  }
   return {
     type,
+    ...span,
+    title,
+    ...(startTime && { startTime }),
+    ...(endTime && { endTime }),
+    ...(repeat && { repeat }),
+    ...(memo && { memo }),
+    ...(audience && { audience }),
+    ...(type === 'leave' && leaveFields(draft, span)),
+  };
+});
+
+/** `3.9` is the next such day, or the nearest to where it was on an event that is past. */
+function bearingOf(today: Day, start = today): Bearing {
+  return start < today
+    ? { today, direction: 'nearest', from: start }
+    : { today, direction: 'next' };
+}
+
+/** An event with no `type` is a new one. A leave that is entered after it began is one he went on. */
+export function eventDraftOf(event: Partial<EventDetails>, today?: Day): EventDraft {
+  const { type, start, end, title = '', memo = '', confirmed = false, draws } = event;
+  const { startTime = '', endTime = '', audience = null, repeat = null, went = null } = event;
+  return {
+    type: type ?? 'leave',
     start: formatDotted(start ?? ''),
     end: formatDotted(end ?? ''),
+    bearing: today ? bearingOf(today, start) : undefined,
+    startTime,
+    endTime,
     title,
     memo,
+    audience,
+    repeat,
     confirmed,
-    shares: { reward, comfort, other, free },
+    went: type ? went : true,
+    first: type ? Boolean(draws?.first) : null,
+    shares: sharesOf(start ? { start, end, draws } : undefined),
   };
 }

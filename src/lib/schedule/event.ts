@@ -14,6 +14,7 @@ export const EVENT_TYPES = [...MEETING_TYPES, 'training', 'custom'] as const;
 export type EventType = (typeof EVENT_TYPES)[number];
 
 export const isPass = (type: EventType): boolean => type === 'overnight' || type === 'daypass';
+export const isOneDay = (type: EventType): boolean => type === 'visit' || type === 'daypass';
 /** Whether he goes out and has to be back. */
 export const isAway = (type: EventType): boolean => type === 'leave' || isPass(type);
 
@@ -80,7 +81,8 @@ export function leaveStatus({ start, confirmed, went }: Standing, today: Day): L
 
 /** Whether a leave is no more than a plan, even once its day has come. */
 export function isTentative(leave: Standing, today: Day): boolean {
-  return ['planned', 'unanswered'].includes(leaveStatus(leave, today));
+  const status = leaveStatus(leave, today);
+  return status === 'planned' || status === 'unanswered';
 }
 
 /** Whether it is known to be going on today. */

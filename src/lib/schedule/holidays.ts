@@ -90,6 +90,18 @@ export function holidaysOf(year: number, language: Language): Holiday[] | undefi
   return days && Object.entries(days).map(([day, names]) => holidayOn(day, names, language));
 }
 
+/** Those from `from` to `to`, without eves, morrows and substitutes unless there are no others. */
+export function chiefHolidays(from: Day, to: Day, language: Language): Holiday[] {
+  const years = new Set([from, to].map((day) => dayParts(day).year));
+  const all = [...years]
+    .flatMap((year) => Object.entries(namesIn(year) ?? {}))
+    .filter(([day]) => day >= from && day <= to);
+  const chief = all.filter(([, names]) => !names.every((name) => /전날|다음 날|^대체/.test(name)));
+  return (chief.length ? chief : all.slice(0, 1)).map(([day, names]) =>
+    holidayOn(day, names, language)
+  );
+}
+
 export function isHoliday(day: Day): boolean {
   return namesIn(dayParts(day).year)?.[day] !== undefined;
 }

@@ -51,13 +51,13 @@ test('a hundredth day is found in a range of that day alone', () => {
 
 test('the parent version has birthdays and no couple days', () => {
   const own = { version: 'parent', anniversary: '2027-01-01', birthday: '2003-07-02' };
-  expect(named(own, '2027-01-01', '2028-01-01')).toEqual(['2027-07-02 민준 생일']);
+  expect(named(own, '2027-01-01', '2028-01-01')).toEqual(['2027-07-02 민준이 생일']);
 });
 
 test.each([
-  ['partner', ['2027-05-13 내 생일', '2027-07-02 민준 생일']],
+  ['partner', ['2027-05-13 내 생일', '2027-07-02 민준이 생일']],
   ['soldier', ['2027-05-13 곰신 생일', '2027-07-02 내 생일']],
-  ['parent', ['2027-07-02 민준 생일']],
+  ['parent', ['2027-07-02 민준이 생일']],
 ])('the %s version says whose birthday each is', (version, names) => {
   const hers = { partnerBirthday: '2004-04-08', partnerBirthdayCalendar: 'lunar' };
   const own = { version, birthday: '2003-07-02', ...hers };

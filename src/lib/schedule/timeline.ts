@@ -7,6 +7,14 @@ import { byStart, lastDay } from './span';
 export const FILTERS = ['all', 'meetings', 'service', 'special'] as const;
 export type Filter = (typeof FILTERS)[number];
 
+/** Birthdays and couple days. */
+export const SPECIAL_TYPES: readonly Entry['type'][] = [
+  'birthday',
+  'partnerBirthday',
+  'together',
+  'anniversary',
+];
+
 const SHOWN: Record<Exclude<Filter, 'all'>, readonly Entry['type'][]> = {
   meetings: [...MEETING_TYPES, 'graduation'],
   service: [
@@ -19,7 +27,7 @@ const SHOWN: Record<Exclude<Filter, 'all'>, readonly Entry['type'][]> = {
     'left',
     'discharge',
   ],
-  special: ['birthday', 'partnerBirthday', 'together', 'anniversary'],
+  special: SPECIAL_TYPES,
 };
 
 /** An entry stays among the coming ones to the end of its last day. */

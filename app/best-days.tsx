@@ -1,0 +1,1 @@
+export { BestDaysScreen as default } from '@/components/leave/best-days-screen';
