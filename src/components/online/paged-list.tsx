@@ -1,6 +1,5 @@
 /** A list from the server: its states, pull to refresh, and the next page as the end comes near. */
-import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { RuledList } from '@/components/ui/ruled-list';
@@ -40,18 +39,6 @@ export function PagedList<Item extends { id: string }>({
   const { loadMore, error } = list;
   const troubled = !online || error !== undefined;
   const items = list.pages.flatMap((page) => page.items);
-  const scroller = useRef<FlashListRef<Item>>(null);
-  const revealed = reveal ? items.findIndex(({ id }) => id === reveal) : -1;
-
-  // A new row has its place in the list only after the next frame.
-  useEffect(() => {
-    if (revealed < 0) return;
-    const frame = requestAnimationFrame(() => {
-      const offset = scroller.current?.getLayout(revealed)?.y ?? 0;
-      scroller.current?.scrollToOffset({ offset, animated: true, skipFirstItemOffset: false });
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [revealed]);
 
   function pull(): void {
     setPulled(true);
@@ -60,7 +47,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <RuledList
-      ref={scroller}
+      reveal={reveal}
       data={items}
       keyExtractor={({ id }) => id}
       renderRow={renderRow}
