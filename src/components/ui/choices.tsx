@@ -44,7 +44,7 @@ export function Choices<Value extends string | number>({
               ? { role: 'tab', 'aria-selected': chosen }
               : { role: 'radio', 'aria-checked': chosen })}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 min-w-11 max-w-full items-center justify-center border px-3.5 py-1 ${fill ? 'grow' : ''} ${chosen ? 'border-text bg-text' : 'border-rule bg-card'}`}>
+            className={`min-h-11 min-w-11 max-w-full items-center justify-center border py-1 ${fill ? 'grow px-2' : 'px-3.5'} ${chosen ? 'border-text bg-text' : 'border-rule bg-card'}`}>
             <Txt kind="strong" size={14} tone={chosen ? 'card' : 'text'} className="text-center">
               {option.label}
             </Txt>
