@@ -1,7 +1,7 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
-
 import { commonWords } from '@/locales/common';
+import type { Change } from '@/stores/storage/keeper';
 import type { WriteResult } from '@/stores/storage/status';
+import type { AppState } from '@/stores/store';
 
 import { notify } from './notify';
 import { useSave } from './use-save';
@@ -9,8 +9,8 @@ import { useWords } from './use-words';
 
 /** Stores a removal and offers to take it back. */
 export function useDelete(): (
-  remove: UnknownAction,
-  restore: UnknownAction,
+  remove: Change<AppState>,
+  restore: Change<AppState>,
   name?: string
 ) => Promise<WriteResult> {
   const t = useWords(commonWords);
