@@ -14,6 +14,7 @@ import type { Device } from '@/device';
 
 import type { SavedState } from './saved-slices';
 import { SLICE_TABLE } from './slice-table';
+import { queueEdits } from './spaces/queue-edits';
 import { refuseOrphans } from './storage/edits';
 import { createKeeper, type Keeper } from './storage/keeper';
 import { replaceable, storageStatus } from './storage/status';
@@ -45,7 +46,7 @@ export function createAppStore(device: Device) {
       getState: () => ({ ...store.getState() }),
       dispatch: (action) => store.dispatch(action),
     },
-    (actions) => refuseOrphans(actions, store.getState().soldiers)
+    (actions) => queueEdits(refuseOrphans(actions, store.getState().soldiers), store.getState())
   );
 
   // redux-persist decides when to read and write. The keeper does both, because redux-persist's

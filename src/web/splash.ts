@@ -19,7 +19,7 @@ import { serviceWords } from '../lib/service/words';
 import { pickLanguage } from '../lib/words/define';
 
 /** The script has no room for migrations: up to these versions, the fields that it reads are alike. */
-export const READABLE_VERSIONS = { soldiers: 1, settings: 2, appearance: 2 };
+export const READABLE_VERSIONS = { soldiers: 2, settings: 2, appearance: 2 };
 
 function saved<State>(slice: keyof typeof READABLE_VERSIONS): State | undefined {
   const text = localStorage.getItem(currentKey(Object.keys(localStorage), slice));

@@ -1,8 +1,8 @@
 /** What the app keeps up to date while it is open. It draws nothing, and loads after the first screen. */
 import { useOnlineSync } from '@/hooks/account/use-online-sync';
-import { useFamilySync } from '@/hooks/family/use-family-sync';
 import { useReminderSync } from '@/hooks/reminders/use-reminder-sync';
 import { useKeptStorage, useOfflineCopy } from '@/hooks/shell/use-desktop';
+import { useSpaceSync } from '@/hooks/space/use-space-sync';
 import { useMediaSweep } from '@/hooks/storage/use-media-sweep';
 import { useWidgetSync } from '@/hooks/widgets/use-widget-sync';
 
@@ -13,6 +13,6 @@ export function BackgroundWork(): null {
   useWidgetSync();
   useReminderSync();
   useOnlineSync();
-  useFamilySync();
+  useSpaceSync();
   return null;
 }

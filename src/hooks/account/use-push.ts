@@ -40,6 +40,7 @@ export function usePush(uid: string | undefined): void {
   }
 
   const hear = useEffectEvent((event: PushEvent): void => {
+    if (event.type === 'space') return;
     if (event.type === 'cheer') void tellOf(event.cheer);
     // After `signedOut` these calls are refused, which ends the session in the usual way.
     dispatch(
