@@ -8,7 +8,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { feature } from 'topojson-client';
 
 import { nearLongitude } from '../src/lib/map/globe';
-import { packRing } from '../src/lib/map/outline';
+import { packChain } from '../src/lib/map/outline';
 import type { Point } from '../src/lib/map/point';
 import { TOWNS } from '../src/lib/map/towns';
 import { clamp } from '../src/lib/numbers';
@@ -78,5 +78,5 @@ const rings = (world.objects.countries.geometries as Country[])
   .map(([outer = []]) => joinArcs(outer))
   .filter(isWorthDrawing);
 
-writeFileSync(OUTPUT, `${JSON.stringify(rings.map(packRing))}\n`);
+writeFileSync(OUTPUT, `${JSON.stringify(rings.map(packChain))}\n`);
 console.log(`${OUTPUT}: ${rings.length} rings, ${rings.flat().length} points`);

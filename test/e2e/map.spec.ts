@@ -20,6 +20,7 @@ test('check 10: with location denied the map opens and asks for a pin by hand', 
   await openApp(page, '/map');
   const map = page.getByRole('application', { name: 'Map' });
   await expect(map.getByText('Seoul')).toBeVisible();
+  for (const lines of ['.provinces', '.rivers']) await expect(map.locator(lines)).toBeInViewport();
   await expect(page.getByText('Place your pin on the map instead.')).toBeVisible();
 
   await press(page, 'Place by hand');

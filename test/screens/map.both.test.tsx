@@ -98,6 +98,20 @@ describe('the map', () => {
     expect(screen.getByTestId('distance')).toHaveTextContent(/^3[45]\dkm$/);
   });
 
+  test('a pin placed by hand moves only by a labelled action, which can be undone', async () => {
+    const home = { lat: 35.18, lng: 129.08 };
+    const { store } = await openMap({ saved: pinnedAt(home) });
+    fireEvent.press(screen.getByText('Move my pin to where I am'));
+    await settle();
+    expect(store.getState().places.own).not.toMatchObject(home);
+    await press('Undo');
+    expect(store.getState().places.own).toEqual({
+      lat: home.lat,
+      lng: expect.closeTo(home.lng),
+      byHand: true,
+    });
+  });
+
   test('locates a soldier only when he asks, and asks for weather coarsely and unsigned', async () => {
     const { saved, device } = signedIn(
       { 'GET /weather': { tempC: 18.4, condition: null, fetchedAt: '2025-05-06T01:00:00.000Z' } },
@@ -107,7 +121,7 @@ describe('the map', () => {
     const location = fakeLocation();
     await openMap({ saved, device: { ...device, location } });
     expect(location.asked).toBe(0);
-    await press('Use my location as home');
+    await press('Move my pin to where I am');
     await settle();
     expect(screen.getByText('18°C')).toBeOnTheScreen();
     const [{ params, headers }] = device.network.sent('GET /weather');

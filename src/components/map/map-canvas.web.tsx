@@ -8,13 +8,13 @@ import { View } from 'react-native';
 
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { EDGE_LATITUDE, ZOOM } from '@/lib/map/camera';
-import { WORLD_COPIES } from '@/lib/map/outline';
+import { type Chain, WORLD_COPIES } from '@/lib/map/outline';
 import type { Point } from '@/lib/map/point';
 import { townsInView } from '@/lib/map/towns';
 import { mapWords } from '@/locales/map';
 
 import type { CanvasProps } from './canvas-props';
-import { landRings, OUTLINE_CREDIT, useMapColours } from './land';
+import { INLAND_LINES, outline, OUTLINE_CREDIT, useMapColours } from './land';
 import { MapCredit, PinMark, TownMark } from './marks';
 
 const TILES_URL = process.env.EXPO_PUBLIC_MAP_TILES_URL;
@@ -41,6 +41,11 @@ function show(map: L.Map, layer: L.Layer): () => void {
   return () => void layer.remove();
 }
 
+const onEveryWorld = (chains: Chain[]): L.LatLng[][] =>
+  WORLD_COPIES.flatMap((shift) =>
+    chains.map(({ points }) => points.map(({ lat, lng }) => L.latLng(lat, lng + shift)))
+  );
+
 function Anchored({
   map,
   lat,
@@ -65,7 +70,7 @@ function Layers({
   onTap,
 }: CanvasProps & { map: L.Map }): ReactNode {
   const language = useLanguage();
-  const { land, coast, route: thread } = useMapColours();
+  const { land, coast, provinces, rivers, route: thread } = useMapColours();
   const [tiled, setTiled] = useState(false);
   const moved = useEffectEvent(() =>
     onMove({ centre: map.getCenter(), zoom: map.getZoom(), reached: true })
@@ -85,9 +90,7 @@ function Layers({
   }, [map, camera, frame]);
 
   useEffect(() => {
-    const shapes = WORLD_COPIES.flatMap((shift) =>
-      landRings().map(({ points }) => [points.map(({ lat, lng }) => L.latLng(lat, lng + shift))])
-    );
+    const shapes = onEveryWorld(outline().land).map((ring) => [ring]);
     const look = { color: coast, weight: 1, fillColor: land, fillOpacity: 1 };
     const renderer = L.svg({ pane: 'land', padding: 1 });
     return show(
@@ -95,9 +98,19 @@ function Layers({
       L.layerGroup([
         renderer,
         L.polygon(shapes, { ...look, renderer, fillRule: 'nonzero', interactive: false }),
+        ...INLAND_LINES.map(({ name, width, dashes }) =>
+          L.polyline(onEveryWorld(outline()[name]), {
+            renderer,
+            className: name,
+            color: { provinces, rivers }[name],
+            weight: width,
+            dashArray: dashes?.join(' '),
+            interactive: false,
+          })
+        ),
       ])
     );
-  }, [map, land, coast]);
+  }, [map, land, coast, provinces, rivers]);
 
   useEffect(() => {
     if (!TILES_URL) return;
@@ -120,7 +133,7 @@ function Layers({
       {!tiled &&
         townsInView(camera, frame, markers, language).map((town) => (
           <Anchored key={town.en} map={map} lat={town.lat} lng={town.lng}>
-            <TownMark name={town[language]} />
+            <TownMark town={town} />
           </Anchored>
         ))}
       {markers.map(({ lat, lng, ...pin }) => (

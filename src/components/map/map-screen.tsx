@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { WhenReadable } from '@/components/storage/when-readable';
-import { IconButton } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { usePins } from '@/hooks/map/use-pins';
@@ -67,15 +67,20 @@ function CoupleMap(): ReactNode {
             />
           </Card>
           {!placing && (
-            <Card ruled className="absolute right-2 top-2">
-              <IconButton
+            <View
+              pointerEvents="box-none"
+              className="absolute inset-x-2 top-2 flex-row items-start justify-end gap-2">
+              <Button
+                className="shrink"
                 icon="locate-outline"
                 label={t('locate')}
-                disabled={pins.search === 'locating'}
+                busy={pins.search === 'locating'}
                 onPress={pins.locate}
               />
-              <IconButton icon="scan-outline" label={t('showPins')} onPress={refit} />
-            </Card>
+              <Card ruled>
+                <IconButton icon="scan-outline" label={t('showPins')} onPress={refit} />
+              </Card>
+            </View>
           )}
         </View>
       </View>

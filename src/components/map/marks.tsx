@@ -6,7 +6,9 @@ import Svg, { Path } from 'react-native-svg';
 import { Txt } from '@/components/ui/txt';
 import type { Tone } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-look';
+import { useLanguage } from '@/hooks/use-words';
 import type { End } from '@/lib/map/places';
+import type { Town } from '@/lib/map/towns';
 
 export const END_TONES: Record<End, Tone> = { own: 'love', unit: 'accent' };
 
@@ -34,13 +36,22 @@ export function PinMark({ end, label }: { end: End; label: string }): ReactNode 
   );
 }
 
-export function TownMark({ name }: { name: string }): ReactNode {
+export function TownMark({ town }: { town: Town }): ReactNode {
+  const name = town[useLanguage()];
   return (
     <View aria-hidden className="absolute -left-20 -top-0.5 w-40 items-center gap-0.5">
-      <View className="h-1 w-1 bg-faint" />
-      <Txt kind="tiny" tone="faint">
-        {name}
-      </Txt>
+      {town.province ? (
+        <Txt kind="heading" size={15} tone="faint" className="tracking-widest">
+          {name}
+        </Txt>
+      ) : (
+        <>
+          <View className="h-1 w-1 bg-faint" />
+          <Txt kind="tiny" tone="faint">
+            {name}
+          </Txt>
+        </>
+      )}
     </View>
   );
 }

@@ -1,16 +1,17 @@
 /** The bundled outline in SVG, for a phone that cannot use the system's map. */
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Path, Polyline } from 'react-native-svg';
+import Svg, { G, Path, Polyline } from 'react-native-svg';
 
 import { useLanguage } from '@/hooks/use-words';
 import { type Camera, dragged, type Pixel, pixelsOf, zoomed } from '@/lib/map/camera';
-import { landPath } from '@/lib/map/outline';
+import { pathOf } from '@/lib/map/outline';
 import { townsInView } from '@/lib/map/towns';
 
 import type { CanvasProps } from './canvas-props';
-import { landRings, OUTLINE_CREDIT, useMapColours } from './land';
+import { INLAND_LINES, outline, OUTLINE_CREDIT, useMapColours } from './land';
 import { MapCredit, PinMark, TownMark } from './marks';
 
 function Anchored({ x, y, children }: Pixel & { children: ReactNode }): ReactNode {
@@ -81,7 +82,13 @@ export function OutlineMap({
     });
 
   // The land is traced when the map comes to rest. During a gesture that tracing is only moved.
-  const land = useMemo(() => landPath(landRings(), camera, frame), [camera, frame]);
+  const paths = useMemo(
+    () =>
+      mapValues(outline(), (chains, name) =>
+        pathOf(chains, name === 'land' ? 'closed' : 'open', camera, frame)
+      ),
+    [camera, frame]
+  );
   const towns = useMemo(
     () => townsInView(camera, frame, markers, language),
     [camera, frame, markers, language]
@@ -99,14 +106,26 @@ export function OutlineMap({
           collapsable={false}
           style={{ flex: 1, backgroundColor: colours.sea }}>
           <Svg {...frame} pointerEvents="none">
-            <Path
-              d={land}
+            <G
               transform={`translate(${middle.x - (scale * frame.width) / 2} ${middle.y - (scale * frame.height) / 2}) scale(${scale})`}
-              fill={colours.land}
-              stroke={colours.coast}
-              strokeWidth={1 / scale}
-              strokeLinejoin="round"
-            />
+              strokeLinejoin="round">
+              <Path
+                d={paths.land}
+                fill={colours.land}
+                stroke={colours.coast}
+                strokeWidth={1 / scale}
+              />
+              {INLAND_LINES.map(({ name, width, dashes }) => (
+                <Path
+                  key={name}
+                  d={paths[name]}
+                  fill="none"
+                  stroke={colours[name]}
+                  strokeWidth={width / scale}
+                  strokeDasharray={dashes?.map((length) => length / scale)}
+                />
+              ))}
+            </G>
             {route.length > 0 && (
               <Polyline
                 points={route.map(pixelOf).flatMap(({ x, y }) => [x, y])}
@@ -120,7 +139,7 @@ export function OutlineMap({
           </Svg>
           {towns.map((town) => (
             <Anchored key={town.en} {...pixelOf(town)}>
-              <TownMark name={town[language]} />
+              <TownMark town={town} />
             </Anchored>
           ))}
           {markers.map((marker) => (

@@ -44,7 +44,21 @@ export function usePins(): Pins {
   // Using location on base can break a soldier's orders, so his version waits for a tap.
   const unasked = soldier.version !== 'soldier' && !own?.byHand;
   const [search, setSearch] = useState<Pins['search']>(unasked ? 'locating' : undefined);
-  const keepFix = useEffectEvent((point: Point) => save(ownPinPlaced({ ...point, byHand: false })));
+
+  function place(end: End, point: Point, byHand = true): Promise<WriteResult> {
+    if (end === 'unit') return save(unitPlaced({ ...point, soldierId: soldier.id }));
+    // Ends a search that is under way, so that a late fix cannot move this pin.
+    setSearch(undefined);
+    return save(ownPinPlaced({ ...point, byHand }));
+  }
+
+  const offerUndo = (text: string, end: End, pin: Pin): void =>
+    notify(text, { label: common('undo'), onPress: () => place(end, pin, own?.byHand) });
+
+  const keepFix = useEffectEvent(async (point: Point) => {
+    const { ok } = await save(ownPinPlaced({ ...point, byHand: false }));
+    if (ok && own?.byHand) offerUndo(t('moved'), 'own', own);
+  });
 
   useEffect(() => {
     if (search !== 'locating') return;
@@ -57,18 +71,10 @@ export function usePins(): Pins {
     return () => void (wanted = false);
   }, [location, search]);
 
-  function place(end: End, point: Point, byHand = true): Promise<WriteResult> {
-    if (end === 'unit') return save(unitPlaced({ ...point, soldierId: soldier.id }));
-    // Ends a search that is under way, so that a late fix cannot move this pin.
-    setSearch(undefined);
-    return save(ownPinPlaced({ ...point, byHand }));
-  }
-
   async function remove(end: End): Promise<WriteResult> {
     const pin = at[end];
     const removed = await save(end === 'unit' ? unitCleared(soldier.id) : ownPinCleared());
-    if (removed.ok && pin)
-      notify(t('removed'), { label: common('undo'), onPress: () => place(end, pin, own?.byHand) });
+    if (removed.ok && pin) offerUndo(t('removed'), end, pin);
     return removed;
   }
 

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import packed from '../../../assets/map/outline.json';
 import { cameraFor, degreesAcross, dragged, pixelsOf, ZOOM, zoomed, zoomShowing } from './camera';
 import { distanceKm, routeBetween } from './globe';
-import { landPath, packRing, unpackRing } from './outline';
+import { pathOf, packChain, unpackChain } from './outline';
 import { coarsen, wrapLongitude } from './point';
 import { formatCoarse, formatKm, walkOf, weatherRemark } from './remarks';
 import { KOREA, townNear, townsInView } from './towns';
@@ -99,12 +99,12 @@ describe('the camera', () => {
 });
 
 describe('the outline', () => {
-  const rings = packed.map(unpackRing);
+  const rings = packed.map(unpackChain);
 
   /** Whether the drawn path covers the middle of a view of `point`, by counting crossings. */
   function isLand(point) {
     const [x, y] = [FRAME.width / 2, FRAME.height / 2];
-    const shapes = landPath(rings, cameraFor([point], FRAME), FRAME).match(/[^MZ]+/g) ?? [];
+    const shapes = pathOf(rings, 'closed', cameraFor([point], FRAME), FRAME).match(/[^MZ]+/g) ?? [];
     return shapes.some((shape) => {
       const corners = shape.split('L').map((pair) => pair.split(' ').map(Number));
       const crossings = corners.filter(([x1, y1], index) => {
@@ -126,7 +126,7 @@ describe('the outline', () => {
   });
 
   test('packs to what it was unpacked from', () => {
-    expect(rings.map(({ points }) => packRing(points))).toEqual(packed);
+    expect(rings.map(({ points }) => packChain(points))).toEqual(packed);
   });
 });
 

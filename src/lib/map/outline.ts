@@ -1,4 +1,4 @@
-/** The bundled outline of the world: how its rings are packed, and how they are drawn. */
+/** The bundled outline of the world: how its lines are packed, and how they are drawn. */
 import { type Camera, type Frame, type Pixel, pixelsOf } from './camera';
 import type { Point } from './point';
 
@@ -8,20 +8,21 @@ const STEPS_PER_DEGREE = 200;
 export const WORLD_COPIES = [-360, 0, 360];
 
 /** East and north by turns, each in whole steps from the point before. */
-export function packRing(ring: Point[]): number[] {
+export function packChain(ring: Point[]): number[] {
   const steps = ring.flatMap(({ lat, lng }) =>
     [lng, lat].map((degrees) => Math.round(degrees * STEPS_PER_DEGREE))
   );
   return steps.map((step, index) => step - (steps[index - 2] ?? 0));
 }
 
-export interface Ring {
+/** A coast, a border or a river. */
+export interface Chain {
   points: Point[];
   /** North-west and south-east. */
   corners: [Point, Point];
 }
 
-export function unpackRing(packed: number[]): Ring {
+export function unpackChain(packed: number[]): Chain {
   const points: Point[] = [];
   for (let index = 0, east = 0, north = 0; index < packed.length; index += 2) {
     east += packed[index]!;
@@ -40,8 +41,13 @@ export function unpackRing(packed: number[]): Ring {
 
 const FINEST_PIXELS = 2;
 
-/** An SVG path of the land in the frame and one frame around it, with no detail too fine to see. */
-export function landPath(rings: Ring[], camera: Camera, frame: Frame): string {
+/** An SVG path of what is in the frame and one frame around it, with no detail too fine to see. */
+export function pathOf(
+  chains: Chain[],
+  ends: 'closed' | 'open',
+  camera: Camera,
+  frame: Frame
+): string {
   const { width, height } = frame;
   /** One bit for each side that the pixel lies beyond. */
   const beyond = ({ x, y }: Pixel): number =>
@@ -55,15 +61,15 @@ export function landPath(rings: Ring[], camera: Camera, frame: Frame): string {
       const tiny = last && Math.hypot(pixel.x - last.x, pixel.y - last.y) < FINEST_PIXELS;
       if (!unseen && !tiny) kept.push(pixel);
     });
-    return kept.length < 3
+    return kept.length < (ends === 'closed' ? 3 : 2)
       ? ''
-      : `M${kept.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`;
+      : `M${kept.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}${ends === 'closed' ? 'Z' : ''}`;
   }
 
   return WORLD_COPIES.flatMap((shift) => {
     const centre = { lat: camera.centre.lat, lng: camera.centre.lng - shift };
     const pixelOf = pixelsOf({ centre, zoom: camera.zoom }, frame);
-    return rings
+    return chains
       .filter(({ corners }) => !(beyond(pixelOf(corners[0])) & beyond(pixelOf(corners[1]))))
       .map(({ points }) => trace(points.map(pixelOf)));
   }).join('');

@@ -5,10 +5,22 @@ import { distanceKm, nearLongitude } from './globe';
 import type { Point } from './point';
 import towns from './towns.json';
 
-export type Town = Point & Record<Language, string>;
+export type Town = Point & Record<Language, string> & { province?: boolean };
 
 /** Town centres. Where two names would collide, the earlier one is shown. */
 export const TOWNS: readonly Town[] = towns;
+
+/** Where each province's name stands, in open country between its towns. */
+const PROVINCES: readonly Town[] = [
+  { ko: '경기', en: 'Gyeonggi', lat: 37.76, lng: 127.28 },
+  { ko: '강원', en: 'Gangwon', lat: 37.84, lng: 128.12 },
+  { ko: '충북', en: 'Chungbuk', lat: 36.8, lng: 127.76 },
+  { ko: '충남', en: 'Chungnam', lat: 36.54, lng: 126.86 },
+  { ko: '전북', en: 'Jeonbuk', lat: 35.6, lng: 127.16 },
+  { ko: '전남', en: 'Jeonnam', lat: 34.86, lng: 126.98 },
+  { ko: '경북', en: 'Gyeongbuk', lat: 36.28, lng: 128.84 },
+  { ko: '경남', en: 'Gyeongnam', lat: 35.48, lng: 128.22 },
+].map((name) => ({ ...name, province: true }));
 
 /** Opposite corners of the first view. */
 export const KOREA: readonly Point[] = [
@@ -36,7 +48,7 @@ const overlap = (one: Patch, other: Patch): boolean =>
   Math.abs(one.x - other.x) < (one.width + other.width) / 2 &&
   Math.abs(one.y - other.y) < (one.height + other.height) / 2;
 
-/** The towns whose names fit in a view, clear of each other and of the pins. A pin's own town comes first. */
+/** The names that fit in a view, clear of each other and of the pins. A pin's own town comes first. */
 export function townsInView(
   camera: Camera,
   frame: Frame,
@@ -48,7 +60,11 @@ export function townsInView(
   const taken: Patch[] = pins.map(pixelOf).map(({ x, y }) => ({ ...PIN, x, y: y - PIN.lift }));
   const shown: Town[] = [];
 
-  for (const town of new Set([...pins.flatMap((pin) => townNear(pin) ?? []), ...TOWNS])) {
+  for (const town of new Set([
+    ...pins.flatMap((pin) => townNear(pin) ?? []),
+    ...TOWNS,
+    ...PROVINCES,
+  ])) {
     const point = nearLongitude(town, camera.centre.lng);
     const { x, y } = pixelOf(point);
     const width = town[language].length * LETTER_WIDTH[language] + NAME.gap;
