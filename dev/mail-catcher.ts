@@ -7,7 +7,7 @@ import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
-import type { Mail } from '../server/mailer';
+import type { Mail } from '../server/mail/mailer';
 
 export interface CaughtMail extends Mail {
   /** The sign-in code in the mail, if it holds one. */
@@ -25,7 +25,8 @@ export interface MailCatcher {
 
 interface Options {
   port?: number;
-  onMail?: (mail: CaughtMail) => void;
+  /** The sender is not answered until a promise that this returns has settled. */
+  onMail?: (mail: CaughtMail) => unknown;
 }
 
 export async function startMailCatcher({ port = 0, onMail }: Options = {}): Promise<MailCatcher> {
@@ -34,14 +35,17 @@ export async function startMailCatcher({ port = 0, onMail }: Options = {}): Prom
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    // An address under .invalid is refused with 550, like a mailbox that does not exist.
+    onRcptTo: ({ address }, _, done) =>
+      done(address.endsWith('.invalid') ? new Error('No such mailbox') : undefined),
     onData(stream, { envelope }, done) {
       buffer(stream)
         .then((raw) => PostalMime.parse(raw))
-        .then(({ subject = '', text = '' }) => {
+        .then(async ({ subject = '', text = '' }) => {
           for (const { address } of envelope.rcptTo) {
             const mail = { to: address, subject, text, code: text.match(/^\d{6}$/m)?.[0] };
             caught.push(mail);
-            onMail?.(mail);
+            await onMail?.(mail);
           }
           done();
         }, done);

@@ -2,7 +2,7 @@
 import type { Logger } from 'pino';
 
 import { type Database, openDatabase } from './db/database';
-import { type Mailer, smtpMailer } from './mailer';
+import { type Mailer, smtpMailer } from './mail/mailer';
 import { type KeyedHash, keyedHash } from './secrets';
 import type { Settings } from './settings';
 import { type WeatherClient, weatherClient } from './weather/client';

@@ -1,4 +1,4 @@
-/** Runs the app on a port, with its push channel and housekeeping, until it is stopped. */
+/** Runs the app on a port, with its push channel, mail and housekeeping, until it is stopped. */
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -6,6 +6,7 @@ import type { AddressInfo } from 'node:net';
 import { fillMailboxHashes } from './account/mailbox';
 import { type AppOptions, createApp } from './app';
 import { sweepExpired } from './db/sweep';
+import { workMailQueue } from './mail/queue';
 import type { Parts } from './parts';
 import { openPushHub } from './push/hub';
 
@@ -29,6 +30,7 @@ export async function serve(parts: Parts, options: AppOptions = {}): Promise<Run
   );
   await once(server.listen(settings.PORT, settings.HOST), 'listening');
   const closePushHub = await openPushHub(parts, server);
+  const stopMail = workMailQueue(parts);
   const sweeper = setInterval(() => {
     // A process of the release before may still be making accounts.
     Promise.all([sweepExpired(db, clock()), fillMailboxHashes(db, hash)]).catch((err: unknown) =>
@@ -44,7 +46,7 @@ export async function serve(parts: Parts, options: AppOptions = {}): Promise<Run
       const closer = setInterval(() => server.closeIdleConnections(), 50);
       const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS);
       server.prependListener('request', (_, response) => response.setHeader('Connection', 'close'));
-      await Promise.all([once(server.close(), 'close'), closePushHub()]);
+      await Promise.all([once(server.close(), 'close'), closePushHub(), stopMail()]);
       clearInterval(closer);
       clearTimeout(deadline);
       await db.close();

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { request } from 'node:http';
 
 import { expect, test } from 'vitest';
@@ -9,6 +10,7 @@ import { everythingStored, unbalancedUsers, waitingForLocks } from '../../test/s
 import { eventually, testServer } from '../../test/server/harness';
 import { uploadPicture } from '../../test/server/images';
 import { sweepExpired } from '../db/sweep';
+import { queueMail } from '../mail/queue';
 
 const server = testServer();
 
@@ -33,12 +35,45 @@ test('PATCH /me changes the name and accepts the terms, and nothing else', async
 
 test.each([
   ['  ', 'required'],
+  ['\u200b', 'required'],
+  ['\u3164 \u2800', 'required'],
+  ['운영자', 'staffName'],
+  ['[마중] 운 영\u3164자', 'staffName'],
+  ['Ａdmin1', 'staffName'],
   ['가'.repeat(21), 'tooLong:20'],
   ['two\nlines', 'badCharacter'],
   ['\u202ereversed', 'badCharacter'],
 ])('the name %j is refused as %s', async (displayName, problem) => {
   const { body } = await (await server.member()).patch('/me', { displayName });
   expect(body.error.fields).toEqual({ displayName: problem });
+});
+
+test('an operator may go by 운영자, and anyone by a name that only contains a staff word', async () => {
+  const rename = async (options, displayName) =>
+    (await (await server.member(options)).patch('/me', { displayName })).status;
+  expect([await rename({ operator: true }, '운영자'), await rename({}, 'Badminton')]).toEqual([
+    200, 200,
+  ]);
+});
+
+test.each(['\u200b', '\u3164'])(
+  'fault: a post of only %j is refused and earns nothing',
+  async (text) => {
+    const user = await server.member();
+    expect((await user.post('/posts', { text })).body.error.fields).toEqual({ text: 'required' });
+    expect((await user.get('/me')).body.points).toBe(0);
+  }
+);
+
+test('answers that an earlier release stored are cut down to their id and numbers', async () => {
+  const { uid } = await server.member();
+  await server.db.run(`INSERT INTO idempotency_keys VALUES ($1, 'old', '', $2, 'infinity')`, [
+    uid,
+    { id: '7', earned: 5, text: 'Hello', partner: { displayName: 'Gone' } },
+  ]);
+  await server.db.run(readFileSync('db/migrations/0031_receipts.sql', 'utf8'));
+  const { answer } = await server.db.one(`SELECT answer FROM idempotency_keys WHERE key = 'old'`);
+  expect(answer).toEqual({ id: '7', earned: 5 });
 });
 
 test("fault: deleting an account leaves no trace of it, and the other user's data whole", async () => {
@@ -57,9 +92,16 @@ test("fault: deleting an account leaves no trace of it, and the other user's dat
     await leaver.post('/reports', { kind: 'post', targetId: stayerPost.id, reason: 'other' }),
     await leaver.post('/cheers', { stickerId: 'heart', text: 'cheer sent' }),
     await stayer.post('/cheers', { stickerId: 'heart', text: 'cheer received' }),
+    await stayer.patch('/me', { language: 'en' }),
     await leaver.put('/push', { token: 'push token' }),
   ];
   expect(answers.filter((answer) => answer.code)).toEqual([]);
+  await queueMail(
+    server.db,
+    leaver.uid,
+    { subject: 'Later', text: 'unsent mail' },
+    new Date(Date.now() + DAY_MS)
+  );
 
   expect(
     (await leaver.delete('/account', undefined, { 'Idempotency-Key': 'deletion' })).status
@@ -73,6 +115,7 @@ test("fault: deleting an account leaves no trace of it, and the other user's dat
     'cheer sent',
     'cheer received',
     'push token',
+    'unsent mail',
   ]) {
     expect(stored).not.toContain(trace);
   }

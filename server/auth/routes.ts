@@ -2,34 +2,45 @@
 import { requestCodeSchema, verifySchema } from '../../src/lib/api/account';
 import { ensureAccount, readMe } from '../account/queries';
 import { inheritSuspension } from '../account/suspension';
-import { perHour } from '../http/limits';
+import { networkOf, perHour, returnUses } from '../http/limits';
 import { route } from '../http/route';
+import type { Parts } from '../parts';
 import { announce } from '../push/notices';
 import { randomToken } from '../secrets';
-import { countTry, sendCode, spendCode } from './codes';
+import { checkGuess, sendCode, spendCode } from './codes';
 import { endSession, openSession } from './sessions';
 
-// The limits for a network are wide, because a mobile carrier puts many phones behind one address.
+// Only against floods. The limits that matter are in allowances.ts.
+const SIGNING_IN = { access: 'public', limit: perHour(10_000), transaction: false } as const;
+
+const networkHash = ({ hash }: Parts, ip: string | undefined): string =>
+  hash(networkOf(ip)).toString('hex');
+
 export const authRoutes = [
   route(
     'POST /auth/request-code',
-    { access: 'public', body: requestCodeSchema, limit: perHour(60), transaction: false },
-    ({ parts, body }) => sendCode(parts, body.email, body.language)
+    { ...SIGNING_IN, body: requestCodeSchema },
+    ({ parts, body: { email, language }, request }) =>
+      sendCode(parts, { email, network: networkHash(parts, request.ip) }, language)
   ),
 
   route(
     'POST /auth/verify',
-    { access: 'public', body: verifySchema, limit: perHour(200), transaction: false },
-    async ({ parts, body, now }) => {
-      await countTry(parts, body.email);
-      return parts.db.transaction(async (db) => {
-        await spendCode(db, parts.hash, body.email, body.code);
+    { ...SIGNING_IN, body: verifySchema },
+    async ({ parts, body, now, request }) => {
+      const network = networkHash(parts, request.ip);
+      const guess = { ...body, network, attempt: body.attempt ?? randomToken() };
+      const counted = await checkGuess(parts, guess);
+      const { owed, ...signedIn } = await parts.db.transaction(async (db) => {
+        const owed = await spendCode(db, parts.hash, guess);
         const uid = await ensureAccount(db, body.email, body.language, parts.hash);
         await inheritSuspension(db, uid, now);
         const token = randomToken();
         await openSession(db, uid, parts.hash(token), now);
-        return { token, user: await readMe(db, uid, now) };
+        return { owed, token, user: await readMe(db, uid, now) };
       });
+      await returnUses(parts, [...counted, ...owed]);
+      return signedIn;
     }
   ),
 

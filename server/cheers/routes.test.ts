@@ -51,6 +51,15 @@ test("a cheer reaches the partner's devices once and nobody else's, and lies unr
   expect((await cheer(sender)).code).toBe('notLinked');
 });
 
+test('a cheer that was meant for a former partner does not reach the new one', async () => {
+  const [[sender, former], next] = [await couple(), await server.member()];
+  await sender.delete('/partner');
+  await linkPartners(sender, next);
+  const to = ({ uid }) => sender.post('/cheers', { stickerId: 'heart', toUid: uid });
+  expect([(await to(former)).code, (await to(next)).status]).toEqual(['notLinked', 201]);
+  expect((await next.get('/cheers')).body.unread).toBe(1);
+});
+
 test('the inbox pages newest first, and only its owner marks it read, up to a cheer', async () => {
   const [sender, receiver] = await couple();
   const ids = [];

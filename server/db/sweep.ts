@@ -8,6 +8,7 @@ const EXPIRING_TABLES = [
   'idempotency_keys',
   'past_earnings',
   'past_suspensions',
+  'mail_queue',
   'link_codes',
   'link_requests',
   'images',

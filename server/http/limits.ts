@@ -19,28 +19,58 @@ export interface NamedLimit extends Limit {
   name: string;
 }
 
-/** Counts one use or throws `rateLimited`. Never call it from inside a transaction. */
-export async function countUse(parts: Parts, limit: NamedLimit, subject: string): Promise<void> {
-  const now = parts.clock();
-  const { used, expiresAt } = await parts.db.one<{ used: number; expiresAt: string }>(
-    `INSERT INTO rate_limits AS r (name, subject_hash, used, expires_at) VALUES ($1, $2, 1, $4)
-     ON CONFLICT (subject_hash, name) DO UPDATE SET
-       used = CASE WHEN r.expires_at > $3 THEN r.used + 1 ELSE 1 END,
-       expires_at = CASE WHEN r.expires_at > $3 THEN r.expires_at ELSE $4 END
-     RETURNING used, expires_at AS "expiresAt"`,
-    [limit.name, parts.hash(subject), now, addSeconds(now, limit.seconds)]
-  );
-  if (used <= limit.max) return;
-  const retryAfter = Math.ceil((Date.parse(expiresAt) - now.getTime()) / 1000);
-  throw new ApiError('rateLimited', { retryAfter });
+/** One use of a limit, by the user, address or network that is its `subject`. */
+export interface Use extends NamedLimit {
+  subject: string;
+  /** How many it counts as, if more than one. */
+  weight?: number;
 }
 
-/** Takes back a use that came to nothing through no fault of the caller. */
-export async function returnUse(parts: Parts, limit: NamedLimit, subject: string): Promise<void> {
-  await parts.db.run(
-    'UPDATE rate_limits SET used = used - 1 WHERE name = $1 AND subject_hash = $2 AND used > 0',
-    [limit.name, parts.hash(subject)]
+/** Counts a use if the limit has room for it. Never call it from inside a transaction. */
+export async function takeUse({ db, hash, clock }: Parts, use: Use): Promise<boolean> {
+  const now = clock();
+  const taken = await db.run(
+    `INSERT INTO rate_limits AS r (name, subject_hash, used, expires_at) VALUES ($1, $2, $5, $4)
+     ON CONFLICT (subject_hash, name) DO UPDATE SET
+       used = CASE WHEN r.expires_at > $3 THEN r.used + $5 ELSE $5 END,
+       expires_at = CASE WHEN r.expires_at > $3 THEN r.expires_at ELSE $4 END
+     WHERE r.expires_at <= $3 OR r.used + $5 <= $6`,
+    [use.name, hash(use.subject), now, addSeconds(now, use.seconds), use.weight ?? 1, use.max]
   );
+  return taken === 1;
+}
+
+/** Takes back uses that proved harmless, or came to nothing through no fault of the caller. */
+export async function returnUses({ db, hash }: Parts, uses: Use[]): Promise<void> {
+  for (const { name, subject, weight = 1 } of uses) {
+    await db.run(
+      'UPDATE rate_limits SET used = greatest(used - $3, 0) WHERE name = $1 AND subject_hash = $2',
+      [name, hash(subject), weight]
+    );
+  }
+}
+
+/** Counts one use or throws `rateLimited`. */
+export async function countUse(parts: Parts, limit: NamedLimit, subject: string): Promise<void> {
+  if (await takeUse(parts, { ...limit, subject })) return;
+  const wait = await parts.db.first<{ retryAfter: number }>(
+    `SELECT ceil(extract(epoch FROM expires_at - $3::timestamptz))::int AS "retryAfter"
+     FROM rate_limits WHERE name = $1 AND subject_hash = $2`,
+    [limit.name, parts.hash(subject), parts.clock()]
+  );
+  throw new ApiError('rateLimited', wait);
+}
+
+/** Counts all of the uses or none. */
+export async function countUses(parts: Parts, uses: Use[]): Promise<void> {
+  for (const [index, use] of uses.entries()) {
+    try {
+      await countUse(parts, use, use.subject);
+    } catch (refusal) {
+      await returnUses(parts, uses.slice(0, index));
+      throw refusal;
+    }
+  }
 }
 
 /** Stands for a signed-out caller. One IPv6 subscriber holds a whole /64. */

@@ -7,20 +7,17 @@ import {
   redeemSchema,
   voucherSchema,
 } from '../../src/lib/api/shop';
-import { translator } from '../../src/lib/words/translate';
 import { route } from '../http/route';
 import { changeItem, insertItem, listActiveItems, listAllItems, readItem } from './items';
 import {
   cancelRedemption,
   listOrders,
   listRedemptions,
-  readBuyer,
   readRedeemed,
   readRedemption,
   redeem,
-  settle,
+  sendVoucher,
 } from './redemptions';
-import { voucherMailWords } from './words';
 
 export const shopRoutes = [
   route('GET /shop/items', { access: 'public', query: pageQuerySchema }, ({ db, query }) =>
@@ -91,18 +88,7 @@ export const shopRoutes = [
       body: voucherSchema,
       repeat: ({ db }, { id }) => readRedemption(db, id),
     },
-    async ({ db, params, body, parts }) => {
-      const { email, language } = await readBuyer(db, params.id);
-      const sent = await settle(db, params.id, 'sent');
-      const t = translator(voucherMailWords, language);
-      // Inside the transaction: a mail that fails rolls the status back, and a cancel waits.
-      await parts.mailer.send({
-        to: email,
-        subject: t('subject'),
-        text: [t('opening'), `${sent.itemName}\n${body.voucher}`, t('closing')].join('\n\n'),
-      });
-      return sent;
-    }
+    ({ db, params, body, now }) => sendVoucher(db, params.id, body.voucher, now)
   ),
 
   route(

@@ -28,7 +28,7 @@ export const accountWords = defineWords('account', {
     delete: '계정 삭제',
     'delete.title': '계정을 삭제할까요?',
     'delete.message':
-      '이메일, 포인트와 아직 받지 않은 교환권, 응원, 연결, 가족 링크, 올린 점수와 사진이 지워지고 되돌릴 수 없어요. 글과 댓글은 이름 없이 남아요.',
+      '이메일, 포인트와 교환권, 응원, 연결, 가족 링크, 올린 점수와 사진이 지워지고 되돌릴 수 없어요. 글과 댓글은 이름 없이 남아요.',
     'delete.posts': '내 글과 댓글도 삭제',
     'delete.wipe': '이 기기의 기록도 모두 지우기',
     'delete.wipe.detail': '복무 정보, 일정, 노트, 녹음, 사진',
@@ -65,7 +65,7 @@ export const accountWords = defineWords('account', {
     delete: 'Delete account',
     'delete.title': 'Delete your account?',
     'delete.message':
-      'Your email, points, unsent vouchers, cheers, partner link, family link, posted scores and photos are erased for good. Posts and comments stay without your name.',
+      'Your email, points, vouchers, cheers, partner link, family link, posted scores and photos are erased for good. Posts and comments stay without your name.',
     'delete.posts': 'Delete my posts and comments too',
     'delete.wipe': 'Erase everything on this device too',
     'delete.wipe.detail': 'Soldiers, events, notes, recordings and photos',

@@ -4,11 +4,13 @@ import { askForCode, REAL_CLOCK, shown } from './online';
 import { createAccount, guest } from './server-helpers';
 
 test('/account deletes an account from a browser that has never seen the app', async ({ page }) => {
-  const member = await createAccount();
+  const member = await createAccount({ displayName: 'Seoyeon' });
   const { body: post } = await member.post('/posts', { text: 'Goodbye, and thank you' });
   await openApp(page, '/account', { ...REAL_CLOCK, saved: {} });
   await expect(shown(page, /To delete an account/)).toBeVisible();
-  await field(page, 'Six-digit code').fill(await askForCode(page, member.email));
+  const code = await askForCode(page, member.email);
+  await page.reload();
+  await field(page, 'Six-digit code').fill(code);
   await press(page, 'Delete account');
   await press(page, 'Delete my posts and comments too', 'checkbox');
   await press(page, 'Delete for good');

@@ -21,7 +21,7 @@ async function withDatabase<Result>(work: (db: Db) => Promise<Result>) {
   return work(db).finally(db.close);
 }
 
-/** The newest mail to an address. Mail is caught before the call that sends it is answered. */
+/** The newest mail to an address. A sign-in code is caught before the call that sends it is answered. */
 export async function lastMail(email: string) {
   const caught = await fetch(`http://127.0.0.1:${STACK.mailPort}/?to=${encodeURIComponent(email)}`);
   const [mail] = await caught.json();
@@ -31,7 +31,7 @@ export async function lastMail(email: string) {
 
 /** Also resets the sign-in limits of each network, since every test's browser is on the same one. */
 export async function lastCode(email: string): Promise<string> {
-  await withDatabase((db) => db.run(`DELETE FROM rate_limits WHERE name LIKE 'POST /auth/%'`));
+  await withDatabase((db) => db.run(`DELETE FROM rate_limits WHERE name = 'unused codes'`));
   return (await lastMail(email)).code;
 }
 

@@ -52,7 +52,7 @@ test('fault: a redemption whose reply is lost is charged once, even across a res
   expect(await balanceOf(member)).toBe(80);
 });
 
-test('an operator stocks the shop, mails one voucher and refunds another', async ({ page }) => {
+test('an operator stocks the shop, sends one voucher and refunds another', async ({ page }) => {
   const name = unique('Socks');
   const [operator, buyer] = await Promise.all([
     createAccount({ operator: true }),
@@ -82,9 +82,9 @@ test('an operator stocks the shop, mails one voucher and refunds another', async
   const orders = page.getByTestId('redemption').filter({ hasText: name });
   await orders.first().getByRole('button', { name: 'Send voucher' }).click();
   await field(page, 'Voucher').fill('GIFT-2741');
-  await press(page, 'Mail it');
+  await press(page, 'Send it');
   await expect(orders).toHaveCount(1);
-  expect((await lastMail(buyer.email)).text).toContain('GIFT-2741');
+  await expect.poll(async () => (await lastMail(buyer.email)).text).toContain('GIFT-2741');
 
   await orders.getByRole('button', { name: 'Cancel and refund' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Cancel and refund' }).click();

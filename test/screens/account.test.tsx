@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { AccountScreen } from '@/components/account/account-screen';
 import { SignInScreen } from '@/components/account/sign-in-screen';
@@ -8,9 +8,9 @@ import { FeedScreen } from '@/components/community/feed-screen';
 import { useOnlineSync } from '@/hooks/account/use-online-sync';
 
 import { fakeMedia } from '../fakes/media';
-import { refused } from '../fakes/network';
+import { refused, silent } from '../fakes/network';
 import { fakeSession } from '../fakes/session';
-import { signedIn } from '../helpers/online';
+import { aMember, signedIn } from '../helpers/online';
 import { press, renderApp, sees, settle } from './render-app';
 
 function Layout() {
@@ -62,8 +62,54 @@ test('deleting the account wipes the device only when asked, and only once it is
 
   device.network.routes['DELETE /account'] = null;
   await press('Delete for good');
+  await settle();
   sees('Your account is deleted');
   expect(device.network.sent('DELETE /account')[1].data).toEqual({ deletePosts: false });
   expect(store.getState().soldiers.list).toEqual([]);
   expect(media.files.size).toBe(0);
+});
+
+describe('fault: a deletion whose reply is lost', () => {
+  /** `afterwards` is what the server says of the account once it has been asked to delete it. */
+  async function deleteAndWipe(afterwards) {
+    const app = await open('/account', signedIn());
+    const { routes } = app.device.network;
+    routes['DELETE /account'] = () => {
+      routes['GET /me'] = afterwards;
+      return silent('timeout');
+    };
+    await press('Delete account');
+    await press(/Erase everything on this device/, 'checkbox');
+    await press('Delete for good');
+    await settle();
+    return app;
+  }
+
+  async function reconnect({ network }, me) {
+    network.routes['GET /me'] = me;
+    for (const online of [false, true]) act(() => network.setOnline(online));
+    await settle();
+    await settle();
+  }
+
+  test('wipes the device', async () => {
+    const { store } = await deleteAndWipe(refused('signedOut'));
+    sees('Your account is deleted');
+    expect(store.getState().soldiers.list).toEqual([]);
+  });
+
+  test('wipes it once the server can be reached again', async () => {
+    const { store, device } = await deleteAndWipe(silent());
+    expect(store.getState().soldiers.list).toHaveLength(1);
+    await reconnect(device, refused('signedOut'));
+    expect(store.getState().soldiers.list).toEqual([]);
+  });
+
+  test('wipes nothing later on, if the account turned out to be there still', async () => {
+    const { store, device } = await deleteAndWipe(silent());
+    await reconnect(device, aMember());
+    await reconnect(device, refused('signedOut'));
+    sees('This needs an account');
+    expect(store.getState().soldiers.list).toHaveLength(1);
+  });
 });

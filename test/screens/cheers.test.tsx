@@ -103,3 +103,18 @@ test('the background check raises each unread cheer once, oldest first', async (
   await check(anInbox(aCheer('11', 'c'), ...earlier));
   expect(notifications.shown.map(({ body }) => body)).toEqual(['a', 'b', 'c']);
 });
+
+test('fault: after a lost reply, the same cheer to a new partner is a new write', async () => {
+  const { device } = await open(
+    '/cheers',
+    signedIn({ 'GET /partner': { ...UNLINKED, partner: MINJUN }, 'GET /cheers': anInbox() })
+  );
+  const { routes, sent } = device.network;
+  await press('Send');
+  await press('Send');
+  routes['GET /partner'] = { ...UNLINKED, partner: { uid: 'another', displayName: 'Jiho' } };
+  await change(() => device.push.emit({ type: 'partner' }));
+  await press('Send');
+  const keys = sent('POST /cheers').map(({ headers }) => headers['Idempotency-Key']);
+  expect(keys.map((key) => keys.indexOf(key))).toEqual([0, 0, 2]);
+});

@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -64,6 +64,20 @@ test('one long swipe makes one move, two colonels win, and a new game keeps the 
   await press('New game');
   expect(screen.getByTestId('Score')).toHaveTextContent('0');
   expect(screen.getByTestId('Best')).toHaveTextContent('2,048');
+});
+
+test('fault: Play after a finished game starts a new one', async () => {
+  await renderApp(ROUTES, { saved: playing({ dig: runOf(digToTheEnd(1)) }) });
+  fireEvent.press(screen.getByTestId('game-dig'));
+  await settle(700);
+  expect(screen.getByTestId('Score')).toHaveTextContent('0');
+  expect(screen.queryByText('Play again')).toBeNull();
+});
+
+test('a long name on the leaderboard wraps, and is never cut short', async () => {
+  const top = [{ uid: 'u', displayName: 'Waiting since March', place: 1, score: 1840 }];
+  await renderApp(ROUTES, signedIn({ 'GET /scores/dig': { top, own: null, players: 1 } }));
+  expect(await screen.findByText('Waiting since March')).not.toHaveProp('numberOfLines');
 });
 
 test('every rank can be read on its tile', () => {

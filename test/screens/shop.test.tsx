@@ -97,6 +97,23 @@ describe('the shop', () => {
     expect(keys.map((key) => keys.indexOf(key))).toEqual([0, 1, 1, 1, 4]);
   });
 
+  test('fault: a retry that finds its order refunded says so, and offers a new one', async () => {
+    const answers = [silent(), { ...ORDER, status: 'cancelled', balance: 45 }];
+    await open('/shop', shop({ 'POST /shop/redeem': () => answers.shift() }));
+    for (const name of [/Coffee/, 'Redeem', 'Try again']) await press(name);
+    expect(screen.getByText('Your earlier order was cancelled')).toBeOnTheScreen();
+    expect(screen.queryByText(/charged once/)).toBeNull();
+    await press('Start a new order');
+    expect(screen.getByText('Redeem this item?')).toBeOnTheScreen();
+  });
+
+  test('shows a voucher in the history', async () => {
+    const sent = { ...ORDER, status: 'sent', voucher: 'GIFT-2741' };
+    await open('/shop', shop({ 'GET /shop/redemptions': aPage([sent]) }));
+    await press('Redeemed', 'tab');
+    expect(screen.getByText('GIFT-2741')).toBeOnTheScreen();
+  });
+
   test('offline, shows its saved copy and redeems nothing', async () => {
     await open('/shop', offlineWith('shop', aPage([COFFEE]), shop()));
     expect(screen.getByText(/You are offline.*2 h ago/)).toBeOnTheScreen();

@@ -18,6 +18,7 @@ export function apiClient(url: string, token?: string) {
       headers: {
         'Content-Type': Buffer.isBuffer(body) ? 'application/octet-stream' : 'application/json',
         'X-Forwarded-For': network,
+        ...(method !== 'GET' && { 'Idempotency-Key': randomUUID() }),
         ...(token && { Authorization: `Bearer ${token}` }),
         ...headers,
       },

@@ -6,7 +6,7 @@ import { Dialog } from '@/components/ui/dialog';
 import { CheckRow } from '@/components/ui/row';
 import { Notice } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
-import { useEndSession } from '@/hooks/account/use-end-session';
+import { useDeleteAccount } from '@/hooks/account/use-deletion';
 import { useFailureText } from '@/hooks/use-online';
 import { useWords } from '@/hooks/use-words';
 import type { Failure } from '@/lib/api/failure';
@@ -18,7 +18,7 @@ export function DeleteDialog({ onClose }: { onClose: () => void }): ReactNode {
   const t = useWords(accountWords);
   const common = useWords(commonWords);
   const failureText = useFailureText();
-  const { deleteAccount } = useEndSession();
+  const deleteAccount = useDeleteAccount();
   const [deletePosts, setDeletePosts] = useState(false);
   const [wipeDevice, setWipeDevice] = useState(false);
   const [failure, setFailure] = useState<Failure>();

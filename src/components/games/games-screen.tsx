@@ -1,11 +1,11 @@
 /** Both games, and their leaderboards. */
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Section } from '@/components/ui/card';
 import { Choices } from '@/components/ui/choices';
 import { Panes, Screen } from '@/components/ui/screen';
+import { useOpenGame } from '@/hooks/games/use-open-game';
 import { useWords } from '@/hooks/use-words';
 import { GAME_IDS, type GameId } from '@/lib/games/schema';
 import { gameWords } from '@/locales/games';
@@ -15,12 +15,13 @@ import { Leaderboard } from './leaderboard';
 
 export function GamesScreen(): ReactNode {
   const t = useWords(gameWords);
+  const openGame = useOpenGame();
   const [shown, setShown] = useState<GameId>('dig');
 
   /** Coming back finds the leaderboard of the game that was played. */
   function open(game: GameId): void {
     setShown(game);
-    router.push(`/games/${game}`);
+    openGame(game);
   }
 
   return (

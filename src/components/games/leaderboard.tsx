@@ -30,17 +30,15 @@ function PlacingRow({ place, score, displayName, own }: Placing & { own: boolean
       <Txt kind="number" tone={place <= PODIUM ? 'leave' : 'faint'} className="min-w-6">
         {t('figure', { value: place })}
       </Txt>
-      <View className="flex-1 flex-row items-center gap-2">
-        <Txt
-          kind="prose"
-          tone={displayName ? 'text' : 'faint'}
-          numberOfLines={1}
-          className="shrink">
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
+        <Txt kind="prose" tone={displayName ? 'text' : 'faint'} className="max-w-full grow">
           {displayName ?? t('board.unnamed')}
         </Txt>
-        {own && <Tag tone="accent" label={t('board.you')} />}
+        <View className="flex-row items-center gap-3">
+          {own && <Tag tone="accent" label={t('board.you')} />}
+          <Txt kind="number">{t('figure', { value: score })}</Txt>
+        </View>
       </View>
-      <Txt kind="number">{t('figure', { value: score })}</Txt>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { PagedList } from '@/components/online/paged-list';
+import { BuyerHistory } from '@/components/shop/buyer-history';
 import { RedemptionRow } from '@/components/shop/shop-rows';
 import { Button } from '@/components/ui/button';
 import { Choices } from '@/components/ui/choices';
@@ -23,6 +24,7 @@ function OrderRow({ order, onSend }: { order: Order; onSend: () => void }): Reac
   return (
     <RedemptionRow redemption={order}>
       <MemberLine {...order} />
+      <BuyerHistory {...order} />
       {order.status === 'pending' && (
         <View className="flex-row flex-wrap gap-2 pb-1">
           <Button className="grow" kind="danger" label={t('refund')} onPress={refund} />

@@ -19,6 +19,7 @@ import { commonWords } from '@/locales/common';
 import { shopWords } from '@/locales/shop';
 
 import { ItemLine } from './item-line';
+import { Outcome } from './shop-rows';
 
 function Sum({ label, points, tone }: { label: string; points: number; tone?: Tone }): ReactNode {
   return (
@@ -59,20 +60,22 @@ export function RedeemDialog({ item, purse, onClose, onSeeStatus }: RedeemDialog
   const common = useWords(commonWords);
   const failureText = useFailureText();
   const online = useOnline();
-  const { redeem, sending, inDoubt, repeated, receipt, error } = useRedeem(item);
+  const { redeem, startOver, sending, inDoubt, repeated, receipt, error } = useRedeem(item);
+  const refunded = receipt?.status === 'cancelled';
   const delivery = <Txt kind="caption">{t('redeem.delivery', { email: purse.email })}</Txt>;
 
   return (
     <Dialog
-      title={t(receipt ? 'redeemed.title' : 'redeem.title')}
+      title={t(refunded ? 'refunded.title' : receipt ? 'redeemed.title' : 'redeem.title')}
       // Closing while the call is under way would hide its outcome.
       onClose={() => sending || onClose()}>
       <ItemLine item={item} />
       {receipt ? (
         <>
           <Sum label={t('redeemed.balance')} points={receipt.balance} tone="accent" />
-          {repeated && <Notice text={t('redeemed.once')} />}
-          {delivery}
+          {repeated && !refunded && <Notice text={t('redeemed.once')} />}
+          {receipt.status === 'pending' ? delivery : <Outcome {...receipt} />}
+          {refunded && <Button label={t('refunded.again')} onPress={startOver} />}
         </>
       ) : (
         <>

@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ShareButtons } from '@/components/online/share-buttons';
 import { Bar } from '@/components/ui/bar';
 import type { IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
@@ -72,9 +73,25 @@ const STATUS_TONES: Record<RedemptionStatus, Tone> = {
   cancelled: 'faint',
 };
 
+/** The voucher, or else what the status means. */
+export function Outcome({ itemName, status, voucher }: Redemption): ReactNode {
+  const t = useWords(shopWords);
+  if (!voucher) return <Txt kind="caption">{t(`${status}.detail`)}</Txt>;
+  return (
+    <View className="gap-2 py-1">
+      <View className="border border-dashed border-accent bg-page px-3 py-2.5">
+        <Txt kind="strong" selectable>
+          {voucher}
+        </Txt>
+      </View>
+      <ShareButtons text={voucher} message={`${itemName}\n${voucher}`} />
+    </View>
+  );
+}
+
 interface RedemptionRowProps {
   redemption: Redemption;
-  /** Takes the place of the line that tells a member what the status means. */
+  /** Takes the place of the outcome that a member is shown. */
   children?: ReactNode;
 }
 
@@ -93,7 +110,7 @@ export function RedemptionRow({ redemption, children }: RedemptionRowProps): Rea
       <Txt kind="caption">
         <Txt kind="digits">{formatPoints(cost)}</Txt> · {ago(createdAt)}
       </Txt>
-      {children ?? <Txt kind="caption">{t(`${status}.detail`)}</Txt>}
+      {children ?? <Outcome {...redemption} />}
     </View>
   );
 }

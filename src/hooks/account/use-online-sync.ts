@@ -10,6 +10,7 @@ import { useLanguage } from '@/hooks/use-words';
 import { accountApi, useChangeMeMutation, useMeQuery } from '@/stores/api/account';
 import { selectUid, signedOut } from '@/stores/slices/account';
 
+import { useFinishDeletion } from './use-deletion';
 import { usePush } from './use-push';
 
 /** Queries refresh when the app returns to the front or to the network. */
@@ -69,5 +70,6 @@ export function useOnlineSync(): void {
   useRefreshOnReturn();
   useSessionCheck(uid);
   useMailLanguage(uid);
+  useFinishDeletion();
   usePush(uid);
 }

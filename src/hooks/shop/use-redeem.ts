@@ -12,6 +12,8 @@ import { attemptMade, attemptSettled, selectAttempt } from '@/stores/slices/rede
 
 interface Redeeming {
   redeem(): Promise<void>;
+  /** Puts the receipt away, so that the item can be redeemed anew. */
+  startOver(): void;
   sending: boolean;
   /** An earlier try went unanswered, and may have gone through. */
   inDoubt: boolean;
@@ -25,7 +27,7 @@ export function useRedeem(item: ShopItem): Redeeming {
   const { dispatch, keeper } = useAppStore();
   const uid = useAppSelector(selectUid) ?? '';
   const earlier = useAppSelector((state) => selectAttempt(state, uid, item.id));
-  const [send, { data: receipt, error }] = useRedeemMutation();
+  const [send, { data: receipt, error, reset }] = useRedeemMutation();
   const [sending, setSending] = useState(false);
   const [repeated, setRepeated] = useState(false);
 
@@ -41,5 +43,5 @@ export function useRedeem(item: ShopItem): Redeeming {
   }
 
   const inDoubt = sending ? repeated : earlier !== undefined;
-  return { redeem, sending, inDoubt, repeated, receipt, error };
+  return { redeem, startOver: reset, sending, inDoubt, repeated, receipt, error };
 }

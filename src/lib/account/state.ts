@@ -32,5 +32,7 @@ export const accountSchema = z.object({
   /** Where a code was last sent: the app may be closed or reloaded while the mail is fetched. */
   awaitedCode: z.object({ email: z.string(), attempt: z.string(), until: z.number() }).optional(),
   errand: errandSchema.optional(),
+  /** A deletion that was sent. With `sure`, the session's end means that it went through. */
+  deletion: z.object({ wipeDevice: z.boolean(), sure: z.boolean(), until: z.number() }).optional(),
 });
 export type AccountState = z.infer<typeof accountSchema>;

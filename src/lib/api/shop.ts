@@ -54,6 +54,8 @@ export interface Redemption {
   cost: number;
   status: RedemptionStatus;
   createdAt: Instant;
+  /** Given to its buyer alone. */
+  voucher?: string | null;
 }
 
 export interface Redeemed extends Redemption {
@@ -63,6 +65,10 @@ export interface Redeemed extends Redemption {
 /** A redemption as an operator sees it. */
 export interface Order extends Redemption, Person {
   suspended: boolean;
+  joinedAt: Instant;
+  /** What the buyer wrote that is neither deleted nor hidden. */
+  postCount: number;
+  commentCount: number;
 }
 
 export const ordersQuerySchema = pageQuerySchema.extend({

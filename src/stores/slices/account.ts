@@ -21,8 +21,15 @@ const slice = createSlice({
     accountRead(state, { payload: me }: PayloadAction<Me>) {
       state.me = me;
       delete state.awaitedCode;
+      delete state.deletion;
     },
-    signedOut: (state) => (state.me ? initialState : state),
+    signedOut(state) {
+      if (state.me) delete state.errand;
+      state.me = null;
+    },
+    deletionAwaited(state, { payload }: PayloadAction<AccountState['deletion']>) {
+      if (state.me || !payload) state.deletion = payload;
+    },
     codeAwaited(state, { payload }: PayloadAction<AccountState['awaitedCode']>) {
       state.awaitedCode = payload;
     },
@@ -47,8 +54,15 @@ const slice = createSlice({
   },
 });
 
-export const { accountRead, signedOut, codeAwaited, signInOpened, signInClosed, errandEnded } =
-  slice.actions;
+export const {
+  accountRead,
+  signedOut,
+  deletionAwaited,
+  codeAwaited,
+  signInOpened,
+  signInClosed,
+  errandEnded,
+} = slice.actions;
 export const { selectMe, selectUid, selectDueErrand } = slice.selectors;
 
 export const savedAccount: SavedSlice<AccountState> = {

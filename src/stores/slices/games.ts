@@ -23,6 +23,9 @@ const slice = createSlice({
       state.playing['2048'] = payload;
       keepBest(state, '2048', payload);
     },
+    gameCleared(state, { payload }: PayloadAction<GameId>) {
+      delete state.playing[payload];
+    },
     scorePosted(state, { payload }: PayloadAction<{ game: GameId; score: number; at: string }>) {
       const best = state.best[payload.game];
       if (best?.score === payload.score) best.postedAt = payload.at;
@@ -30,7 +33,7 @@ const slice = createSlice({
   },
 });
 
-export const { digPlayed, mergePlayed, scorePosted } = slice.actions;
+export const { digPlayed, mergePlayed, gameCleared, scorePosted } = slice.actions;
 
 export const savedGames: SavedSlice<Games> = {
   reducer: slice.reducer,
