@@ -1,4 +1,4 @@
-/** Declares the five widgets to both systems, with their names in both languages. */
+/** Declares the widgets to both systems, with their names in both languages. */
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import {
@@ -10,7 +10,14 @@ import {
 } from 'expo/config-plugins';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
-import { FIRST_FORMS, NATIVE_NAMES, WIDGET_STYLES } from '../src/lib/widgets/styles';
+import {
+  FIRST_FORMS,
+  NATIVE_NAMES,
+  slotName,
+  SLOTS,
+  WIDGET_STYLES,
+} from '../src/lib/widgets/styles';
+import { widgetNames } from '../src/locales/widget-names';
 import { androidStringName, androidWidgetStrings, galleryWords } from './words';
 
 const IOS_TARGET = 'ExpoWidgetsTarget';
@@ -34,6 +41,14 @@ const android: WithAndroidWidgetsParams = {
   })),
 };
 
+/** What "Edit Widget" offers. The library fixes the list when the app is built, so it cannot hold names. */
+const slot = {
+  title: widgetNames.tables.en.slot,
+  type: 'enum',
+  values: SLOTS.map((number) => ({ name: String(number), value: slotName(number) })),
+  default: slotName(1),
+};
+
 const ios = (appId: string): object => ({
   bundleIdentifier: `${appId}.widgets`,
   groupIdentifier: `group.${appId}`,
@@ -44,6 +59,7 @@ const ios = (appId: string): object => ({
     ios: {
       supportedFamilies: ['systemSmall', 'systemMedium', 'accessoryRectangular'],
       contentMarginsDisabled: true,
+      configuration: { title: galleryWords(style, 'en').label, parameters: { slot } },
     },
   })),
 });
@@ -61,12 +77,13 @@ const withAndroidNames: ConfigPlugin = (config) =>
   });
 
 function stringCatalogue(): string {
-  const strings = WIDGET_STYLES.flatMap((style) =>
-    (['label', 'description'] as const).map((part) => {
-      const [en, ko] = [galleryWords(style, 'en')[part], galleryWords(style, 'ko')[part]];
-      const unit = (value: string): object => ({ stringUnit: { state: 'translated', value } });
-      return [en, { extractionState: 'manual', localizations: { en: unit(en), ko: unit(ko) } }];
-    })
+  const { en, ko } = widgetNames.tables;
+  const unit = (value?: string): object => ({ stringUnit: { state: 'translated', value } });
+  const strings = ['slot', ...WIDGET_STYLES.flatMap((style) => [style, `${style}.about`])].map(
+    (key) => [
+      en[key],
+      { extractionState: 'manual', localizations: { en: unit(en[key]), ko: unit(ko[key]) } },
+    ]
   );
   return JSON.stringify({
     sourceLanguage: 'en',

@@ -40,7 +40,7 @@ export async function renderWidgetPreviews(): Promise<void> {
     await sharp({ text: { text: 'a', fontfile: `assets/fonts/${file}` } }).toBuffer();
   }
   for (const style of WIDGET_STYLES) {
-    const widget = widgetOf(style, { soldiers: [SAMPLE], setups: [], language: 'ko' });
+    const widget = widgetOf(style, SAMPLE, { soldiers: [SAMPLE], setups: [], language: 'ko' });
     await scenePicture(widget.draw('2025-01-02', CANVASES[FIRST_FORMS[style]]))
       .png({ palette: true })
       .toFile(`assets/images/widget-${style}.png`);

@@ -18,7 +18,7 @@ import { widgetLink } from '@/lib/widgets/link';
 import { type Canvas, CANVASES, CORNER_RADIUS, LINE_BOX } from '@/lib/widgets/scene';
 import { shapesSvg } from '@/lib/widgets/svg';
 
-/** In dp. A launcher may report 0 until it has placed the widget. */
+/** In dp. */
 interface Cells {
   width: number;
   height: number;
@@ -34,7 +34,6 @@ const STRETCH = {
 
 /** Scales a layout to the cells, and stretches it as far as it stays handsome. */
 function fitted({ width, height }: Cells): { canvas: Canvas; scale: number } {
-  if (!width || !height) return { canvas: CANVASES.small, scale: 1 };
   const form = width >= 250 && width > height ? 'medium' : 'small';
   const scale = Math.min(width / STRETCH[form].least, height / CANVASES[form].height);
   return {

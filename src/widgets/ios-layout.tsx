@@ -28,16 +28,20 @@ import type { JSX } from 'react';
 
 import type { EntryProps, PackedLine, PackedShape } from './ios-timeline';
 
-export function iosLayout(props: Partial<EntryProps>, environment: WidgetEnvironment): JSX.Element {
+export function iosLayout(
+  faces: EntryProps,
+  environment: WidgetEnvironment<{ slot: string }>
+): JSX.Element {
   'widget';
+  // A number that nobody holds shows the first. iOS asks for a placeholder with no faces at all.
+  const props = faces[environment.configuration.slot] ?? faces.slot1;
   const onLockScreen = environment.widgetFamily === 'accessoryRectangular';
   const small = environment.widgetFamily === 'systemSmall';
-  const scene = onLockScreen ? props.lock : small ? props.small : props.medium;
-  // iOS asks for a placeholder with no props at all.
-  const ground = onLockScreen ? '#00000000' : (props.ground ?? '#FAF8F1');
+  const scene = onLockScreen ? props?.lock : small ? props?.small : props?.medium;
+  const ground = onLockScreen ? '#00000000' : (props?.ground ?? '#FAF8F1');
   // A tinted home screen would paint the ground and the shade in the colour of the text.
   const inColour = !onLockScreen && environment.widgetRenderingMode !== 'accented';
-  const photo = onLockScreen ? undefined : props.photo;
+  const photo = onLockScreen ? undefined : props?.photo;
   const fill = (alignment: 'leading' | 'center'): ReturnType<typeof frame> =>
     frame({ minWidth: 0, maxWidth: Infinity, minHeight: 0, maxHeight: Infinity, alignment });
 
@@ -76,9 +80,9 @@ export function iosLayout(props: Partial<EntryProps>, environment: WidgetEnviron
       modifiers={[
         fill('center'),
         accessibilityElement('ignore'),
-        accessibilityLabel(props.spoken ?? ''),
+        accessibilityLabel(props?.spoken ?? ''),
         containerBackground(ground, 'widget'),
-        widgetURL(props.link ?? 'majung:///'),
+        widgetURL(props?.link ?? 'majung:///'),
       ]}>
       {/* iOS 16 and StandBy draw no container background. */}
       {inColour && <Rectangle modifiers={[foregroundStyle(ground)]} />}
@@ -108,7 +112,7 @@ export function iosLayout(props: Partial<EntryProps>, environment: WidgetEnviron
           ]}
         />
       )}
-      <ZStack modifiers={[fill('center'), scaleEffect(props.scale ?? 1)]}>
+      <ZStack modifiers={[fill('center'), scaleEffect(props?.scale ?? 1)]}>
         {shapes}
         {lines}
       </ZStack>

@@ -1,14 +1,28 @@
 /** The entries that iOS shows one after another, each from a Korean midnight. */
+import { mapValues } from 'es-toolkit/object/mapValues';
+
 import { type Day, koreanMidnight, plusDays } from '@/lib/dates/day';
 import { clamp } from '@/lib/numbers';
-import { widgetOf, type WidgetSource } from '@/lib/widgets/draw';
+import { SQUARE_SIDES } from '@/lib/pictures/purposes';
+import { type Widget, widgetOf, type WidgetSource } from '@/lib/widgets/draw';
 import { widgetLink } from '@/lib/widgets/link';
 import { CANVASES, type Line, PHOTO_SHADE, type Scene } from '@/lib/widgets/scene';
-import type { WidgetStyle } from '@/lib/widgets/styles';
+import { soldiersBySlot } from '@/lib/widgets/slots';
+import { slotName, WIDGET_STYLES, type WidgetStyle } from '@/lib/widgets/styles';
 
-export const TIMELINE_DAYS = 200;
-/** iOS loads the photo anew for each entry and drops a timeline that grows too large. */
-export const PHOTO_DAYS = 45;
+/** What one timeline may cost. iOS draws all of its entries at once, in an extension that has 30 MB. */
+export const BUDGET = {
+  days: 60,
+  /** The timelines share one UserDefaults file, which the extension loads whole. */
+  storedBytes: 2_400_000 / WIDGET_STYLES.length,
+  views: 2000,
+  /** Each entry decodes its photo afresh, at four bytes a pixel. */
+  photoBytes: 8 * 2 ** 20,
+};
+
+const PHOTO_DAYS = Math.floor(BUDGET.photoBytes / (4 * SQUARE_SIDES.widget ** 2));
+/** The layout's stacks, ground, photo and shade. */
+const FRAME_VIEWS = 5;
 
 /** Offsets are from the widget's centre. A negative radius makes an ellipse. */
 export type PackedShape = [
@@ -31,13 +45,13 @@ export type PackedLine = [
   text: string,
 ];
 
-/** Lists as JSON text: all five timelines share one UserDefaults file, which holds 4 MB. */
+/** Lists as JSON text, which takes far less memory in the extension than dictionaries do. */
 interface PackedScene {
   shapes: string;
   lines: string;
 }
 
-export interface EntryProps extends Record<keyof typeof CANVASES, PackedScene> {
+interface Face extends Record<keyof typeof CANVASES, PackedScene> {
   ground: string;
   spoken: string;
   link: string;
@@ -45,6 +59,9 @@ export interface EntryProps extends Record<keyof typeof CANVASES, PackedScene> {
   /** Absent when there is none, since UserDefaults takes neither `null` nor `undefined`. */
   photo?: { uri: string; width: number; shade: string[] };
 }
+
+/** A face for each number in use, by its `slotName`. */
+export type EntryProps = Partial<Record<string, Face>>;
 
 const ALIGNMENTS = { left: 'leading', center: 'center', right: 'trailing' } as const;
 
@@ -91,37 +108,59 @@ export function widgetScale(screenWidth: number): number {
   return onIpad ? 0.9 : clamp(screenWidth / 393, 0.86, 1.08);
 }
 
-/** Ends on an entry that asks for the app to be opened, so that a stale number is never shown. */
+function faceOf(widget: Widget, day: Day | null, scale: number): { face: Face; views: number } {
+  const scenes = mapValues(CANVASES, (canvas) => widget.draw(day, canvas));
+  const { ground, spoken, photo } = scenes.medium;
+  const shade = PHOTO_SHADE.map((opacity) => withOpacity('#000000', opacity));
+  const counts = Object.values(scenes).map(({ shapes, lines }) => shapes.length + 2 * lines.length);
+  return {
+    views: FRAME_VIEWS + Math.max(...counts),
+    face: {
+      ...mapValues(scenes, pack),
+      ground,
+      spoken,
+      link: widgetLink(widget.soldierId),
+      scale,
+      ...(photo && { photo: { uri: photo.uri, width: photo.width * scale, shade } }),
+    },
+  };
+}
+
+/**
+ * As many days as the budget allows, and then an entry that asks for the app to be opened, so that
+ * a stale number is never shown.
+ */
 export function* timelineOf(
   style: WidgetStyle,
   source: WidgetSource,
   today: Day,
   scale: number
 ): Generator<{ date: Date; props: EntryProps }> {
-  const early = widgetOf(style, source);
-  const late = widgetOf(style, { ...source, photoUri: undefined });
-  const link = widgetLink(early.soldierId);
-  const shade = PHOTO_SHADE.map((opacity) => withOpacity('#000000', opacity));
-  const days = early.soldierId ? TIMELINE_DAYS : 0;
+  const soldiers = [...soldiersBySlot(style, source)];
+  const widgetsOf = (from: WidgetSource): [number, Widget][] =>
+    soldiers.map(([slot, soldier]) => [slot, widgetOf(style, soldier, from)]);
+  const [withPhotos, plain] = [widgetsOf(source), widgetsOf({ ...source, photoUris: {} })];
 
-  for (let index = 0; index <= days; index++) {
-    const widget = index < PHOTO_DAYS ? early : late;
-    const day = plusDays(today, index);
-    const shown = index < days ? day : null;
-    const medium = widget.draw(shown, CANVASES.medium);
-    const { ground, spoken, photo } = medium;
-    yield {
-      date: koreanMidnight(day),
-      props: {
-        small: pack(widget.draw(shown, CANVASES.small)),
-        medium: pack(medium),
-        lock: pack(widget.draw(shown, CANVASES.lock)),
-        ground,
-        spoken,
-        link,
-        scale,
-        ...(photo && { photo: { uri: photo.uri, width: photo.width * scale, shade } }),
-      },
-    };
+  function entryOf(
+    widgets: [number, Widget][],
+    day: Day | null
+  ): { props: EntryProps; bytes: number; views: number } {
+    const drawn = widgets.map(([slot, widget]) => ({ slot, ...faceOf(widget, day, scale) }));
+    const props = Object.fromEntries(drawn.map(({ slot, face }) => [slotName(slot), face]));
+    const bytes = new TextEncoder().encode(JSON.stringify(props)).length;
+    return { props, bytes, views: Math.max(...drawn.map(({ views }) => views)) };
   }
+
+  const closing = entryOf(plain.length ? plain : [[1, widgetOf(style, undefined, source)]], null);
+  let { bytes, views } = closing;
+  let day = today;
+  for (let index = 0; index < BUDGET.days && plain.length; index++) {
+    const entry = entryOf(index < PHOTO_DAYS ? withPhotos : plain, day);
+    bytes += entry.bytes;
+    views += entry.views;
+    if (bytes > BUDGET.storedBytes || views > BUDGET.views) break;
+    yield { date: koreanMidnight(day), props: entry.props };
+    day = plusDays(day, 1);
+  }
+  yield { date: koreanMidnight(day), props: closing.props };
 }

@@ -1,30 +1,9 @@
-import { readFile } from 'node:fs/promises';
-
 import sharp from 'sharp';
 
 import { withSoldier } from '../helpers/soldiers';
 import { expect, openApp, press, test } from './app';
 import { chooseFile } from './files';
-
-const COLOURS = { '100': 'red', '010': 'green', '001': 'blue', '110': 'yellow' };
-
-/** Red and green above blue and yellow. */
-function quarters(width, height) {
-  const pixels = Buffer.from([255, 0, 0, 0, 255, 0, 0, 0, 255, 255, 255, 0]);
-  return sharp(pixels, { raw: { width: 2, height: 2, channels: 3 } }).resize(width, height, {
-    fit: 'fill',
-    kernel: 'nearest',
-  });
-}
-
-/** The colours at places given in hundredths of the picture's width and height. */
-async function coloursAt(png, ...places) {
-  const pixels = await sharp(png).resize(100, 100, { fit: 'fill' }).removeAlpha().raw().toBuffer();
-  return places.map(([x, y]) => {
-    const at = (y * 100 + x) * 3;
-    return COLOURS[[...pixels.subarray(at, at + 3)].map((value) => Number(value > 127)).join('')];
-  });
-}
+import { coloursAt, download, quarters } from './pictures';
 
 /** The mean difference between two pictures' pixels, from 0 to 255, at one small size. */
 async function difference(one, other) {
@@ -35,13 +14,6 @@ async function difference(one, other) {
 }
 
 const choosePhoto = (page, bytes) => chooseFile(page, /^Choose a photo/, bytes, 'image/jpeg');
-
-async function download(page, button) {
-  const started = page.waitForEvent('download');
-  await press(page, button);
-  const file = await started;
-  return { name: file.suggestedFilename(), png: await readFile(await file.path()) };
-}
 
 const capture = (page) => download(page, 'Save the calculator as a picture');
 
@@ -82,7 +54,7 @@ test('an 8000 × 6000 photo taken sideways becomes an upright background', async
   await page.goto('/');
   await expect(page.getByTestId('photo')).toHaveJSProperty('naturalWidth', 1440);
   const { png } = await capture(page);
-  expect(await coloursAt(png, [25, 18], [75, 18])).toEqual(['blue', 'red']);
+  expect(await coloursAt(png, [25, 20], [75, 20])).toEqual(['blue', 'red']);
 });
 
 test('the logo is the square that was dragged and zoomed to, and marks the messenger button', async ({

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 
+import { withSoldier } from '../helpers/soldiers';
 import { plainImage } from '../server/images';
 import { expect, field, openApp, press, test } from './app';
 import { chooseFile } from './files';
@@ -12,6 +13,35 @@ test('check 6: with 120 days left the distance widget reads 120m', async ({ page
   }
   await page.clock.fastForward('12:00:00');
   await expect(page.getByTestId('widget-medium').getByText('119m')).toBeVisible();
+});
+
+test('widget target: the next leave and a chosen date are kept, and move on when they pass', async ({
+  page,
+}) => {
+  const events = [
+    { id: 'e', soldierId: 'a', type: 'leave', title: '', start: '2025-05-24', confirmed: true },
+  ];
+  await openApp(page, '/widgets', { saved: { ...withSoldier(), events } });
+  const widget = page.getByTestId('widget-medium');
+  await press(page, 'Gomi', 'radio');
+  await press(page, 'Next meeting', 'radio');
+  await expect(widget).toHaveAccessibleName(/Leave D-18$/);
+
+  await press(page, 'Basic', 'radio');
+  await press(page, 'A date I choose', 'radio');
+  await field(page, 'What is the day?').fill('Jeju');
+  await field(page, 'Date').fill('5.10');
+  await press(page, 'Save');
+  await expect(page.getByRole('alert')).toHaveText('Saved');
+
+  await page.reload();
+  await press(page, 'Basic', 'radio');
+  await expect(widget).toHaveAccessibleName(/Jeju D-4$/);
+  await page.clock.fastForward(19 * 86_400_000);
+  await expect(widget).toHaveAccessibleName(/Discharge D-101$/);
+  await press(page, 'Gomi', 'radio');
+  await expect(page.getByRole('radio', { name: 'Next meeting' })).toBeChecked();
+  await expect(widget).toHaveAccessibleName(/Discharge D-101$/);
 });
 
 test('a typed colour shows at once under readable text, and is kept', async ({ page }) => {

@@ -4,6 +4,7 @@ export function fakeGallery({ granted = true } = {}) {
   return {
     saved,
     shared,
+    pixelsAPoint: 3,
     snapshot: async () => 'file:///cache/snapshot.png',
     async save(uri) {
       if (!granted) return 'denied';

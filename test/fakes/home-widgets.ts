@@ -6,9 +6,10 @@ export function fakeHomeWidgets(system = 'ios') {
     pinned: [],
     canPin: true,
     show: async (source) => void fake.shown.push(source),
-    cleared: 0,
-    clear: async () => void fake.cleared++,
+    clear: (language) => fake.show({ soldiers: [], setups: [], language }),
   };
   const pin = async (style) => fake.canPin && fake.pinned.push(style) > 0;
-  return system === 'android' ? Object.assign(fake, { pin }) : fake;
+  const placedIds = async (style) =>
+    fake.pinned.flatMap((each, id) => (each === style ? `${id}` : []));
+  return system === 'android' ? Object.assign(fake, { pin, placedIds }) : fake;
 }

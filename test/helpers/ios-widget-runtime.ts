@@ -28,8 +28,8 @@ export function iosWidgetRuntime() {
   const context = vm.createContext();
   const start = vm.runInContext(`(require) => {${bundle}}`, context);
   start((name) => (name in STUBS ? require(path.join(SOURCE, STUBS[name])) : {}));
-  return (layout, props, widgetFamily) => {
+  return (layout, props, widgetFamily, slot = 'slot1') => {
     context.__expoWidgetLayout = vm.runInContext(`(${layout})`, context);
-    return context.__expoWidgetRender(props, { widgetFamily });
+    return context.__expoWidgetRender(props, { widgetFamily, configuration: { slot } });
   };
 }

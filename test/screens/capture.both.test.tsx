@@ -1,28 +1,22 @@
-/** The screens run over the phone's real picture, gallery and link services, with Expo mocked. */
-import { ImageManipulator } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+/** The screens run over the phone's real gallery and link services, with Expo mocked. */
 import { openApplication } from 'expo-intent-launcher';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
-import { Linking, Platform } from 'react-native';
+import { Linking, PixelRatio, Platform } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
 
+import { CardScreen } from '@/components/cards/card-screen';
 import { HomeScreen } from '@/components/home/home-screen';
 import { LogoScreen } from '@/components/messenger/logo-screen';
 import { MoreScreen } from '@/components/more/more-screen';
 import { gallery } from '@/device/gallery';
 import { links } from '@/device/links';
-import { pictures } from '@/device/pictures';
 
 import { fakeMedia } from '../fakes/media';
 import { withSoldier } from '../helpers/soldiers';
 import { HIDDEN, press, renderApp, settle } from './render-app';
 
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
-jest.mock('expo-image-manipulator', () => ({
-  ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { PNG: 'png', JPEG: 'jpeg' },
-}));
 jest.mock('expo-intent-launcher', () => ({ openApplication: jest.fn() }));
 jest.mock('expo-media-library', () => ({
   Asset: { create: jest.fn() },
@@ -33,8 +27,9 @@ jest.mock('expo-sharing', () => ({
   shareAsync: jest.fn(async () => {}),
 }));
 jest.mock('react-native-view-shot', () => ({
-  captureRef: async () =>
-    require('react-native').Platform.OS === 'ios' ? '/cache/shot.png' : 'file:///cache/shot.png',
+  captureRef: jest.fn(async () =>
+    require('react-native').Platform.OS === 'ios' ? '/cache/shot.png' : 'file:///cache/shot.png'
+  ),
 }));
 
 const SHOT = 'file:///cache/shot.png';
@@ -42,38 +37,11 @@ const ROUTES = {
   index: HomeScreen,
   more: MoreScreen,
   logo: LogoScreen,
+  card: CardScreen,
 };
 
 const open = (url, saved = withSoldier(), own = {}) =>
-  renderApp(ROUTES, { url, saved, device: { gallery, links, pictures, ...own } });
-
-/** A file's name tells its size and where it was cut: `file:///1536x1536+512+192.jpeg`. */
-function manipulate(uri) {
-  let [width, height] = uri.match(/\d+/g).map(Number);
-  let corner = '';
-  const context = {
-    crop(area) {
-      corner = `+${area.originX}+${area.originY}`;
-      return context.resize(area);
-    },
-    resize(size) {
-      ({ width, height } = size);
-      return context;
-    },
-    renderAsync: async () => ({
-      width,
-      height,
-      saveAsync: async ({ format }) => ({
-        width,
-        height,
-        uri: `file:///${width}x${height}${corner}.${format}`,
-      }),
-      release() {},
-    }),
-    release() {},
-  };
-  return context;
-}
+  renderApp(ROUTES, { url, saved, device: { gallery, links, ...own } });
 
 async function capture() {
   await press('Save the calculator as a picture');
@@ -82,7 +50,6 @@ async function capture() {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  ImageManipulator.manipulate.mockImplementation(manipulate);
 });
 
 test('the messenger opens, or else its store page, or else the user is told', async () => {
@@ -146,4 +113,19 @@ test('a capture waits for the background photo', async () => {
   fireEvent(within(screen.getByTestId('capture')).getByTestId('photo', HIDDEN), 'loadEnd');
   await settle(1000);
   expect(Asset.create).toHaveBeenCalledTimes(1);
+});
+
+test('a card is drawn at 1080 pixels on any screen, and is shared without asking for the gallery', async () => {
+  await open('/card');
+  await press('9:16', 'radio');
+  await press('Share');
+  const density = PixelRatio.get();
+  expect(screen.getByTestId('card')).toHaveStyle({ width: 1080 / density, height: 1920 / density });
+  expect(captureRef.mock.lastCall[1].width).toBe(Platform.OS === 'android' ? 1080 : undefined);
+  expect(shareAsync).toHaveBeenCalledWith(SHOT, expect.anything());
+  expect(requestPermissionsAsync).not.toHaveBeenCalled();
+
+  await press('1:1', 'radio');
+  await press('Share');
+  expect(captureRef).toHaveBeenCalledTimes(2);
 });

@@ -1,5 +1,5 @@
 import { act, screen, within } from 'expo-router/testing-library';
-import { Linking, Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { CropScreen } from '@/components/crop/crop-screen';
 import { WidgetsScreen } from '@/components/widgets/widgets-screen';
@@ -8,7 +8,7 @@ import { soldierRemoved, soldierSaved } from '@/stores/slices/soldiers';
 
 import { fakeHomeWidgets } from '../fakes/home-widgets';
 import { aSoldier, withSoldier } from '../helpers/soldiers';
-import { HIDDEN, press, renderApp, type } from './render-app';
+import { HIDDEN, press, renderApp, settle, type } from './render-app';
 
 const brothers = {
   soldiers: {
@@ -51,6 +51,7 @@ test('changes to several widgets reach the home screen together, once saved', as
   await press('서준', 'radio');
   await press('Navy', 'radio');
   expect(inPreview('130m')).toBeTruthy();
+  await press('민준', 'radio');
   await press('Cap', 'radio');
   type('Colour code', '#12');
   await press('Save');
@@ -60,9 +61,38 @@ test('changes to several widgets reach the home screen together, once saved', as
   type('Colour code', 'f0a');
   await press('Save');
   expect(onHomeScreen().setups).toEqual([
-    { style: 'distance', soldierId: 'b', colour: '#1F3A5F' },
-    { style: 'cap', soldierId: 'a', colour: '#FF00AA' },
+    { style: 'cap', soldierId: 'a', colour: '#FF00AA', slot: 1 },
+    { style: 'distance', soldierId: 'b', colour: '#1F3A5F', slot: 2 },
   ]);
+});
+
+test('a colour typed key by key and left unfinished is never saved, even from another style', async () => {
+  const { store } = await open();
+  for (const typed of ['#1', '#12', '#123', '#1234', '#12345']) type('Colour code', typed);
+  await press('Cap', 'radio');
+  await press('Save');
+  expect(store.getState().widgets).toEqual([]);
+  expect(screen.getByRole('radio', { name: 'Distance' })).toBeChecked();
+  expect(screen.getByLabelText('Colour code')).toHaveDisplayValue('#12345');
+});
+
+test('setup starts on the soldier on screen, and tells the number to choose on iOS', async () => {
+  await open({ soldiers: { ...brothers.soldiers, activeId: 'b' } }, 'ios');
+  expect(screen.getByRole('heading', { name: '서준’s widgets' })).toBeTruthy();
+  expect(inPreview('130m')).toBeTruthy();
+  expect(screen.getByText(/set Widget number to 2/)).toBeTruthy();
+});
+
+test('on Android, a widget placed during his setup becomes his, and can be given to another', async () => {
+  const listen = jest.spyOn(AppState, 'addEventListener');
+  const { onHomeScreen } = await open(brothers, 'android');
+  await press('서준', 'radio');
+  await press('Add to home screen');
+  await act(async () => listen.mock.calls.forEach(([, listener]) => listener('active')));
+  await settle();
+  expect(onHomeScreen().placed).toEqual([{ id: '0', soldierId: 'b' }]);
+  await press('민준', 'radio');
+  expect(onHomeScreen().placed).toEqual([{ id: '0', soldierId: 'a' }]);
 });
 
 test('a photo is cropped square and handed to the widget, until it is removed', async () => {
@@ -73,11 +103,11 @@ test('a photo is cropped square and handed to the widget, until it is removed', 
   await press('Use this');
   await press('Save');
   expect(device.pictures.crops).toEqual([{ x: 320, y: 0, width: 1920, height: 1920 }]);
-  expect(onHomeScreen().photoUri).toBe('file:///media/kept-1.jpg');
+  expect(onHomeScreen().photoUris).toEqual({ 'kept-1.jpg': 'file:///media/kept-1.jpg' });
 
   await press('Remove photo');
   await press('Save');
-  expect(onHomeScreen().photoUri).toBeUndefined();
+  expect(onHomeScreen().photoUris).toBeUndefined();
 });
 
 test('where a launcher can place a widget, it is saved first, and a refusal is told', async () => {
@@ -101,7 +131,7 @@ test('widgets follow an edited soldier, and a deleted one takes his setups with 
 });
 
 test('a tapped widget opens the app on its own soldier', async () => {
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue('majung:///?soldier=b');
+  jest.spyOn(require('expo-linking'), 'getLinkingURL').mockReturnValue('majung:///?soldier=b');
   const { store } = await open(brothers);
   expect(store.getState().soldiers.activeId).toBe('b');
 });

@@ -12,21 +12,26 @@ import { type CropJob, useCropJob, useKeepCrop } from '@/hooks/pictures/use-crop
 import { useWords } from '@/hooks/use-words';
 import { bandTop, HOME_PHOTO_RATIO } from '@/lib/appearance/photo-band';
 import { PHOTO_BANDS, type PhotoBand } from '@/lib/appearance/schema';
+import { CARD_PHOTO_RATIOS } from '@/lib/cards/kinds';
 import { centred } from '@/lib/pictures/framing';
+import type { CropPurpose } from '@/lib/pictures/purposes';
 import { cropWords } from '@/locales/crop';
 import { pictureWords } from '@/locales/pictures';
 
 import { CropFrame } from './crop-frame';
 
-/** Dims what Home leaves out. */
-function BandMask({ band }: { band: PhotoBand }): ReactNode {
+/** The widest frame of each photo that is not always shown whole. */
+const BAND_RATIOS: Partial<Record<CropPurpose, number>> = {
+  background: HOME_PHOTO_RATIO,
+  card: CARD_PHOTO_RATIOS['1:1'],
+};
+
+/** Dims what that frame leaves out. */
+function BandMask({ ratio, band }: { ratio: number; band: PhotoBand }): ReactNode {
   return (
     <View className="absolute inset-0">
-      <View
-        className="bg-black/50"
-        style={{ height: `${100 * bandTop(HOME_PHOTO_RATIO, band)}%` }}
-      />
-      <View className="border-2 border-white" style={{ height: `${100 / HOME_PHOTO_RATIO}%` }} />
+      <View className="bg-black/50" style={{ height: `${100 * bandTop(ratio, band)}%` }} />
+      <View className="border-2 border-white" style={{ height: `${100 / ratio}%` }} />
       <View className="flex-1 bg-black/50" />
     </View>
   );
@@ -38,7 +43,7 @@ function Cropping({ job }: { job: CropJob }): ReactNode {
   const [framing, setFraming] = useState(() => centred(job.picture));
   const [band, setBand] = useState<PhotoBand>('middle');
   const { keep, failed } = useKeepCrop(job);
-  const banded = job.purpose === 'background';
+  const ratio = BAND_RATIOS[job.purpose];
 
   return (
     <Screen
@@ -55,10 +60,10 @@ function Cropping({ job }: { job: CropJob }): ReactNode {
           picture={job.picture}
           framing={framing}
           onChange={setFraming}
-          overlay={banded ? <BandMask band={band} /> : undefined}
+          overlay={ratio ? <BandMask ratio={ratio} band={band} /> : undefined}
         />
       </View>
-      {banded && (
+      {ratio !== undefined && (
         <Field label={t('band')} hint={t('band.hint')}>
           <Choices
             fill

@@ -8,9 +8,10 @@ import { ChosenScene } from '@/components/themes/home-scene';
 import { Aside, Card, Section } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Panes, Screen } from '@/components/ui/screen';
-import { useBackground } from '@/hooks/pictures/use-background';
+import { useCrop } from '@/hooks/pictures/use-crop';
 import { useDelete } from '@/hooks/use-delete';
 import { useIsDesktop } from '@/hooks/use-look';
+import { useMediaUri } from '@/hooks/use-media-uri';
 import { useSave } from '@/hooks/use-save';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useAppSelector } from '@/hooks/use-store';
@@ -48,7 +49,10 @@ export function CustomiseScreen(): ReactNode {
   const save = useSave();
   const remove = useDelete();
   const { themeId, fontId, backgroundName, logoName } = useAppSelector((state) => state.appearance);
-  const { uri: photoUri, choose: pick } = useBackground({ themeId: 'photo' });
+  const photoUri = useMediaUri(backgroundName);
+  const pick = useCrop('background', (name, backgroundBand) =>
+    save(appearanceChanged({ themeId: 'photo', backgroundName: name, backgroundBand }))
+  );
   const hasPhoto = photoUri !== null;
 
   const fonts = (

@@ -27,7 +27,8 @@ type TileProps = ThemePickerProps & { id: ThemeId };
 
 function Sample({ id, photoUri }: TileProps): ReactNode {
   if (isDrawn(id)) return <ThemeScene id={id} moment={HALFWAY} ratio={RATIO} />;
-  if (id === 'photo' && photoUri) return <BackgroundPhoto uri={photoUri} ratio={RATIO} />;
+  if (id === 'photo' && photoUri)
+    return <BackgroundPhoto uri={photoUri} band="middle" ratio={RATIO} />;
   return (
     <View className="items-center justify-end" style={{ aspectRatio: RATIO }}>
       {id === 'photo' ? (

@@ -26,7 +26,7 @@ interface LogoProps {
 function Logo({ uri, onChange, onRemove }: LogoProps): ReactNode {
   const t = useWords(messengerWords);
   const customise = useWords(customiseWords);
-  const png = usePictureExport('majung-logo.png', async () => uri);
+  const png = usePictureExport('majung-logo.png', async () => uri, uri);
   return (
     <View className="gap-3">
       <View className="items-center border border-rule bg-sunk p-6">

@@ -1,14 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAppSelector } from '@/hooks/use-store';
 import { bandTop } from '@/lib/appearance/photo-band';
+import type { PhotoBand } from '@/lib/appearance/schema';
 
 import { Photo, type PhotoProps } from './photo';
 
-/** The band of the square background that the user chose, in a frame `ratio` times as wide as high. */
-export function BackgroundPhoto({ ratio, ...photo }: PhotoProps & { ratio: number }): ReactNode {
-  const band = useAppSelector((state) => state.appearance.backgroundBand);
+interface BackgroundPhotoProps extends PhotoProps {
+  /** The frame's width ÷ height. */
+  ratio: number;
+  band: PhotoBand | undefined;
+}
+
+/** A band of a square photo. */
+export function BackgroundPhoto({ ratio, band, ...photo }: BackgroundPhotoProps): ReactNode {
   return (
     <View aria-hidden className="w-full overflow-hidden bg-sunk" style={{ aspectRatio: ratio }}>
       <View

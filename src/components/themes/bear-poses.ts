@@ -1,18 +1,12 @@
 /** What sets each stage of the bear apart, on a square of 100 units. */
 import { box, type Drawing, NONE, oval, petals, star } from '@/components/art/shapes';
 import type { Stage } from '@/lib/appearance/character';
+import { type Cloth, FUR, INK } from '@/lib/appearance/uniform';
 
-export const INK = '#4A3122';
-export const FUR = '#DDA566';
 const WHITE = '#FFFFFF';
 const STEEL = '#B9C2C7';
 const TONGUE = '#E8746B';
 const GOLD = '#F4C84E';
-
-export interface Cloth {
-  light: string;
-  dark: string;
-}
 
 /** A sleeve's path from the shoulder, and where its paw ends up. */
 type Arm = readonly [path: string, x: number, y: number];

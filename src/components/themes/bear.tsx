@@ -4,22 +4,13 @@ import { G } from 'react-native-svg';
 
 import { type Drawing, NONE, oval, Shapes } from '@/components/art/shapes';
 import { InsigniaPatch } from '@/components/service/insignia';
-import type { Character, Outfit } from '@/lib/appearance/character';
+import type { Character } from '@/lib/appearance/character';
+import { type Cloth, clothOf, CREAM, FUR, INK } from '@/lib/appearance/uniform';
 
-import { type Cloth, FUR, INK, POSES } from './bear-poses';
+import { POSES } from './bear-poses';
 
-const CREAM = '#FCEFD8';
 const LINE = 1.5;
 const SLEEVE = 7.5;
-
-const JUMPER: Cloth = { light: '#F2C75C', dark: '#D9A63A' };
-const CLOTHS: Record<Outfit, Cloth> = {
-  olive: { light: '#879659', dark: '#5E6E3B' },
-  navy: { light: '#55709E', dark: '#394F78' },
-  sky: { light: '#82A9CC', dark: '#5A82A8' },
-  orange: { light: '#EE8A45', dark: '#C96528' },
-  plain: { light: '#9A86B0', dark: '#76628D' },
-};
 
 const HEAD: Drawing = {
   ears: [FUR, oval(27, 25, 8.5) + oval(73, 25, 8.5)],
@@ -39,8 +30,9 @@ const body = ({ light, dark }: Cloth): Drawing => ({
   pocket: [dark, 'M54.5 76h6v4q-3 2.5-6 0z', NONE],
 });
 
-export function Bear({ stage, outfit, rank }: Character): ReactNode {
-  const cloth = stage === 'civilian' ? JUMPER : CLOTHS[outfit];
+export function Bear(character: Character): ReactNode {
+  const { stage, rank } = character;
+  const cloth = clothOf(character);
   const { tilt, behind, head, arms, held, badge } = POSES[stage](cloth);
   const sleeves = arms.map(([path]) => path).join('');
   return (

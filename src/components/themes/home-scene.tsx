@@ -25,14 +25,24 @@ export function useSky(): string | undefined {
 }
 
 function PhotoScene({ onSettled }: { onSettled?: () => void }): ReactNode {
-  const uri = useMediaUri(useAppSelector((state) => state.appearance.backgroundName));
+  const { backgroundName, backgroundBand } = useAppSelector((state) => state.appearance);
+  const uri = useMediaUri(backgroundName);
   useEffect(() => {
     if (uri === null) onSettled?.();
   }, [uri, onSettled]);
 
   if (uri === undefined)
     return <View className="bg-sunk" style={{ aspectRatio: HOME_PHOTO_RATIO }} />;
-  return uri && <BackgroundPhoto uri={uri} ratio={HOME_PHOTO_RATIO} onSettled={onSettled} />;
+  return (
+    uri && (
+      <BackgroundPhoto
+        uri={uri}
+        band={backgroundBand}
+        ratio={HOME_PHOTO_RATIO}
+        onSettled={onSettled}
+      />
+    )
+  );
 }
 
 interface HomeSceneProps {

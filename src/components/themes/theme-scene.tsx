@@ -33,7 +33,7 @@ export const momentOn = (plan: ServicePlan, day: Day): Moment => ({
 interface ThemeSceneProps {
   id: DrawnThemeId;
   moment: Moment;
-  /** Width ÷ height. A narrower frame than the scene's own shows its middle. */
+  /** Width ÷ height. A narrower frame than the scene's own shows a part of it. */
   ratio?: number;
 }
 
@@ -49,7 +49,7 @@ export function SceneArt({ id, moment, ratio = SCENE_RATIO }: ThemeSceneProps): 
           <Svg
             width="100%"
             height="100%"
-            viewBox={`${(WIDTH - width) / 2} 0 ${width} ${HEIGHT}`}
+            viewBox={`${(WIDTH - width) * (art.focus?.(moment.share) ?? 0.5)} 0 ${width} ${HEIGHT}`}
             preserveAspectRatio="xMidYMid slice">
             <art.Scene
               {...moment}

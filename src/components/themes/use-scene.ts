@@ -8,6 +8,10 @@ export type DrawnThemeId = Exclude<ThemeId, 'notebook' | 'photo'>;
 
 interface SceneModule {
   Scene: (props: SceneProps) => ReactNode;
+  /** Where a narrow frame should look, from 0 at the left to 1 at the right. The middle otherwise. */
+  focus?: (share: number) => number;
+  /** The character by himself. */
+  Bear?: (character: SceneProps['character']) => ReactNode;
 }
 
 const LOADERS: Record<DrawnThemeId, () => Promise<SceneModule>> = {

@@ -8,18 +8,20 @@ import { Notice } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
 import { useDevice } from '@/hooks/use-device';
 import { useWords } from '@/hooks/use-words';
-import type { WidgetStyle } from '@/lib/widgets/styles';
+import { SLOTS, type WidgetStyle } from '@/lib/widgets/styles';
 import { widgetNames } from '@/locales/widget-names';
 import { widgetWords } from '@/locales/widgets';
 
 const SYSTEMS = ['ios', 'android'] as const;
 const STEPS = [1, 2, 3] as const;
 
-export function AddingSteps({ widget }: { widget: WidgetStyle }): ReactNode {
+export function AddingSteps({ widget, slot }: { widget: WidgetStyle; slot?: number }): ReactNode {
   const t = useWords(widgetWords);
   const name = useWords(widgetNames)(widget);
   const { homeWidgets } = useDevice();
   const [system, setSystem] = useState(homeWidgets?.system ?? 'ios');
+  const steps = STEPS.map((step) => t(`${system}.${step}`, { name }));
+  if (system === 'ios' && slot && slot > 1) steps.push(t('slot.choose', { slot }));
   return (
     <Section title={t('how')}>
       <View className="gap-3">
@@ -35,13 +37,16 @@ export function AddingSteps({ widget }: { widget: WidgetStyle }): ReactNode {
             />
           </>
         )}
+        {system === 'ios' && !slot && (
+          <Notice kind="warning" text={t('slot.full', { count: SLOTS.length })} />
+        )}
         <Card ruled>
-          {STEPS.map((step) => (
+          {steps.map((step, index) => (
             <View key={step} accessible className="flex-row gap-3 px-4 py-3">
               <Txt kind="number" tone="accent">
-                {step}
+                {index + 1}
               </Txt>
-              <Txt className="flex-1">{t(`${system}.${step}`, { name })}</Txt>
+              <Txt className="flex-1">{step}</Txt>
             </View>
           ))}
         </Card>

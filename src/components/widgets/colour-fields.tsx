@@ -4,6 +4,7 @@ import { Platform, View } from 'react-native';
 import { Field, TextField } from '@/components/ui/field';
 import { Tap } from '@/components/ui/tap';
 import { useWords } from '@/hooks/use-words';
+import type { WidgetForm } from '@/hooks/widgets/use-widget-form';
 import { WIDGET_COLOURS } from '@/lib/widgets/setup';
 import { widgetWords } from '@/locales/widgets';
 
@@ -11,23 +12,9 @@ const NAMES = Object.keys(WIDGET_COLOURS) as (keyof typeof WIDGET_COLOURS)[];
 /** Leaves room for the spaces around a pasted code. */
 const MAX_TYPED = 16;
 
-interface ColourFieldsProps {
-  colour: string;
-  /** What the field shows, which may not be a colour yet. */
-  typed: string;
-  refused: boolean;
-  onChange: (typed: string) => void;
-  onBlur: () => void;
-}
-
-export function ColourFields({
-  colour,
-  typed,
-  refused,
-  onChange,
-  onBlur,
-}: ColourFieldsProps): ReactNode {
+export function ColourFields({ form }: { form: WidgetForm }): ReactNode {
   const t = useWords(widgetWords);
+  const { colour } = form.setup;
   return (
     <>
       <Field label={t('colour')}>
@@ -40,7 +27,7 @@ export function ColourFields({
                 role="radio"
                 aria-label={t(name)}
                 aria-checked={chosen}
-                onPress={() => onChange(WIDGET_COLOURS[name])}
+                onPress={() => form.change({ colour: WIDGET_COLOURS[name] })}
                 className={`h-11 grow basis-[18%] border-2 p-0.5 ${chosen ? 'border-text' : 'border-page'}`}>
                 <View
                   className="flex-1 border border-rule"
@@ -54,10 +41,7 @@ export function ColourFields({
       <TextField
         label={t('hex')}
         hint={t('hex.hint')}
-        error={refused ? t('hex.invalid') : undefined}
-        value={typed}
-        onChange={onChange}
-        onBlur={onBlur}
+        {...form.typed('colour')}
         maxLength={MAX_TYPED}
         // Latin letters, also on a phone that types Korean.
         keyboardType={Platform.select({ ios: 'ascii-capable', android: 'visible-password' })}

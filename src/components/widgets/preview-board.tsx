@@ -1,4 +1,4 @@
-/** The five styles to choose among, and the chosen one at every size. */
+/** The styles to choose among, and the chosen one at every size. */
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
+import type { Soldier } from '@/lib/service/soldier';
 import { widgetOf, type WidgetSource } from '@/lib/widgets/draw';
 import { CANVASES, CORNER_RADIUS, type Scene } from '@/lib/widgets/scene';
 import type { WidgetStyle } from '@/lib/widgets/styles';
@@ -16,7 +17,7 @@ import { WidgetPreview } from './widget-preview';
 
 const { small, medium, lock } = CANVASES;
 const PADDING = 12;
-const THUMBNAIL_GAP = 8;
+const THUMBNAIL_GAP = 4;
 const NARROWEST = 288;
 const LARGEST_SCALE = 1.4;
 const LOCK_WALLPAPER = '#39424E';
@@ -54,6 +55,7 @@ function Sample({ scene, scale }: { scene: Scene; scale: number }): ReactNode {
 
 interface PreviewBoardProps {
   source: WidgetSource;
+  soldier: Soldier;
   styles: WidgetStyle[];
   chosen: WidgetStyle;
   onChoose: (style: WidgetStyle) => void;
@@ -62,6 +64,7 @@ interface PreviewBoardProps {
 
 export function PreviewBoard({
   source,
+  soldier,
   styles,
   chosen,
   onChoose,
@@ -73,7 +76,7 @@ export function PreviewBoard({
   const [width, setWidth] = useState(NARROWEST);
   const scale = Math.min((width - 2 * PADDING) / medium.width, LARGEST_SCALE);
   const thumbnail = Math.floor((width - 1 + THUMBNAIL_GAP) / styles.length) - THUMBNAIL_GAP;
-  const widget = widgetOf(chosen, source);
+  const widget = widgetOf(chosen, soldier, source);
 
   return (
     <View
@@ -93,7 +96,7 @@ export function PreviewBoard({
             onPress={() => onChoose(style)}
             className="items-center gap-1">
             <WidgetPreview
-              scene={widgetOf(style, source).draw(today, small)}
+              scene={widgetOf(style, soldier, source).draw(today, small)}
               scale={thumbnail / small.width}
             />
             <View className={`self-stretch py-1 ${style === chosen ? 'bg-text' : 'bg-page'}`}>

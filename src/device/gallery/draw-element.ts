@@ -2,7 +2,7 @@
  * A PNG of part of the page. react-native-view-shot wraps the same library in a browser, but passes
  * it no options. html2canvas copies the page into a frame, measures it there, and draws it.
  */
-const PIXELS_A_POINT = 3;
+export const PIXELS_A_POINT = 3;
 
 /** The service worker does not serve that frame, so offline it would measure in a system font. */
 async function lendFonts(frame: Document): Promise<void> {
@@ -29,6 +29,8 @@ export async function drawElement(target: HTMLElement): Promise<string> {
     // The screens behind a dialog need no copy.
     ignoreElements: (each) => each.matches('body > div') && !each.contains(target),
     async onclone(frame, copy) {
+      // A preview may show the view scaled.
+      copy.parentElement!.style.transform = 'none';
       // A canvas has no tabular digits, and would leave gaps in numbers laid out with them.
       for (const text of copy.querySelectorAll<HTMLElement>('div, span')) {
         text.style.fontVariant = 'normal';

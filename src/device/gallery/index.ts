@@ -1,5 +1,6 @@
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
+import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import type { Gallery } from './types';
@@ -7,8 +8,12 @@ import type { Gallery } from './types';
 const WRITE_ONLY = true;
 
 export const gallery: Gallery = {
-  async snapshot(view) {
-    const file = await captureRef(view, { format: 'png', result: 'tmpfile' });
+  pixelsAPoint: PixelRatio.get(),
+
+  async snapshot(view, pixels) {
+    // Android's layout can round a pixel off. iOS's does not, and would read the size as points.
+    const size = Platform.OS === 'android' ? pixels : undefined;
+    const file = await captureRef(view, { format: 'png', result: 'tmpfile', ...size });
     // iOS gives a bare path, Android an address.
     return file.startsWith('/') ? `file://${file}` : file;
   },

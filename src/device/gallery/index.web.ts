@@ -1,9 +1,10 @@
-import { drawElement } from './draw-element';
+import { drawElement, PIXELS_A_POINT } from './draw-element';
 import type { Gallery } from './types';
 
 const pngFile = (parts: Blob[], name: string): File => new File(parts, name, { type: 'image/png' });
 
 export const gallery: Gallery = {
+  pixelsAPoint: PIXELS_A_POINT,
   snapshot: (view) => drawElement(view as unknown as HTMLElement),
 
   async save(uri, name) {

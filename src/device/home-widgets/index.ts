@@ -6,45 +6,58 @@ import { Dimensions } from 'react-native';
 import { koreanDay } from '@/lib/dates/day';
 import { sameData } from '@/lib/saved/same-data';
 import type { WidgetSource } from '@/lib/widgets/draw';
-import { setupOf } from '@/lib/widgets/setup';
 import { NATIVE_NAMES, WIDGET_STYLES, type WidgetStyle } from '@/lib/widgets/styles';
 import { iosLayout } from '@/widgets/ios-layout';
 import { timelineOf, widgetScale } from '@/widgets/ios-timeline';
 
 import type { HomeWidgets } from './types';
 
-/** A thousand entries are drawn at each start, so the work pauses to let taps through. */
+/** Hundreds of entries are drawn at each start, so the work pauses to let taps through. */
 const ENTRIES_AT_ONCE = 25;
 
 /** What each timeline was last made from. */
 const shown = new Map<WidgetStyle, unknown>();
 let lastUpdate: Promise<unknown> = Promise.resolve();
 
-/** A widget can read only the app group's folder, so the photo, and nothing else, is kept there. */
-async function sharePhoto(uri: string | undefined): Promise<string | undefined> {
+/** A widget can read only the app group's folder, so the photos, and nothing else, are kept there. */
+async function sharePhotos(uris: Record<string, string>): Promise<Record<string, string>> {
   const folder = new Directory(widgetsDirectory);
-  const photo = uri ? new File(uri) : undefined;
-  for (const old of folder.list()) if (old.name !== photo?.name) old.delete();
-  if (!photo) return undefined;
-  const shared = new File(folder, photo.name);
-  if (!shared.exists) await photo.copy(shared);
-  return shared.uri;
+  for (const old of folder.list()) if (!(old.name in uris)) old.delete();
+  const copies = Object.entries(uris).map(async ([name, uri]) => {
+    const shared = new File(folder, name);
+    if (!shared.exists) await new File(uri).copy(shared);
+    return [name, shared.uri] as const;
+  });
+  // The numbers matter more than a photo that cannot be copied.
+  const results = await Promise.allSettled(copies);
+  return Object.fromEntries(
+    results.flatMap((copy) => (copy.status === 'fulfilled' ? [copy.value] : []))
+  );
+}
+
+/** The part of the source that one style's timeline is made from. */
+function sourceOf(style: WidgetStyle, source: WidgetSource): WidgetSource {
+  const setups = source.setups.filter((setup) => setup.style === style);
+  return {
+    ...source,
+    setups,
+    events: setups.some(({ target }) => target === 'meeting') ? source.events : [],
+    photoUris: style === 'photo' ? source.photoUris : {},
+  };
 }
 
 async function update(source: WidgetSource): Promise<void> {
   const today = koreanDay(new Date());
   const { width, height } = Dimensions.get('screen');
   const scale = widgetScale(Math.min(width, height));
-  // The numbers matter more than a photo that cannot be copied.
-  const sharedUri = await sharePhoto(source.photoUri).catch(() => undefined);
+  const photoUris = await sharePhotos(source.photoUris ?? {});
 
   for (const style of WIDGET_STYLES) {
-    const photoUri = style === 'photo' ? sharedUri : undefined;
-    const own = setupOf(style, source.setups, source.soldiers);
-    const made = [today, source.language, own, photoUri];
+    const own = sourceOf(style, { ...source, photoUris });
+    const made = [today, own];
     if (sameData(shown.get(style), made)) continue;
     const entries = [];
-    for (const entry of timelineOf(style, { ...source, photoUri }, today, scale)) {
+    for (const entry of timelineOf(style, own, today, scale)) {
       entries.push(entry);
       if (entries.length % ENTRIES_AT_ONCE === 0)
         await new Promise((resolve) => setTimeout(resolve));
@@ -54,13 +67,15 @@ async function update(source: WidgetSource): Promise<void> {
   }
 }
 
+function show(source: WidgetSource): Promise<void> {
+  // One at a time, so that an older edit never lands after a newer one.
+  const done = lastUpdate.then(() => update(source));
+  lastUpdate = done.catch(() => undefined);
+  return done;
+}
+
 export const homeWidgets: HomeWidgets | null = {
   system: 'ios',
-  show(source) {
-    // One at a time, so that an older edit never lands after a newer one.
-    const done = lastUpdate.then(() => update(source));
-    lastUpdate = done.catch(() => undefined);
-    return done;
-  },
-  clear: () => homeWidgets!.show({ soldiers: [], setups: [], language: 'ko' }),
+  show,
+  clear: (language) => show({ soldiers: [], setups: [], language }),
 };

@@ -1,33 +1,59 @@
-/** Saves a PNG for the user, and then offers to share it. */
-import { useState } from 'react';
+/** Saves a PNG for the user, or shares it. */
+import { useEffect, useRef, useState } from 'react';
 
 import { useDevice } from '@/hooks/use-device';
 
 export interface PictureExport {
-  status: 'idle' | 'saving' | 'saved' | 'downloaded' | 'denied' | 'saveFailed' | 'shareFailed';
+  status:
+    'idle' | 'saving' | 'saved' | 'downloaded' | 'denied' | 'saveFailed' | 'shared' | 'shareFailed';
   save: () => Promise<void>;
-  /** Given once there is a picture, saved or not, on a device that can share one. */
+  /** Given on a device that can share a picture. */
   share?: () => Promise<void>;
 }
 
-export function usePictureExport(name: string, make: () => Promise<string>): PictureExport {
+/** `version` changes whenever `make` would give another picture. */
+export function usePictureExport(
+  name: string,
+  make: () => Promise<string>,
+  version = ''
+): PictureExport {
   const { gallery } = useDevice();
-  const [status, setStatus] = useState<PictureExport['status']>('idle');
-  const [shareable, setShareable] = useState<string>();
+  const [outcome, setOutcome] = useState<{ status: PictureExport['status']; version: string }>();
+  const [canShare, setCanShare] = useState(false);
+  // A browser shares only just after a tap, so a second try must not spend that time drawing.
+  const made = useRef<{ uri: string; version: string }>(undefined);
+  const report = (status: PictureExport['status']): void => setOutcome({ status, version });
+
+  useEffect(() => {
+    gallery.canShare().then(setCanShare, () => undefined);
+  }, [gallery]);
+
+  async function makeAnew(): Promise<string> {
+    made.current = { uri: await make(), version };
+    return made.current.uri;
+  }
 
   async function save(): Promise<void> {
-    setStatus('saving');
+    report('saving');
     try {
-      const uri = await make();
-      if (await gallery.canShare()) setShareable(uri);
-      setStatus(await gallery.save(uri, name));
+      report(await gallery.save(await makeAnew(), name));
     } catch {
-      setStatus('saveFailed');
+      report('saveFailed');
     }
   }
 
-  if (!shareable) return { status, save };
-  const share = (): Promise<void> =>
-    gallery.share(shareable, name).catch(() => setStatus('shareFailed'));
-  return { status, save, share };
+  async function share(): Promise<void> {
+    try {
+      await gallery.share(
+        made.current?.version === version ? made.current.uri : await makeAnew(),
+        name
+      );
+      if (outcome?.status === 'shareFailed') report('shared');
+    } catch {
+      report('shareFailed');
+    }
+  }
+
+  const status = outcome?.version === version ? outcome.status : 'idle';
+  return { status, save, share: canShare ? share : undefined };
 }

@@ -1,38 +1,32 @@
 /** Keeps the home-screen widgets in step with the app, and opens on the soldier of a tapped one. */
+import { getLinkingURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
 
 import { notifyError } from '@/hooks/notify';
 import { useDevice } from '@/hooks/use-device';
-import { useMediaUri } from '@/hooks/use-media-uri';
 import { useAppSelector, useAppStore } from '@/hooks/use-store';
 import { useToday } from '@/hooks/use-today';
-import { useLanguage, useWords } from '@/hooks/use-words';
+import { useWords } from '@/hooks/use-words';
 import { widgetLink } from '@/lib/widgets/link';
 import { widgetNames } from '@/locales/widget-names';
 import { selectSoldiers, soldierChosen } from '@/stores/slices/soldiers';
-import { selectWidgetPhoto } from '@/stores/slices/widgets';
+
+import { useWidgetSource } from './use-widget-source';
 
 export function useWidgetSync(): void {
   const { homeWidgets } = useDevice();
   const store = useAppStore();
-  const soldiers = useAppSelector(selectSoldiers);
-  const setups = useAppSelector((state) => state.widgets);
   const unread = useAppSelector(
-    ({ storage }) => storage.problems.soldiers ?? storage.problems.widgets
+    ({ storage: { problems } }) => problems.soldiers ?? problems.widgets ?? problems.events
   );
-  const photo = useAppSelector(selectWidgetPhoto);
-  const photoUri = useMediaUri(homeWidgets && photo);
-  const language = useLanguage();
+  const { source, located } = useWidgetSource(useAppSelector((state) => state.widgets));
   const today = useToday();
   const failure = useWords(widgetNames)('notUpdated');
 
   useEffect(() => {
-    if (unread || photoUri === undefined) return;
-    homeWidgets
-      ?.show({ soldiers, setups, language, photoUri: photoUri ?? undefined })
-      .catch(() => notifyError(failure));
-  }, [homeWidgets, soldiers, setups, language, photoUri, unread, failure, today]);
+    if (!unread && located) homeWidgets?.show(source).catch(() => notifyError(failure));
+  }, [homeWidgets, source, located, unread, failure, today]);
 
   useEffect(() => {
     if (!homeWidgets) return;
@@ -40,7 +34,8 @@ export function useWidgetSync(): void {
       const tapped = selectSoldiers(store.getState()).find(({ id }) => widgetLink(id) === url);
       if (tapped) store.dispatch(soldierChosen(tapped.id));
     }
-    void Linking.getInitialURL().then(opened);
+    // React Native's own launch address is empty where a background task started the app.
+    opened(getLinkingURL());
     const links = Linking.addEventListener('url', ({ url }) => opened(url));
     return () => links.remove();
   }, [homeWidgets, store]);

@@ -1,58 +1,20 @@
 /** The discharge cap (전역모). It wears his rank, and the reserve's badge once he is home. */
 import { type Hex, mix } from '../colour';
-import { placeOf } from '../service';
+import { badge, reserveBadge } from './badge';
 import type { WidgetContent } from './content';
-import { placed } from './figures';
+import { type Place, placed } from './figures';
 import type { Shape } from './scene';
 
-const GOLD = '#E8C25A';
-const SILVER = '#F2F0E6';
-const PATCH = '#232C16';
 /** Below this width the camouflage would be specks. */
 const DETAILED_FROM = 60;
 
-function badge({ rank, home }: WidgetContent): Shape[] {
-  const disc = (width: number, colour: Hex): Shape => ({
-    x: 0,
-    y: 0,
-    width,
-    height: width,
-    colour,
-  });
-  const diamond = (x: number, width: number, colour: Hex): Shape => ({
-    ...disc(width, colour),
-    x,
-    radius: 0.5,
-    turn: 45,
-  });
-  if (home) return [disc(26, GOLD), disc(20, PATCH), diamond(0, 9.5, GOLD)];
-  if (!rank) return [];
-
-  const { ladder, rung } = placeOf(rank);
-  const marks = Array.from({ length: rung + 1 }, (_, index) => index - rung / 2).flatMap(
-    (place): Shape[] => {
-      const bar = {
-        x: 0,
-        y: place * 5.2,
-        width: 21,
-        height: 3.4,
-        radius: 0.6,
-        colour: GOLD as Hex,
-      };
-      if (ladder === 'officer') return [diamond(place * 8.2, 5.6, SILVER)];
-      if (ladder !== 'nco') return [bar];
-      return [-1, 1].map((side) => ({ ...bar, x: side * 4.4, width: 12, turn: side * -30 }));
-    }
-  );
-  return [{ x: 0, y: 0, width: 29, height: 25, radius: 3, colour: PATCH }, ...marks];
+function emblem({ rank, home }: WidgetContent): Shape[] {
+  if (home) return reserveBadge();
+  return rank ? badge(rank) : [];
 }
 
 /** Centred on `x` and `y`, and about two thirds as high as it is wide. */
-export function cap(
-  content: WidgetContent,
-  cloth: Hex,
-  at: { x: number; y: number; width: number }
-): Shape[] {
+export function cap(content: WidgetContent, cloth: Hex, at: Place): Shape[] {
   const shadow = mix(cloth, '#000000', 0.32);
   const dark = mix(cloth, '#000000', 0.18);
   const light = mix(cloth, '#F5E3AE', 0.22);
@@ -80,7 +42,7 @@ export function cap(
       ...peak,
       ...crown,
       ...(at.width >= DETAILED_FROM ? camouflage : []),
-      ...placed(badge(content), { x: 0, y: -0.5, width: 100 }),
+      ...placed(emblem(content), { x: 0, y: -0.5, width: 100 }),
     ],
     at
   );

@@ -1,13 +1,16 @@
 /** Decides what a widget says on a day. iOS, Android and the preview only draw it. */
-import { type Day, daysBetween } from '../dates/day';
+import { type Character, characterOn } from '../appearance/character';
+import { type Day, daysBetween, koreanMidnight } from '../dates/day';
 import { formatDDay, formatDotted } from '../dates/format';
 import { pad } from '../numbers';
+import type { ScheduleEvent } from '../schedule/event';
 import {
   endKey,
   formatPercent,
+  isEstimate,
   nextPromotion,
   planService,
-  progressOn,
+  progressAt,
   type Rank,
   rankOn,
   startKey,
@@ -16,30 +19,33 @@ import type { Soldier } from '../service/soldier';
 import { endDateName, promotionName, serviceWords, startDateName } from '../service/words';
 import type { Language } from '../words/define';
 import { translator } from '../words/translate';
+import type { Fact } from './lines';
+import { takesTarget, type WidgetSetup } from './setup';
 import type { WidgetStyle } from './styles';
+import { targetCount } from './target';
 import { faceWords } from './words';
-
-export interface Fact {
-  label: string;
-  value: string;
-}
 
 export interface WidgetContent {
   /** The large figure under its title: `D-244`, `13:20` or `244m`. */
   main: Fact;
   /** `민준 · 상병` */
   who: string;
-  /** `전역까지` and `D-244` */
+  /** `전역까지` and `D-244`, or `휴가까지` and `D-18` */
   countdown: Fact;
+  /** The count is to the setup's own target, and not to enlistment or discharge. */
+  aimed: boolean;
   /** `전역일` and `2027.09.08` */
   end: Fact;
   /** The enlistment or the next promotion, while one is to come. */
   next?: Fact;
-  /** Goes with the bar: `복무율` and `55.55%`, or the day on which it starts to fill. */
+  /** Goes with the bar: `복무율` and `55.5%`, or the count to discharge where another date leads. */
   progress: Fact;
-  /** Days served ÷ all days. */
+  /** The share served at the day's first instant, so that it is never ahead of Home. */
   fraction: number;
+  /** Days served ÷ all days, which the clock goes by. */
+  clockFraction: number;
   rank: Rank | null;
+  character: Character;
   /** True from the discharge date on. */
   home: boolean;
   /** One line for a screen reader. */
@@ -52,67 +58,99 @@ function serviceClock(servedDays: number, totalDays: number): string {
   return `${pad(Math.floor(minutes / 60))}:${pad(minutes % 60)}`;
 }
 
-/** Takes the day last, so that a timeline of many days plans and translates only once. */
+const aloud = ({ label, note, value }: Fact): string =>
+  [label, note, value].filter(Boolean).join(' ');
+
+/** Takes the day last, so that a timeline of many days plans the service only once. */
 export function widgetContent(
-  style: WidgetStyle,
+  setup: Pick<WidgetSetup, 'style' | 'target' | 'date'>,
   soldier: Soldier,
+  events: readonly ScheduleEvent[],
   language: Language
 ): (day: Day) => WidgetContent {
   const plan = planService(soldier);
-  const { category, promotions } = plan;
+  const { category } = plan;
   const t = translator(faceWords, language, soldier.version);
   const service = translator(serviceWords, language);
+  const [startName, endName] = [service(startKey(category)), service(endKey(category))];
+  const estimate =
+    !plan.dischargeAdjusted && isEstimate(plan.term) ? service('estimate') : undefined;
+  const targetOn = targetCount(
+    takesTarget(setup.style) ? setup : {},
+    { soldier, plan },
+    events,
+    language
+  );
 
-  const titles = { clock: t('clock'), distance: t('distance'), served: t('served') };
   const goals = {
-    before: t('until', { event: service(startKey(category)) }),
-    serving: t('until', { event: service(endKey(category)) }),
-    lastDay: t('lastDay', { event: service(endKey(category)) }),
+    before: t('until', { event: startName }),
+    serving: t('until', { event: endName }),
+    lastDay: t('lastDay', { event: endName }),
     discharged: service(`${endKey(category)}Done`),
   };
   const start = {
     label: startDateName(service, category),
     value: formatDotted(plan.enlistmentDate),
   };
-  const waiting = { label: service(startKey(category)), value: start.value.slice('YYYY.'.length) };
-  const end = { label: endDateName(service, category), value: formatDotted(plan.dischargeDate) };
-  const ranks = [plan.firstRank ?? [], promotions.map(({ rank }) => rank)].flat();
-  const rankNames = new Map(ranks.map((rank) => [rank, service(rank)]));
-  const promotionNames = new Map(ranks.map((rank) => [rank, promotionName(service, rank)]));
+  const waiting = { label: startName, value: start.value.slice('YYYY.'.length) };
+  const end = {
+    label: endDateName(service, category),
+    value: formatDotted(plan.dischargeDate),
+    note: estimate,
+  };
+
+  function promotionAfter(day: Day): Fact | undefined {
+    const promotion = setup.target === 'promotion' ? undefined : nextPromotion(plan, day);
+    return (
+      promotion && {
+        label: promotionName(service, promotion.rank),
+        value: formatDDay(daysBetween(day, promotion.date)),
+        note: promotion.earliest ? service('earliest') : undefined,
+      }
+    );
+  }
+
+  /** Under another date's count: the couple's days so far, or else whose service it is. */
+  function footing(own: Fact, day: Day): Fact {
+    if (setup.target !== 'couple') return { ...own, label: `${soldier.nickname} · ${own.label}` };
+    return {
+      label: t('together'),
+      value: t('days', { count: daysBetween(soldier.anniversary!, day) + 1 }),
+    };
+  }
 
   return (day) => {
-    const { state, servedDays, remainingDays, countdown, percent } = progressOn(plan, day);
+    const { state, servedDays, remainingDays, countdown, percent } = progressAt(
+      plan,
+      koreanMidnight(day)
+    );
     const rank = state === 'serving' ? rankOn(plan, day) : null;
-    const who = rank ? `${soldier.nickname} · ${rankNames.get(rank)}` : soldier.nickname;
-    const goal = goals[countdown === 0 ? 'lastDay' : state];
-    const dDay = formatDDay(countdown);
-    const promotion = nextPromotion(plan, day);
-    const own: Partial<Record<WidgetStyle, Fact>> = {
-      clock: { label: titles.clock, value: serviceClock(servedDays, plan.totalDays) },
-      distance: { label: titles.distance, value: `${remainingDays}m` },
+    const who = rank ? `${soldier.nickname} · ${service(rank)}` : soldier.nickname;
+    const own = { label: goals[countdown === 0 ? 'lastDay' : state], value: formatDDay(countdown) };
+    const aimed = targetOn(day);
+    const figures: Partial<Record<WidgetStyle, Fact>> = {
+      clock: { label: t('clock'), value: serviceClock(servedDays, plan.totalDays) },
+      distance: { label: t('distance'), value: `${remainingDays}m` },
     };
-    const main = own[style];
+    const figure = figures[setup.style];
     const home = remainingDays === 0;
     const served = home
-      ? { label: goal, value: '100%' }
-      : { label: titles.served, value: `${formatPercent(percent)}%` };
+      ? { ...own, value: '100%' }
+      : { label: t('served'), value: `${formatPercent(percent, 1)}%` };
     return {
-      main: main ?? { label: who, value: dDay },
+      main: figure ?? aimed ?? { ...own, label: who },
       who,
-      countdown: { label: goal, value: dDay },
+      countdown: aimed ?? own,
+      aimed: aimed !== undefined,
       end,
-      next:
-        state === 'before'
-          ? start
-          : promotion && {
-              label: promotionNames.get(promotion.rank)!,
-              value: formatDDay(daysBetween(day, promotion.date)),
-            },
-      progress: state === 'before' ? waiting : served,
+      next: state === 'before' ? start : promotionAfter(day),
+      progress: aimed ? footing(own, day) : state === 'before' ? waiting : served,
       fraction: percent / 100,
+      clockFraction: servedDays / plan.totalDays,
       rank,
+      character: characterOn(plan, day),
       home,
-      spoken: `${main ? `${main.label} ${main.value}, ` : ''}${who}, ${goal} ${dDay}`,
+      spoken: [figure && aloud(figure), who, aloud(aimed ?? own)].filter(Boolean).join(', '),
     };
   };
 }

@@ -1,6 +1,9 @@
 /** From what is saved to the picture of one widget on one day. */
+import { memoize } from 'es-toolkit/function/memoize';
+
 import type { Hex } from '../colour';
 import type { Day } from '../dates/day';
+import type { ScheduleEvent } from '../schedule/event';
 import type { Soldier } from '../service/soldier';
 import type { Language } from '../words/define';
 import { translator } from '../words/translate';
@@ -10,7 +13,7 @@ import { type Inks, inksOn } from './inks';
 import { layOut, MARGIN } from './layouts';
 import { type Column, words } from './lines';
 import type { Canvas, Scene } from './scene';
-import { setupOf, WIDGET_COLOURS, type WidgetSetup } from './setup';
+import { setupOf, WIDGET_COLOURS, type PlacedWidget, type WidgetSetup } from './setup';
 import type { WidgetStyle } from './styles';
 import { faceWords } from './words';
 
@@ -19,8 +22,11 @@ export interface WidgetSource {
   soldiers: readonly Soldier[];
   setups: readonly WidgetSetup[];
   language: Language;
-  /** Where the photo widget's picture can be read from. */
-  photoUri?: string;
+  events?: readonly ScheduleEvent[];
+  /** Where each setup's photo can be read from, by its name. */
+  photoUris?: Record<string, string>;
+  /** On Android, the soldier chosen for each placed widget. */
+  placed?: readonly PlacedWidget[];
 }
 
 export interface Widget {
@@ -32,14 +38,19 @@ export interface Widget {
 /** iOS turns a lock-screen widget's brightness into opacity. */
 const LOCK_INKS: Inks = { ...inksOn('#000000'), text: '#FFFFFF', accent: '#FFFFFF' };
 
-export function widgetOf(style: WidgetStyle, source: WidgetSource): Widget {
-  const { soldiers, setups, language, photoUri } = source;
-  const found = setupOf(style, setups, soldiers);
-  const contentOn = found && widgetContent(style, found.soldier, language);
-  const homeInks = inksOn((found?.setup.colour ?? WIDGET_COLOURS.paper) as Hex);
+export function widgetOf(
+  style: WidgetStyle,
+  soldier: Soldier | undefined,
+  source: WidgetSource
+): Widget {
+  const { setups, language, events = [], photoUris = {} } = source;
+  const setup = soldier && setupOf(style, soldier, setups);
+  const contentOn = setup && memoize(widgetContent(setup, soldier, events, language));
+  const photoUri = setup?.photo && photoUris[setup.photo];
+  const homeInks = inksOn((setup?.colour ?? WIDGET_COLOURS.paper) as Hex);
 
   return {
-    soldierId: found?.soldier.id,
+    soldierId: soldier?.id,
     draw(day, canvas) {
       const inks = canvas.form === 'lock' ? LOCK_INKS : homeInks;
       if (!day || !contentOn) return askToOpen(canvas, inks, language);

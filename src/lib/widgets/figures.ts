@@ -6,10 +6,25 @@ import type { Hex } from '../colour';
 import type { Inks } from './inks';
 import type { Shape } from './scene';
 
-interface Place {
+export interface Place {
   x: number;
   y: number;
   width: number;
+}
+
+export function oval(colour: Hex, x: number, y: number, width: number, height = width): Shape {
+  return { colour, x, y, width, height };
+}
+
+export function slab(
+  colour: Hex,
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  radius: number
+): Shape {
+  return { colour, x, y, width, height, radius };
 }
 
 /** Moves shapes that were drawn 100 wide around the origin to a centre and a width. */

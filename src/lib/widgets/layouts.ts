@@ -1,9 +1,10 @@
 /** Where each style puts things. Android's cells vary, so positions are measured from the edges. */
+import { bear } from './bear';
 import { cap } from './cap';
 import type { WidgetContent } from './content';
 import { bar, confetti, dial, emptyFrame, heart } from './figures';
 import type { Inks } from './inks';
-import { type Column, digits, spread, stacked, words } from './lines';
+import { type Column, digits, noteOf, spread, stacked, words } from './lines';
 import { type Canvas, CANVASES, type Drawing, type Shape } from './scene';
 import type { WidgetStyle } from './styles';
 
@@ -30,7 +31,8 @@ function countdown({ content, inks, height }: Sheet, column: Column, top = colum
     shapes: bar(fraction, inks, { ...column, y: height - 21 }),
     lines: [
       words(main.label, inks.faint, top, 25, 13),
-      digits(main.value, inks.accent, top, height / 2 - 10, 56),
+      ...noteOf(main, inks, top, 41),
+      digits(main.value, inks.accent, top, height / 2 - (main.note ? 3 : 10), 56),
       ...spread(progress, inks, column, height - 37),
     ],
   };
@@ -65,6 +67,22 @@ function capOnShow({ content, inks }: Sheet, x: number, y: number, width: number
   return [...(content.home ? confetti(inks, at) : []), ...cap(content, inks.cloth, at)];
 }
 
+function bearOnShow({ content, inks }: Sheet, x: number, y: number, width: number): Shape[] {
+  const thrown = content.home
+    ? confetti(inks, { x: x + width / 16, y: y - width / 12, width })
+    : [];
+  return [...thrown, ...bear(content.character, { x, y, width })];
+}
+
+/** A picture over the countdown. */
+function above({ content, inks, page, height }: Sheet, picture: Shape[], drop = 0): Drawing {
+  const centred: Column = { ...page, align: 'center' };
+  return {
+    shapes: picture,
+    lines: stacked(content.countdown, inks, centred, height / 2 + 22 + drop, 30 - drop / 2),
+  };
+}
+
 /** A picture in the left square, and the countdown beside it. */
 function beside(sheet: Sheet, picture: Shape[], gap = 6): Drawing {
   const { shapes, lines } = countdown(sheet, from(SQUARE + gap, sheet));
@@ -74,17 +92,12 @@ function beside(sheet: Sheet, picture: Shape[], gap = 6): Drawing {
 const SMALL: Record<WidgetStyle, Layout> = {
   basic: (sheet) => countdown(sheet, sheet.page),
 
-  cap(sheet) {
-    const { content, inks, width, height } = sheet;
-    const centred: Column = { ...sheet.page, align: 'center' };
-    return {
-      shapes: capOnShow(sheet, width / 2, height / 2 - 28, 96),
-      lines: stacked(content.countdown, inks, centred, height / 2 + 22, 30),
-    };
-  },
+  cap: (sheet) => above(sheet, capOnShow(sheet, sheet.width / 2, sheet.height / 2 - 28, 96)),
+
+  bear: (sheet) => above(sheet, bearOnShow(sheet, sheet.width / 2, sheet.height / 2 - 26, 84), 7),
 
   clock: ({ content, inks, page, width, height }) => ({
-    shapes: dial(content.fraction, inks, { x: width - 34, y: height - 34, width: 38 }),
+    shapes: dial(content.clockFraction, inks, { x: width - 34, y: height - 34, width: 38 }),
     lines: [
       ...stacked(content.main, inks, page, 25, 40),
       ...stacked(content.countdown, inks, { ...page, width: page.width - 40 }, height - 47, 22),
@@ -118,18 +131,20 @@ const MEDIUM: Record<WidgetStyle, Layout> = {
     const side: Column = { ...from(width - MARGIN - 118, sheet), align: 'right' };
     const { shapes, lines } = countdown(sheet, page, { ...page, width: page.width - 128 });
     const facts = [content.end, content.next].flatMap((fact, index) =>
-      fact ? stacked(fact, inks, side, 25 + index * (height / 2 - 37), 14) : []
+      fact ? stacked(fact, inks, side, 25 + index * (height / 2 - 34), 14) : []
     );
     return { shapes, lines: [...lines, ...facts] };
   },
 
   cap: (sheet) => beside(sheet, capOnShow(sheet, SQUARE / 2 + 3, sheet.height / 2, 120)),
 
+  bear: (sheet) => beside(sheet, bearOnShow(sheet, SQUARE / 2 + 3, sheet.height / 2, 128)),
+
   clock(sheet) {
     const { content, inks, height } = sheet;
     const column = from(SQUARE + 6, sheet);
     return {
-      shapes: dial(content.fraction, inks, { x: SQUARE / 2, y: height / 2, width: 124 }),
+      shapes: dial(content.clockFraction, inks, { x: SQUARE / 2, y: height / 2, width: 124 }),
       lines: [
         ...stacked(content.main, inks, column, height / 2 - 54, 50),
         words(content.who, inks.text, column, height / 2 + 36, 13),

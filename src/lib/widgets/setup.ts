@@ -1,10 +1,12 @@
 /** What the user chose for each widget, and what each version starts with. */
 import { z } from 'zod';
 
+import { daySchema } from '../dates/schema';
 import { mediaNameSchema } from '../files/media-name';
 import type { Soldier } from '../service/soldier';
+import { storedText } from '../text/fields';
 import type { Version } from '../words/define';
-import { WIDGET_STYLES, type WidgetStyle } from './styles';
+import { SLOTS, WIDGET_STYLES, type WidgetStyle } from './styles';
 
 export const WIDGET_COLOURS = {
   paper: '#FAF8F1',
@@ -19,8 +21,10 @@ export const WIDGET_COLOURS = {
   lilac: '#E2DAF0',
 } as const;
 
-/** In pixels. It fills the largest small widget, and fits the 30 MB that iOS gives a widget. */
-export const WIDGET_PHOTO_SIDE = 540;
+const TARGET_KINDS = ['discharge', 'meeting', 'promotion', 'couple', 'date'] as const;
+export type TargetKind = (typeof TARGET_KINDS)[number];
+
+export const MAX_DATE_TITLE = 20;
 
 const setupSchema = z.object({
   style: z.enum(WIDGET_STYLES),
@@ -28,35 +32,65 @@ const setupSchema = z.object({
   colour: z.string().regex(/^#[\dA-F]{6}$/),
   /** A square picture's name in the media store. */
   photo: mediaNameSchema.optional(),
+  /** Discharge when it is left out. */
+  target: z.enum(TARGET_KINDS).optional(),
+  date: z.object({ day: daySchema, title: storedText(MAX_DATE_TITLE) }).optional(),
+  /** See slots.ts. Left out when others hold every number. */
+  slot: z.literal(SLOTS).optional(),
 });
 
-export const widgetsSchema = z.array(setupSchema).max(WIDGET_STYLES.length);
+/** A soldier has at most one setup of each style. */
+export const widgetsSchema = z.array(setupSchema);
 
 export type WidgetSetup = z.infer<typeof setupSchema>;
 
+/** The soldier chosen for one widget on an Android home screen, by the system's id for it. */
+export const placedWidgetSchema = z.object({ id: z.string(), soldierId: z.string() });
+export type PlacedWidget = z.infer<typeof placedWidgetSchema>;
+
+const setupKey = ({ style, soldierId }: Pick<WidgetSetup, 'style' | 'soldierId'>): string =>
+  `${style}:${soldierId}`;
+
 /** In the order in which the setup screen offers them. */
+// prettier-ignore
 const STARTERS: Record<Version, Record<WidgetStyle, keyof typeof WIDGET_COLOURS>> = {
-  partner: { distance: 'paper', photo: 'blush', basic: 'wine', cap: 'paper', clock: 'olive' },
-  soldier: { clock: 'olive', cap: 'paper', basic: 'ink', distance: 'sprout', photo: 'navy' },
-  parent: { basic: 'paper', photo: 'sky', cap: 'sprout', distance: 'paper', clock: 'navy' },
+  partner: { distance: 'paper', photo: 'blush', bear: 'butter', basic: 'wine', cap: 'paper', clock: 'olive' },
+  soldier: { clock: 'olive', cap: 'paper', basic: 'ink', distance: 'sprout', bear: 'sky', photo: 'navy' },
+  parent: { basic: 'paper', photo: 'sky', cap: 'sprout', bear: 'butter', distance: 'paper', clock: 'navy' },
 };
 
 export function stylesFor(version: Version): WidgetStyle[] {
   return Object.keys(STARTERS[version]) as WidgetStyle[];
 }
 
-/**
- * A widget that was never set up shows the first soldier, not the one on screen, so that looking
- * at another in the app leaves the home screen alone. Null while there is no soldier.
- */
+/** The distance widget's metres always mean the days left to serve. */
+export const takesTarget = (style: WidgetStyle): boolean => style !== 'distance';
+
+export function targetsFor(version: Version): TargetKind[] {
+  return TARGET_KINDS.filter((kind) => kind !== 'couple' || version !== 'parent');
+}
+
+/** His saved setup of a style, or else the one that his version starts with. */
 export function setupOf(
   style: WidgetStyle,
+  soldier: Soldier,
+  saved: readonly WidgetSetup[]
+): WidgetSetup {
+  const starter = {
+    style,
+    soldierId: soldier.id,
+    colour: WIDGET_COLOURS[STARTERS[soldier.version][style]],
+  };
+  return saved.find((setup) => setupKey(setup) === setupKey(starter)) ?? starter;
+}
+
+export const photoNames = (setups: readonly WidgetSetup[]): string[] =>
+  setups.flatMap(({ photo }) => photo ?? []);
+
+/** `saved` with each of `changed` in the place of its earlier self. */
+export function withSetups(
   saved: readonly WidgetSetup[],
-  soldiers: readonly Soldier[]
-): { setup: WidgetSetup; soldier: Soldier } | null {
-  const own = saved.find((each) => each.style === style);
-  const soldier = soldiers.find(({ id }) => id === own?.soldierId) ?? soldiers[0];
-  if (!soldier) return null;
-  const colour = WIDGET_COLOURS[STARTERS[soldier.version][style]];
-  return { setup: { style, colour, ...own, soldierId: soldier.id }, soldier };
+  changed: readonly WidgetSetup[]
+): WidgetSetup[] {
+  return [...new Map([...saved, ...changed].map((setup) => [setupKey(setup), setup])).values()];
 }

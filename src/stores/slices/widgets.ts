@@ -1,7 +1,7 @@
-/** The soldier, colour and photo chosen for each home-screen widget. */
+/** What each soldier's home-screen widgets count to, and their colours and photos. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { type WidgetSetup, widgetsSchema } from '@/lib/widgets/setup';
+import { photoNames, type WidgetSetup, widgetsSchema, withSetups } from '@/lib/widgets/setup';
 
 import { dropSoldierRows } from '../rows';
 import type { SavedSlice } from '../saved-slice';
@@ -11,24 +11,18 @@ const slice = createSlice({
   name: 'widgets',
   initialState: [] as WidgetSetup[],
   reducers: {
-    widgetSaved: (setups, { payload }: PayloadAction<WidgetSetup>) => [
-      ...setups.filter(({ style }) => style !== payload.style),
-      payload,
-    ],
+    widgetSaved: (setups, { payload }: PayloadAction<WidgetSetup>) => withSetups(setups, [payload]),
   },
   extraReducers: (builder) => builder.addCase(soldierRemoved, dropSoldierRows),
-  selectors: {
-    selectWidgetPhoto: (setups): string | undefined =>
-      setups.find(({ style }) => style === 'photo')?.photo,
-  },
 });
 
 export const { widgetSaved } = slice.actions;
-export const { selectWidgetPhoto } = slice.selectors;
 
 export const savedWidgets: SavedSlice<WidgetSetup[]> = {
   reducer: slice.reducer,
   schema: widgetsSchema,
   keeping: 'record',
-  mediaNames: (setups) => setups.flatMap(({ photo }) => photo ?? []),
+  // Version 1 had one setup of each style, which every placed widget showed.
+  migrations: [(setups) => (setups as object[]).map((setup) => ({ ...setup, slot: 1 }))],
+  mediaNames: photoNames,
 };

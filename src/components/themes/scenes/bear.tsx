@@ -12,9 +12,9 @@ import {
   repeat,
   Shapes,
 } from '@/components/art/shapes';
+import { INK } from '@/lib/appearance/uniform';
 
 import { Bear } from '../bear';
-import { INK } from '../bear-poses';
 import { scatter, starDust, type SceneProps } from './parts';
 
 const confetti = (seed: number): string =>
@@ -73,3 +73,7 @@ export function Scene({ share, character, ground, pick }: SceneProps): ReactNode
     </>
   );
 }
+
+export const focus = (share: number): number => share;
+
+export { Bear };

@@ -44,3 +44,5 @@ export function Scene({ share, pick }: SceneProps): ReactNode {
     />
   );
 }
+
+export const focus = (share: number): number => share;

@@ -85,3 +85,5 @@ export function Scene({ share, pick }: SceneProps): ReactNode {
     </>
   );
 }
+
+export const focus = (share: number): number => (share < 0.5 ? 0 : 0.9);

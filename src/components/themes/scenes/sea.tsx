@@ -46,3 +46,5 @@ export function Scene({ share, ground, pick }: SceneProps): ReactNode {
     </>
   );
 }
+
+export const focus = (share: number): number => share;
