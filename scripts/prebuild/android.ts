@@ -47,7 +47,7 @@ export async function checkAndroid(folder: string, appId: string, host: string):
   const widgets = receiver
     .map((each) => JSON.stringify(each))
     .filter((each) => each.includes('APPWIDGET_UPDATE'));
-  assert.equal(widgets.length, 5);
+  assert.equal(widgets.length, 6);
   for (const widget of widgets) {
     const provider = resource(/@xml\/\w+/.exec(widget)![0]);
     assert.match(provider, /updatePeriodMillis="1800000"/);

@@ -64,11 +64,12 @@ export function checkIos(folder: string, appId: string, host: string): void {
   checkScenes(read);
 
   const bundled = all(read('ExpoWidgetsTarget/index.swift'), /(Majung\w+)\(\)/g);
-  assert.equal(bundled.length, 5);
+  assert.equal(bundled.length, 6);
   const { strings } = JSON.parse(read('ExpoWidgetsTarget/Localizable.xcstrings'));
   for (const style of WIDGET_STYLES) {
     const source = read(`ExpoWidgetsTarget/${NATIVE_NAMES[style]}.swift`);
     assert.match(source, /\[\.systemSmall, \.systemMedium, \.accessoryRectangular\]/);
+    assert.match(source, /"slot": entry\.configuration\.slot\.rawValue/);
     const english = all(source, /\.(?:configurationDisplayName|description)\("(.*)"\)/g);
     assert.deepEqual(
       english.map((text) => strings[text]?.localizations.ko.stringUnit.value),

@@ -42,7 +42,7 @@ export async function eraseDevice(
     eraseFiles(device),
     device.vault.forgetKey(),
     device.notifications.clear(),
-    device.homeWidgets?.show({ soldiers: [], setups: [], language }),
+    device.homeWidgets?.clear(language),
   ]);
   return [...session, ...rest].every(({ status }) => status === 'fulfilled');
 }
