@@ -9,7 +9,7 @@ export const privacyWords = defineWords('privacy', {
       '복무 정보, 일정, 휴가, 통화 노트와 녹음, 꾸미기 사진, 설정은 기기에 저장돼요. 휴대폰 자체 백업을 켜 두었다면 그 백업에도 들어가요. 이 가운데 언어 설정과 가족 링크에 담은 것만 서버로 가요.\n생리 노트와 지도 위치는 기기 밖으로 나가지 않는 열쇠로 암호화해요. 백업 파일에는 암호를 걸었을 때만 담겨요.',
     account: '로그인하면 받는 것과 그 목적',
     'account.text':
-      '로그인과 교환권 발송을 위해 이메일 주소를 저장해요. 서비스를 제공하기 위해 이름, 언어, 가입하고 약관에 동의한 시각, 글과 댓글, 올린 사진, 응원, 짝꿍 연결, 포인트와 교환 내역, 올린 최고 점수, 신고와 차단, 이용 정지, 알림용 임의 토큰을 저장해요. 사진의 촬영 위치 같은 부가 정보는 지우고 저장해요.\n가족 링크를 만들면 복무자의 애칭, 복무 형태, 입대·진급·전역 날짜, 공유하기로 한 일정의 종류와 제목, 날짜도 저장해요.',
+      '로그인과 교환권 발송을 위해 이메일 주소를 저장해요. 서비스를 제공하기 위해 이름, 언어, 가입하고 약관에 동의한 시각, 글과 댓글, 올린 사진, 응원, 짝꿍 연결, 포인트와 교환 내역, 교환권, 올린 최고 점수, 신고와 차단, 이용 정지, 알림용 임의 토큰을 저장해요. 사진의 촬영 위치 같은 부가 정보는 지우고 저장해요.\n가족 링크를 만들면 복무자의 애칭, 복무 형태, 입대·진급·전역 날짜, 공유하기로 한 일정의 종류와 제목, 날짜도 저장해요.',
     shown: '다른 사람에게 보이는 것',
     'shown.text':
       '이름, 글, 댓글, 올린 사진과 점수는 누구나 볼 수 있어요. 이메일 주소는 다른 이용자에게 보이지 않아요. 연결을 요청하면 상대에게 내 이름이 보이고, 응원은 연결한 상대에게만 가요. 운영자는 신고된 글과 교환 내역을 봐요.\n가족 링크는 링크를 가진 누구나, 그리고 그 사람이 구독에 쓰는 캘린더 서비스가 읽을 수 있어요. 위치, 메모, 노트는 담기지 않아요.',
@@ -18,7 +18,7 @@ export const privacyWords = defineWords('privacy', {
       '로그인 코드와 교환권은 운영자의 메일 서버로 보내요. 날씨를 볼 때는 약 10km 단위로 뭉뚱그린 좌표만, 계정 정보 없이 마중 서버를 거쳐 날씨 서버로 보내요. 지도를 Apple, Google이나 운영자가 정한 지도 서버가 그릴 때는 그곳이 접속 주소와 보고 있는 지역을 알 수 있어요. 할인 페이지와 메신저는 그 서비스의 방침을 따라요.\n마중 서버는 접속 주소를 과도한 요청을 막는 데만 써요. 개인정보를 팔지 않고, 법령이 요구할 때 말고는 그 밖의 누구에게도 주지 않아요.',
     erase: '보관 기간과 삭제',
     'erase.text':
-      '계정이 있는 동안 보관하고, 가족 링크는 닫는 즉시 서버에서 지워요. 가족이 이미 받아 간 내용은 그 기기에 남을 수 있어요.\n더보기 › 계정에서 계정을 삭제하면 올린 사진과 주고받은 응원을 비롯해 위의 정보가 바로 지워져요. 글과 댓글만은 이름 없이 남기거나 함께 지울 수 있어요. 앱이 없어도 웹의 계정 화면에서 삭제할 수 있어요.\n요청 횟수를 세는 데 쓴 이메일과 접속 주소의 해시값은 하루쯤 뒤에 지워져요. 운영자의 백업에는 그 백업을 폐기할 때까지 남아요.',
+      '계정이 있는 동안 보관하고, 가족 링크는 닫는 즉시 서버에서 지워요. 가족이 이미 받아 간 내용은 그 기기에 남을 수 있어요.\n더보기 › 계정에서 계정을 삭제하면 올린 사진과 주고받은 응원을 비롯해 위의 정보가 바로 지워져요. 글과 댓글만은 이름 없이 남기거나 함께 지울 수 있어요. 앱이 없어도 웹의 계정 화면에서 삭제할 수 있어요.\n다시 가입해 제한을 피하지 못하도록, 메일함을 알아보는 해시값(비밀 키로 만든 값)은 계정을 삭제한 뒤에도 그날 모은 포인트와 함께 자정까지, 이용 정지 중이었다면 1년 동안 남겨요.\n요청 횟수를 세는 데 쓴 이메일과 접속 주소의 해시값은 하루쯤 뒤에 지워져요. 운영자의 백업에는 그 백업을 폐기할 때까지 남아요.',
     rights: '이용자의 권리',
     'rights.text':
       '내 정보의 열람, 정정, 삭제, 처리 정지를 아래 운영자에게 요청할 수 있어요. 운영자가 개인정보 보호책임자를 맡아요. 만 14세 미만은 계정을 만들 수 없어요.',
@@ -31,7 +31,7 @@ export const privacyWords = defineWords('privacy', {
       'Service details, events, leave, call notes and recordings, your photos and settings are stored on the device, and in the phone’s own backup if that is on. Of these, only your language and what you put in a family link go to the server.\nThe period note and map pins are encrypted with a key that never leaves the device. A backup file holds them only when it has a passphrase.',
     account: 'What an account stores, and why',
     'account.text':
-      'The server keeps your email address to sign you in and to send vouchers. To run the service it keeps your display name, language, when you joined and accepted the terms, posts, comments, uploaded photos, cheers, partner link, points, redemptions, best posted scores, reports, blocks, any suspension and a random token for notifications. Photos are stored without their location or other metadata.\nFor a family link it also keeps the soldier’s nickname, kind of service and service dates, and the kind, title and dates of the events that you share.',
+      'The server keeps your email address to sign you in and to send vouchers. To run the service it keeps your display name, language, when you joined and accepted the terms, posts, comments, uploaded photos, cheers, partner link, points, redemptions, vouchers, best posted scores, reports, blocks, any suspension and a random token for notifications. Photos are stored without their location or other metadata.\nFor a family link it also keeps the soldier’s nickname, kind of service and service dates, and the kind, title and dates of the events that you share.',
     shown: 'What others see',
     'shown.text':
       'Anyone can see your display name, posts, comments, their photos and posted scores. No other user sees your email address. Someone you ask to link sees your name, and a cheer goes only to your linked partner. The operator sees reported writing and redemptions.\nAnyone who has your family link can read it, as can a calendar service that they subscribe with. It never holds a location, memo or note.',
@@ -40,7 +40,7 @@ export const privacyWords = defineWords('privacy', {
       'Sign-in codes and vouchers go through the operator’s mail server. For the weather, points rounded to about 10 km pass through our server to a weather server, with nothing of your account. Where Apple, Google or a tile server chosen by the operator draws the map, it learns your network address and the area in view. A deal’s page and your messenger have their own policies.\nOur server uses your network address only to limit floods of requests. Personal data is never sold, and goes to nobody else unless the law requires it.',
     erase: 'How long, and how to delete',
     'erase.text':
-      'Data is kept while the account exists, and a family link until you end it. What your family has already fetched may stay on their devices.\nDeleting the account under More › Account erases all of the above at once, your uploaded photos and the cheers you sent included. Only posts and comments stay, without a name, unless you choose to delete them too. The account screen on the web does the same without the app.\nHashes of your email and network address, used to count requests, go after about a day. The operator’s backups hold data until they are discarded.',
+      'Data is kept while the account exists, and a family link until you end it. What your family has already fetched may stay on their devices.\nDeleting the account under More › Account erases all of the above at once, your uploaded photos and the cheers you sent included. Only posts and comments stay, without a name, unless you choose to delete them too. The account screen on the web does the same without the app.\nSo that signing up again escapes no limit, a keyed hash of your mailbox outlasts the account: with that day’s points until midnight in Korea, and for a year if you were suspended.\nHashes of your email and network address, used to count requests, go after about a day. The operator’s backups hold data until they are discarded.',
     rights: 'Your rights',
     'rights.text':
       'You may ask the operator below, who is responsible for personal data, to show, correct, erase or stop using yours. Children under 14 may not create an account.',

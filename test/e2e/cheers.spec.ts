@@ -31,10 +31,8 @@ test('check 9: two people link by code, and a cheer arrives as a push and waits 
     await field(hers, 'Six-digit code').fill(code === '000000' ? '000001' : '000000');
     await expect(shown(hers, /wrong or has expired/)).toBeVisible();
     await field(hers, 'Six-digit code').fill(code);
-    await press(hers, 'Change name');
     await field(hers, 'Name').fill('Seoyeon');
-    await press(hers, 'Save');
-    await expect(hers.getByRole('dialog')).toBeHidden();
+    await press(hers, 'Continue');
   });
 
   await test.step('she enters his code, and he confirms', async () => {
