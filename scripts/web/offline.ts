@@ -7,11 +7,11 @@ export async function writeServiceWorker(dist: string): Promise<void> {
   const { warnings } = await generateSW({
     swDest: path.join(dist, 'sw.js'),
     globDirectory: dist,
-    // The fonts that a user may choose are kept once they are chosen, by the rule below.
     globPatterns: [
       '*.{html,png,ico,webmanifest}',
       '_expo/**/*.{js,css}',
-      'assets/**/{Pretendard,GowunBatang,IBMPlexMono,Ionicons}*',
+      'assets/**/fonts/**/*',
+      'assets/**/Ionicons*',
     ],
     globIgnores: [],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,

@@ -10,6 +10,7 @@ import { savedEvents } from './slices/events';
 import { savedFamily } from './slices/family';
 import { savedGames } from './slices/games';
 import { savedLeave } from './slices/leave';
+import { savedPlacedWidgets } from './slices/placed-widgets';
 import { savedPlaces } from './slices/places';
 import { savedRedeeming } from './slices/redeeming';
 import { savedReminders } from './slices/reminders';
@@ -31,6 +32,7 @@ export const SAVED_SLICES = {
   family: savedFamily,
   games: savedGames,
   leave: savedLeave,
+  placedWidgets: savedPlacedWidgets,
   places: savedPlaces,
   redeeming: savedRedeeming,
   reminders: savedReminders,

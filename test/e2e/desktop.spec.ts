@@ -55,6 +55,13 @@ test.describe('once it has been visited', () => {
     await expect(page.getByRole('heading', { name: 'Pay and savings' })).toBeVisible();
     await page.goto(site.url);
     await expect(page.getByTestId('countdown')).toHaveText('D-120');
+
+    await page.goto(`${site.url}/customise`);
+    const sample = page.getByRole('radio', { name: 'Gaegu' }).locator('img');
+    await expect(sample).toHaveJSProperty('naturalWidth', 570);
+    await press(page, 'Gaegu', 'radio');
+    const fonts = () => [...document.fonts].map(({ family, status }) => `${family} ${status}`);
+    await expect.poll(() => page.evaluate(fonts)).toContain('Gaegu-Bold loaded');
   });
 });
 
