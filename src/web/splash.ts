@@ -6,14 +6,7 @@ import { formatDDay, formatDotted } from '../lib/dates/format';
 import type { Envelope } from '../lib/saved/format';
 import { currentKey } from '../lib/saved/keys';
 import type { Settings } from '../lib/saved/settings';
-import {
-  endKey,
-  formatPercent,
-  planService,
-  progressAt,
-  progressOn,
-  startKey,
-} from '../lib/service';
+import { countedTo, formatPercent, planService, progressAt, progressOn } from '../lib/service';
 import type { Soldier } from '../lib/service/soldier';
 import { serviceWords } from '../lib/service/words';
 import { pickLanguage } from '../lib/words/define';
@@ -43,13 +36,11 @@ export function drawSplash(splash: HTMLElement): boolean {
 
   const now = new Date();
   const plan = planService(soldier);
-  const { state, countdown } = progressOn(plan, koreanDay(now));
+  const today = koreanDay(now);
+  const { countdown } = progressOn(plan, today);
   const words =
     serviceWords.tables[language === 'device' ? pickLanguage(navigator.languages) : language];
-  const [event, day] =
-    state === 'before'
-      ? [startKey(plan.category), plan.enlistmentDate]
-      : [endKey(plan.category), plan.dischargeDate];
+  const { event, day } = countedTo(plan, today);
   const lines = [
     soldier.nickname,
     `${words[event]} · ${words[plan.category]}`,
