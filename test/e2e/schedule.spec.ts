@@ -1,3 +1,4 @@
+import { plusDays } from '../../src/lib/dates/day';
 import { aGrant, anEvent } from '../helpers/schedule';
 import { withSoldier } from '../helpers/soldiers';
 import { expect, field, openApp, press, test } from './app';
@@ -29,7 +30,7 @@ test('the timeline folds the past, filters, and undoes a delete by swipe or key'
 }) => {
   await openApp(page, '/timeline', { saved });
   await expect(entries(page).first()).toContainText('Spring leave');
-  await press(page, '5 past dates');
+  await press(page, '6 past dates');
   await expect(entries(page, 'Enlistment')).toContainText('D+428');
   await press(page, 'Occasions', 'radio');
   await expect(entries(page, '100 days together')).toContainText('D-33');
@@ -87,7 +88,7 @@ test('desktop: the calendar stands beside its day, with ranges and holidays', as
   await press(page, 'Today');
   await page.clock.setSystemTime('2049-12-01T12:00:00+09:00');
   await page.clock.fastForward('01:00');
-  await expect(page.getByText('no list of public holidays for 2049')).toBeVisible();
+  await expect(page.getByText('The holidays of 2049 are expected')).toBeVisible();
 });
 
 test('a long timeline draws only a few rows, under another screen too', async ({ page }) => {
@@ -97,4 +98,43 @@ test('a long timeline draws only a few rows, under another screen too', async ({
   await press(page, 'Reward: one day more');
   await expect(entries(page)).toHaveCount(0);
   expect(await page.getByTestId('entry').count()).toBeLessThan(50);
+});
+
+test('desktop: Tab walks 40 events in order, Delete passes focus on, and arrows pick a day', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  const events = Array.from({ length: 40 }, (_, index) =>
+    anEvent('custom', plusDays('2025-05-07', index), { title: `No. ${index}.` })
+  );
+  await openApp(page, '/timeline', { saved: { ...saved, events } });
+  const focused = page.locator(':focus');
+  const keys = async (...names) => {
+    for (const name of names) await page.keyboard.press(name);
+  };
+  await entries(page).first().focus();
+  for (const { title } of events.slice(1)) {
+    await keys('Tab');
+    expect(await focused.textContent()).toContain(title);
+  }
+  await keys('Shift+Tab', 'Delete');
+  await expect(entries(page, 'No. 38.')).toHaveCount(0);
+  await expect(focused).toContainText('No. 39.');
+
+  await keys('Enter');
+  await page.getByRole('radio', { name: /Jun 15/ }).focus();
+  await keys('ArrowDown', 'ArrowDown', 'ArrowDown', 'ArrowLeft', 'Enter');
+  await expect(field(page, 'Start date')).toHaveValue('2025.07.05');
+});
+
+test('a small phone shows the next dates, and a tapped day’s events, without scrolling', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  const events = [LEAVE, anEvent('visit', '2025-05-31'), anEvent('custom', '2025-05-31')];
+  await openApp(page, '/timeline', { saved: { ...saved, events } });
+  await expect(entries(page).nth(2)).toBeInViewport({ ratio: 1 });
+  await press(page, 'Open the calendar');
+  await page.getByRole('radio', { name: /May 31/ }).click();
+  await expect(page.getByRole('button', { name: /D-25 Event/ })).toBeInViewport({ ratio: 1 });
 });

@@ -26,14 +26,14 @@ export function DidHeGo(): ReactNode {
     <View
       key={leave.id}
       testID="did-he-go"
-      className="flex-row flex-wrap items-center gap-2 border border-leave bg-card p-3">
-      <View accessible style={textColumn(200)}>
+      className="flex-row flex-wrap items-center justify-end gap-2 border border-leave bg-card py-1.5 pl-3 pr-1.5">
+      <View accessible style={textColumn(160)}>
         <Txt kind="prose">{t('question')}</Txt>
-        <Txt kind="caption">{leave.title ? `${leave.title} · ${dates}` : dates}</Txt>
+        <Txt kind="caption">{dates}</Txt>
       </View>
-      <View className="max-w-full grow flex-row flex-wrap gap-2">
-        <Button className="grow" label={t('no')} onPress={() => answer(false)} />
-        <Button className="grow" icon="checkmark" label={t('yes')} onPress={() => answer(true)} />
+      <View className="flex-row gap-1.5">
+        <Button label={t('no')} onPress={() => answer(false)} />
+        <Button label={t('yes')} onPress={() => answer(true)} />
       </View>
     </View>
   );

@@ -13,7 +13,6 @@ import { SCOPES } from '@/lib/schedule/changes';
 import { hasBegun } from '@/lib/schedule/draft';
 import { EVENT_TYPES, isAway, MAX_REPEAT_WEEKS } from '@/lib/schedule/event';
 import { scheduleWords } from '@/lib/schedule/words';
-import { didHeGoWords } from '@/locales/did-he-go';
 import { eventWords } from '@/locales/event';
 
 interface FormProps {
@@ -72,11 +71,10 @@ function Either({ label, answers, value, onChange }: EitherProps): ReactNode {
 /** Planned or confirmed, and from a leave's first day on, whether he went. */
 export function StatusField({ form: { draft, span, change } }: FormProps): ReactNode {
   const t = useWords(eventWords);
-  const asked = useWords(didHeGoWords);
   return span && hasBegun(draft, span) ? (
     <Either
       label={t('status')}
-      answers={[asked('no'), asked('yes')]}
+      answers={[t('missed'), t('went')]}
       value={draft.went ?? (draft.confirmed || null)}
       onChange={(went) => change({ went })}
     />

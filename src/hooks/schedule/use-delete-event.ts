@@ -8,7 +8,6 @@ import type { ScheduleEvent } from '@/lib/schedule/event';
 import type { Occurrence } from '@/lib/schedule/occurrences';
 import { eventName, scheduleWords } from '@/lib/schedule/words';
 import { eventRemoved, eventSaved } from '@/stores/slices/events';
-import { WriteRefused } from '@/stores/storage/entries';
 import type { WriteResult } from '@/stores/storage/status';
 import type { AppState } from '@/stores/store';
 
@@ -26,7 +25,7 @@ export function useDeleteEvent(): (event: Occurrence, scope?: Scope) => Promise<
 
     function remove(latest: AppState): UnknownAction {
       const stored = storedIn(latest);
-      if (!stored) throw new WriteRefused('gone');
+      if (!stored) return eventRemoved(id);
       before = stored;
       if (stored.repeat && scope === 'once')
         return eventSaved(withTimeSkipped(stored, start, true));

@@ -45,10 +45,6 @@ export const scheduleWords = defineWords('schedule', {
     overnightNow: '외박 중',
     daypassNow: '오늘 외출',
     trainingNow: '훈련 중',
-    nextMeetings: '다음에 만나는 날',
-    nextMeetings_soldier: '다가오는 휴가와 면회',
-    noMeetings: '아직 잡힌 날이 없어요',
-    addMeeting: '휴가나 면회 날짜를 적어 보세요',
   },
   en: {
     leave: 'Leave',
@@ -94,10 +90,6 @@ export const scheduleWords = defineWords('schedule', {
     overnightNow: 'On a pass',
     daypassNow: 'Out today',
     trainingNow: 'In training',
-    nextMeetings: 'When you next meet',
-    nextMeetings_soldier: 'Next leave and visits',
-    noMeetings: 'Nothing planned yet',
-    addMeeting: 'Add a leave or a visit',
   },
 });
 
