@@ -1,5 +1,6 @@
 /** How two copies of a slice become one. Nothing that only one of them holds is dropped. */
 import type { Games } from '@/lib/games/schema';
+import { withSetups } from '@/lib/widgets/setup';
 
 import type { SavedState, SliceName } from '../saved-slices';
 
@@ -35,7 +36,7 @@ const JOINS: { [Name in SliceName]?: Join<SavedState[Name]> } = {
   leave: listBy('id'),
   calls: listBy('id'),
   savings: listBy('soldierId'),
-  widgets: listBy('style'),
+  widgets: { join: withSetups, rows: (setups) => setups },
   cycle: {
     rows: ({ entries }) => entries,
     join: (lower, upper) => {
