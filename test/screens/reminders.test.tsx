@@ -3,7 +3,6 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { RemindersScreen } from '@/components/reminders/reminders-screen';
 import { EventScreen } from '@/components/schedule/event-screen';
-import { NextMeetings } from '@/components/timeline/next-meetings';
 import { TimelineScreen } from '@/components/timeline/timeline-screen';
 import { useReminderSync } from '@/hooks/reminders/use-reminder-sync';
 import { USUAL_REMINDERS } from '@/lib/reminders/choices';
@@ -19,7 +18,7 @@ function SyncedReminders() {
 }
 
 const ROUTES = {
-  index: NextMeetings,
+  index: () => null,
   timeline: TimelineScreen,
   event: EventScreen,
   reminders: SyncedReminders,

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { CardButton } from '@/components/cards/card-button';
 import { CheerButton } from '@/components/cheers/cheer-button';
+import { DidHeGo } from '@/components/leave/did-he-go';
 import { useLater } from '@/components/shell/use-later';
 import { HomeScene, useSky } from '@/components/themes/home-scene';
 import { Portrait } from '@/components/themes/portrait';
@@ -72,6 +73,7 @@ export function HomeScreen(): ReactNode {
       <Panes>
         <View className={compact ? 'gap-2' : 'gap-2.5'}>
           <HomeScene plan={plan} today={day.today} />
+          <DidHeGo />
           {soldier.version === 'parent' ? (
             <ParentSummary day={day} />
           ) : (
