@@ -9,6 +9,7 @@ import { DidHeGo } from '@/components/leave/did-he-go';
 import { useLater } from '@/components/shell/use-later';
 import { HomeScene, useSky } from '@/components/themes/home-scene';
 import { Portrait } from '@/components/themes/portrait';
+import { TogetherNotice } from '@/components/together/together-notice';
 import { IconButton } from '@/components/ui/button';
 import { Panes, Screen } from '@/components/ui/screen';
 import { textColumn } from '@/components/ui/txt';
@@ -73,6 +74,7 @@ export function HomeScreen(): ReactNode {
       <Panes>
         <View className={compact ? 'gap-2' : 'gap-2.5'}>
           <HomeScene plan={plan} today={day.today} />
+          <TogetherNotice />
           <DidHeGo />
           {soldier.version === 'parent' ? (
             <ParentSummary day={day} />

@@ -48,7 +48,7 @@ export function NewSoldierScreen(): ReactNode {
             icon="link-outline"
             title={t('follow')}
             detail={t('follow.detail')}
-            onPress={() => router.push('/follow')}
+            onPress={() => router.push('/join')}
           />
         </Card>
       </NewSoldierFields>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { ThemeChoice } from '@/components/themes/theme-choice';
 import { ThemeScope } from '@/components/themes/theme-scope';
+import { HaveAccountButton } from '@/components/together/have-account-button';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
@@ -25,7 +26,8 @@ function OtherWaysIn(): ReactNode {
   const t = useWords(profileWords);
   return (
     <View className="-mx-4 -mb-3 flex-row flex-wrap justify-center">
-      <Button kind="quiet" label={t('follow')} onPress={() => router.push('/follow')} />
+      <Button kind="quiet" label={t('follow')} onPress={() => router.push('/join')} />
+      <HaveAccountButton />
       <Button kind="quiet" label={t('restore')} onPress={() => router.push('/restore')} />
     </View>
   );
