@@ -29,7 +29,9 @@ test('check 12: cycles 28, 30 and 29 days apart predict the last start plus 29',
   await page.reload();
   await expect(page.getByTestId('next-period')).toHaveText('2025.05.24');
   await expect(page.getByText('Estimate', { exact: true })).toBeVisible();
-  await expect(page.getByRole('radio', { name: /Expected, Leave, Overlap/ })).toHaveCount(3);
+  await expect(page.getByRole('radio', { name: /Expected, Leave or pass, Overlap/ })).toHaveCount(
+    3
+  );
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('2025-04-25');
 
   // Gaps of 37, 30 and 29 days have a mean of 32 and a median of 30.

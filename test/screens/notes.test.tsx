@@ -1,14 +1,18 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
 
 import { CallScreen } from '@/components/calls/call-screen';
 import { CycleScreen } from '@/components/cycle/cycle-screen';
+import { SettingsScreen } from '@/components/more/settings-screen';
 import { NotesScreen } from '@/components/notes/notes-screen';
+import { callRemoved, callSaved } from '@/stores/slices/calls';
+import { periodSaved } from '@/stores/slices/cycle';
 
 import { M4A } from '../fakes/audio';
 import { fakeStorage } from '../fakes/storage';
-import { SEALED } from '../helpers/backups';
-import { withSoldier } from '../helpers/soldiers';
+import { aCall, SEALED } from '../helpers/backups';
+import { aSoldier, withSoldier } from '../helpers/soldiers';
+import { appBecomes } from './app-state';
 import { press, renderApp, sees, settle, type } from './render-app';
 
 const ROUTES = {
@@ -16,6 +20,7 @@ const ROUTES = {
   notes: NotesScreen,
   call: CallScreen,
   cycle: CycleScreen,
+  settings: SettingsScreen,
 };
 const open = (url, saved = {}, more = {}) =>
   renderApp(ROUTES, { url, saved: { ...withSoldier(), ...saved }, ...more });
@@ -26,12 +31,52 @@ async function flip(label) {
   await settle();
 }
 
-async function appBecomes(state) {
-  const listeners = AppState.addEventListener.mock.calls.filter(([name]) => name === 'change');
-  await act(async () => listeners.forEach(([, listener]) => listener(state)));
+async function go(path) {
+  act(() => router.navigate(path));
+  await settle();
 }
 
+/** A save that reaches the store under an open form, as another window's does. */
+const savedElsewhere = (store, action) => act(() => store.keeper.save([action]));
+
+test('with several soldiers, Notes says whose calls these are', async () => {
+  const list = [aSoldier(), aSoldier({ id: 'b', nickname: '도윤' })];
+  await open('/notes?tab=calls', { soldiers: { list, activeId: 'b' } });
+  sees(/^도윤 · /);
+  await press('Period', 'tab');
+  expect(screen.queryByText(/도윤/)).toBeNull();
+});
+
 describe('the call note', () => {
+  test('a call takes a short date as the last such day, and its length from one tap', async () => {
+    const { store } = await open('/call');
+    type('Date', '12월 9일');
+    type('Time', '');
+    type('Minutes', '7');
+    await press('1h', 'radio');
+    await press('Save');
+    expect(store.getState().calls).toMatchObject([{ at: '2024-12-09', durationSec: 3600 }]);
+  });
+
+  test('saving a length keeps the memo that another window saved', async () => {
+    const { store } = await open('/call?id=c1', { calls: [aCall()] });
+    await savedElsewhere(store, callSaved(aCall({ memo: 'From the other window' })));
+    await press('10m', 'radio');
+    await press('Save');
+    expect(store.getState().calls).toEqual([
+      aCall({ memo: 'From the other window', durationSec: 600 }),
+    ]);
+  });
+
+  test('a call that another window deleted is not saved, and its text stays', async () => {
+    const { store } = await open('/call?id=c1', { calls: [aCall()] });
+    type('Memo', 'Still here');
+    await savedElsewhere(store, callRemoved('c1'));
+    await press('Save');
+    expect(store.getState().calls).toEqual([]);
+    expect(screen.getByLabelText('Memo')).toHaveDisplayValue('Still here');
+  });
+
   test('a memo and a recording outlast refused saves, then play, delete and come back', async () => {
     const { device, store } = await open('/notes?tab=calls');
     sees('No calls logged yet');
@@ -120,6 +165,79 @@ describe('the period note', () => {
     device.unlock.owner = true;
     await press('Unlock');
     predicts('2025.05.21');
+  });
+
+  test('a locked note stays open for its own form, and locks on going elsewhere', async () => {
+    await open('/notes?tab=cycle', { cycle: { ...SEALED.cycle, locked: true } });
+    await press('Unlock');
+    await press('Log by date');
+    expect(screen.getByLabelText('First day')).toBeOnTheScreen();
+    await press('Back');
+    predicts('2025.05.21');
+
+    await press('Calls', 'tab');
+    await press('Period', 'tab');
+    await press('Unlock');
+    await go('/settings');
+    await press('Back');
+    sees('This note is locked');
+  });
+
+  test('two taps on "Started today" leave one period under way, over a leave and a pass', async () => {
+    const event = { soldierId: 'a', title: '' };
+    const events = [
+      { ...event, id: 'l', type: 'leave', title: 'Spring leave', start: '2025-05-07' },
+      {
+        ...event,
+        id: 'p',
+        type: 'daypass',
+        title: 'Town',
+        start: '2025-04-26',
+        repeat: { weeks: 2 },
+      },
+    ];
+    const { store } = await open('/notes?tab=cycle', { events });
+    await press('Started today');
+    // The second tap finds no button that would end it.
+    expect(screen.queryByRole('button', { name: /(Started|Ended) today/ })).toBeNull();
+    expect(store.getState().cycle.entries).toEqual([
+      { id: expect.any(String), start: '2025-05-06' },
+    ]);
+    sees(/May overlap Spring leave/);
+    sees(/May overlap Town/);
+  });
+
+  test('a start that another window has just logged is not logged again', async () => {
+    const { store } = await open('/notes?tab=cycle');
+    const theirs = { id: 'theirs', start: '2025-05-06' };
+    void store.keeper.save([periodSaved(theirs)]);
+    await press('Started today');
+    expect(store.getState().cycle.entries).toEqual([theirs]);
+  });
+
+  test('a short first day is the last such day, and keeps the end that another window saved', async () => {
+    const { store } = await open('/cycle?id=p1', SEALED);
+    await savedElsewhere(store, periodSaved({ id: 'p1', start: '2025-04-23', end: '2025-04-28' }));
+    type('First day', '4/22');
+    await press('Save');
+    expect(store.getState().cycle.entries).toEqual([
+      { id: 'p1', start: '2025-04-22', end: '2025-04-28' },
+    ]);
+  });
+
+  test('a soldier has the tab once it is switched on, or has an entry', async () => {
+    const tab = () => screen.queryByRole('tab', { name: 'Period' });
+    const soldier = withSoldier({ version: 'soldier' });
+    await open('/notes?tab=calls', soldier);
+    expect(tab()).toBeNull();
+    await go('/settings');
+    await flip('Use the period note');
+    await press('Back');
+    expect(tab()).toBeOnTheScreen();
+
+    screen.unmount();
+    await open('/notes?tab=calls', { ...soldier, ...SEALED });
+    expect(tab()).toBeOnTheScreen();
   });
 
   test('a missing key is explained, and starting afresh keeps the old entry', async () => {

@@ -1,3 +1,6 @@
+import { router } from 'expo-router';
+
+import { START } from '@/constants/route-table';
 import { notify, notifyError } from '@/hooks/notify';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useDevice } from '@/hooks/use-device';
@@ -10,7 +13,7 @@ import { selectUid } from '@/stores/slices/account';
 /** `leftovers`: the last soldier has just been deleted, and the user's own data is still here. */
 type Occasion = 'everything' | 'leftovers';
 
-/** Asks, erases the device and says how it went. It goes on after its screen has closed. */
+/** Asks, erases the device and starts over. It goes on after its screen has closed. */
 export function useEraseDevice(): (occasion: Occasion) => Promise<void> {
   const t = useWords(eraseWords);
   const confirm = useConfirm();
@@ -19,8 +22,11 @@ export function useEraseDevice(): (occasion: Occasion) => Promise<void> {
   const language = useLanguage();
 
   async function erase(): Promise<void> {
-    if (await eraseDevice(store, device, language)) notify(t('done'));
-    else notifyError(t('failed'), { label: t('retry'), onPress: () => void erase() });
+    if (!(await eraseDevice(store, device, language))) {
+      return notifyError(t('failed'), { label: t('retry'), onPress: () => void erase() });
+    }
+    notify(t('done'));
+    router.dismissTo(START.noSoldier);
   }
 
   return async (occasion) => {
