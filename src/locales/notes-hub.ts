@@ -9,9 +9,6 @@ export const notesHubWords = defineWords('notesHub', {
     'about.schedule': '휴가와 면회를 한눈에',
     'about.calls': '목소리를 들은 날',
     'about.cycle': '나만 보는 기록',
-    andMore: '{{names}} 외 {{count}}개',
-    freeDay: '이날은 일정이 없어요',
-    noHolidays: '{{year}}년 공휴일 자료가 없어서 공휴일은 표시하지 않았어요.',
   },
   en: {
     kinds: 'Kinds of note',
@@ -21,8 +18,5 @@ export const notesHubWords = defineWords('notesHub', {
     'about.schedule': 'Leave and visits by month',
     'about.calls': 'The days you talked',
     'about.cycle': 'For your eyes only',
-    andMore: '{{names}} and {{count}} more',
-    freeDay: 'Nothing on this day',
-    noHolidays: 'Majung has no list of public holidays for {{year}}, so none are marked.',
   },
 });
