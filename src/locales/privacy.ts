@@ -6,7 +6,7 @@ export const privacyWords = defineWords('privacy', {
     lead: '계정 없이 쓰는 동안 적은 기록은 이 기기에만 있어요. 광고도, 이용 추적도 없어요.',
     device: '기기에만 두는 것',
     'device.text':
-      '복무 정보, 일정, 휴가, 통화 노트와 녹음, 꾸미기 사진, 설정은 기기에 저장돼요. 휴대폰 자체 백업을 켜 두었다면 그 백업에도 들어가요. 이 가운데 언어 설정과 가족 링크에 담은 것만 서버로 가요.\n생리 노트와 지도 위치는 기기 밖으로 나가지 않는 열쇠로 암호화해요. 백업 파일에는 암호를 걸었을 때만 담겨요.',
+      '복무 정보, 일정, 휴가, 통화 노트와 녹음, 꾸미기 사진, 설정은 기기에 저장돼요. 휴대폰 자체 백업을 켜 두었다면 그 백업에도 들어가요. 이 가운데 언어 설정과 가족 링크에 담은 것만 서버로 가요.\n생리 노트와 지도 위치는 우리 서버로 가지 않는 열쇠로 암호화해요. 열쇠는 휴대폰끼리 직접 옮길 때와 종단간 암호화된 휴대폰 백업에만 담겨요. 기기의 기록은 설정에서 모두 지울 수 있어요. 백업 파일에는 암호를 걸었을 때만 담겨요.',
     account: '로그인하면 받는 것과 그 목적',
     'account.text':
       '로그인과 교환권 발송을 위해 이메일 주소를 저장해요. 서비스를 제공하기 위해 이름, 언어, 가입하고 약관에 동의한 시각, 글과 댓글, 올린 사진, 응원, 짝꿍 연결, 포인트와 교환 내역, 교환권, 올린 최고 점수, 신고와 차단, 이용 정지, 알림용 임의 토큰을 저장해요. 사진의 촬영 위치 같은 부가 정보는 지우고 저장해요.\n가족 링크를 만들면 복무자의 애칭, 복무 형태, 입대·진급·전역 날짜, 공유하기로 한 일정의 종류와 제목, 날짜도 저장해요.',
@@ -28,7 +28,7 @@ export const privacyWords = defineWords('privacy', {
     lead: 'What you write without an account stays on this device. There are no ads and no tracking.',
     device: 'What stays on the device',
     'device.text':
-      'Service details, events, leave, call notes and recordings, your photos and settings are stored on the device, and in the phone’s own backup if that is on. Of these, only your language and what you put in a family link go to the server.\nThe period note and map pins are encrypted with a key that never leaves the device. A backup file holds them only when it has a passphrase.',
+      'Service details, events, leave, call notes and recordings, your photos and settings are stored on the device, and in the phone’s own backup if that is on. Of these, only your language and what you put in a family link go to the server.\nThe period note and map pins are encrypted with a key that never reaches our server. It moves only from phone to phone, or in a phone backup that is encrypted end to end. Settings can erase everything on the device. A backup file holds them only when it has a passphrase.',
     account: 'What an account stores, and why',
     'account.text':
       'The server keeps your email address to sign you in and to send vouchers. To run the service it keeps your display name, language, when you joined and accepted the terms, posts, comments, uploaded photos, cheers, partner link, points, redemptions, vouchers, best posted scores, reports, blocks, any suspension and a random token for notifications. Photos are stored without their location or other metadata.\nFor a family link it also keeps the soldier’s nickname, kind of service and service dates, and the kind, title and dates of the events that you share.',

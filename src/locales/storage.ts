@@ -11,7 +11,7 @@ export const storageWords = defineWords('storage', {
     'read.damaged': '저장된 내용이 중간에 끊겼거나 손상됐어요.',
     'read.newer': '더 최신 버전의 마중에서 저장했어요. 앱을 업데이트하면 열려요.',
     'read.noKey':
-      '암호화된 기록인데 이 기기에 맞는 열쇠가 없어요. 열쇠는 처음 기록한 기기에만 있어요. 그 기기에서 암호를 건 백업 파일을 만들어 복원해 주세요.',
+      '암호화된 기록인데 이 기기에 맞는 열쇠가 없어요. 처음 기록한 기기에서 열쇠가 함께 오지 않았어요. 그 기기에서 암호를 건 백업 파일을 만들어 복원해 주세요.',
     stillUnreadable: '아직 읽을 수 없어요.',
     'write.failed': '저장하지 못했어요. 기기 저장 공간을 비운 뒤 다시 시도해 주세요.',
     'write.tooLarge':
@@ -55,7 +55,7 @@ export const storageWords = defineWords('storage', {
     'read.damaged': 'What was saved is cut short or damaged.',
     'read.newer': 'A newer version of Majung saved this. Update the app to open it.',
     'read.noKey':
-      'This is encrypted, and this device has no key that fits. The key stays on the device where it was written. Make a backup with a passphrase there, and restore it here.',
+      'This is encrypted, and this device has no key that fits. The key did not come along from the device where it was written. Make a backup with a passphrase there, and restore it here.',
     stillUnreadable: 'It still cannot be read.',
     'write.failed': 'Not saved. Free some storage on this device and try again.',
     'write.tooLarge': 'Not saved: this note is full. Remove some old entries or long memos.',
