@@ -1,10 +1,11 @@
-/** A family link as an iCalendar feed of whole days. */
-import ical, { ICalEventStatus, ICalEventTransparency } from 'ical-generator';
+/** A family link as an iCalendar feed. */
+import ical, { type ICalEventData, ICalEventStatus, ICalEventTransparency } from 'ical-generator';
 
 import type { Published } from '../../src/lib/api/family';
-import { DAY_MS, koreanDay } from '../../src/lib/dates/day';
-import { openCountdown } from '../../src/lib/family/share';
+import { type Day, DAY_MS, koreanDay, plusDays } from '../../src/lib/dates/day';
+import { openCountdown } from '../../src/lib/family/countdown';
 import { entryName } from '../../src/lib/schedule/describe';
+import { type Entry, isEvent } from '../../src/lib/schedule/entry';
 import { isTentative } from '../../src/lib/schedule/event';
 import { allEntries } from '../../src/lib/schedule/milestones';
 import { lastDay } from '../../src/lib/schedule/span';
@@ -26,7 +27,33 @@ interface Feed {
 /** The library writes a calendar's name unescaped, where a line break would start a property. */
 const oneLine = (text: string): string => text.replace(/\p{Cc}+/gu, ' ');
 
-/** An ended link is an empty calendar: after an error, subscribers would keep their last copy. */
+const inKorea = (day: Day, time = '00:00'): Date => new Date(`${day}T${time}:00+09:00`);
+
+/** With only one of its times, an event runs from or to midnight in Korea. */
+function whenOf(entry: Entry): Pick<ICalEventData, 'start' | 'end' | 'allDay'> {
+  const last = lastDay(entry);
+  if (isEvent(entry) && (entry.startTime || entry.endTime)) {
+    const start = inKorea(entry.start, entry.startTime);
+    const end = entry.endTime ? inKorea(last, entry.endTime) : inKorea(plusDays(last, 1));
+    if (start < end) return { start, end };
+  }
+  // Both are midnights in UTC, and the end is the first day that the event leaves out.
+  return { allDay: true, start: new Date(entry.start), end: new Date(Date.parse(last) + DAY_MS) };
+}
+
+/** A calendar must hold a component (RFC 5545, 3.6), and this one shows nothing. */
+const ZONE_ALONE = [
+  'BEGIN:VTIMEZONE',
+  'TZID:Asia/Seoul',
+  'BEGIN:STANDARD',
+  'DTSTART:19700101T000000',
+  'TZOFFSETFROM:+0900',
+  'TZOFFSETTO:+0900',
+  'END:STANDARD',
+  'END:VTIMEZONE',
+].join('\r\n');
+
+/** An ended link is a calendar with no events: after an error, subscribers would keep their last copy. */
 export function calendarOf(published: Published | undefined, feed: Feed): Content {
   const t = translator(pageWords, feed.language);
   const calendar = ical({
@@ -47,14 +74,13 @@ export function calendarOf(published: Published | undefined, feed: Feed): Conten
         sequence: published.revision,
         stamp: new Date(published.updatedAt),
         summary: oneLine(`${name} · ${entryName(entry, serving, feed.language)}`),
-        allDay: true,
-        // Both are midnights in UTC, and the end is the first day that the event leaves out.
-        start: new Date(entry.start),
-        end: new Date(Date.parse(lastDay(entry)) + DAY_MS),
+        ...whenOf(entry),
         status: planned ? ICalEventStatus.TENTATIVE : ICalEventStatus.CONFIRMED,
         transparency: ICalEventTransparency.TRANSPARENT,
       });
     }
   }
-  return new Content('text/calendar', `${calendar.toString()}\r\n`, { headers: UNLISTED });
+  const text = calendar.toString();
+  const whole = published ? text : text.replace('END:VCALENDAR', `${ZONE_ALONE}\r\n$&`);
+  return new Content('text/calendar', `${whole}\r\n`, { headers: UNLISTED });
 }

@@ -8,7 +8,7 @@ import {
   plusDays,
 } from '../../src/lib/dates/day';
 import { formatDay, formatDDay } from '../../src/lib/dates/format';
-import { openCountdown } from '../../src/lib/family/share';
+import { openCountdown } from '../../src/lib/family/countdown';
 import { entryDates, entryName } from '../../src/lib/schedule/describe';
 import { type Entry, isEvent, type Serving } from '../../src/lib/schedule/entry';
 import { isTentative } from '../../src/lib/schedule/event';
@@ -18,6 +18,7 @@ import { scheduleWords } from '../../src/lib/schedule/words';
 import {
   formatPercent,
   isEstimate,
+  progressAt,
   progressOn,
   rankOn,
   type ServicePlan,
@@ -57,11 +58,11 @@ function titleOf({ soldier, plan }: Serving, today: Day, language: Language): st
   return t('until', { name, event });
 }
 
-function countdownCard(plan: ServicePlan, today: Day, language: Language): Html {
+function countdownCard(plan: ServicePlan, now: Date, language: Language): Html {
   const t = translator(pageWords, language);
   const service = translator(serviceWords, language);
-  const { state, countdown, percent, servedDays, remainingDays } = progressOn(plan, today);
-  const rank = rankOn(plan, today);
+  const { state, countdown, percent, servedDays, remainingDays } = progressAt(plan, now);
+  const rank = rankOn(plan, koreanDay(now));
   const dated = (label: string, day: Day): Html =>
     html`<p>${label} <strong>${t('day', { day: formatDay(day, language) })}</strong></p>`;
   const totals = [
@@ -131,7 +132,7 @@ export function countdownPage({ countdown, updatedAt }: Published, visit: Visit)
   const rows = coming.slice(0, MOST_ROWS).map((each) => entryRow(each, serving, today, language));
   const more = coming.length - rows.length;
 
-  const body = html`${countdownCard(serving.plan, today, language)}
+  const body = html`${countdownCard(serving.plan, now, language)}
     ${
       rows.length > 0 &&
       html`<h2>${t('coming')}</h2>

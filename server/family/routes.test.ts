@@ -1,11 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 
+import ICAL from 'ical.js';
 import { expect, test } from 'vitest';
 
-import { MAX_SHARED_EVENTS } from '../../src/lib/api/family';
 import { CATEGORIES } from '../../src/lib/service';
 import { aCountdown, HTML_NICKNAME, LEAVE, readCalendar } from '../../test/helpers/family';
 import { MID_SERVICE } from '../../test/helpers/soldiers';
+import { publishCountdown } from '../../test/server/family-link';
 import { testServer } from '../../test/server/harness';
 
 const server = testServer();
@@ -13,14 +14,24 @@ const server = testServer();
 async function publish(countdown = aCountdown()) {
   server.clock.set(MID_SERVICE);
   const owner = await server.member();
-  const writerId = randomUUID();
-  const { link } = (await owner.post('/family', { writerId, countdown })).body;
-  const token = link.url.split('/').pop();
+  let space = await publishCountdown(owner, countdown);
+  const {
+    id,
+    linkUrl,
+    link: { token },
+  } = space;
   return {
     owner,
-    link,
+    id,
+    linkUrl,
     token,
-    edit: (next) => owner.put('/family', { writerId, countdown: next }),
+    async edit(key, fields) {
+      const from = space.records[key];
+      const changes = [{ id: randomUUID(), key, from, to: { ...from, ...fields }, seen: 0 }];
+      const spaces = [{ id, seq: space.seq, changes }];
+      const [update] = (await owner.post('/sync', { uid: owner.uid, spaces })).body.updates;
+      space = { ...update, records: { ...space.records, ...update.records } };
+    },
     data: () => server.guest.get(`/family/${token}`),
     page: (query = '?lang=en', headers = {}) => server.guest.get(`/f/${token}${query}`, headers),
     feed: () => server.guest.get(`/f/${token}/calendar.ics?lang=en`),
@@ -30,62 +41,20 @@ async function publish(countdown = aCountdown()) {
 test('a link holds the shared fields alone, and says nothing of its owner', async () => {
   const personal = { birthday: '2004-05-08', anniversary: '2023-01-01', unitLat: 38.1, id: 'a' };
   const event = { ...LEAVE, memo: 'Gate 2', draws: { regular: 5 }, soldierId: 'a' };
-  const { owner, link, data } = await publish(aCountdown(personal, [event]));
+  const { linkUrl, data } = await publish(aCountdown(personal, [event]));
 
-  expect(link.url).toMatch(/^https:\/\/majung\.example\/f\/[A-Za-z0-9]{22}$/);
+  expect(linkUrl).toMatch(/^https:\/\/majung\.example\/f\/[A-Za-z0-9]{22}$/);
   expect((await data()).body).toEqual({
     countdown: aCountdown(),
-    revision: 0,
+    revision: expect.any(Number),
     updatedAt: '2025-05-06T03:00:00.000Z',
   });
-  expect((await owner.get('/family')).body).toEqual({ link });
-  expect((await (await server.member()).get('/family')).body).toEqual({ link: null });
 });
 
-test('only the writer can edit, and another device takes over at the same address', async () => {
-  const { owner, link, edit, data } = await publish();
-  const emptied = { writerId: link.writerId, countdown: aCountdown({}, []) };
-  const stranger = await server.member();
-  expect((await stranger.put('/family', emptied)).code).toBe('notFound');
-  await stranger.delete('/family');
-  expect((await owner.put('/family', { ...emptied, writerId: randomUUID() })).code).toBe(
-    'notFound'
-  );
-  expect((await data()).body.countdown.events).toEqual([LEAVE]);
-
-  const taken = await owner.post('/family', { ...emptied, writerId: randomUUID() });
-  expect(taken.body.link.url).toBe(link.url);
-  expect((await edit(aCountdown())).code).toBe('notFound');
-  expect((await data()).body.countdown.events).toEqual([]);
-});
-
-test('a writer that was replaced cannot end the link by deleting its soldier', async () => {
-  const { owner, link, data } = await publish();
-  const writerId = randomUUID();
-  await owner.post('/family', { writerId, countdown: aCountdown() });
-  expect((await owner.delete(`/family?writerId=${link.writerId}`)).code).toBe('notFound');
-  expect((await data()).status).toBe(200);
-  await owner.delete(`/family?writerId=${writerId}`);
-  expect((await data()).status).toBe(404);
-});
-
-test('a countdown that the rules cannot count is refused', async () => {
-  const { edit } = await publish();
-  const tooMany = Array.from({ length: MAX_SHARED_EVENTS + 1 }, (_, n) => ({
-    ...LEAVE,
-    id: `${n}`,
-  }));
-  for (const countdown of [
-    aCountdown({ enlistmentDate: '2024-02-30' }),
-    aCountdown({ dischargeOverride: '2024-03-04' }),
-    aCountdown({ nickname: 'a\0' }),
-    aCountdown({}, [{ ...LEAVE, end: '2025-05-29' }]),
-    aCountdown({}, [{ ...LEAVE, id: 'a\r\nb' }]),
-    aCountdown({}, [LEAVE, LEAVE]),
-    aCountdown({}, tooMany),
-  ]) {
-    expect((await edit(countdown)).code).toBe('invalid');
-  }
+test('the page takes its percentage at the moment of the request, as Home does', async () => {
+  const { page } = await publish(aCountdown({ enlistmentDate: '2026-03-09' }));
+  server.clock.set('2026-04-01T08:00:00+09:00');
+  expect((await page()).body).toContain('<dd>4.25%</dd>');
 });
 
 test('the page counts by the Korean day, in the language of the reader or of the address', async () => {
@@ -112,7 +81,7 @@ test('every category has a page in its own words', async () => {
   const { edit, page } = await publish();
   const pages = {};
   for (const category of CATEGORIES) {
-    await edit(aCountdown({ category }));
+    await edit('soldier', { category });
     pages[category] = (await page('?lang=ko')).body;
     expect(pages[category]).toMatch(/>D-\d+</);
     expect(pages[category]).not.toMatch(/undefined|NaN|\{\{/);
@@ -121,7 +90,7 @@ test('every category has a page in its own words', async () => {
 });
 
 test('the fullest page is one response under 20 kB, unlisted, and leaks its address nowhere', async () => {
-  const events = Array.from({ length: MAX_SHARED_EVENTS }, () => ({
+  const events = Array.from({ length: 99 }, () => ({
     ...LEAVE,
     id: randomUUID(),
     title: '<'.repeat(40),
@@ -158,7 +127,7 @@ test('names and titles stay text on the page and in the calendar', async () => {
     `${HTML_NICKNAME} · </b>;a,b\\ END:VEVENT`
   );
 
-  await edit(aCountdown({ nickname: 'a\r\nMETHOD:CANCEL' }));
+  await edit('soldier', { name: 'a\r\nMETHOD:CANCEL' });
   expect((await feed()).body).not.toMatch(/^METHOD/m);
 });
 
@@ -169,6 +138,7 @@ test('the calendar has whole days, and a moved event keeps its identity', async 
   const days = readCalendar(body);
   expect(days.map(({ summary, first, last }) => [summary.slice(5), first, last])).toEqual([
     ['Enlistment', '2024-03-04', '2024-03-04'],
+    ['Graduation', '2024-04-09', '2024-04-09'],
     ['Promotion to Private First Class', '2024-06-01', '2024-06-01'],
     ['Day 100 of service', '2024-06-11', '2024-06-11'],
     ['Promotion to Corporal', '2024-12-01', '2024-12-01'],
@@ -178,38 +148,59 @@ test('the calendar has whole days, and a moved event keeps its identity', async 
     ['Promotion to Sergeant', '2025-06-01', '2025-06-01'],
     ['Discharge', '2025-09-03', '2025-09-03'],
   ]);
-  expect(days[6].status).toBe('TENTATIVE');
+  expect(days[7].status).toBe('TENTATIVE');
 
-  await edit(aCountdown({}, [{ ...LEAVE, start: '2025-05-31', confirmed: true }]));
-  expect(readCalendar((await feed()).body)[6]).toEqual({
-    ...days[6],
+  await edit(`event:${LEAVE.id}`, { start: '2025-05-31', confirmed: true });
+  expect(readCalendar((await feed()).body)[7]).toEqual({
+    ...days[7],
     first: '2025-05-31',
-    sequence: 1,
+    sequence: expect.toSatisfy((sequence) => sequence > days[7].sequence),
     status: 'CONFIRMED',
   });
 });
 
-test.each(['/family', '/account'])(
+test('the calendar carries an event’s times, and both it and the page each time of a pass', async () => {
+  const pass = {
+    id: 'pass',
+    type: 'daypass',
+    start: '2025-05-10',
+    title: 'Town',
+    repeat: { weeks: 6 },
+  };
+  const { feed, page } = await publish(
+    aCountdown({}, [{ ...LEAVE, startTime: '08:00', endTime: '21:00' }, pass])
+  );
+  const { body } = await feed();
+  expect(body).toContain('DTSTART:20250529T230000Z\r\nDTEND:20250603T120000Z');
+  const passes = readCalendar(body).filter(({ summary }) => summary.endsWith('Town'));
+  expect(passes.map(({ first }) => first)).toEqual(['2025-05-10', '2025-06-21', '2025-08-02']);
+  expect((await page()).body.match(/Town/g)).toHaveLength(3);
+});
+
+test.each(['/spaces/:id/link', '/account'])(
   'DELETE %s ends the data, the page and the calendar',
   async (path) => {
     const other = await publish();
-    const { owner, data, page, feed } = await publish();
-    expect((await owner.delete(path)).status).toBe(204);
+    const { owner, id, data, page, feed } = await publish();
+    expect((await owner.delete(path.replace(':id', id))).status).toBe(204);
 
     expect((await data()).code).toBe('notFound');
     expect(await page()).toMatchObject({ status: 404, body: expect.stringContaining('has ended') });
     const emptied = await feed();
     expect(emptied.status).toBe(200);
-    expect(readCalendar(emptied.body)).toEqual([]);
-    expect(emptied.body).not.toContain('민준');
+    const parts = new ICAL.Component(ICAL.parse(emptied.body)).getAllSubcomponents();
+    expect(parts.map(({ name }) => name)).toEqual(['vtimezone']);
+    expect(emptied.body).not.toMatch(/민준|202\d/);
     expect((await other.data()).status).toBe(200);
   }
 );
 
-test('a late edit does not bring a revoked link back, and the next link has a new address', async () => {
-  const { owner, link, edit, data } = await publish();
-  await owner.delete('/family');
-  expect((await edit(aCountdown())).code).toBe('notFound');
-  expect((await owner.post('/family', link)).body.link.url).not.toBe(link.url);
+test('a late edit does not bring a revoked link back, and nor does the next link', async () => {
+  const { owner, id, edit, data } = await publish();
+  await owner.put(`/spaces/${id}/link`);
+  expect((await data()).status).toBe(200);
+  await owner.delete(`/spaces/${id}/link`);
+  await edit('soldier', { name: '김민준' });
+  expect((await owner.put(`/spaces/${id}/link`)).status).toBe(204);
   expect((await data()).code).toBe('notFound');
 });

@@ -6,7 +6,7 @@ import type { Db } from '../db/database';
 import { randomCode } from '../secrets';
 
 // Without 0, O, 1, I and L, which are mistaken for each other in a handwritten letter.
-const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+export const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
 type LinkCode = Pick<PartnerStatus, 'code' | 'codeExpiresAt'>;
 
@@ -23,7 +23,7 @@ export async function currentLinkCode(db: Db, uid: string, now: Date): Promise<L
   await db.run(
     `INSERT INTO link_codes (user_id, code, expires_at)
      SELECT id, $2, $3 FROM users WHERE id = $1 FOR KEY SHARE ON CONFLICT DO NOTHING`,
-    [uid, randomCode(LINK_CODE_LENGTH, ALPHABET), addDays(now, LINK_DAYS)]
+    [uid, randomCode(LINK_CODE_LENGTH, CODE_ALPHABET), addDays(now, LINK_DAYS)]
   );
   return currentLinkCode(db, uid, now);
 }

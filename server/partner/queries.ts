@@ -68,17 +68,48 @@ export function deleteRequestsTo(db: Db, uid: string): Uids {
   return db.rows('DELETE FROM link_requests WHERE to_id = $1 RETURNING from_id AS uid', [uid]);
 }
 
-/** False when either has a partner; the transaction must then be rolled back. */
-export async function insertLink(db: Db, pair: [string, string]): Promise<boolean> {
-  const sql =
-    'INSERT INTO partners (user_id, partner_id) VALUES ($1, $2), ($2, $1) ON CONFLICT DO NOTHING';
-  return (await db.run(sql, pair.toSorted())) === 2;
+/** Puts what two people do to each other in a row, until the transaction ends. */
+export async function lockPair(db: Db, pair: [string, string]): Promise<void> {
+  await db.run('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [pair.toSorted().join()]);
+}
+
+/** False when either has a partner. */
+export async function insertLink(
+  db: Db,
+  pair: [string, string],
+  coupleId: string
+): Promise<boolean> {
+  const inserted = await db.run(
+    `INSERT INTO partners (user_id, partner_id, couple_id) VALUES ($1, $2, $3), ($2, $1, $3)
+     ON CONFLICT DO NOTHING`,
+    [...pair.toSorted(), coupleId]
+  );
+  if (inserted === 1) {
+    const sql = 'DELETE FROM partners WHERE user_id = ANY ($1) AND couple_id = $2';
+    await db.run(sql, [pair, coupleId]);
+  }
+  return inserted === 2;
+}
+
+/** Puts back a link that a restored database lacks, unless it is known to have ended. */
+export async function restoreLink(db: Db, pair: [string, string], coupleId: string): Promise<void> {
+  const sql = 'SELECT FROM unlinks WHERE user_id = ANY ($1) AND couple_id = $2';
+  if (!(await db.run(sql, [pair, coupleId]))) await insertLink(db, pair, coupleId);
+}
+
+/** Null unless these two are linked. */
+export async function findCoupleId(db: Db, uid: string, otherUid: string): Promise<string | null> {
+  const sql = 'SELECT couple_id AS id FROM partners WHERE user_id = $1 AND partner_id = $2';
+  return (await db.first<{ id: string }>(sql, [uid, otherUid]))?.id ?? null;
 }
 
 /** Gives the two who were linked, or nobody. */
 export function deleteLink(db: Db, uid: string): Uids {
   return db.rows(
-    'DELETE FROM partners WHERE user_id = $1 OR partner_id = $1 RETURNING user_id AS uid',
+    `WITH ended AS (
+       DELETE FROM partners WHERE user_id = $1 OR partner_id = $1 RETURNING user_id, couple_id)
+     INSERT INTO unlinks (user_id, couple_id) SELECT * FROM ended
+     ON CONFLICT (user_id) DO UPDATE SET couple_id = excluded.couple_id RETURNING user_id AS uid`,
     [uid]
   );
 }

@@ -43,7 +43,7 @@ export const partnerRoutes = [
   ),
 
   route('DELETE /partner', { access: 'account', repeat }, async ({ db, user, now }) => {
-    await unlink(db, user.uid);
+    await unlink(db, user.uid, now);
     return readStatus(db, user.uid, now);
   }),
 ];

@@ -8,6 +8,7 @@ import { compact } from './account';
 export const INVITATION_DAYS = 7;
 export const INVITATION_CODE_LENGTH = 10;
 export const MAX_CHANGES_PER_CALL = 100;
+export const SYNC_MAX_BYTES = 1024 * 1024;
 export const MAX_LISTED = 20;
 
 const uuid = z.uuid().toLowerCase();

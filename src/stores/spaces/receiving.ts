@@ -60,7 +60,9 @@ function updated(space: Space, sent: SpaceSync, update: SpaceUpdate): Space {
   const { keys, setbacks, ...view } = update;
   const records = pick({ ...space.records, ...view.records }, keys);
   const visible = new Set([...keys, ...view.deleted]);
-  const news = [...view.news, ...space.news].filter(({ key }) => visible.has(key));
+  // Older news would keep the name and titles of someone who has gone.
+  const allStayed = space.roster.members.every(({ uid }) => memberOf({ uid, roster: view.roster }));
+  const news = [...view.news, ...space.news.filter(({ key }) => allStayed && visible.has(key))];
   const startAs = sent.startAs ? undefined : space.startAs;
   // Release 1.0 may have saved edits that it never sent. They hold while the link is as it left it.
   const behind = space.upgraded && view.seq === 1 ? changesBetween(records, space.records, 1) : [];

@@ -1,0 +1,63 @@
+/** Checks a record by the schema of the row that it becomes, and drops any field that it lacks. */
+import { pick } from 'es-toolkit/object/pick';
+import { z } from 'zod';
+
+import { grantSchema } from '../../src/lib/leave/grant';
+import { savingsSchema } from '../../src/lib/pay/schema';
+import { EVENT_TYPES, eventSchema, MAX_EVENT_MEMO } from '../../src/lib/schedule/event';
+import { MAX_NICKNAME, type Soldier, soldierSchema } from '../../src/lib/service/soldier';
+import { AUDIENCES } from '../../src/lib/space/audience';
+import { fieldsWith, GRANT_FIELDS } from '../../src/lib/space/fields';
+import { type Content, type Kind, kindOf } from '../../src/lib/space/records';
+import { syncedFields } from '../../src/lib/space/rows';
+import { optionalText, storedText } from '../../src/lib/text/fields';
+
+const KEY = /^(soldier|couple|own|savings|habits|(event|memo|grant):[\w-]{1,64})$/;
+
+export const isKey = (key: string): boolean => KEY.test(key);
+
+const IDS = { id: 'id', soldierId: 'id' };
+const OWN_PART = { id: 'id', nickname: 'name', version: 'parent' } as const;
+const ANY_SOLDIER: Soldier = {
+  ...OWN_PART,
+  category: 'army',
+  enlistmentDate: '2020-01-01',
+  ruleSet: 'current',
+};
+
+type Reader = (content: Content) => Content | undefined;
+
+/** `rest` is what the row needs beside the record. */
+function partOf(schema: z.ZodType, rest: object, fields: readonly string[]): Reader {
+  return (content) => {
+    const row = schema.safeParse({ ...rest, ...pick(content, fields) }).data as Content | undefined;
+    return row && pick(row, fields);
+  };
+}
+
+const nameSchema = z.object({ name: storedText(MAX_NICKNAME).optional() });
+
+function readers(linkOnly: boolean): Record<Kind, Reader> {
+  const fields = syncedFields(linkOnly);
+  return {
+    soldier(content) {
+      const facts = partOf(soldierSchema, OWN_PART, fields.soldier)(content);
+      const name = nameSchema.safeParse(content).data;
+      return facts && name && { ...facts, ...name };
+    },
+    couple: partOf(soldierSchema, ANY_SOLDIER, fields.couple),
+    own: partOf(soldierSchema, { ...ANY_SOLDIER, nickname: null, version: null }, fields.own),
+    event: partOf(eventSchema, IDS, fields.event),
+    memo: partOf(z.object({ memo: optionalText(MAX_EVENT_MEMO) }), {}, ['memo']),
+    grant: partOf(grantSchema, IDS, fieldsWith(GRANT_FIELDS, 'couple')),
+    savings: (content) => savingsSchema.element.omit({ soldierId: true }).safeParse(content).data,
+    habits: partOf(z.partialRecord(z.enum(EVENT_TYPES), z.enum(AUDIENCES)), {}, EVENT_TYPES),
+  };
+}
+
+const [WHOLE_SPACE, LINK_ALONE] = [readers(false), readers(true)];
+
+/** Undefined when it is not valid. */
+export function readContent(key: string, content: Content, linkOnly = false): Content | undefined {
+  return (linkOnly ? LINK_ALONE : WHOLE_SPACE)[kindOf(key)](content);
+}

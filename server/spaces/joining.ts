@@ -1,0 +1,136 @@
+/** Inviting, accepting and admitting. */
+import type { Person } from '../../src/lib/api/common';
+import type { Joining } from '../../src/lib/api/spaces';
+import { MAX_SPACES } from '../../src/lib/space/limits';
+import {
+  type Applicant,
+  counterpartRole,
+  hasPlace,
+  inCouple,
+  isOwner,
+  mayInvite,
+  memberOf,
+  ownerOf,
+  type Role,
+} from '../../src/lib/space/roster';
+import { hasBlocked } from '../blocks/queries';
+import { ApiError } from '../http/errors';
+import { linkIfFree, unlink } from '../partner/linking';
+import { findPartner } from '../partner/queries';
+import { announce } from '../push/notices';
+import {
+  deleteInvitation,
+  findInviting,
+  findPreview,
+  insertInvitation,
+  type InvitationRow,
+  saveJoinRequest,
+  takeJoinRequest,
+} from './doorstep';
+import { asMember, asOwner } from './managing';
+import { addMember } from './members';
+import { listSpaceIds } from './queries';
+import { changeSpace } from './saving';
+import type { OpenSpace, Turn } from './space';
+
+function tellOwnerAnd(space: OpenSpace, uid: string): void {
+  space.toTell.add(ownerOf(space.roster)?.uid).add(uid);
+}
+
+export function invite(
+  turn: Turn,
+  spaceId: string,
+  uid: string,
+  { role, toPartner }: { role: Role; toPartner: boolean }
+): Promise<InvitationRow> {
+  return asMember(turn, spaceId, uid, async (space) => {
+    if (!mayInvite({ uid, roster: space.roster }, role)) throw new ApiError('forbidden');
+    if (!hasPlace(space.roster, role)) throw new ApiError('placeTaken');
+    const partner = toPartner ? await findPartner(turn.db, uid) : undefined;
+    if (toPartner && !partner) throw new ApiError('notLinked');
+    if (partner) await announce(turn.db, partner.uid, { type: 'space' });
+    tellOwnerAnd(space, uid);
+    return insertInvitation(
+      turn,
+      { spaceId, role, fromUid: uid, toUid: partner?.uid ?? null },
+      space.seq
+    );
+  });
+}
+
+export async function withdrawInvitation(turn: Turn, code: string, uid: string): Promise<void> {
+  const inviting = await findInviting(turn.db, code);
+  if (!inviting) return;
+  const { spaceId, fromUid, toUid } = inviting;
+  await changeSpace(turn, spaceId, async (space) => {
+    if (![fromUid, toUid, ownerOf(space.roster)?.uid].includes(uid)) return;
+    await deleteInvitation(turn.db, code);
+    if (toUid) await announce(turn.db, toUid, { type: 'space' });
+    tellOwnerAnd(space, fromUid);
+  });
+}
+
+async function checkRoom({ db }: Turn, space: OpenSpace, { uid, role }: Applicant): Promise<void> {
+  if (!hasPlace(space.roster, role)) throw new ApiError('placeTaken');
+  if ((await listSpaceIds(db, uid)).length >= MAX_SPACES) throw new ApiError('tooManySpaces');
+}
+
+/** Family is admitted at once, and so is the owner's linked partner. Anyone else waits for the owner. */
+export async function acceptInvitation(turn: Turn, code: string, user: Person): Promise<Joining> {
+  const { db } = turn;
+  const { uid, displayName } = user;
+  const inviting = await findInviting(db, code);
+  if (!inviting) throw new ApiError('unknownInvitation');
+  const { spaceId: id, role, fromUid, toUid } = inviting;
+  let isParentsLink = false;
+
+  const admitted = await changeSpace(turn, id, async (space) => {
+    const { roster } = space;
+    const inviter = { uid: fromUid, roster };
+    if (!(await findPreview(turn, code, uid))) throw new ApiError('unknownInvitation');
+    for (const host of [fromUid, ownerOf(roster)!.uid]) {
+      if (await hasBlocked(db, host, uid)) throw new ApiError('unknownInvitation');
+    }
+    // A member who opens an invitation leaves it for whoever it was meant for.
+    const isMember = Boolean(memberOf({ uid, roster }));
+    if (isMember && !toUid) return true;
+    await deleteInvitation(db, code);
+    tellOwnerAnd(space, fromUid);
+    isParentsLink = toUid !== null && (role === 'family' || !inCouple(inviter));
+    if (isMember) return true;
+
+    const applicant = { uid, displayName, role };
+    await checkRoom(turn, space, applicant);
+    const confirmed = isOwner(inviter) && (await findPartner(db, uid))?.uid === fromUid;
+    if (role !== 'family' && !confirmed) {
+      await saveJoinRequest(turn, id, applicant, fromUid);
+      return false;
+    }
+    await takeJoinRequest(turn, id, uid);
+    addMember(space, { ...applicant, since: space.seq });
+    return true;
+  });
+  // A parent who was linked as his partner is now family, which frees that place.
+  if (isParentsLink) await unlink(db, uid, turn.now);
+  return { id, admitted };
+}
+
+/** Admitting the other half whom one invited is both steps of the partner link, so it makes that too. */
+export async function admit(
+  turn: Turn,
+  spaceId: string,
+  uid: string,
+  otherUid: string
+): Promise<void> {
+  const isOtherHalf = await asOwner(turn, spaceId, uid, async (space) => {
+    const { roster } = space;
+    if (memberOf({ uid: otherUid, roster })) return false;
+    const request = await takeJoinRequest(turn, spaceId, otherUid);
+    if (!request || (await hasBlocked(turn.db, otherUid, uid))) throw new ApiError('noJoinRequest');
+    const { invitedBy, ...applicant } = request;
+    await checkRoom(turn, space, applicant);
+    addMember(space, { ...applicant, since: space.seq });
+    return invitedBy === uid && counterpartRole({ uid, roster }) === applicant.role;
+  });
+  if (isOtherHalf) await linkIfFree(turn.db, [uid, otherUid], turn.now);
+}

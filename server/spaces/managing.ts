@@ -1,0 +1,86 @@
+/** What an owner does to a space: removing people, the link, and merging it into another. */
+import { TOKEN_ALPHABET, TOKEN_LENGTH } from '../../src/lib/family/token';
+import { isOwner, memberOf, ownerOf } from '../../src/lib/space/roster';
+import { hasBlocked } from '../blocks/queries';
+import { ApiError } from '../http/errors';
+import { announce } from '../push/notices';
+import { randomCode } from '../secrets';
+import { saveJoinRequest, takeJoinRequest } from './doorstep';
+import { removeEveryone, removeMember } from './members';
+import { changeSpace, type Work } from './saving';
+import type { OpenSpace, Turn } from './space';
+
+/** To anyone else the space does not exist. */
+export function asMember<Result>(
+  turn: Turn,
+  id: string,
+  uid: string,
+  work: Work<Result>
+): Promise<Result> {
+  return changeSpace(turn, id, (space) => {
+    if (!memberOf({ uid, roster: space.roster })) throw new ApiError('notFound');
+    return work(space);
+  });
+}
+
+export function asOwner<Result>(
+  turn: Turn,
+  id: string,
+  uid: string,
+  work: Work<Result>
+): Promise<Result> {
+  return asMember(turn, id, uid, (space) => {
+    if (!isOwner({ uid, roster: space.roster })) throw new ApiError('forbidden');
+    return work(space);
+  });
+}
+
+export async function dropJoinRequest(turn: Turn, space: OpenSpace, uid: string): Promise<void> {
+  if (!(await takeJoinRequest(turn, space.id, uid))) return;
+  space.toTell.add(ownerOf(space.roster)?.uid);
+  await announce(turn.db, uid, { type: 'space' });
+}
+
+/** Ends a membership or a request: one's own, or as the owner anyone's. */
+export function remove(turn: Turn, id: string, uid: string, otherUid: string): Promise<void> {
+  async function work(space: OpenSpace): Promise<void> {
+    await dropJoinRequest(turn, space, otherUid);
+    removeMember(space, otherUid, otherUid === uid ? 'left' : 'removed');
+  }
+  return otherUid === uid ? changeSpace(turn, id, work) : asOwner(turn, id, uid, work);
+}
+
+export function setLink(turn: Turn, id: string, uid: string, open: boolean): Promise<void> {
+  return asOwner(turn, id, uid, (space) => {
+    if (open === (space.link.token !== null)) return;
+    space.link = { token: open ? randomCode(TOKEN_LENGTH, TOKEN_ALPHABET) : null, seq: space.seq };
+    // Its owner agreed to the server holding those dates only for the link.
+    if (space.roster.linkOnly && !open) removeEveryone(space, 'left');
+  });
+}
+
+/** No record moves: each member's device brings what its user picks, once admitted. */
+export function mergeSpaces(
+  turn: Turn,
+  id: string,
+  uid: string,
+  { into, keepLink }: { into: string; keepLink: boolean }
+): Promise<void> {
+  if (id === into) throw new ApiError('invalid', { fields: { into: 'invalid' } });
+  return asMember(turn, into, uid, (staying) =>
+    asOwner(turn, id, uid, async (ending) => {
+      const owner = ownerOf(staying.roster)!;
+      if (staying.roster.linkOnly) throw new ApiError('forbidden');
+      for (const member of ending.roster.members) {
+        const isIn = memberOf({ uid: member.uid, roster: staying.roster });
+        if (isIn || (await hasBlocked(turn.db, owner.uid, member.uid))) continue;
+        await saveJoinRequest(turn, into, member);
+        staying.toTell.add(owner.uid);
+      }
+      if (keepLink && ending.link.token && !staying.link.token) {
+        staying.link = { token: ending.link.token, seq: staying.seq };
+      }
+      removeEveryone(ending, 'merged');
+    })
+  );
+}

@@ -1,0 +1,18 @@
+/** What follows outside a space's records when someone joins or goes, or its couple links. */
+import { announce } from '../push/notices';
+import { forgetInLog } from './history';
+import type { Move, OpenSpace, Turn } from './space';
+
+/** Runs in the same transaction, once the new roster has been stored. */
+export async function afterMove({ db }: Turn, space: OpenSpace, move: Move): Promise<void> {
+  if (move.type !== 'departed') return;
+  const { uid, since } = move.member;
+  await db.run(
+    `WITH withdrawn AS (DELETE FROM space_invitations WHERE space_id = $1 AND from_id = $2)
+     INSERT INTO space_departures (space_id, user_id, since, reason) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (user_id, space_id) DO UPDATE SET since = $3, reason = $4`,
+    [space.id, uid, since, move.reason]
+  );
+  await forgetInLog(db, space.id, uid);
+  await announce(db, uid, { type: 'space' });
+}

@@ -1,0 +1,154 @@
+/** One sync: a device's partings and edits go in, and what is newer than its copies comes out. */
+import {
+  CONFLICTS,
+  type RecordChange,
+  type Setback,
+  type SpaceSync,
+  type SyncReply,
+  type SyncRequest,
+} from '../../src/lib/api/spaces';
+import { MAX_SPACES } from '../../src/lib/space/limits';
+import { isOwner, memberOf } from '../../src/lib/space/roster';
+import { lockUser } from '../account/lock';
+import { ApiError } from '../http/errors';
+import { unlink } from '../partner/linking';
+import { allOf, type Answer, endedBy, endedFor, updateFor, type Visit } from './answers';
+import { readContent } from './content';
+import { USABLE_INVITATIONS } from './doorstep';
+import { applyChange } from './edits';
+import { addMember, removeEveryone, removeMember } from './members';
+import { isKnownSeq, listSpaceIds, openOrMakeSpace, openSpace } from './queries';
+import { changeSpace, workOn } from './saving';
+import type { OpenSpace } from './space';
+
+type Standing = Pick<SyncReply, 'offer' | 'waiting' | 'unlinked'> & {
+  seqs: Partial<Record<string, number>>;
+  coupleId: string | null;
+};
+
+/** All that a sync with nothing new reads. */
+function readStanding({ db, user, now }: Visit): Promise<Standing> {
+  return db.one(
+    `SELECT
+       (SELECT coalesce(json_object_agg(space_id, seq), '{}') FROM space_members WHERE user_id = $1) AS seqs,
+       (SELECT couple_id FROM partners WHERE user_id = $1) AS "coupleId",
+       (SELECT couple_id FROM unlinks WHERE user_id = $1) AS unlinked,
+       (SELECT coalesce(json_agg(json_build_object('id', space_id, 'role', role)), '[]')
+        FROM space_requests WHERE user_id = $1 AND expires_at > $2) AS waiting,
+       (SELECT to_json(offer) FROM (${USABLE_INVITATIONS} AND i.to_id = $1) offer) AS offer`,
+    [user.uid, now]
+  );
+}
+
+/** Each space has a transaction of its own. The user's lock keeps the account there until it ends. */
+export function inTransaction<Result>(
+  visit: Visit,
+  work: (turn: Visit) => Promise<Result>
+): Promise<Result> {
+  return visit.parts.db.transaction(async (db) => {
+    if (!(await lockUser(db, visit.user.uid))) throw new ApiError('signedOut');
+    return work({ ...visit, db });
+  });
+}
+
+/** A change that was applied, or was in conflict, gets the same answer however often it comes. */
+async function applyChanges(
+  { db, user }: Visit,
+  space: OpenSpace,
+  changes: RecordChange[]
+): Promise<Setback[]> {
+  if (!changes.length) return [];
+  const receipts = await db.rows<{ id: string; setback: Setback | null }>(
+    'SELECT change_id AS id, setback FROM space_receipts WHERE space_id = $1 AND change_id = ANY ($2)',
+    [space.id, changes.map(({ id }) => id)]
+  );
+  const results = changes.map((change) => {
+    const { id } = change;
+    const earlier = receipts.find((receipt) => receipt.id === id);
+    if (earlier) return earlier;
+    const outcome = applyChange(space, user.uid, change);
+    return { id, setback: outcome ? { id, ...outcome } : null };
+  });
+  const final = results.filter(
+    ({ setback }) => !setback || CONFLICTS.some((each) => each === setback.reason)
+  );
+  await db.run(
+    `INSERT INTO space_receipts (space_id, change_id, setback)
+     SELECT $1, * FROM jsonb_to_recordset($2) AS r (id text, setback jsonb) ON CONFLICT DO NOTHING`,
+    [space.id, JSON.stringify(final)]
+  );
+  return results.flatMap(({ setback }) => setback ?? []);
+}
+
+function bringsSoldier({ changes: [first] }: SpaceSync): boolean {
+  return first?.key === 'soldier' && Boolean(first.to && readContent(first.key, first.to)?.name);
+}
+
+/** `arrives` is for a space that the device did not name. */
+async function syncSpace(visit: Visit, sent: SpaceSync, arrives: boolean): Promise<Answer> {
+  const { db, user } = visit;
+  const { uid, displayName } = user;
+  const { id, seq, startAs, changes } = sent;
+  let space = await openSpace(db, id);
+  if (space && !space.isNew && !space.roster.members.length) return endedFor(visit, id);
+  if (!(await isKnownSeq(db, id, seq))) return { lost: [id] };
+  if (!space || space.isNew) {
+    if (!startAs || !bringsSoldier(sent)) return endedBy(id, null);
+    if ((await listSpaceIds(db, uid)).length >= MAX_SPACES) return endedBy(id, 'tooMany');
+    space = await openOrMakeSpace(db, id);
+  }
+
+  const member = memberOf({ uid, roster: space.roster });
+  // A copy from an earlier membership ends before the present one arrives. A migrated link's began at 1.
+  const isOutlived = member && !arrives && !startAs && member.since > Math.max(seq, 1);
+  if ((!member && !space.isNew) || isOutlived) return endedFor(visit, id);
+
+  const setbacks = await workOn(visit, space, (open) => {
+    if (startAs && (open.isNew || open.roster.linkOnly)) {
+      open.roster = { members: [], coupleId: null, linkOnly: false };
+      addMember(open, { uid, displayName, role: startAs, since: open.seq });
+    }
+    return applyChanges(visit, open, changes);
+  });
+  return updateFor(visit, space, seq, setbacks);
+}
+
+async function part(
+  visit: Visit,
+  { id, since, reason }: SyncRequest['partings'][number]
+): Promise<void> {
+  const { uid } = visit.user;
+  await changeSpace(visit, id, (space) => {
+    const viewer = { uid, roster: space.roster };
+    const member = memberOf(viewer);
+    if (!member || member.since > (since ?? Infinity)) return;
+    if (reason === 'merged' && isOwner(viewer)) removeEveryone(space, reason);
+    else removeMember(space, uid, reason);
+  });
+}
+
+export async function sync(visit: Visit, request: SyncRequest): Promise<SyncReply> {
+  const { uid } = visit.user;
+  if (request.uid !== uid) throw new ApiError('forbidden');
+  let standing = await readStanding(visit);
+
+  const hasEnded = ({ coupleId }: Standing): boolean => request.unlinked.includes(coupleId ?? '');
+  const partings = request.partings.filter(({ id }) => standing.seqs[id]);
+  if (hasEnded(standing) || partings.length) {
+    await inTransaction(visit, async (turn) => {
+      if (hasEnded(await readStanding(turn))) await unlink(turn.db, uid, turn.now);
+      for (const parting of partings) await part(turn, parting);
+    });
+    standing = await readStanding(visit);
+  }
+
+  const { seqs, offer, waiting, unlinked } = standing;
+  const named = new Map(request.spaces.map((sent) => [sent.id, sent]));
+  const answers: Answer[] = [];
+  for (const id of new Set([...named.keys(), ...Object.keys(seqs)])) {
+    const sent = named.get(id) ?? { id, seq: 0, changes: [] };
+    if (sent.seq === seqs[id] && !sent.changes.length && !sent.startAs) continue;
+    answers.push(await inTransaction(visit, (turn) => syncSpace(turn, sent, !named.has(id))));
+  }
+  return { ...allOf(answers), offer, waiting, unlinked };
+}
