@@ -7,12 +7,13 @@ import { insertCheer } from '../server/cheers/queries';
 import type { Db } from '../server/db/database';
 import { type Picture, saveUpload } from '../server/images/queries';
 import { insertReport } from '../server/moderation/queries';
-import { insertLink } from '../server/partner/queries';
+import { linkIfFree } from '../server/partner/linking';
 import { earnPoints } from '../server/points/ledger';
 import { insertComment, insertPost } from '../server/posts/queries';
 import { saveScore } from '../server/scores/queries';
 import type { KeyedHash } from '../server/secrets';
 import { seedShop } from './seed-shop';
+import { seedSpace } from './seed-space';
 
 const NAMES = { partner: '곰신', soldier: '군화', parent: '부모님', operator: '운영자' };
 type Role = keyof typeof NAMES;
@@ -107,7 +108,8 @@ export async function seed(db: Db, now: Date, hash: KeyedHash): Promise<void> {
   }
   await seedShop(db, uids.operator, now);
   const { partner, soldier } = uids;
-  await insertLink(db, [partner, soldier]);
+  await linkIfFree(db, [partner, soldier], now);
+  await seedSpace({ db, now }, { soldier, partner, family: uids.parent });
   await insertCheer(db, partner, soldier, { stickerId: 'heart', text: '오늘도 고생했어!' }, now);
   await insertCheer(db, soldier, partner, { stickerId: 'salute', text: '저녁에 전화할게.' }, now);
   await saveScore(db, soldier, { game: 'dig', score: 1840 }, now);

@@ -6,6 +6,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 
 import { errorBodySchema } from '../src/lib/api/errors';
 import { IMAGE_MAX_BYTES } from '../src/lib/api/images';
+import { SYNC_MAX_BYTES } from '../src/lib/api/spaces';
 import { apiClient } from '../test/server/client';
 import { testServer } from '../test/server/harness';
 import { JSON_MAX_BYTES } from './http/input';
@@ -54,7 +55,8 @@ describe.each(routes)('$name', ({ name, method, path, access, bodySchema }) => {
       for (const body of ['{"text": ', 'null', '[]', '"text"', Buffer.from([0xff, 0xfe, 0])]) {
         expectRefusal(await call(operator, body), /malformed|invalid|badImage/);
       }
-      const limit = path === '/images' ? IMAGE_MAX_BYTES : JSON_MAX_BYTES;
+      const json = path.startsWith('/sync') ? SYNC_MAX_BYTES : JSON_MAX_BYTES;
+      const limit = path === '/images' ? IMAGE_MAX_BYTES : json;
       // Another caller, since the refusals above use up the tightest rate limit.
       const caller = await server.member({ operator: true });
       expectRefusal(await call(caller, Buffer.alloc(limit + 1, ' ')), 'tooLarge');

@@ -15,6 +15,7 @@ import { postRoutes } from './posts/routes';
 import { pushRoutes } from './push/routes';
 import { scoreRoutes } from './scores/routes';
 import { shopRoutes } from './shop/routes';
+import { spaceRoutes } from './spaces/routes';
 import { weatherRoutes } from './weather/routes';
 
 const health = route('GET /health', { access: 'public' }, async ({ db }) => {
@@ -30,6 +31,7 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...partnerRoutes,
   ...cheerRoutes,
+  ...spaceRoutes,
   ...familyRoutes,
   ...pushRoutes,
   ...blockRoutes,
