@@ -28,11 +28,7 @@ async function compress(file: string): Promise<void> {
 
 async function main(): Promise<void> {
   console.log('Bundling the web app…');
-  expoExport(['--platform', 'web', '--output-dir', DIST], {
-    EXPO_PUBLIC_ROUTE_FILES: filesUnder('app')
-      .map((file) => ['.', ...file.split(path.sep).slice(1)].join('/'))
-      .join(),
-  });
+  expoExport(['--platform', 'web', '--output-dir', DIST]);
   moveSourceMaps();
   assertOnlyShippedCode(WEB_MAPS);
   finishPage(DIST);

@@ -7,6 +7,8 @@ import { Loading } from '@/components/ui/states';
 import { CrashScreen } from './crash-screen';
 import { useLater } from './use-later';
 
+declare const routeFiles: string[];
+
 type Routes = ComponentProps<typeof ExpoRoot>['context'];
 
 function LaterRoute({ file }: { file: string }): ReactNode {
@@ -20,7 +22,7 @@ function withLaterRoutes(first: Routes): Routes {
   const load = (file: string): unknown =>
     first.keys().includes(file) ? first(file) : { default: () => <LaterRoute file={file} /> };
   // `npm run build` lists them, since a context that named them would also bundle them.
-  const keys = (): string[] => process.env.EXPO_PUBLIC_ROUTE_FILES!.split(',');
+  const keys = (): string[] => routeFiles;
   return Object.assign(load, first, { keys });
 }
 
