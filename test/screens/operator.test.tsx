@@ -90,15 +90,15 @@ describe('the operator’s screens', () => {
     }
   });
 
-  test('keep a voucher whose mail failed', async () => {
+  test('keep a voucher that could not be sent', async () => {
     await open(
       '/operator?desk=orders',
-      operator({ 'POST /operator/redemptions/7/send': refused('mailUnavailable') })
+      operator({ 'POST /operator/redemptions/7/send': refused('unavailable') })
     );
     await press('Send voucher');
     type('Voucher', 'GIFT-1');
-    for (const name of ['Mail it', 'Close', 'Send voucher']) await press(name);
-    expect(screen.getByText(/The email could not be sent/)).toBeOnTheScreen();
+    for (const name of ['Send it', 'Close', 'Send voucher']) await press(name);
+    expect(screen.getByText(/The server is busy/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('GIFT-1')).toBeOnTheScreen();
   });
 
