@@ -17,7 +17,7 @@ export const blockRoutes = [
     async ({ db, user, params, now }) => {
       if (params.uid === user.uid) throw new ApiError('forbidden');
       await block(db, user.uid, params.uid, now);
-      await cutTies(db, user.uid, params.uid);
+      await cutTies(db, user.uid, params.uid, now);
     }
   ),
 
