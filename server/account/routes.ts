@@ -8,6 +8,7 @@ import { unlink } from '../partner/linking';
 import { rememberEarnings } from '../points/ledger';
 import { deletePhotosOf, deleteWritingsOf } from '../posts/queries';
 import { announce } from '../push/notices';
+import { leaveEverySpace, tellOfNewName } from '../spaces/accounts';
 import { changeMe, deleteUser, readMe } from './queries';
 import { rememberSuspension } from './suspension';
 
@@ -31,6 +32,7 @@ export const accountRoutes = [
     async ({ db, user, body, now }) => {
       if (body.displayName) checkNewName(user, body.displayName);
       await changeMe(db, user.uid, body, now);
+      if (body.displayName) await tellOfNewName({ db, now }, user.uid);
       return readMe(db, user.uid, now);
     }
   ),
@@ -39,7 +41,8 @@ export const accountRoutes = [
     'DELETE /account',
     { access: 'account', body: deleteAccountSchema },
     async ({ db, user, body, now }) => {
-      await unlink(db, user.uid);
+      await leaveEverySpace({ db, now }, user.uid);
+      await unlink(db, user.uid, now);
       // A photo can't be made anonymous, so it goes even where its post stays.
       await deletePhotosOf(db, user.uid);
       if (body.deletePosts) await deleteWritingsOf(db, user.uid);

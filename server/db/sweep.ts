@@ -11,6 +11,9 @@ const EXPIRING_TABLES = [
   'mail_queue',
   'link_codes',
   'link_requests',
+  'space_invitations',
+  'space_requests',
+  'space_changes',
   'images',
   'weather_readings',
 ];
