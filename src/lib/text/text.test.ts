@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { defineWords, pickLanguage } from '../words/define';
 import { translator } from '../words/translate';
-import { requiredText, typedInteger } from './fields';
+import { requiredText, storedText, typedInteger } from './fields';
 import { withParticle } from './particle';
 
 const outcome = (rule, text) => {
@@ -63,4 +63,10 @@ test.each(['{{day}}', '$t(days)', '$&', '<b>'])('a name of %s stays as it was ty
 
 test('the language is the first that the reader and the app share', () => {
   expect([['fr-FR', 'ko-KR', 'en'], ['ja']].map(pickLanguage)).toEqual(['ko', 'en']);
+});
+
+test('text that can’t be seen is refused when typed, and still opens when it was stored', () => {
+  expect(outcome(requiredText(3), '\u3164\u200b')).toBe('required');
+  expect(outcome(requiredText(3), '❤️')).toBe('❤️');
+  expect(outcome(storedText(3), '\u3164')).toBe('\u3164');
 });
