@@ -1,1 +1,1 @@
-export { FamilyScreen as default } from '@/components/family/family-screen';
+export { LinkScreen as default } from '@/components/together/link-screen';

@@ -1,1 +1,1 @@
-export { FollowScreen as default } from '@/components/family/follow-screen';
+export { JoinScreen as default } from '@/components/together/join-screen';

@@ -3,7 +3,7 @@ import { defineWords } from '@/lib/words/define';
 export const cheerWords = defineWords('cheers', {
   ko: {
     title: '응원',
-    signIn: '로그인하고 짝꿍과 연결하면 스티커 한 장에 한마디를 담아 보낼 수 있어요.',
+    signIn: '로그인하고 커플 연결을 하면 스티커 한 장에 한마디를 담아 보낼 수 있어요.',
     signIn_parent: '로그인하고 자녀와 연결하면 스티커와 한마디를 보낼 수 있어요.',
     to: '{{name}} 님에게',
     sticker: '스티커',

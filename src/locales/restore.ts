@@ -19,6 +19,11 @@ export const restoreWords = defineWords('restore', {
     keeps: '파일에 없는 기록은 이 기기에 그대로 남아요.',
     setsAside:
       '읽지 못한 기록({{parts}})은 지우지 않고 따로 보관해요. 설정에서 다시 열어 볼 수 있어요.',
+    twins: '같은 사람인가요?',
+    twin: '파일의 {{theirs, 와}} 이 기기의 {{ours, 을}} 한 사람으로 합쳐요',
+    'twin.dates': '복무 시작일: 파일 {{theirs}} · 이 기기 {{ours}}',
+    meetsSpace:
+      '함께 보는 일정은 지금 그대로 두고, 아무것도 새로 공유하지 않아요. 파일에만 있는 일정은 복원한 뒤에 되살릴지 여쭤볼게요.',
     differ: '파일과 이 기기에서 서로 다른 기록',
     'differ.part': '{{part}} {{count, number}}개',
     'winner.file': '파일대로 바꾸기',
@@ -30,7 +35,7 @@ export const restoreWords = defineWords('restore', {
     'ask.confirm': '바꾸기',
     done: '복원했어요',
     'done.message':
-      '로그인과 가족 링크 공유는 파일에 담기지 않아요. 쓰고 있었다면 더보기에서 확인해 주세요.',
+      '로그인은 파일에 담기지 않아요. 일정을 함께 보고 있었다면 로그인한 뒤에 다시 이어져요.',
     'done.next': '계속하기',
     unchanged: '이 기기의 기록은 바뀌지 않았어요.',
     'problem.notBackup':
@@ -65,6 +70,11 @@ export const restoreWords = defineWords('restore', {
     keeps: 'Whatever the file does not hold stays on this device.',
     setsAside:
       'What could not be read ({{parts}}) is set aside, not erased. You can try it again from Settings.',
+    twins: 'Is he the same soldier?',
+    twin: '{{theirs}} in the file is {{ours}} on this device',
+    'twin.dates': 'Entry date: {{theirs}} in the file, {{ours}} here',
+    meetsSpace:
+      'The shared dates stay as they are, and nothing new is shared. You are asked afterwards about events that only the file holds.',
     differ: 'Where the file and this device differ',
     'differ.part': '{{part}}: {{count, number}}',
     'winner.file': 'Use the file’s',
@@ -76,7 +86,7 @@ export const restoreWords = defineWords('restore', {
     'ask.confirm': 'Replace',
     done: 'Restored',
     'done.message':
-      'Signing in and sharing a family link are not part of a backup. If you use them, check them under More.',
+      'A backup does not sign you in. If you share these dates, they catch up once you are signed in.',
     'done.next': 'Continue',
     unchanged: 'Nothing on this device has changed.',
     'problem.notBackup': 'This is not a Majung backup. Choose a file whose name ends in .majung.',

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ShareButtons } from '@/components/online/share-buttons';
+import { AskCard } from '@/components/together/ask-card';
 import { Button } from '@/components/ui/button';
 import { Card, Section } from '@/components/ui/card';
 import { FormText } from '@/components/ui/form';
@@ -14,7 +15,7 @@ import { useLinkRequest, usePartnerStep } from '@/hooks/account/use-partner-link
 import { useAccount } from '@/hooks/use-account';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useOnline } from '@/hooks/use-online';
-import { useWords } from '@/hooks/use-words';
+import { useVersion, useWords } from '@/hooks/use-words';
 import type { Instant, Person } from '@/lib/api/common';
 import { type PartnerStatus } from '@/lib/api/partner';
 import { localDay } from '@/lib/dates/day';
@@ -24,10 +25,13 @@ import { pushWords } from '@/locales/push';
 
 const dayOf = (instant: Instant): string => formatDotted(localDay(new Date(instant)));
 
+const openTogether = (): void => router.navigate('/together');
+
 function Linked({ partner: { displayName: name } }: { partner: Person }): ReactNode {
   const t = useWords(partnerWords);
   const confirm = useConfirm();
   const take = usePartnerStep();
+  const hasSoldier = useVersion() !== undefined;
 
   async function unlink(): Promise<void> {
     const question = { title: t('unlink.title', { name }), message: t('unlink.message') };
@@ -44,6 +48,7 @@ function Linked({ partner: { displayName: name } }: { partner: Person }): ReactN
         detail={t('cheer')}
         onPress={() => router.dismissTo('/cheers')}
       />
+      {hasSoldier && <Row icon="people-outline" title={t('shareDates')} onPress={openTogether} />}
       <Row icon="unlink-outline" title={t('unlink')} onPress={unlink} />
     </Card>
   );
@@ -55,27 +60,19 @@ function Incoming({ from: { uid, displayName: name } }: { from: Person }): React
   const disabled = !useOnline();
   const asks = useWords(pushWords)('asks', { name });
   return (
-    <Card accent>
-      <View className="gap-1">
-        <Txt kind="prose">{asks}</Txt>
-        <Txt kind="caption">{t('incoming.hint')}</Txt>
-      </View>
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          className="grow"
-          label={t('decline')}
-          disabled={disabled}
-          onPress={() => take({ step: 'decline', uid })}
-        />
-        <Button
-          className="grow"
-          kind="main"
-          label={t('confirm')}
-          disabled={disabled}
-          onPress={() => take({ step: 'confirm', uid })}
-        />
-      </View>
-    </Card>
+    <AskCard
+      title={asks}
+      detail={t('incoming.hint')}
+      answers={[
+        { label: t('decline'), disabled, onPress: () => take({ step: 'decline', uid }) },
+        {
+          label: t('confirm'),
+          kind: 'main',
+          disabled,
+          onPress: () => take({ step: 'confirm', uid }),
+        },
+      ]}
+    />
   );
 }
 
@@ -112,6 +109,12 @@ function Unlinked({ status }: { status: PartnerStatus }): ReactNode {
   const t = useWords(partnerWords);
   const take = usePartnerStep();
   const { code, codeExpiresAt, incoming, outgoing } = status;
+  const isParent = useVersion() === 'parent';
+  if (isParent && !incoming.length && !outgoing) {
+    return (
+      <Notice text={t('forFamily')} action={{ label: t('shareDates'), onPress: openTogether }} />
+    );
+  }
   return (
     <View className="gap-3">
       {incoming.map((from) => (

@@ -4,10 +4,11 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
+import { Card, Section } from '@/components/ui/card';
 import { Choices } from '@/components/ui/choices';
 import { Field, TextField } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
+import { CheckRow } from '@/components/ui/row';
 import { Notice } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
 import type { Restore } from '@/hooks/backup/use-restore';
@@ -25,7 +26,7 @@ import { SLICE_NAMES } from '@/stores/saved-slices';
 
 import { useSecretEntry } from './use-secret-entry';
 
-const WINNERS = ['file', 'device'] as const;
+const WINNERS = ['device', 'file'] as const;
 
 export function UnlockStep({ job, unlock }: Restore): ReactNode {
   const t = useWords(restoreWords);
@@ -56,13 +57,16 @@ export function UnlockStep({ job, unlock }: Restore): ReactNode {
 export function AgreeStep({
   job,
   replaced,
+  twins,
+  answer,
+  meetsSpace,
   restore,
   backup,
 }: Restore & { backup: Backup }): ReactNode {
   const t = useWords(restoreWords);
   const storage = useWords(storageWords);
   const language = useLanguage();
-  const [winner, setWinner] = useState<Winner>('file');
+  const [winner, setWinner] = useState<Winner>('device');
   const problems = useAppSelector((state) => state.storage.problems);
   const unread = SLICE_NAMES.filter((name) => problems[name] && name in backup.states);
   const differing = SLICE_NAMES.filter((name) => replaced[name]).map((name) =>
@@ -88,6 +92,25 @@ export function AgreeStep({
           text={t('setsAside', { parts: unread.map((name) => storage(`part.${name}`)).join(', ') })}
         />
       )}
+      {!job.progress && twins.length > 0 && (
+        <Section title={t('twins')}>
+          <Card ruled>
+            {twins.map(({ theirs, ours, same }) => (
+              <CheckRow
+                key={theirs.id}
+                title={t('twin', { theirs: theirs.nickname, ours: ours.nickname })}
+                detail={t('twin.dates', {
+                  theirs: formatDotted(theirs.enlistmentDate),
+                  ours: formatDotted(ours.enlistmentDate),
+                })}
+                value={same}
+                onChange={(isHim) => answer({ theirs, ours }, isHim)}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+      {meetsSpace && <Notice icon="people-outline" text={t('meetsSpace')} />}
       {!job.progress && differing.length > 0 && (
         <Field label={t('differ')} hint={differing.join(' · ')}>
           <Choices

@@ -29,11 +29,7 @@ export function FollowedProfile({ soldier }: { soldier: Soldier }): ReactNode {
         <>
           <Notice kind="warning" icon="unlink-outline" text={t('ended')} />
           <Card ruled>
-            <Row
-              icon="link-outline"
-              title={t('followAnew')}
-              onPress={() => router.push('/follow')}
-            />
+            <Row icon="link-outline" title={t('followAnew')} onPress={() => router.push('/join')} />
             <Row
               icon="create-outline"
               title={t('keepCounting')}

@@ -9,16 +9,19 @@ import { useWords } from '@/hooks/use-words';
 import { MAX_BACKUP_BYTES, readHeader } from '@/lib/backup/header';
 import { refuse } from '@/lib/backup/problem';
 import type { TemporaryFile } from '@/lib/files/bytes';
+import { isCopyOf, isSurelyHim, type Pair } from '@/lib/together/same-soldier';
 import { restoreWords } from '@/locales/restore';
-import { statesToKeep } from '@/stores/backup/make';
 import {
   type Backup,
+  pairsIn,
   readBackup,
   replacedBy,
   restoreBackup,
   type Winner,
 } from '@/stores/backup/restore';
 import { refreshFollowed } from '@/stores/jobs/followed';
+import { showSpaces } from '@/stores/jobs/space-sync';
+import { selectSpaceOf } from '@/stores/slices/spaces';
 
 import { type BackupJob, useBackupJob } from './use-backup-job';
 
@@ -33,6 +36,11 @@ export interface Restore {
   job: BackupJob;
   /** By slice, how many of this device's records differ from the file's. */
   replaced: Record<string, number>;
+  /** The soldiers who look typed in on both sides, and whether each is taken for one man. */
+  twins: (Pair & { same: boolean })[];
+  answer(twin: Pair, same: boolean): void;
+  /** Whether the file holds a soldier who is in a space here. */
+  meetsSpace: boolean;
   pick(): Promise<void>;
   unlock(passphrase: string): Promise<void>;
   restore(winner: Winner): Promise<void>;
@@ -47,11 +55,17 @@ export function useRestore(): Restore {
   const job = useBackupJob();
   const [stage, setStage] = useState<Stage>({ is: 'start' });
   const { file, backup } = stage;
-  const present = useAppSelector((state) => statesToKeep({ ...state }, true), shallowEqual);
-  const replaced = useMemo(
-    () => (stage.is === 'open' ? replacedBy(stage.backup, present) : {}),
-    [stage, present]
-  );
+  const [answers, setAnswers] = useState<Record<string, boolean>>({});
+  const present = useAppSelector((state) => ({ ...state }), shallowEqual);
+  const { pairs, same, replaced } = useMemo(() => {
+    if (stage.is !== 'open') return { pairs: [], same: [], replaced: {} };
+    const found = pairsIn(stage.backup, present);
+    const agreed = found.filter(
+      ({ theirs, ours }) =>
+        isCopyOf(theirs, ours) || (answers[theirs.id] ?? isSurelyHim(theirs, ours))
+    );
+    return { pairs: found, same: agreed, replaced: replacedBy(stage.backup, present, agreed) };
+  }, [stage, present, answers]);
 
   useEffect(() => file?.discard, [file]);
 
@@ -64,6 +78,11 @@ export function useRestore(): Restore {
     stage,
     job,
     replaced,
+    twins: pairs
+      .filter(({ theirs, ours }) => !isCopyOf(theirs, ours))
+      .map((pair) => ({ ...pair, same: same.includes(pair) })),
+    answer: ({ theirs }, isHim) => setAnswers({ ...answers, [theirs.id]: isHim }),
+    meetsSpace: same.some(({ ours }) => selectSpaceOf(present, ours.id)),
 
     pick: () =>
       job.run(async () => {
@@ -100,7 +119,9 @@ export function useRestore(): Restore {
       if (!backup || !agreed) return;
       await job.run(async (onProgress) => {
         const target = { media, keeper: store.keeper, getState: () => ({ ...store.getState() }) };
-        await restoreBackup(target, backup, winner, onProgress);
+        await restoreBackup(target, backup, { winner, same }, onProgress);
+        // What a space lacks of the file becomes a question there, and not an event.
+        await showSpaces(store);
         setStage({ is: 'done', backup });
         // The file holds a followed soldier as he was when it was made.
         void refreshFollowed(store, device);

@@ -1,7 +1,15 @@
 /** Recognising a soldier who was typed in twice: in a backup file, a space or a family link. */
 import type { Soldier } from '../service/soldier';
 
-export type Known = Pick<Soldier, 'nickname' | 'enlistmentDate'> & Partial<Pick<Soldier, 'id'>>;
+const IDENTITIES = ['id', 'spaceId', 'followedToken'] as const;
+
+type Known = Pick<Soldier, 'nickname' | 'enlistmentDate'> &
+  Partial<Pick<Soldier, (typeof IDENTITIES)[number]>>;
+
+/** Whether two records are copies of one, which needs no asking. */
+export function isCopyOf(one: Known, other: Known): boolean {
+  return IDENTITIES.some((field) => one[field] !== undefined && one[field] === other[field]);
+}
 
 const plain = (name: string): string => name.toLowerCase().replace(/\s/g, '');
 
@@ -12,7 +20,7 @@ function namesAlike(one: string, other: string): boolean {
 
 /** Each member has a name of their own for him, so the entry date counts for more. */
 function likeness(one: Known, other: Known): number {
-  if (one.id !== undefined && one.id === other.id) return 4;
+  if (isCopyOf(one, other)) return one.id === other.id ? 5 : 4;
   const sameEntry = one.enlistmentDate === other.enlistmentDate;
   return (sameEntry ? 2 : 0) + (namesAlike(one.nickname, other.nickname) ? 1 : 0);
 }
@@ -30,9 +38,9 @@ export function likeliest<Candidate extends Known>(
 /** A name alone is only worth a question: both sons may be "아들". */
 export const isSurelyHim = (one: Known, other: Known): boolean => likeness(one, other) > 1;
 
-export interface Pair {
-  theirs: Soldier;
-  ours: Soldier;
+export interface Pair<Row = Soldier> {
+  theirs: Row;
+  ours: Row;
 }
 
 /** Those of two lists who are each other's likeliest. */

@@ -16,15 +16,20 @@ import {
   withByte,
 } from '../../../test/helpers/backups';
 import { digests, sourceOf } from '../../../test/helpers/bytes';
+import { aMember } from '../../../test/helpers/online';
 import { aSoldier, withSoldier } from '../../../test/helpers/soldiers';
+import { usualGrantId } from '../../lib/leave/usual';
+import { questionsOf, sendable } from '../../lib/space/outbox';
+import { showSpaces } from '../jobs/space-sync';
 import { SAVED_SLICES, SLICE_NAMES } from '../saved-slices';
 import { callSaved } from '../slices/calls';
+import { spaceStarted } from '../spaces/placing';
 import { emptyState } from '../storage/entries';
 import { slicesReplaced } from '../storage/status';
 import { createAppStore } from '../store';
 import { joinOf } from './joins';
 import { makeBackup, statesToKeep } from './make';
-import { readBackup, replacedBy, restoreBackup } from './restore';
+import { pairsIn, readBackup, replacedBy, restoreBackup } from './restore';
 
 const EVERYTHING = { ...RECORDS, ...SEALED };
 const quiet = () => {};
@@ -46,8 +51,15 @@ async function aPhone(saved = {}, own = {}) {
       await (await makeBackup(device, store.getState(), order, onProgress)).save();
       return device.documents.handed.at(-1).bytes;
     },
-    restore: async (file, { passphrase = undefined, winner = 'file', onProgress = quiet } = {}) =>
-      restoreBackup({ ...device, ...store }, await read(file, passphrase), winner, onProgress),
+    async differing(file) {
+      const backup = await read(file);
+      return replacedBy(backup, store.getState(), pairsIn(backup, store.getState()));
+    },
+    async restore(file, { passphrase = undefined, onProgress = quiet, ...chosen } = {}) {
+      const backup = await read(file, passphrase);
+      const choices = { winner: 'file', same: pairsIn(backup, store.getState()), ...chosen };
+      await restoreBackup({ ...device, ...store }, backup, choices, onProgress);
+    },
   };
 }
 
@@ -109,7 +121,7 @@ describe('over a phone that has moved on', () => {
 
   test('only what both hold is replaced, and that is counted beforehand', async () => {
     const [phone, file] = [await aPhone(since), await backupOf(RECORDS)];
-    expect(replacedBy(await phone.read(file), phone.holds())).toEqual({ calls: 1 });
+    expect(await phone.differing(file)).toEqual({ calls: 1 });
     await phone.restore(file);
     expect(phone.holds()).toEqual({
       ...RECORDS,
@@ -117,7 +129,7 @@ describe('over a phone that has moved on', () => {
       calls: [...RECORDS.calls, later],
       games: since.games,
     });
-    expect(replacedBy(await phone.read(file), phone.holds())).toEqual({});
+    expect(await phone.differing(file)).toEqual({});
   });
 
   test('the phone’s version can stay, while what it lacks still arrives', async () => {
@@ -146,6 +158,68 @@ describe('over a phone that has moved on', () => {
       locked: true,
     });
   });
+});
+
+describe('over a phone where he was typed in first', () => {
+  const typed = aSoldier({ id: 'typed', nickname: '자기' });
+  const leave = { ...RECORDS.events[0], id: 'again', soldierId: 'typed', title: '첫 휴가' };
+  const onboarded = { soldiers: { list: [typed], activeId: 'typed' }, events: [leave] };
+  const usual = { id: usualGrantId('a'), soldierId: 'a', kind: 'regular', days: 20, title: '' };
+  const filed = {
+    ...EVERYTHING,
+    events: [{ ...RECORDS.events[0], memo: '2번 출구' }],
+    leave: [usual],
+  };
+
+  test('one soldier remains, with all that the file holds of him', async () => {
+    const [phone, file] = [await aPhone(onboarded), await backupOf(filed)];
+    expect(await phone.differing(file)).toEqual({ soldiers: 1 });
+    await phone.restore(file, { winner: 'device' });
+
+    const { soldiers, events, ...rest } = phone.holds();
+    expect(soldiers.list).toEqual([{ ...typed, anniversary: '2023-01-01' }]);
+    expect(events).toEqual([{ ...leave, memo: '2번 출구' }]);
+    expect(rest.leave).toEqual([{ ...usual, id: usualGrantId('typed'), soldierId: 'typed' }]);
+    expect(rest.places.units[0].soldierId).toBe('typed');
+    expect(JSON.stringify(rest)).not.toContain('"soldierId":"a"');
+  });
+
+  test('two men who enlisted together stay two when the user says so', async () => {
+    const phone = await aPhone({ ...onboarded, events: [{ ...leave, id: 'e1' }] });
+    await phone.restore(await backupOf(filed), { same: [] });
+    const { soldiers, events } = phone.holds();
+    expect(soldiers.list.map(({ id }) => id)).toEqual(['typed', 'a']);
+    expect(events.map(({ soldierId }) => soldierId)).toEqual(['typed', 'a']);
+  });
+});
+
+test('fault: a restore over a space publishes nothing and rolls nothing back', async () => {
+  const [leave] = RECORDS.events;
+  const surprise = { id: 'e2', soldierId: 'a', type: 'visit', start: '2025-06-07', title: '깜짝' };
+  const deleted = { ...surprise, id: 'e3', start: '2025-07-05', title: '지운 일정' };
+  const phone = await aPhone({
+    ...withSoldier({ dischargeOverride: '2025-09-10' }),
+    events: [{ ...leave, end: '2025-05-28' }, surprise],
+    account: { me: aMember() },
+  });
+  const start = { soldierId: 'a', role: 'partner', name: '민준', audiences: { e1: 'family' } };
+  await phone.store.keeper.save([spaceStarted(start)]);
+  const before = phone.store.getState();
+
+  const events = [leave, surprise, deleted].map((event) => ({ ...event, audience: 'family' }));
+  const file = await backupOf({ ...RECORDS, events });
+  expect(await phone.differing(file)).toEqual({});
+  await phone.restore(file, { winner: 'file' });
+  await showSpaces(phone.store);
+
+  const after = phone.store.getState();
+  const [space] = after.spaces.list;
+  expect([after.soldiers, after.events]).toEqual([before.soldiers, before.events]);
+  expect(sendable(space)).toEqual(sendable(before.spaces.list[0]));
+  expect(questionsOf(space)).toMatchObject([
+    { reason: 'missing', mine: { title: '지운 일정', audience: 'self' } },
+  ]);
+  expect(after.calls).toEqual(RECORDS.calls);
 });
 
 test('unreadable entries are set aside by a restore, and not overwritten', async () => {

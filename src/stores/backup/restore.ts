@@ -5,12 +5,15 @@ import { type OpenBackup, openBackup } from '@/lib/backup/file';
 import { refuse } from '@/lib/backup/problem';
 import { type ByteSource, totalSize } from '@/lib/files/bytes';
 import { unwrap } from '@/lib/saved/format';
+import { type Pair, pairSoldiers } from '@/lib/together/same-soldier';
 
+import type { SavedState } from '../saved-slices';
 import { mediaNamesIn, SLICE_TABLE, type States } from '../slice-table';
 import type { Keeper } from '../storage/keeper';
 import { joinOf } from './joins';
 import { isBlank } from './make';
 import { type OnProgress, tally } from './progress';
+import { recognise } from './recognise';
 
 export interface Backup extends Omit<OpenBackup, 'slices'> {
   /** Migrated and validated, as if read from storage. */
@@ -36,10 +39,20 @@ export async function readBackup(
   return { madeAt, states, media: media.filter(({ name }) => named.has(name)) };
 }
 
-/** By slice, how many of the records in `present` the file holds in another form. */
-export function replacedBy({ states }: Backup, present: States): Record<string, number> {
+/** The file's soldiers who may be on this device already. */
+export function pairsIn({ states }: Backup, { soldiers }: SavedState): Pair[] {
+  return pairSoldiers((states as Partial<SavedState>).soldiers?.list ?? [], soldiers.list);
+}
+
+/** By slice, how many of the device's records the file holds in another form. */
+export function replacedBy(
+  backup: Backup,
+  device: SavedState,
+  same: readonly Pair[]
+): Record<string, number> {
+  const { theirs: states, ours: present }: Pair<States> = recognise(backup.states, device, same);
   const counts = Object.entries(states).map(([name, theirs]): [string, number] => {
-    if (!(name in present)) return [name, 0];
+    if (isBlank(name, present[name])) return [name, 0];
     const { join, rows = (state: unknown) => [state] } = joinOf(name);
     // The schema puts fields in one order, so that equal records give equal text.
     const texts = (state: unknown): string[] =>
@@ -53,7 +66,13 @@ export function replacedBy({ states }: Backup, present: States): Record<string, 
 }
 
 /** Which copy stays, of a record that both hold. */
-export type Winner = 'file' | 'device';
+export type Winner = 'device' | 'file';
+
+export interface RestoreChoices {
+  winner: Winner;
+  /** Those of `pairsIn` who are one soldier. */
+  same: readonly Pair[];
+}
 
 const WRITE_PROBLEMS = {
   failed: 'noRoom',
@@ -66,18 +85,20 @@ const WRITE_PROBLEMS = {
 export async function restoreBackup(
   { media, keeper, getState }: { media: Media; keeper: Keeper; getState(): States },
   backup: Backup,
-  winner: Winner,
+  { winner, same }: RestoreChoices,
   onProgress: OnProgress
 ): Promise<void> {
-  const joined = (present: States): States =>
-    Object.fromEntries(
-      Object.entries(backup.states).map(([name, theirs]) => {
-        const ours = present[name];
+  function joined(present: States): States {
+    const both: Pair<States> = recognise(backup.states, present as SavedState, same);
+    return Object.fromEntries(
+      Object.entries(both.theirs).map(([name, theirs]) => {
+        const ours = both.ours[name];
         const { join } = joinOf(name);
         const oursStays = winner === 'device' && !isBlank(name, ours);
         return [name, oursStays ? join(theirs, ours) : join(ours, theirs)];
       })
     );
+  }
   const count = tally(totalSize(backup.media), (share) => onProgress('restoring', share));
   const holds = backup.media.map(({ name }) => media.hold(name));
   const added: string[] = [];

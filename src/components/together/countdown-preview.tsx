@@ -1,4 +1,4 @@
-/** Everything that a family link holds: for its writer before sharing, and for a follower before following. */
+/** Everything that a family link holds: for its owner before making it, and for a follower before following. */
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -10,12 +10,12 @@ import { useToday } from '@/hooks/use-today';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import type { Countdown } from '@/lib/api/family';
 import { formatDDay, formatDotted } from '@/lib/dates/format';
-import { openCountdown } from '@/lib/family/share';
+import { openCountdown } from '@/lib/family/countdown';
 import { entryDates } from '@/lib/schedule/describe';
 import { eventName, scheduleWords } from '@/lib/schedule/words';
 import { progressOn, rankOn, startKey } from '@/lib/service';
 import { endDateName, promotionName, serviceWords, startDateName } from '@/lib/service/words';
-import { familyWords } from '@/locales/family';
+import { disclosureWords } from '@/locales/disclosure';
 import { homeWords } from '@/locales/home';
 
 const FIRST_LINES = 20;
@@ -30,7 +30,7 @@ function PreviewRow({ name, children }: { name: string; children: ReactNode }): 
 }
 
 export function CountdownPreview({ countdown }: { countdown: Countdown }): ReactNode {
-  const t = useWords(familyWords);
+  const t = useWords(disclosureWords);
   const service = useWords(serviceWords);
   const schedule = useWords(scheduleWords);
   const language = useLanguage();

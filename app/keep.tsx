@@ -1,0 +1,1 @@
+export { KeepScreen as default } from '@/components/together/keep-screen';

@@ -1,0 +1,1 @@
+export { ReturningScreen as default } from '@/components/together/returning-screen';

@@ -1,0 +1,41 @@
+/** The ways to open a soldier's dates to others that are the user's to take. */
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Card, Section } from '@/components/ui/card';
+import { Row } from '@/components/ui/row';
+import { useWords } from '@/hooks/use-words';
+import type { Soldier } from '@/lib/service/soldier';
+import type { Space } from '@/lib/space/state';
+import { invitableRoles } from '@/lib/together/offers';
+import { togetherWords } from '@/locales/together';
+
+import { ROLE_ICONS } from './members';
+
+export function WaysIn({ soldier, space }: { soldier: Soldier; space?: Space }): ReactNode {
+  const t = useWords(togetherWords);
+  return (
+    <Section title={t('ways')}>
+      <Card ruled>
+        {invitableRoles(space, soldier.version).map((role) => {
+          const count = space?.invitations.filter((each) => each.role === role).length;
+          return (
+            <Row
+              key={role}
+              icon={ROLE_ICONS[role]}
+              title={t(`invite.${role}`, { name: soldier.nickname })}
+              detail={count ? t('invited', { count }) : t(`invite.${role}.detail`)}
+              onPress={() => router.push({ pathname: '/invite', params: { role } })}
+            />
+          );
+        })}
+        <Row
+          icon="link-outline"
+          title={t('link')}
+          detail={t(space?.link.open ? 'link.open' : 'link.detail')}
+          onPress={() => router.push('/family')}
+        />
+      </Card>
+    </Section>
+  );
+}
