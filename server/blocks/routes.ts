@@ -1,10 +1,14 @@
-/** Blocking: their writing is hidden from you, and they can't comment on yours, link or cheer. */
+/**
+ * Blocking a person hides their named writing from you, and they can't link or cheer. Blocking an
+ * anonymous author hides that alias in its thread, and touches nothing else.
+ */
 import { pageQuerySchema, personRefSchema } from '../../src/lib/api/common';
+import { aliasParamsSchema } from '../../src/lib/api/moderation';
 import { ApiError } from '../http/errors';
 import { perDay } from '../http/limits';
 import { route } from '../http/route';
 import { cutTies } from '../partner/linking';
-import { block, listBlocked, unblock } from './queries';
+import { block, blockAlias, listBlocked, unblock, unblockAlias } from './queries';
 
 export const blockRoutes = [
   route('GET /blocks', { access: 'account', query: pageQuerySchema }, ({ db, user, query }) =>
@@ -25,5 +29,17 @@ export const blockRoutes = [
     'DELETE /blocks/:uid',
     { access: 'account', params: personRefSchema },
     ({ db, user, params }) => unblock(db, user.uid, params.uid)
+  ),
+
+  route(
+    'PUT /posts/:id/blocks/:alias',
+    { access: 'account', params: aliasParamsSchema, limit: perDay(200) },
+    ({ db, user, params, now }) => blockAlias(db, user.uid, params, now)
+  ),
+
+  route(
+    'DELETE /posts/:id/blocks/:alias',
+    { access: 'account', params: aliasParamsSchema },
+    ({ db, user, params }) => unblockAlias(db, user.uid, params)
   ),
 ];

@@ -1,6 +1,6 @@
 /** SQL for deals. */
 import type { Page } from '../../src/lib/api/common';
-import { type Deal, endOfDeal, type NewDeal } from '../../src/lib/api/deals';
+import { type Deal, type DealChange, endOfDeal, type NewDeal } from '../../src/lib/api/deals';
 import type { Db } from '../db/database';
 import { below, PAGE_LIMIT, toPage } from '../db/paging';
 import { claimImage, deleteImage, imageUrlOf } from '../images/queries';
@@ -38,6 +38,28 @@ export async function insertDeal(db: Db, uid: string, deal: NewDeal): Promise<De
     `INSERT INTO deals (title, url, image_id, ends_at) VALUES ($1, $2, $3, $4) RETURNING ${DEAL}`,
     [deal.title, deal.url, deal.imageId, endOfDeal(deal.lastDay)]
   );
+}
+
+export async function changeDeal(
+  db: Db,
+  uid: string,
+  id: string,
+  change: DealChange
+): Promise<Deal> {
+  const before = await db.one<{ imageId: string }>(
+    'SELECT image_id AS "imageId" FROM deals WHERE id = $1 FOR UPDATE',
+    [id]
+  );
+  const { title, url, lastDay, imageId = before.imageId } = change;
+  if (imageId !== before.imageId) await claimImage(db, uid, imageId);
+  const deal = await db.one<Deal>(
+    `UPDATE deals SET title = coalesce($2, title), url = coalesce($3, url),
+                      ends_at = coalesce($4, ends_at), image_id = $5
+     WHERE id = $1 RETURNING ${DEAL}`,
+    [id, title, url, lastDay && endOfDeal(lastDay), imageId]
+  );
+  if (imageId !== before.imageId) await deleteImage(db, before.imageId);
+  return deal;
 }
 
 export async function deleteDeal(db: Db, id: string): Promise<void> {

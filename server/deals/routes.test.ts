@@ -53,3 +53,18 @@ test.each([
 test('a deal that has already ended is refused', async () => {
   expect((await addDeal({ lastDay: '2020-01-01' })).body.error.fields).toEqual({ lastDay: 'past' });
 });
+
+test('an edit changes only what it names, and a new picture replaces the old', async () => {
+  const { body: deal } = await addDeal();
+  const path = `/operator/deals/${deal.id}`;
+  const picture = await uploadPicture(operator);
+  await operator.patch(path, { title: 'Train' });
+  await operator.patch(path, { imageId: picture.id });
+  expect((await operator.patch(path, { lastDay: '2020-01-01' })).code).toBe('invalid');
+  expect((await operator.get(path)).body).toEqual({
+    ...deal,
+    title: 'Train',
+    imageUrl: picture.url,
+  });
+  expect((await server.guest.get(deal.imageUrl)).status).toBe(404);
+});

@@ -1,10 +1,22 @@
-/** Anyone reads the current deals. Operators add and delete them. */
+/** Anyone reads the current deals. Operators add, edit and delete them. */
 import { idParamsSchema, pageQuerySchema } from '../../src/lib/api/common';
-import { newDealSchema } from '../../src/lib/api/deals';
+import { type DealChange, dealChangeSchema, newDealSchema } from '../../src/lib/api/deals';
 import { koreanDay } from '../../src/lib/dates/day';
 import { ApiError } from '../http/errors';
 import { route } from '../http/route';
-import { deleteDeal, insertDeal, listAllDeals, listCurrentDeals, readDeal } from './queries';
+import {
+  changeDeal,
+  deleteDeal,
+  insertDeal,
+  listAllDeals,
+  listCurrentDeals,
+  readDeal,
+} from './queries';
+
+function refusePast({ lastDay }: DealChange, now: Date): void {
+  if (lastDay && lastDay < koreanDay(now))
+    throw new ApiError('invalid', { fields: { lastDay: 'past' } });
+}
 
 export const dealRoutes = [
   route('GET /deals', { access: 'public', query: pageQuerySchema }, ({ db, query, now }) =>
@@ -24,9 +36,28 @@ export const dealRoutes = [
       repeat: ({ db }, { id }) => readDeal(db, id),
     },
     ({ db, user, body, now }) => {
-      if (body.lastDay < koreanDay(now))
-        throw new ApiError('invalid', { fields: { lastDay: 'past' } });
+      refusePast(body, now);
       return insertDeal(db, user.uid, body);
+    }
+  ),
+
+  route(
+    'GET /operator/deals/:id',
+    { access: 'operator', params: idParamsSchema },
+    ({ db, params }) => readDeal(db, params.id)
+  ),
+
+  route(
+    'PATCH /operator/deals/:id',
+    {
+      access: 'operator',
+      params: idParamsSchema,
+      body: dealChangeSchema,
+      repeat: ({ db }, { id }) => readDeal(db, id),
+    },
+    ({ db, user, params, body, now }) => {
+      refusePast(body, now);
+      return changeDeal(db, user.uid, params.id, body);
     }
   ),
 

@@ -2,6 +2,7 @@
 import { addDays } from 'date-fns/addDays';
 
 import type { UploadedImage } from '../../src/lib/api/images';
+import type { Caller } from '../auth/sessions';
 import type { Db } from '../db/database';
 import { ApiError } from '../http/errors';
 
@@ -16,6 +17,12 @@ export interface Picture {
 /** SQL for the address of the image whose id is in `column`; null where that is. */
 export const imageUrlOf = (column: string): string => `'/images/' || ${column}`;
 
+const UPLOAD = `id, ${imageUrlOf('id')} AS url, width, height`;
+
+export function readUpload(db: Db, id: string): Promise<UploadedImage> {
+  return db.one(`SELECT ${UPLOAD} FROM images WHERE id = $1`, [id]);
+}
+
 export function saveUpload(
   db: Db,
   uid: string,
@@ -24,7 +31,7 @@ export function saveUpload(
 ): Promise<UploadedImage> {
   return db.one(
     `INSERT INTO images (jpeg, width, height, uploader_id, expires_at) VALUES ($1, $2, $3, $4, $5)
-     RETURNING id, ${imageUrlOf('id')} AS url, width, height`,
+     RETURNING ${UPLOAD}`,
     [picture.jpeg, picture.width, picture.height, uid, addDays(now, UNCLAIMED_DAYS)]
   );
 }
@@ -40,8 +47,18 @@ export async function claimImage(db: Db, uid: string, imageId: string): Promise<
   return image.ratio;
 }
 
-export async function readImage(db: Db, imageId: string): Promise<Buffer> {
-  return (await db.one<Picture>('SELECT jpeg FROM images WHERE id = $1', [imageId])).jpeg;
+/** A photo is withheld while its post is hidden, and once only a case is left of that post. */
+export function readImage(
+  db: Db,
+  reader: Caller | null,
+  imageId: string
+): Promise<{ jpeg: Buffer; withheld: boolean }> {
+  return db.one(
+    `SELECT jpeg, withheld FROM images i LEFT JOIN posts p ON p.image_id = i.id, LATERAL (
+       SELECT coalesce(p.hidden, EXISTS (SELECT FROM report_cases WHERE image_id = $1)) AS withheld
+     ) w WHERE i.id = $1 AND (NOT withheld OR p.author_id = $2 OR $3)`,
+    [imageId, reader?.uid, reader?.operator]
+  );
 }
 
 export async function deleteImage(db: Db, imageId: string): Promise<void> {

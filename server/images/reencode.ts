@@ -1,12 +1,9 @@
 /** Turns an uploaded file into a JPEG that holds its pixels and nothing else. */
 import sharp from 'sharp';
 
-import { IMAGE_MAX_PIXELS, IMAGE_SIDE } from '../../src/lib/api/images';
+import { IMAGE_MAX_PIXELS, IMAGE_MAX_SIDE, storedSide } from '../../src/lib/api/images';
 import { ApiError } from '../http/errors';
 import type { Picture } from './queries';
-
-// Decoding holds hundreds of whole rows, however few pixels a long strip has in all.
-const LONGEST_SIDE = 16_384;
 
 sharp.cache(false);
 // No other decoder, such as the one for SVG, ever sees a user's file.
@@ -26,12 +23,13 @@ export async function reencode(file: Buffer): Promise<Picture> {
   const mostPixels = header.isProgressive ? IMAGE_MAX_PIXELS / 4 : IMAGE_MAX_PIXELS;
   if (
     header.width * header.height > mostPixels ||
-    Math.max(header.width, header.height) > LONGEST_SIDE
+    Math.max(header.width, header.height) > IMAGE_MAX_SIDE
   ) {
     throw new ApiError('imageTooLarge');
   }
+  const side = storedSide(header);
   const { data, info } = await sharp(file, { autoOrient: true })
-    .resize(IMAGE_SIDE, IMAGE_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 82 })
     .timeout({ seconds: 10 })

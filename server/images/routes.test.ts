@@ -47,6 +47,11 @@ test("a camera's twelve megapixels are shrunk, and transparency becomes white", 
   expect(await pixelOf(clear.bytes, 5, 5)).toEqual(near([255, 255, 255]));
 });
 
+test('fault: a long screenshot stays wide enough to read', async () => {
+  const { bytes } = await stored(await plainImage(1080, 10_000).jpeg().toBuffer());
+  expect(await sharp(bytes).metadata()).toMatchObject({ width: 720, height: 6667 });
+});
+
 test.each([
   ['an empty file', async () => Buffer.alloc(0)],
   ['text', async () => Buffer.from('not an image')],

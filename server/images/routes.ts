@@ -4,14 +4,13 @@ import { z } from 'zod';
 import { imageIdSchema } from '../../src/lib/api/images';
 import { perDay } from '../http/limits';
 import { Content, route } from '../http/route';
-import { type Picture, readImage, saveUpload } from './queries';
+import { type Picture, readImage, readUpload, saveUpload } from './queries';
 import { readPicture } from './upload';
 
-const IMAGE_HEADERS = {
-  // An image never changes, but a deleted one should not outlive the day in a shared cache.
-  'Cache-Control': 'public, max-age=86400, immutable',
-  'Cross-Origin-Resource-Policy': 'cross-origin',
-};
+const READING = { access: 'optional', params: z.object({ id: imageIdSchema }) } as const;
+
+// An image never changes, but its post can be hidden or deleted at any time.
+const CACHED_BRIEFLY = 'private, max-age=300';
 
 export const imageRoutes = [
   route(
@@ -22,15 +21,22 @@ export const imageRoutes = [
       body: z.custom<Picture>(),
       limit: perDay(100),
       status: 201,
-      repeat: 'rerun',
+      repeat: ({ db }, { id }) => readUpload(db, id),
     },
     ({ db, user, body, now }) => saveUpload(db, user.uid, body, now)
   ),
 
-  route(
-    'GET /images/:id',
-    { access: 'public', params: z.object({ id: imageIdSchema }) },
-    async ({ db, params }) =>
-      new Content('image/jpeg', await readImage(db, params.id), { headers: IMAGE_HEADERS })
-  ),
+  route('GET /images/:id', READING, async ({ db, user, params }) => {
+    const { jpeg, withheld } = await readImage(db, user, params.id);
+    const headers = {
+      'Cache-Control': withheld ? 'no-store' : CACHED_BRIEFLY,
+      'Cross-Origin-Resource-Policy': 'cross-origin',
+    };
+    return new Content('image/jpeg', jpeg, { headers });
+  }),
+
+  route('GET /images/:id/inline', READING, async ({ db, user, params }) => {
+    const { jpeg } = await readImage(db, user, params.id);
+    return { uri: `data:image/jpeg;base64,${jpeg.toString('base64')}` };
+  }),
 ];

@@ -1,9 +1,16 @@
 import { expect, test } from 'vitest';
 
-import { testServer } from '../../test/server/harness';
+import { listed, post } from '../../test/server/community';
+import { everythingStored } from '../../test/server/database';
+import { eventually, testServer } from '../../test/server/harness';
+import { uploadPicture } from '../../test/server/images';
 import { spawnScript } from '../../test/server/process';
+import { listen } from '../../test/server/push';
+import { sweepExpired } from '../db/sweep';
 
 const server = testServer();
+
+const DAY_MS = 86_400_000;
 
 /** A post or a comment, and ways to report and review it. */
 async function written(kind) {
@@ -15,8 +22,10 @@ async function written(kind) {
     author,
     operator,
     postId,
+    path: `/${kind}s/${target.targetId}`,
     report: (user, reason = 'spam') => user.post('/reports', { ...target, reason }),
-    review: (hidden) => operator.post('/operator/reviews', { ...target, hidden }),
+    review: (hidden, rest = {}) =>
+      operator.post('/operator/reviews', { ...target, hidden, ...rest }),
     async caseIn(state) {
       const { items } = (await operator.get(`/operator/reports?state=${state}`)).body;
       return items.find((each) => each.postId === postId);
@@ -35,6 +44,7 @@ test.each(['post', 'comment'])(
   async (kind) => {
     const { author, report, review, caseIn, isShown } = await written(kind);
     const [first, second, third, fourth] = await server.members(4);
+    server.clock.advance(4 * DAY_MS);
     expect((await report(author)).code).toBe('forbidden');
     for (let count = 0; count < 3; count++) expect((await report(first)).status).toBe(204);
     expect(await isShown()).toBe(true);
@@ -55,6 +65,124 @@ test.each(['post', 'comment'])(
     await report(fourth);
     expect(await isShown()).toBe(true);
     expect(await caseIn('open')).toMatchObject({ hidden: false });
+  }
+);
+
+test('fault: aliases of one mailbox and new accounts hide nothing, and the operator sees who they are', async () => {
+  const { report, caseIn, isShown } = await written('post');
+  const aliases = await Promise.all(
+    [1, 2, 3].map((n) => server.member({ email: `kim+${n}@example.com` }))
+  );
+  const newcomers = await server.members(3);
+  for (const user of newcomers) await report(user);
+  expect(await isShown()).toBe(true);
+
+  const later = await written('post');
+  server.clock.advance(4 * DAY_MS);
+  for (const user of aliases) await later.report(user);
+  expect(await later.isShown()).toBe(true);
+  const sharing = ({ reporters }) =>
+    Object.fromEntries(reporters.map((each) => [each.uid, each.sharesMailbox]));
+  expect(sharing(await later.caseIn('open'))).toEqual(
+    Object.fromEntries(aliases.map(({ uid }) => [uid, true]))
+  );
+  expect(Object.values(sharing(await caseIn('open')))).toEqual([false, false, false]);
+});
+
+test('fault: what an operator restored stays, whoever reports it next', async () => {
+  const { report, review, caseIn, isShown } = await written('post');
+  const reporters = await server.members(3);
+  server.clock.advance(4 * DAY_MS);
+  await review(true);
+  await review(false);
+  for (const user of reporters) await report(user);
+  expect(await isShown()).toBe(true);
+  expect(await caseIn('open')).toMatchObject({ reasons: { spam: 3 } });
+});
+
+test('fault: Hide and then Undo leave the case open, with its reports still counting', async () => {
+  const { report, review, caseIn, isShown } = await written('post');
+  const [first, ...others] = await server.members(3);
+  server.clock.advance(4 * DAY_MS);
+  await report(first);
+  await review(true);
+  await review(false, { open: true });
+  expect(await caseIn('open')).toMatchObject({ hidden: false, reasons: { spam: 1 } });
+  for (const user of others) await report(user);
+  expect(await isShown()).toBe(false);
+});
+
+test.each(['post', 'comment'])(
+  'fault: a case keeps the %s as reported, through an edit and a deletion',
+  async (kind) => {
+    const { author, path, report, review, caseIn } = await written(kind);
+    const reporter = await server.member();
+    await report(reporter);
+    await review(false);
+    await author.patch(path, { text: `Worse ${kind}` });
+    await report(reporter);
+    await author.patch(path, { text: 'Harmless' });
+    const asReported = {
+      text: `A ${kind}`,
+      authorUid: author.uid,
+      reporters: [{ editedText: `Worse ${kind}` }],
+    };
+    expect(await caseIn('open')).toMatchObject({ ...asReported, currentText: 'Harmless' });
+
+    const { id } = await caseIn('open');
+    const operator = await server.member({ operator: true });
+    const stillOpen = async () =>
+      (await listed(operator, '/operator/reports')).find((each) => each.id === id);
+    await author.delete(path);
+    expect(await stillOpen()).toMatchObject({ ...asReported, currentText: null });
+
+    await review(false);
+    expect(await stillOpen()).toBeUndefined();
+    await sweepExpired(server.db, new Date(Date.now() + 31 * DAY_MS));
+    expect(await everythingStored(server.db)).not.toContain(`Worse ${kind}`);
+  }
+);
+
+test('fault: the photo of a hidden post is for its author and operators, and of a deleted one for the case', async () => {
+  const [author, other] = await server.members(2);
+  const operator = await server.member({ operator: true });
+  const { id, imageUrl } = await post(author, 'Reported photo', {
+    imageId: (await uploadPicture(author)).id,
+  });
+  const target = { kind: 'post', targetId: id };
+  const statuses = (path = imageUrl) =>
+    Promise.all(
+      [server.guest, other, author, operator].map(async (user) => (await user.get(path)).status)
+    );
+  const caching = async () => (await author.get(imageUrl)).headers.get('Cache-Control');
+  expect(await caching()).toBe('private, max-age=300');
+
+  await operator.post('/operator/reviews', { ...target, hidden: true, open: true });
+  expect(await statuses()).toEqual([404, 404, 200, 200]);
+  expect(await statuses(`${imageUrl}/inline`)).toEqual([404, 404, 200, 200]);
+  expect(await caching()).toBe('no-store');
+
+  await author.delete(`/posts/${id}`);
+  expect(await statuses()).toEqual([404, 404, 404, 200]);
+  await author.delete('/account');
+  expect((await operator.get(imageUrl)).status).toBe(404);
+  expect(await everythingStored(server.db)).not.toContain('Reported photo');
+});
+
+test.each(['post', 'comment'])(
+  'the author of a hidden %s is told why, and can delete it',
+  async (kind) => {
+    const { author, path, report, review } = await written(kind);
+    const reporters = await server.members(3);
+    server.clock.advance(4 * DAY_MS);
+    const hiding = async () => (await listed(author, `/me/${kind}s`))[0]?.hiding;
+    expect(await hiding()).toBeNull();
+    for (const user of reporters) await report(user);
+    expect(await hiding()).toEqual({ by: 'reports', reasons: ['spam'] });
+    await review(true, { reason: 'security' });
+    expect(await hiding()).toEqual({ by: 'operator', reasons: ['security'] });
+    await author.delete(path);
+    expect(await hiding()).toBeUndefined();
   }
 );
 
@@ -91,7 +219,10 @@ test('a suspended account reads and can leave, but does not write', async () => 
   expect((await user.get('/posts')).status).toBe(200);
   expect((await user.post('/posts', { text: 'Hello' })).code).toBe('suspended');
 
+  const { socket, messages } = await listen(server.url, { token: user.token });
   await operator.delete(suspension);
+  await eventually(() => messages).toContainEqual({ type: 'account' });
+  socket.close();
   expect((await user.post('/posts', { text: 'Hello' })).status).toBe(201);
 
   await operator.put(suspension);

@@ -1,14 +1,19 @@
 import { expect, test } from 'vitest';
 
 import { allPages } from '../../test/server/client';
+import {
+  ANONYMOUS,
+  comment,
+  idsOf,
+  listed,
+  post,
+  textsOf,
+  thread,
+} from '../../test/server/community';
 import { testServer } from '../../test/server/harness';
+import { uploadPicture } from '../../test/server/images';
 
 const server = testServer();
-
-const post = async (user, text = 'A post') => (await user.post('/posts', { text })).body;
-const comment = (user, { id }, text = 'A comment') => user.post(`/posts/${id}/comments`, { text });
-const thread = async (user, { id }) => (await user.get(`/posts/${id}`)).body;
-const idsOf = (items) => items.map(({ id }) => id);
 
 test('anyone reads the feed newest first, and a new post shifts no later page', async () => {
   const author = await server.member({ displayName: '곰신' });
@@ -20,7 +25,14 @@ test('anyone reads the feed newest first, and a new post shifts no later page', 
     id: posts[0].id,
     authorUid: author.uid,
     authorName: '곰신',
+    anonymous: false,
+    alias: null,
+    badge: null,
+    mine: false,
+    board: null,
     text: 'Post 22',
+    edited: false,
+    likeCount: 0,
     imageUrl: null,
     imageRatio: null,
     commentCount: 0,
@@ -67,6 +79,8 @@ test.each([
   ['a NUL', 'before\0after', 'badCharacter'],
   ['half an emoji', 'cut \ud83d', 'badCharacter'],
   ['only spaces', ' \n ', 'required'],
+  ['only a zero-width space', '\u200b', 'required'],
+  ['only Hangul fillers', '\u3164\u3164', 'required'],
   ['1,001 characters', '가'.repeat(1001), 'tooLong:1000'],
 ])('fault: a post with %s gets a 400 that names the cause', async (_, text, problem) => {
   const answer = await (await server.member()).post('/posts', { text });
@@ -106,7 +120,10 @@ test("a block hides someone's writing from the blocker alone, and keeps them off
   const newest = async (user) => (await user.get('/posts')).body.items[0].id;
   expect([await newest(blocker), await newest(other)]).toEqual([own.id, theirs.id]);
   expect((await blocker.get(`/posts/${theirs.id}`)).status).toBe(404);
-  expect((await thread(blocker, own)).comments.items).toEqual([]);
+  expect(await thread(blocker, own)).toMatchObject({
+    post: { commentCount: 0 },
+    comments: { items: [] },
+  });
   expect((await comment(blocked, own)).code).toBe('forbidden');
   expect((await blocker.get('/blocks')).body.items).toMatchObject([{ uid: blocked.uid }]);
   expect((await blocked.get('/blocks')).body.items).toEqual([]);
@@ -137,4 +154,102 @@ test('a refused write can be sent again under its key, and a repeated deletion s
 
   const remove = () => user.delete(`/posts/${id}`, undefined, { 'Idempotency-Key': 'deletion' });
   expect([(await remove()).status, (await remove()).status]).toEqual([204, 204]);
+});
+
+test('fault: a draft that is mended between its tries is stored once and paid once', async () => {
+  const [user, other] = await server.members(2);
+  const draftId = crypto.randomUUID();
+  const [first, second] = [await uploadPicture(user), await uploadPicture(user)];
+  const send = (text, rest, key) =>
+    user.post('/posts', { text, draftId, ...rest }, { 'Idempotency-Key': `draft-try-${key}` });
+  await Promise.all([1, 2].map((key) => send('Helo', { imageId: first.id }, key)));
+  await send('Hello', { ...ANONYMOUS, imageId: second.id, board: 'questions' }, 3);
+  expect(await listed(user, '/me/posts')).toMatchObject([
+    { text: 'Hello', anonymous: true, imageUrl: second.url, board: 'questions', draftId },
+  ]);
+  expect((await user.get(first.url)).status).toBe(404);
+
+  for (const key of [4, 5, 4]) await send(`Text ${key}`, {}, key);
+  expect(textsOf(await listed(user, '/me/posts'))).toEqual(['Text 4']);
+
+  const subject = await post(other, 'Theirs', { draftId });
+  for (const text of ['Wel done', 'Well done']) await comment(user, subject, text, { draftId });
+  expect(await thread(user, subject)).toMatchObject({
+    post: { text: 'Theirs', commentCount: 1 },
+    comments: { items: [{ text: 'Well done' }] },
+  });
+  expect(await listed(other, '/notices')).toHaveLength(1);
+  expect((await user.get('/me')).body.points).toBe(6);
+});
+
+test('replies stand one level under their comment, across pages, and outlive it', async () => {
+  const user = await server.member();
+  const subject = await post(user);
+  const say = async (text, parent?) =>
+    (await comment(user, subject, text, { parentId: parent?.id })).body;
+  const [top, last] = [await say('Top'), await say('Last')];
+  const replies = [await say('Reply', top)];
+  while (replies.length < 21) replies.push(await say('Reply', replies.at(-1)));
+
+  const read = async () =>
+    (await allPages(user, `/posts/${subject.id}`, (body) => body.comments)).flat();
+  expect(idsOf(await read())).toEqual(idsOf([top, ...replies, last]));
+  await user.delete(`/comments/${top.id}`);
+  expect((await read()).map(({ parentId }) => parentId)).toEqual([...Array(21).fill(top.id), null]);
+  expect((await comment(user, await post(user), 'Astray', { parentId: last.id })).status).toBe(404);
+});
+
+test.each(['post', 'comment'])(
+  'only its author edits a %s, which is marked and earns nothing',
+  async (kind) => {
+    const [author, operator] = [await server.member(), await server.member({ operator: true })];
+    const subject = await post(author, 'Same', { board: 'partners' });
+    const { id } = kind === 'post' ? subject : (await comment(author, subject, 'Same')).body;
+    const edit = (user, text) => user.patch(`/${kind}s/${id}`, { text });
+    const { points } = (await author.get('/me')).body;
+
+    expect((await edit(operator, 'Theirs')).code).toBe('forbidden');
+    expect((await edit(author, '\u200b')).code).toBe('invalid');
+    expect((await edit(author, 'Same')).body.edited).toBe(false);
+    expect((await edit(author, 'Mended')).body).toMatchObject({ text: 'Mended', edited: true });
+    expect((await thread(author, subject)).post.board).toBe('partners');
+    expect((await author.get('/me')).body.points).toBe(points);
+  }
+);
+
+test.each(['post', 'comment'])(
+  'each member likes a %s once, for as long as their account lasts',
+  async (kind) => {
+    const [author, first, second] = await server.members(3);
+    const subject = await post(author);
+    const { id } = kind === 'post' ? subject : (await comment(author, subject)).body;
+    const path = `/${kind}s/${id}/like`;
+    async function seenBy(user) {
+      const read = await thread(user, subject);
+      return read.comments.items[0] ?? read.post;
+    }
+
+    await Promise.all([first, first, second].map((user) => user.put(path)));
+    await author.delete(path);
+    expect(await seenBy(first)).toMatchObject({ likeCount: 2, liked: true });
+    await first.delete(path);
+    await second.delete('/account');
+    expect(await seenBy(first)).toMatchObject({ likeCount: 0, liked: false });
+
+    await server.db.run('UPDATE posts SET hidden = true WHERE id = $1', [subject.id]);
+    expect((await first.put(path)).status).toBe(404);
+  }
+);
+
+test('the count of a long thread leaves out blocked people too', async () => {
+  const [reader, blocked] = await server.members(2);
+  const subject = await post(reader);
+  await server.db.run(
+    `INSERT INTO comments (post_id, author_id, alias, text, created_at)
+     SELECT $1, $2, nullif(n % 2, 0), 'Hi', now() FROM generate_series(1, 120) n`,
+    [subject.id, blocked.uid]
+  );
+  await reader.put(`/blocks/${blocked.uid}`);
+  expect((await listed(reader))[0].commentCount).toBe(60);
+  expect((await listed(server.guest))[0].commentCount).toBe(120);
 });

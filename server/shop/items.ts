@@ -61,10 +61,11 @@ export async function changeItem(
   const { imageId = before.imageId } = change;
   if (imageId && imageId !== before.imageId) await claimImage(db, uid, imageId);
   const item = await db.one<ShopItem>(
-    `UPDATE shop_items SET name = $2, cost_points = $3, active = $4, image_id = $5,
+    `UPDATE shop_items SET name = coalesce($2, name), cost_points = coalesce($3, cost_points),
+       active = coalesce($4, active), image_id = $5,
        stock = least(greatest(stock + $6, 0), ${STOCK_MAX})
      WHERE id = $1 RETURNING ${ITEM}`,
-    [id, change.name, change.costPoints, change.active, imageId, change.stockChange]
+    [id, change.name, change.costPoints, change.active, imageId, change.stockChange ?? 0]
   );
   if (before.imageId && imageId !== before.imageId) await deleteImage(db, before.imageId);
   return item;

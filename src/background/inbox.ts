@@ -1,8 +1,9 @@
-/** Looks in the inbox while the app is closed, and raises the cheers that are new. */
+/** Looks in the inbox while the app is closed, and raises the cheers and comments that are new. */
 import type { Device } from '@/device';
 import type { Inbox } from '@/lib/api/cheers';
 import { callApi } from '@/stores/api/call';
 import { raiseNewCheers } from '@/stores/jobs/cheer-alerts';
+import { raiseNewNotice } from '@/stores/jobs/notice-alerts';
 
 import { storedLanguage } from './stored-language';
 
@@ -10,7 +11,9 @@ async function checkInbox(device: Device): Promise<boolean> {
   if (!(await device.session.read())) return true;
   const { data, error } = await callApi(device, { url: '/cheers' });
   if (error) return false;
-  await raiseNewCheers(device, (data as Inbox).items, await storedLanguage(device));
+  const language = await storedLanguage(device);
+  await raiseNewCheers(device, (data as Inbox).items, language);
+  await raiseNewNotice(device, language);
   return true;
 }
 

@@ -36,7 +36,7 @@ test('check 7: offline, the community shows its saved feed and a banner, and Wri
   await expect(shown(page, /last saved copy/)).toBeHidden();
 });
 
-test('fault: a first post whose reply is lost survives a restart, and is stored once', async ({
+test('fault: a first post whose reply is lost survives a restart and a mended typo, and is stored once', async ({
   page,
 }) => {
   const member = await createAccount({ termsAccepted: false });
@@ -46,7 +46,12 @@ test('fault: a first post whose reply is lost survives a restart, and is stored 
   await field(page, 'Your post').fill(text);
   await expect(shown(page, '‘3rd Infantry Division’')).toBeVisible();
 
-  await chooseFile(page, 'Add a photo', await plainImage(400, 300).png().toBuffer(), 'image/png');
+  await chooseFile(
+    page,
+    'Add a photo',
+    await plainImage(1080, 10_000).png().toBuffer(),
+    'image/png'
+  );
   await button(page, 'Remove the photo').waitFor();
 
   const loseReply = (route) => route.fetch().then(() => route.abort());
@@ -57,13 +62,61 @@ test('fault: a first post whose reply is lost survives a restart, and is stored 
 
   await page.reload();
   await expect(field(page, 'Your post')).toHaveValue(text);
+  await field(page, 'Your post').fill(`${text}!`);
   await press(page, 'Post');
   await press(page, 'Post anyway');
   const row = page.getByTestId('post').filter({ hasText: text });
-  await expect(row.locator('img')).toHaveJSProperty('naturalWidth', 400);
+  await expect(row.locator('img')).toHaveJSProperty('naturalWidth', 720);
   await expect(row).toHaveCount(1);
+  await expect(row).toContainText(`${text}!`);
   expect((await member.get('/me')).body.points).toBe(5);
   await expect.poll(() => storedText(page, 'draft')).not.toContain(text);
+});
+
+test('she asks anonymously, is answered, gets the notice, and finds it by search', async ({
+  page,
+}) => {
+  const asker = await createAccount({ displayName: 'Seoyeon' });
+  const helper = await createAccount();
+  const question = unique('첫휴가때 부모님도 같이 만나야 할까요?');
+  const mark = question.slice(-8);
+  await openSignedIn(page, asker, '/community', REAL_CLOCK);
+  await press(page, 'Questions', 'tab');
+  await press(page, 'Write');
+  await field(page, 'Your post').fill(question);
+  await press(page, 'Post');
+  const row = page.getByTestId('post').filter({ hasText: mark });
+  await expect(row).toContainText('Anonymous');
+
+  const [post] = (await helper.get(`/posts?q=${mark}`)).body.items;
+  expect(post).toMatchObject({ authorUid: null, authorName: null, board: 'questions' });
+  await helper.post(`/posts/${post.id}/comments`, {
+    text: '하루는 둘이서만 보내세요',
+    anonymous: true,
+  });
+  await press(page, 'My activity, 1 new notice');
+  await page.getByTestId('notice').filter({ hasText: 'Anonymous 1 commented' }).click();
+  await press(page, 'Reply');
+  await field(page, 'Comment').fill('고마워요');
+  await press(page, 'Send');
+  await expect(page.getByTestId('comment')).toHaveText([
+    /Anonymous 1.*둘이서만/,
+    /Author \(you\).*고마워요/,
+  ]);
+
+  await press(page, 'Back');
+  await press(page, 'Back');
+  await expect(button(page, 'My activity')).toBeVisible();
+  await press(page, 'Search');
+  for (const [word, found] of [
+    ['면회', 0],
+    ['휴가', 1],
+  ] as const) {
+    await field(page, 'Search every board').fill(`${word} ${mark}`);
+    await page.keyboard.press('Enter');
+    await expect(page.getByTestId('post')).toHaveCount(found);
+  }
+  await expect(row).toContainText('2 comments');
 });
 
 test('a member comments, reports, blocks and unblocks, and reads on once the session ends', async ({

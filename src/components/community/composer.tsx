@@ -1,40 +1,42 @@
 /** Writes a post with one photo. The draft is kept as it is typed, so leaving loses nothing. */
-import { type ReactNode, useEffect, useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
 import { Image, View } from 'react-native';
 
 import { NameDialog } from '@/components/account/name-dialog';
 import { RequestNotice } from '@/components/online/request-state';
 import { Button, IconButton } from '@/components/ui/button';
-import { Aside, Card } from '@/components/ui/card';
-import { FormText } from '@/components/ui/form';
+import { Aside, Card, Section } from '@/components/ui/card';
+import { TextField } from '@/components/ui/field';
+import { CheckRow } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
+import { Tap } from '@/components/ui/tap';
 import { textColumn, Txt } from '@/components/ui/txt';
+import type { DraftForm } from '@/hooks/community/use-draft';
+import { useNames } from '@/hooks/community/use-names';
 import { usePostDraft } from '@/hooks/community/use-post-draft';
 import { usePostingCheck } from '@/hooks/community/use-posting-check';
-import { useCloseWhenDone } from '@/hooks/use-close-when-done';
-import { useZodForm } from '@/hooks/use-form';
+import { useWriter } from '@/hooks/community/use-writer';
 import { useMediaUri } from '@/hooks/use-media-uri';
 import { useOnline } from '@/hooks/use-online';
-import { useAppDispatch } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import type { Person } from '@/lib/api/common';
 import { DAILY_POINTS_CAP, POINTS_FOR } from '@/lib/api/points';
-import { newPostSchema, POST_MAX } from '@/lib/api/posts';
+import { POST_MAX } from '@/lib/api/posts';
+import { boardSchema } from '@/lib/community/boards';
 import { accountWords } from '@/locales/account';
-import { communityWords } from '@/locales/community';
-import { postTyped } from '@/stores/slices/draft';
+import { writingWords } from '@/locales/writing';
 
+import { BoardField } from './board-field';
 import { Monogram } from './monogram';
+import { ArrivedNotice } from './signature-marks';
 
-const textSchema = newPostSchema.pick({ text: true });
-
-function Signature({ author: { uid, displayName } }: { author: Person }): ReactNode {
+function OwnName({ author: { uid, displayName } }: { author: Person }): ReactNode {
   const rename = useWords(accountWords)('rename');
   const [renaming, setRenaming] = useState(false);
   return (
-    <View className="-my-2 flex-row flex-wrap items-center justify-end gap-x-2">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2 px-4 py-1.5">
       <Monogram uid={uid} name={displayName} />
       <Txt kind="label" tone="text" style={textColumn(80)}>
         {displayName}
@@ -46,7 +48,7 @@ function Signature({ author: { uid, displayName } }: { author: Person }): ReactN
 }
 
 function ChosenPhoto({ name, onRemove }: { name: string; onRemove?: () => void }): ReactNode {
-  const t = useWords(communityWords);
+  const t = useWords(writingWords);
   const uri = useMediaUri(name);
   return (
     <Card className="flex-row items-center">
@@ -70,56 +72,95 @@ function ChosenPhoto({ name, onRemove }: { name: string; onRemove?: () => void }
   );
 }
 
-export function Composer({ author }: { author: Person }): ReactNode {
-  const t = useWords(communityWords);
-  const dispatch = useAppDispatch();
-  const online = useOnline();
-  const close = useCloseWhenDone('/community');
-  const { unitWarning, mayPost, tellPosted } = usePostingCheck();
-  const { draft, addPhoto, removePhoto, publish } = usePostDraft();
-  const { control, handleSubmit, reset } = useZodForm(textSchema, { text: draft.text });
-  const { isSubmitting } = useFormState({ control });
-  const typed = useWatch({ control, name: 'text' });
-  const warning = unitWarning(typed);
-  useEffect(() => void dispatch(postTyped(typed)), [dispatch, typed]);
+function SignatureCard({ author, form }: { author: Person; form: DraftForm }): ReactNode {
+  const t = useWords(writingWords);
+  const names = useNames();
+  const { draft, change, sending } = form;
+  const own = useWriter().badge;
+  const badge = draft.badge ?? own;
+  return (
+    <Card ruled>
+      <CheckRow
+        title={t('anonymous')}
+        detail={draft.anonymous ? t('anonymous.detail') : undefined}
+        value={draft.anonymous}
+        disabled={sending}
+        onChange={(anonymous) => change({ anonymous })}
+      />
+      {!draft.anonymous && <OwnName author={author} />}
+      {badge && (
+        <CheckRow
+          title={t('badge', { badge: names.badge(badge) })}
+          value={draft.badge !== null}
+          disabled={sending}
+          onChange={(shown) => change({ badge: shown ? badge : null })}
+        />
+      )}
+    </Card>
+  );
+}
 
-  const submit = handleSubmit(async ({ text }) => {
-    const post = (await mayPost(text)) && (await publish(text));
-    if (!post) return;
-    reset({ text: '' });
-    tellPosted(post);
-    close();
-  });
+function OtherDrafts({ form: { others, open, sending } }: { form: DraftForm }): ReactNode {
+  const t = useWords(writingWords);
+  if (others.length === 0) return null;
+  return (
+    <Section title={t('others')}>
+      <Card ruled>
+        {others.map(({ id, text }) => (
+          <Tap key={id} disabled={sending} onPress={() => open(id)} className="min-h-11 px-4 py-3">
+            <Txt numberOfLines={2}>{text || t('photo.chosen')}</Txt>
+          </Tap>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+export function Composer({ author }: { author: Person }): ReactNode {
+  const t = useWords(writingWords);
+  const online = useOnline();
+  const { usualBoard } = useWriter();
+  const asked = boardSchema.safeParse(useLocalSearchParams().board).data;
+  const form = usePostDraft(author.uid, asked ?? usualBoard);
+  const { draft, change, sending } = form;
+  const warning = usePostingCheck().warningFor(draft.text);
 
   return (
     <Screen
-      title={t('write')}
-      footer={<Button kind="main" label={t('write.send')} disabled={!online} onPress={submit} />}>
+      title={t('title')}
+      footer={<Button kind="main" label={t('send')} disabled={!online} onPress={form.submit} />}>
       <RequestNotice />
-      <Signature author={author} />
-      <FormText
-        control={control}
-        name="text"
-        label={t('write.text')}
-        placeholder={t('write.placeholder')}
-        hint={t('write.hint')}
+      <ArrivedNotice form={form} />
+      <BoardField value={draft.board} onChange={(board) => sending || change({ board })} />
+      <TextField
+        label={t('text')}
+        placeholder={t('placeholder')}
+        hint={t('hint')}
+        value={draft.text}
+        onChange={(text) => change({ text })}
+        error={form.problem}
         limit={POST_MAX}
         multiline
-        readOnly={isSubmitting}
-        style={{ minHeight: 200 }}
+        readOnly={sending}
+        style={{ minHeight: 168 }}
       />
       {warning && <Notice kind="warning" icon="lock-closed-outline" text={warning} />}
+      <SignatureCard author={author} form={form} />
       {draft.photo ? (
-        <ChosenPhoto name={draft.photo.name} onRemove={isSubmitting ? undefined : removePhoto} />
+        <ChosenPhoto
+          name={draft.photo.name}
+          onRemove={sending ? undefined : () => change({ photo: null })}
+        />
       ) : (
         <Button
           icon="image-outline"
           label={t('photo.add')}
-          disabled={isSubmitting}
-          onPress={addPhoto}
+          disabled={sending}
+          onPress={form.addPhoto}
         />
       )}
-      <Aside>{t('write.points', { ...POINTS_FOR, cap: DAILY_POINTS_CAP })}</Aside>
+      <OtherDrafts form={form} />
+      <Aside>{t('points', { ...POINTS_FOR, cap: DAILY_POINTS_CAP })}</Aside>
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Txt } from '@/components/ui/txt';
 import { useAcceptTerms } from '@/hooks/community/use-terms';
 import { useWords } from '@/hooks/use-words';
-import { communityWords } from '@/locales/community';
+import { writingWords } from '@/locales/writing';
 
 const RULES = [
   ['units', 'lock-closed-outline'],
@@ -17,7 +17,7 @@ const RULES = [
 
 /** The terms in brief, which a member accepts before writing for the first time. */
 export function HouseRules({ onNavigate }: { onNavigate?: () => void }): ReactNode {
-  const t = useWords(communityWords);
+  const t = useWords(writingWords);
   const { accept, failure } = useAcceptTerms();
 
   function readTerms(): void {

@@ -10,11 +10,11 @@ import { Thread } from './thread';
 
 export function PostScreen(): ReactNode {
   const t = useWords(communityWords);
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, comment } = useLocalSearchParams<{ id: string; comment?: string }>();
   const close = useCloseWhenDone('/community');
   return (
     <Screen scroll={false} title={t('post.title')}>
-      <Thread key={id} id={id} onGone={close} />
+      <Thread key={id} id={id} commentId={comment} onGone={close} />
     </Screen>
   );
 }

@@ -9,19 +9,19 @@ import { Screen } from '@/components/ui/screen';
 import { Txt } from '@/components/ui/txt';
 import { useAccount } from '@/hooks/use-account';
 import { useWords } from '@/hooks/use-words';
-import { communityWords } from '@/locales/community';
+import { writingWords } from '@/locales/writing';
 
 import { Composer } from './composer';
 import { HouseRules } from './house-rules';
 
 export function WriteScreen(): ReactNode {
-  const t = useWords(communityWords);
+  const t = useWords(writingWords);
   const me = useAccount();
-  if (me?.termsAccepted && !me.suspended) return <Composer author={me} />;
+  if (me?.termsAccepted && !me.suspended) return <Composer key={me.uid} author={me} />;
   return (
-    <Screen title={t('write')}>
+    <Screen title={t('title')}>
       <RequestNotice />
-      {!me && <SignInPrompt message={t('write.signIn')} />}
+      {!me && <SignInPrompt message={t('signIn')} />}
       {me?.suspended && <SuspendedNotice />}
       {me && !me.suspended && (
         <Card accent>

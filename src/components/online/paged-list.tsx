@@ -1,4 +1,5 @@
 /** A list from the server: its states, pull to refresh, and the next page as the end comes near. */
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -38,7 +39,11 @@ export function PagedList<Item extends { id: string }>({
   const [pulled, setPulled] = useState(false);
   const { loadMore, error } = list;
   const troubled = !online || error !== undefined;
-  const items = list.pages.flatMap((page) => page.items);
+  // A row of a ranked list can sink to the next page while that is fetched.
+  const items = uniqBy(
+    list.pages.flatMap((page) => page.items),
+    ({ id }) => id
+  );
 
   function pull(): void {
     setPulled(true);

@@ -1,6 +1,7 @@
-/** Every deal as members see it, with the way to take it down. */
+/** Every deal as members see it, with the ways to edit it and take it down. */
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { DealCard } from '@/components/deals/deal-card';
 import { PagedList } from '@/components/online/paged-list';
@@ -10,19 +11,29 @@ import { useAllDeals, useEndDeal } from '@/hooks/operator/use-all-deals';
 import { useIsDesktop } from '@/hooks/use-look';
 import { useWords } from '@/hooks/use-words';
 import { type Deal } from '@/lib/api/deals';
+import { commonWords } from '@/locales/common';
 import { operatorWords } from '@/locales/operator';
 import { operatorFormWords } from '@/locales/operator-forms';
 
-function EndButton({ deal }: { deal: Deal }): ReactNode {
+function DealButtons({ deal }: { deal: Deal }): ReactNode {
+  const edit = useWords(commonWords)('edit');
   const { label, end } = useEndDeal(deal);
   return (
-    <Button
-      kind="danger"
-      className="mx-4 mb-4"
-      label={label}
-      spoken={`${label}: ${deal.title}`}
-      onPress={end}
-    />
+    <View className="flex-row flex-wrap gap-2 px-4 pb-4">
+      <Button
+        className="grow"
+        label={edit}
+        spoken={`${edit}: ${deal.title}`}
+        onPress={() => router.push(`/operator-deal?id=${deal.id}`)}
+      />
+      <Button
+        kind="danger"
+        className="grow"
+        label={label}
+        spoken={`${label}: ${deal.title}`}
+        onPress={end}
+      />
+    </View>
   );
 }
 
@@ -40,7 +51,7 @@ export function DealsDesk(): ReactNode {
         renderRow={(deal) => (
           <>
             <DealCard deal={deal} />
-            <EndButton key={deal.id} deal={deal} />
+            <DealButtons key={deal.id} deal={deal} />
           </>
         )}
         empty={<Empty icon="pricetag-outline" title={t('deals.empty')} />}

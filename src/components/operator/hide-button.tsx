@@ -4,11 +4,11 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/states';
 import { useHide } from '@/hooks/operator/use-cases';
 import { useWords } from '@/hooks/use-words';
-import type { Target } from '@/lib/api/moderation';
+import type { Review } from '@/lib/api/moderation';
 import { operatorWords } from '@/locales/operator';
 
 interface HideButtonProps {
-  target: Target;
+  target: Omit<Review, 'hidden'>;
   onHidden: () => void;
 }
 

@@ -1,44 +1,35 @@
-import { useEffect } from 'react';
-import { type Control, useFormState, useWatch } from 'react-hook-form';
-
-import { useZodForm } from '@/hooks/use-form';
 import { useSend } from '@/hooks/use-online';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { type Comment, newCommentSchema } from '@/lib/api/posts';
+import type { Comment } from '@/lib/api/posts';
+import { BLANK_DRAFT, type Draft } from '@/lib/community/draft';
 import { useWriteCommentMutation } from '@/stores/api/posts';
-import { commentTyped } from '@/stores/slices/draft';
 
-import { usePostingCheck } from './use-posting-check';
+import { type DraftForm, useDraft } from './use-draft';
 
-interface CommentForm {
-  control: Control<{ text: string }>;
-  sending: boolean;
+interface CommentForm extends DraftForm {
+  /** Makes it a reply, or with null a comment again. */
+  answer(comment: Draft['answering']): void;
   submit(): Promise<void>;
 }
 
-/** A comment on one post, kept as a draft while it is typed. */
-export function useCommentForm(postId: string, onPosted: (comment: Comment) => void): CommentForm {
-  const dispatch = useAppDispatch();
+/** A comment or reply on one post, kept as a draft while it is typed. */
+export function useCommentForm(
+  uid: string,
+  postId: string,
+  onPosted: (comment: Comment) => void
+): CommentForm {
   const send = useSend();
-  const { mayPost, tellPosted } = usePostingCheck();
   const [writeComment] = useWriteCommentMutation();
-  const unsent = useAppSelector(
-    ({ draft }) => draft.comments.find((each) => each.postId === postId)?.text ?? ''
-  );
-  const { control, handleSubmit, reset } = useZodForm(newCommentSchema, { text: unsent });
-  const { isSubmitting } = useFormState({ control });
-  const typed = useWatch({ control, name: 'text' });
-  useEffect(() => void dispatch(commentTyped({ postId, text: typed })), [dispatch, postId, typed]);
+  const { sendBy, ...form } = useDraft(uid, { ...BLANK_DRAFT, postId });
 
-  const submit = handleSubmit(async ({ text }) => {
-    const sent = (await mayPost(text)) && (await send(writeComment({ postId, text })));
-    if (!sent) return;
-    // The form may be gone by now, and its draft must go all the same.
-    dispatch(commentTyped({ postId, text: '' }));
-    reset({ text: '' });
-    tellPosted(sent.data);
-    onPosted(sent.data);
-  });
-
-  return { control, sending: isSubmitting, submit };
+  return {
+    ...form,
+    answer: (answering) => void form.change({ answering, ...(form.arrived && { key: null }) }),
+    async submit() {
+      const posted = await sendBy<Comment>(async ({ key, text, anonymous, badge, answering }) => {
+        const comment = { draftId: key, text, anonymous, badge, parentId: answering?.id };
+        return (await send(writeComment({ postId, ...comment })))?.data;
+      });
+      if (posted) onPosted(posted);
+    },
+  };
 }

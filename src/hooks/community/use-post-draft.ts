@@ -1,37 +1,34 @@
-/** The draft's photo, and sending the draft so that no failure loses it and no retry doubles it. */
-import { randomUUID } from 'expo-crypto';
-
+/** A post's draft, with its photo. */
 import { notifyError } from '@/hooks/notify';
+import { useCloseWhenDone } from '@/hooks/use-close-when-done';
 import { useDevice } from '@/hooks/use-device';
 import { useSend } from '@/hooks/use-online';
 import { usePickPhoto } from '@/hooks/use-pick-photo';
-import { useAppSelector, useAppStore } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
-import { IMAGE_SIDE } from '@/lib/api/images';
+import { storedSide } from '@/lib/api/images';
 import type { Post, Rewarded } from '@/lib/api/posts';
-import type { Draft } from '@/lib/community/draft';
-import { communityWords } from '@/locales/community';
+import type { Board } from '@/lib/community/boards';
+import { BLANK_DRAFT, type Draft } from '@/lib/community/draft';
+import { writingWords } from '@/locales/writing';
 import { useUploadImageMutation } from '@/stores/api/images';
-import { useWritePostMutation } from '@/stores/api/posts';
-import { photoSet, postSent, postTried } from '@/stores/slices/draft';
+import { NEW_POST, useWritePostMutation } from '@/stores/api/posts';
 
-interface PostDraft {
-  draft: Draft;
+import { type DraftForm, useDraft } from './use-draft';
+
+interface PostDraft extends DraftForm {
   addPhoto(): Promise<void>;
-  removePhoto(): void;
-  /** Gives nothing when it failed and the user was told why. */
-  publish(text: string): Promise<Rewarded<Post> | undefined>;
+  submit(): Promise<void>;
 }
 
-export function usePostDraft(): PostDraft {
-  const t = useWords(communityWords);
+export function usePostDraft(uid: string, firstBoard: Board): PostDraft {
+  const t = useWords(writingWords);
   const { media } = useDevice();
-  const { dispatch, keeper } = useAppStore();
-  const draft = useAppSelector((state) => state.draft);
   const pick = usePickPhoto();
   const send = useSend();
+  const close = useCloseWhenDone('/community');
   const [uploadImage] = useUploadImageMutation();
-  const [writePost] = useWritePostMutation();
+  const [writePost] = useWritePostMutation(NEW_POST);
+  const { sendBy, ...form } = useDraft(uid, { ...BLANK_DRAFT, board: firstBoard });
 
   async function upload(photo: NonNullable<Draft['photo']>): Promise<string | undefined> {
     if (photo.uploadedId) return photo.uploadedId;
@@ -41,39 +38,35 @@ export function usePostDraft(): PostDraft {
       .catch(() => undefined);
     if (!bytes) return void notifyError(t('photo.lost'));
     const uploadedId = (await send(uploadImage(bytes)))?.data.id;
-    if (uploadedId) dispatch(photoSet({ ...photo, uploadedId }));
+    if (uploadedId) form.change({ photo: { ...photo, uploadedId } });
     return uploadedId;
   }
 
+  async function deliver(draft: Draft & { key: string }): Promise<Rewarded<Post> | undefined> {
+    const { key: draftId, text, anonymous, badge, board, photo } = draft;
+    const imageId = photo ? await upload(photo) : undefined;
+    if (photo && !imageId) return undefined;
+    const call = writePost({ draftId, text, anonymous, badge, board, imageId });
+    if (photo && (await call).error?.code === 'imageExpired') {
+      form.change({ photo: { name: photo.name } });
+    }
+    return (await send(call))?.data;
+  }
+
   return {
-    draft,
+    ...form,
 
     async addPhoto() {
-      const picked = await pick(IMAGE_SIDE);
+      const picked = await pick(storedSide);
       if (!picked) return;
       await media.keep(picked.uri, 'jpg').then(
-        (name) => dispatch(photoSet({ name })),
+        (name) => form.change({ photo: { name } }),
         () => notifyError(t('photo.notKept'))
       );
     },
 
-    removePhoto: () => void dispatch(photoSet(null)),
-
-    async publish(text) {
-      const { photo, tried } = draft;
-      const imageId = photo ? await upload(photo) : undefined;
-      if (photo && !imageId) return undefined;
-
-      const key = tried?.text === text && tried.imageId === imageId ? tried.key : randomUUID();
-      dispatch(postTried({ key, text, imageId }));
-      await keeper.flush();
-      const call = writePost({ text, imageId, key });
-      const sent = await send(call);
-      if (sent) dispatch(postSent());
-      else if (photo && (await call).error?.code === 'imageExpired') {
-        dispatch(photoSet({ name: photo.name }));
-      }
-      return sent?.data;
+    async submit() {
+      if (await sendBy(deliver)) close();
     },
   };
 }

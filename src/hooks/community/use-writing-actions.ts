@@ -6,10 +6,14 @@ import { useConfirm } from '@/hooks/use-confirm';
 import { useFailureText, useSend } from '@/hooks/use-online';
 import { useWords } from '@/hooks/use-words';
 import type { ReportReason, Target } from '@/lib/api/moderation';
+import { AUTHOR_ALIAS, type Comment, type Post } from '@/lib/api/posts';
+import { postIdOf, targetOf } from '@/lib/community/writing';
 import { commonWords } from '@/locales/common';
 import { communityWords } from '@/locales/community';
 import { useReportMutation, useSetBlockedMutation } from '@/stores/api/moderation';
 import { useDeleteWritingMutation } from '@/stores/api/posts';
+
+import { useNames } from './use-names';
 
 interface ReportForm {
   reason?: ReportReason;
@@ -35,16 +39,17 @@ export function useReportForm(target: Target, onSent: () => void): ReportForm {
 
 /** Both ask first. `onGone` is called once the reader can no longer see it. */
 export function useWritingActions(
-  target: Target,
-  name: string,
+  writing: Post | Comment,
   onGone?: () => void
-): { remove(): Promise<void>; block(uid: string): Promise<void> } {
+): { remove(): Promise<void>; block(): Promise<void> } {
   const t = useWords(communityWords);
   const common = useWords(commonWords);
   const confirm = useConfirm();
   const send = useSend();
   const [deleteWriting] = useDeleteWritingMutation();
   const [setBlocked] = useSetBlockedMutation();
+  const name = useNames().author(writing);
+  const target = targetOf(writing);
 
   async function remove(): Promise<void> {
     const question = { title: t(`delete.${target.kind}`), message: t('delete.message') };
@@ -54,10 +59,15 @@ export function useWritingActions(
     onGone?.();
   }
 
-  async function block(uid: string): Promise<void> {
-    const question = { title: t('block', { name }), message: t('block.message') };
+  async function block(): Promise<void> {
+    const { authorUid: uid, alias } = writing;
+    const whom = uid
+      ? { uid }
+      : { uid: null, postId: postIdOf(writing), alias: alias ?? AUTHOR_ALIAS };
+    const veiled = alias === AUTHOR_ALIAS ? 'block.author' : 'block.alias';
+    const question = { title: t('block', { name }), message: t(uid ? 'block.message' : veiled) };
     const agreed = await confirm({ ...question, confirm: t('block.confirm'), destructive: true });
-    if (!agreed || !(await send(setBlocked({ uid, blocked: true })))) return;
+    if (!agreed || !(await send(setBlocked({ whom, blocked: true })))) return;
     notify(t('blocked', { name }));
     onGone?.();
   }

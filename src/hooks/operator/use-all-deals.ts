@@ -1,38 +1,61 @@
-/** Deals as an operator lists, adds and ends them. */
+/** Deals as an operator lists, adds, edits and ends them. */
+import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { notify } from '@/hooks/notify';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useZodForm } from '@/hooks/use-form';
 import { useSend } from '@/hooks/use-online';
-import { type Pages, usePages } from '@/hooks/use-remote';
+import { type Pages, type Remote, usePages, useRemote } from '@/hooks/use-remote';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
 import type { Page } from '@/lib/api/common';
-import { daysLeftOf, type Deal, type NewDeal } from '@/lib/api/deals';
-import { dealFormSchema, EMPTY_DEAL } from '@/lib/shop/forms';
+import { daysLeftOf, type Deal } from '@/lib/api/deals';
+import {
+  dealChange,
+  type DealDraft,
+  dealDraft,
+  dealFormSchema,
+  type EditedDeal,
+} from '@/lib/shop/forms';
 import { commonWords } from '@/locales/common';
 import { operatorWords } from '@/locales/operator';
 import {
   useAddDealMutation,
   useAllDealsInfiniteQuery,
+  useChangeDealMutation,
+  useDealQuery,
   useDeleteDealMutation,
 } from '@/stores/api/operator';
 
+import { LIVE } from './live';
+
 export function useAllDeals(): Pages<Page<Deal>> {
-  return usePages(useAllDealsInfiniteQuery());
+  return usePages(useAllDealsInfiniteQuery(undefined, LIVE));
+}
+
+export function useDeal(id: string): Remote<Deal> {
+  return useRemote(useDealQuery(id));
 }
 
 interface DealForm {
-  form: UseFormReturn<typeof EMPTY_DEAL, unknown, NewDeal>;
-  save(deal: NewDeal): Promise<object | undefined>;
+  form: UseFormReturn<DealDraft, unknown, EditedDeal>;
+  save(deal: EditedDeal): Promise<object | undefined>;
 }
 
-export function useDealForm(): DealForm {
+export function useDealForm(deal?: Deal): DealForm {
   const send = useSend();
   const [addDeal] = useAddDealMutation();
-  const form = useZodForm(dealFormSchema(useToday()), EMPTY_DEAL);
-  return { form, save: (deal) => send(addDeal(deal)) };
+  const [changeDeal] = useChangeDealMutation();
+  const [opened] = useState(deal);
+  const form = useZodForm(dealFormSchema(useToday(), opened), dealDraft(opened));
+  const save = (edited: EditedDeal): Promise<object | undefined> =>
+    send(
+      opened
+        ? changeDeal({ id: opened.id, ...dealChange(opened, edited) })
+        : addDeal({ ...edited, imageId: edited.imageId! })
+    );
+  return { form, save };
 }
 
 export function useEndDeal(deal: Deal): { label: string; end(): Promise<void> } {

@@ -4,16 +4,18 @@ import { useFailureText, useSend } from '@/hooks/use-online';
 import { type Pages, usePages } from '@/hooks/use-remote';
 import { useWords } from '@/hooks/use-words';
 import type { Page } from '@/lib/api/common';
-import type { ReportCase, Target } from '@/lib/api/moderation';
+import type { ReportCase, Review } from '@/lib/api/moderation';
 import { commonWords } from '@/locales/common';
 import { operatorWords } from '@/locales/operator';
 import { useCasesInfiniteQuery, useReviewMutation } from '@/stores/api/operator';
 
+import { LIVE } from './live';
+
 export function useCases(state: 'open' | 'hidden'): Pages<Page<ReportCase>> {
-  return usePages(useCasesInfiniteQuery(state));
+  return usePages(useCasesInfiniteQuery(state, LIVE));
 }
 
-export function useDecision(report: ReportCase): (hidden: boolean) => Promise<void> {
+export function useDecision(report: ReportCase, open: boolean): (hidden: boolean) => Promise<void> {
   const t = useWords(operatorWords);
   const common = useWords(commonWords);
   const send = useSend();
@@ -24,15 +26,16 @@ export function useDecision(report: ReportCase): (hidden: boolean) => Promise<vo
     if (!(await send(review({ kind, targetId, hidden })))) return;
     const undo = {
       label: common('undo'),
-      onPress: () => send(review({ kind, targetId, hidden: !hidden })),
+      onPress: () => send(review({ kind, targetId, hidden: report.hidden, open })),
     };
-    notify(t(hidden ? 'hide.done' : 'show.done'), hidden === report.hidden ? undefined : undo);
+    const passed = report.postId ? 'show.done' : 'case.closed';
+    notify(t(hidden ? 'hide.done' : passed), undo);
   };
 }
 
 /** Hides what nobody has reported yet. */
 export function useHide(
-  target: Target,
+  target: Omit<Review, 'hidden'>,
   onHidden: () => void
 ): { hide(): Promise<void>; failure?: string } {
   const t = useWords(operatorWords);

@@ -7,11 +7,13 @@ import {
   useOrdersInfiniteQuery,
 } from '@/stores/api/operator';
 
+import { LIVE } from './live';
+
 /** The first page of what waits at each desk. */
 export function useQueues(): Partial<Record<string, Page<unknown>>> {
   return {
-    orders: useOrdersInfiniteQuery('pending').data?.pages[0],
-    reports: useCasesInfiniteQuery('open').data?.pages[0],
+    orders: useOrdersInfiniteQuery('pending', LIVE).data?.pages[0],
+    reports: useCasesInfiniteQuery('open', LIVE).data?.pages[0],
   };
 }
 

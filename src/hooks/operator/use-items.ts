@@ -8,7 +8,7 @@ import { useSend } from '@/hooks/use-online';
 import { type Pages, type Remote, usePages, useRemote } from '@/hooks/use-remote';
 import type { Page } from '@/lib/api/common';
 import type { NewItem, ShopItem } from '@/lib/api/shop';
-import { itemDraft, itemFormSchema } from '@/lib/shop/forms';
+import { itemChange, itemDraft, itemFormSchema } from '@/lib/shop/forms';
 import {
   useAddItemMutation,
   useAllItemsInfiniteQuery,
@@ -16,8 +16,10 @@ import {
   useItemQuery,
 } from '@/stores/api/operator';
 
+import { LIVE } from './live';
+
 export function useAllItems(): Pages<Page<ShopItem>> {
-  return usePages(useAllItemsInfiniteQuery());
+  return usePages(useAllItemsInfiniteQuery(undefined, LIVE));
 }
 
 export function useItem(id: string): Remote<ShopItem> {
@@ -34,15 +36,12 @@ export function useItemForm(item?: ShopItem): ItemForm {
   const send = useSend();
   const [addItem] = useAddItemMutation();
   const [changeItem] = useChangeItemMutation();
-  // A change of stock is counted from the figure that the operator saw, not from a later one.
+  // Changes are counted from what the operator saw, not from a later answer.
   const [opened] = useState(item);
   const form = useZodForm(itemFormSchema, itemDraft(opened));
 
-  function save({ stock: wanted, ...rest }: NewItem): Promise<object | undefined> {
-    return opened
-      ? send(changeItem({ ...rest, id: opened.id, stockChange: wanted - opened.stock }))
-      : send(addItem({ ...rest, stock: wanted }));
-  }
+  const save = (edited: NewItem): Promise<object | undefined> =>
+    send(opened ? changeItem({ id: opened.id, ...itemChange(opened, edited) }) : addItem(edited));
 
   return { opened, form, save };
 }

@@ -8,8 +8,10 @@ import type { ListedPerson } from '@/lib/api/moderation';
 import { operatorWords } from '@/locales/operator';
 import { useSetSuspendedMutation, useSuspendedInfiniteQuery } from '@/stores/api/operator';
 
+import { LIVE } from './live';
+
 export function useSuspended(): Pages<Page<ListedPerson>> {
-  return usePages(useSuspendedInfiniteQuery());
+  return usePages(useSuspendedInfiniteQuery(undefined, LIVE));
 }
 
 /** Asks, then suspends an account or lifts its suspension. */

@@ -4,8 +4,8 @@ import { useDevice } from '@/hooks/use-device';
 import { useSend } from '@/hooks/use-online';
 import { usePickPhoto } from '@/hooks/use-pick-photo';
 import { useWords } from '@/hooks/use-words';
-import { IMAGE_SIDE, type UploadedImage } from '@/lib/api/images';
-import { communityWords } from '@/locales/community';
+import { storedSide, type UploadedImage } from '@/lib/api/images';
+import { writingWords } from '@/locales/writing';
 import { useUploadImageMutation } from '@/stores/api/images';
 
 async function bytesAt(media: Media, uri: string): Promise<Uint8Array | undefined> {
@@ -16,14 +16,14 @@ async function bytesAt(media: Media, uri: string): Promise<Uint8Array | undefine
 
 /** Lets the user pick a photo and uploads it. Gives nothing when they cancelled or were told why not. */
 export function useUploadPicture(): () => Promise<UploadedImage | undefined> {
-  const t = useWords(communityWords);
+  const t = useWords(writingWords);
   const { media } = useDevice();
   const pick = usePickPhoto();
   const send = useSend();
   const [uploadImage] = useUploadImageMutation();
 
   return async () => {
-    const picked = await pick(IMAGE_SIDE);
+    const picked = await pick(storedSide);
     if (!picked) return undefined;
     const bytes = await bytesAt(media, picked.uri).catch(() => undefined);
     if (!bytes) return void notifyError(t('photo.notKept'));

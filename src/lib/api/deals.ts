@@ -44,9 +44,15 @@ export const newDealSchema = z.object({
 });
 export type NewDeal = z.infer<typeof newDealSchema>;
 
+/** What is left out stays. */
+export const dealChangeSchema = newDealSchema.partial();
+export type DealChange = z.infer<typeof dealChangeSchema>;
+
 export interface DealReplies {
   'GET /deals': Page<Deal>;
   'GET /operator/deals': Page<Deal>;
+  'GET /operator/deals/:id': Deal;
   'POST /operator/deals': Deal;
+  'PATCH /operator/deals/:id': Deal;
   'DELETE /operator/deals/:id': null;
 }

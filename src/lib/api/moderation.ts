@@ -1,19 +1,36 @@
 /** Reports and blocks by members, and reviews and suspensions by operators. */
 import { z } from 'zod';
 
-import { idSchema, type Instant, pageQuerySchema, type Person, type Page } from './common';
-import type { Writing } from './posts';
+import {
+  idParamsSchema,
+  idSchema,
+  type Instant,
+  type Page,
+  pageQuerySchema,
+  type Person,
+} from './common';
 
 export const REPORT_REASONS = ['spam', 'abuse', 'sexual', 'security', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
+export const reasonSchema = z.enum(REPORT_REASONS);
 
-/** Reports from this many people hide a post or comment until an operator has reviewed it. */
+/** Reports from this many mailboxes hide a post or comment until an operator has reviewed it. */
 export const REPORTS_TO_HIDE = 3;
+/** A report from a younger account reaches the operator, but hides nothing. */
+export const REPORTER_MIN_DAYS = 3;
 
 const targetSchema = z.object({ kind: z.enum(['post', 'comment']), targetId: idSchema });
+/** A post or comment: what anyone can read, and so what can be hidden. */
 export type Target = z.infer<typeof targetSchema>;
 
-export const reportSchema = targetSchema.extend({ reason: z.enum(REPORT_REASONS) });
+/** Whatever a case can be about. */
+const subjectSchema = targetSchema.extend({ kind: z.enum(['post', 'comment', 'cheer', 'letter']) });
+export type CaseSubject = z.infer<typeof subjectSchema>;
+
+export const isPublic = (subject: CaseSubject): subject is Target =>
+  targetSchema.shape.kind.safeParse(subject.kind).success;
+
+export const reportSchema = targetSchema.extend({ reason: reasonSchema });
 export type Report = z.infer<typeof reportSchema>;
 
 /** `open` awaits review; `hidden` was hidden by an operator and can be restored. */
@@ -21,16 +38,50 @@ export const casesQuerySchema = pageQuerySchema.extend({
   state: z.enum(['open', 'hidden']).default('open'),
 });
 
-export const reviewSchema = targetSchema.extend({ hidden: z.boolean() });
+export const reviewSchema = subjectSchema.extend({
+  hidden: z.boolean(),
+  /** Shown to the author in place of the reporters' reasons. */
+  reason: reasonSchema.optional(),
+  /** Takes a decision back: the case awaits review again. */
+  open: z.boolean().optional(),
+});
 export type Review = z.infer<typeof reviewSchema>;
 
-/** A post or comment with all its reports. `id` is the case's own. */
-export interface ReportCase extends Target, Writing {
-  postId: string;
-  imageUrl: string | null;
-  hidden: boolean;
+/** Why something is hidden, as its author is told. */
+export interface Hiding {
+  by: 'reports' | 'operator';
+  reasons: ReportReason[];
+}
+
+export interface Reporter extends Person {
+  reason: ReportReason;
+  joinedAt: Instant;
+  suspended: boolean;
+  /** Another of the case's reporters has the same mailbox. */
+  sharesMailbox: boolean;
+  /** What this person reported, if it had been edited since the case was opened. */
+  editedText: string | null;
+}
+
+/** What was reported, as it was then, with its reports. `id` is the case's own. */
+export interface ReportCase extends CaseSubject {
+  id: string;
+  /** The account, even behind anonymous writing. Null once it is deleted. */
+  authorUid: string | null;
+  authorName: string | null;
   authorSuspended: boolean;
+  anonymous: boolean;
+  text: string;
+  imageUrl: string | null;
+  imageRatio: number | null;
+  createdAt: Instant;
+  /** Both are null once it is deleted, and for what was never public. */
+  postId: string | null;
+  currentText: string | null;
+  hidden: boolean;
   reasons: Partial<Record<ReportReason, number>>;
+  /** The first twenty. */
+  reporters: Reporter[];
 }
 
 /** A row in the list of blocked or of suspended people. */
@@ -39,11 +90,26 @@ export interface ListedPerson extends Person {
   createdAt: Instant;
 }
 
+export const aliasParamsSchema = idParamsSchema
+  .extend({ alias: z.string().regex(/^\d{1,9}$/) })
+  .transform(({ id, alias }) => ({ postId: id, alias: Number(alias) }));
+/** An anonymous author, who is known in one thread alone. */
+export type ThreadAlias = z.infer<typeof aliasParamsSchema>;
+
+export interface BlockedAlias extends ThreadAlias {
+  id: string;
+  uid: null;
+  /** Null while the post is hidden. */
+  postExcerpt: string | null;
+}
+
 export interface ModerationReplies {
   'POST /reports': null;
-  'GET /blocks': Page<ListedPerson>;
+  'GET /blocks': Page<ListedPerson | BlockedAlias>;
   'PUT /blocks/:uid': null;
   'DELETE /blocks/:uid': null;
+  'PUT /posts/:id/blocks/:alias': null;
+  'DELETE /posts/:id/blocks/:alias': null;
   'GET /operator/reports': Page<ReportCase>;
   'POST /operator/reviews': null;
   'GET /operator/suspensions': Page<ListedPerson>;

@@ -1,34 +1,94 @@
 /** What is being written for the community, as it is kept on the device until the server has it. */
 import { z } from 'zod';
 
-export const MAX_UNSENT_COMMENTS = 20;
+import { tidyText } from '../text/fields';
+import { badgeSchema } from './badges';
+import { boardSchema } from './boards';
+
+/** Of posts, and as many again of comments. */
+export const MAX_DRAFTS = 20;
 /** Text over a field's limit is kept for the user to shorten, up to here. */
 export const MAX_DRAFT_CHARACTERS = 10_000;
 
-const unsentCommentSchema = z.object({ postId: z.string(), text: z.string() });
-export type UnsentComment = z.infer<typeof unsentCommentSchema>;
+const photoSchema = z.object({ name: z.string(), uploadedId: z.string().optional() }).nullable();
 
-export const draftSchema = z.object({
+const draftSchema = z.object({
+  /** Each form writes under an id of its own, so that none replaces another's text. */
+  id: z.string(),
+  /** The post that a comment is for. */
+  postId: z.string().nullable(),
+  /** What the server knows it by, from the first try at sending until one is known to have worked. */
+  key: z.string().nullable(),
   text: z.string(),
-  photo: z.object({ name: z.string(), uploadedId: z.string().optional() }).nullable(),
-  /** The last try at sending. The same content goes out under the same key, even after a restart. */
-  tried: z.object({ key: z.string(), text: z.string(), imageId: z.string().optional() }).nullable(),
-  /** One for each post, newest first. */
-  comments: z.array(unsentCommentSchema),
+  anonymous: z.boolean(),
+  badge: badgeSchema.nullable(),
+  board: boardSchema.nullable(),
+  photo: photoSchema,
+  answering: z.object({ id: z.string(), name: z.string() }).nullable(),
 });
 export type Draft = z.infer<typeof draftSchema>;
 
-export function keptText(text: string): string {
-  return text.slice(0, MAX_DRAFT_CHARACTERS);
+export const draftsSchema = z.object({
+  /** The account that they belong to. */
+  uid: z.string().nullable(),
+  /** Newest first. */
+  unsent: z.array(draftSchema),
+  /** The ids of the last ones sent, so that a form which still shows one lets it go. */
+  sent: z.array(z.string()),
+});
+export type Drafts = z.infer<typeof draftsSchema>;
+
+export const BLANK_DRAFT: Draft = {
+  id: '',
+  postId: null,
+  key: null,
+  text: '',
+  anonymous: true,
+  badge: null,
+  board: null,
+  photo: null,
+  answering: null,
+};
+
+const hasContent = ({ text, photo }: Draft): boolean => Boolean(text || photo);
+
+export const saysTheSame = (one: Draft, other: Draft): boolean =>
+  one.postId === other.postId && tidyText(one.text) === tidyText(other.text);
+
+/** Puts `draft` first, in place of the one that it was taken from. An empty draft is not kept. */
+export function withDraft(drafts: readonly Draft[], draft: Draft, takenFrom = draft.id): Draft[] {
+  const others = drafts.filter(({ id }) => id !== draft.id && id !== takenFrom);
+  const all = [draft, ...others].filter(hasContent);
+  return [
+    ...all.filter(({ postId }) => !postId).slice(0, MAX_DRAFTS),
+    ...all.filter(({ postId }) => postId).slice(0, MAX_DRAFTS),
+  ];
 }
 
-/** An empty text removes the post's comment. */
-export function withComment(
-  comments: readonly UnsentComment[],
-  { postId, text }: UnsentComment
-): UnsentComment[] {
-  const others = comments.filter((each) => each.postId !== postId);
-  return text
-    ? [{ postId, text: keptText(text) }, ...others].slice(0, MAX_UNSENT_COMMENTS)
-    : others;
+function runsOf(text: string): Set<string> {
+  const letters = `   ${text.normalize('NFD').trim()}   `;
+  return new Set(Array.from({ length: letters.length - 3 }, (_, at) => letters.slice(at, at + 4)));
+}
+
+/** True when one text is the other corrected, added to or cut short, and false for a new text. */
+export function isMending(before: string, after: string): boolean {
+  const [old, now] = [runsOf(before), runsOf(after)];
+  const shared = [...old].filter((run) => now.has(run)).length;
+  return shared * 2 >= Math.min(old.size, now.size);
+}
+
+const firstFormat = z.object({
+  text: z.string(),
+  photo: photoSchema,
+  tried: z.object({ key: z.string() }).nullable(),
+  comments: z.array(z.object({ postId: z.string(), text: z.string() })),
+});
+
+/** Version 1 held one post and named no account. The next account that is read takes it. */
+export function fromFirstFormat(data: unknown): Drafts {
+  const { text, photo, tried, comments } = firstFormat.parse(data);
+  const unsent = [{ text, photo, key: tried?.key ?? null }, ...comments]
+    .map((each, index) => ({ ...BLANK_DRAFT, ...each, id: String(index) }))
+    .filter(hasContent);
+  return { uid: null, unsent, sent: [] };
 }

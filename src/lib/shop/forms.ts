@@ -1,10 +1,19 @@
 /** The operator's forms: the API's own rules, over numbers and dates as they are typed. */
 import { z } from 'zod';
 
-import { type NewDeal, newDealSchema } from '../api/deals';
-import { COST_MAX, newItemSchema, type ShopItem, STOCK_MAX } from '../api/shop';
+import { type Deal, lastDayOf, type NewDeal, newDealSchema } from '../api/deals';
+import {
+  COST_MAX,
+  type ItemChange,
+  type NewItem,
+  newItemSchema,
+  type ShopItem,
+  STOCK_MAX,
+} from '../api/shop';
 import type { Day } from '../dates/day';
 import { typedDay } from '../dates/fields';
+import { formatDotted } from '../dates/format';
+import { changedFields } from '../saved/changed-fields';
 import { typedInteger } from '../text/fields';
 
 /** A picture on the server. It has an `id` only when this form uploaded it. */
@@ -33,19 +42,50 @@ export function itemDraft(item: ShopItem | undefined): z.input<typeof itemFormSc
   };
 }
 
+/** Only what the form changed, so that a colleague's changes meanwhile stay. */
+export function itemChange(opened: ShopItem, edited: NewItem): ItemChange {
+  const { name, costPoints, stock, active, imageUrl } = opened;
+  const before = { name, costPoints, stock, active, imageId: imageUrl ? undefined : null };
+  const { stock: wanted = stock, ...changed } = changedFields<NewItem>(before, edited);
+  return { ...changed, stockChange: wanted - stock };
+}
+
 /** The typed stock with `more` added. Text that is no number counts as none. */
 export function restocked(typed: string, more: number): string {
   return String(Math.min((typedStock.safeParse(typed).data ?? 0) + more, STOCK_MAX));
 }
 
-export const EMPTY_DEAL = { title: '', url: '', lastDay: '', picture: null as FormPicture };
+export interface DealDraft extends Record<'title' | 'url' | 'lastDay', string> {
+  picture: FormPicture;
+}
 
-export function dealFormSchema(today: Day): z.ZodType<NewDeal, typeof EMPTY_DEAL> {
+/** It has no `imageId` while it keeps the picture that it had. */
+export type EditedDeal = Omit<NewDeal, 'imageId'> & { imageId?: string };
+
+export function dealDraft(deal: Deal | undefined): DealDraft {
+  return {
+    title: deal?.title ?? '',
+    url: deal?.url ?? '',
+    lastDay: deal ? formatDotted(lastDayOf(deal)) : '',
+    picture: deal ? { url: deal.imageUrl } : null,
+  };
+}
+
+/** A deal that has ended may keep its last day. */
+export function dealFormSchema(today: Day, opened?: Deal): z.ZodType<EditedDeal, DealDraft> {
+  const allowed = (day: Day): boolean => day >= today || day === (opened && lastDayOf(opened));
   return newDealSchema
     .pick({ title: true, url: true })
     .extend({
-      lastDay: typedDay.pipe(z.string().refine((day) => day >= today, 'past')),
-      picture: pictureSchema.transform((picture) => picture?.id).pipe(z.string('noPicture')),
+      lastDay: typedDay.pipe(z.string().refine(allowed, 'past')),
+      picture: pictureSchema.refine(Boolean, 'noPicture'),
     })
-    .transform(({ picture: imageId, ...deal }) => ({ ...deal, imageId }));
+    .transform(({ picture, ...deal }) => ({ ...deal, imageId: picture?.id }));
+}
+
+export function dealChange(opened: Deal, edited: EditedDeal): Partial<NewDeal> {
+  return changedFields(
+    { title: opened.title, url: opened.url, lastDay: lastDayOf(opened) },
+    edited
+  );
 }

@@ -1,8 +1,11 @@
 /** Calls for reporting what was written, and for blocking whoever wrote it. */
-import type { Report } from '@/lib/api/moderation';
+import type { Report, ThreadAlias } from '@/lib/api/moderation';
 import type { Replies } from '@/lib/api/replies';
 
 import { api, listAt } from './client';
+
+/** A person, or an anonymous author in one thread. */
+export type Blockable = { uid: string } | (ThreadAlias & { uid: null });
 
 const moderationApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -13,8 +16,12 @@ const moderationApi = api.injectEndpoints({
       ...listAt('/blocks'),
       providesTags: ['Blocks'],
     }),
-    setBlocked: build.mutation<Replies['PUT /blocks/:uid'], { uid: string; blocked: boolean }>({
-      query: ({ uid, blocked }) => ({ method: blocked ? 'PUT' : 'DELETE', url: `/blocks/${uid}` }),
+    setBlocked: build.mutation<Replies['PUT /blocks/:uid'], { whom: Blockable; blocked: boolean }>({
+      query: ({ whom, blocked }) => ({
+        method: blocked ? 'PUT' : 'DELETE',
+        url:
+          whom.uid === null ? `/posts/${whom.postId}/blocks/${whom.alias}` : `/blocks/${whom.uid}`,
+      }),
       // Blocking one's partner also ends the link.
       invalidatesTags: (_, error) => (error ? [] : ['Blocks', 'Posts', 'Partner', 'Me']),
     }),

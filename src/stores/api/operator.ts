@@ -1,5 +1,5 @@
 /** Calls that only an operator may make. Their answers are never saved on the device. */
-import type { NewDeal } from '@/lib/api/deals';
+import type { DealChange, NewDeal } from '@/lib/api/deals';
 import type { Review } from '@/lib/api/moderation';
 import type { Replies } from '@/lib/api/replies';
 import type { ItemChange, NewItem, RedemptionStatus } from '@/lib/api/shop';
@@ -67,6 +67,16 @@ const operatorApi = shopApi
         query: (data) => ({ method: 'POST', url: '/operator/deals', data }),
         invalidatesTags: ['Deals'],
       }),
+      deal: build.query<Replies['GET /operator/deals/:id'], string>({
+        query: (id) => ({ url: `/operator/deals/${encodeURIComponent(id)}` }),
+        keepUnusedDataFor: 0,
+      }),
+      changeDeal: build.mutation<Replies['PATCH /operator/deals/:id'], DealChange & { id: string }>(
+        {
+          query: ({ id, ...data }) => ({ method: 'PATCH', url: `/operator/deals/${id}`, data }),
+          invalidatesTags: ['Deals'],
+        }
+      ),
       deleteDeal: build.mutation<Replies['DELETE /operator/deals/:id'], string>({
         query: (id) => ({ method: 'DELETE', url: `/operator/deals/${id}` }),
         invalidatesTags: ['Deals'],
@@ -124,6 +134,8 @@ export const {
   useChangeItemMutation,
   useAllDealsInfiniteQuery,
   useAddDealMutation,
+  useDealQuery,
+  useChangeDealMutation,
   useDeleteDealMutation,
   useCasesInfiniteQuery,
   useReviewMutation,

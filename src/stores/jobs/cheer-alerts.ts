@@ -5,18 +5,14 @@ import type { Language } from '@/lib/words/define';
 import { translator } from '@/lib/words/translate';
 import { pushWords } from '@/locales/push';
 
+import { markKnown } from './newest-known';
+
 type Services = Pick<Device, 'notifications' | 'storage'>;
 
-// Not a slice: the background check writes it too, and only the store may write a slice.
-const NEWEST_KNOWN = 'majung.newestCheer';
 const MOST_AT_ONCE = 5;
 
-/** Answers whether it was new. If storage fails, the worst that follows is a second notification. */
-export async function markCheerKnown({ storage }: Services, cheer: Cheer): Promise<boolean> {
-  const isNew = Number(cheer.id) > Number(await storage.read(NEWEST_KNOWN).catch(() => null));
-  if (isNew) await storage.write([[NEWEST_KNOWN, cheer.id]]).catch(() => {});
-  return isNew;
-}
+export const markCheerKnown = (services: Services, { id }: Cheer): Promise<boolean> =>
+  markKnown(services, 'majung.newestCheer', id);
 
 function show({ notifications }: Services, cheer: Cheer, language: Language): Promise<boolean> {
   const t = translator(pushWords, language);
