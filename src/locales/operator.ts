@@ -73,7 +73,7 @@ export const operatorWords = defineWords('operator', {
     suspend: '정지',
     'suspend.title': '{{name}} 님을 정지할까요?',
     'suspend.message':
-      '정지를 풀 때까지 글, 댓글, 응원, 교환을 할 수 없어요. 이미 쓴 글은 그대로 남아요.',
+      '정지를 풀 때까지 글, 댓글, 교환을 할 수 없어요. 이미 쓴 글은 그대로 남아요.',
     'suspend.done': '{{name}} 님을 정지했어요',
     lift: '정지 풀기',
     'lift.title': '{{name}} 님의 정지를 풀까요?',
@@ -153,7 +153,7 @@ export const operatorWords = defineWords('operator', {
     suspend: 'Suspend',
     'suspend.title': 'Suspend {{name}}?',
     'suspend.message':
-      'They cannot post, comment, cheer or redeem until you lift it. What they wrote stays up.',
+      'They cannot post, comment or redeem until you lift it. What they wrote stays up.',
     'suspend.done': '{{name}} is suspended',
     lift: 'Lift',
     'lift.title': 'Lift the suspension of {{name}}?',
