@@ -5,13 +5,13 @@ export type NotificationPermission = 'granted' | 'undecided' | 'denied';
 
 /** Android lists a channel under its name, and lets the user silence it alone. */
 export interface Channel {
-  id: 'reminders' | 'cheers' | 'changes';
+  id: 'reminders' | 'cheers' | 'changes' | 'comments';
   name: string;
 }
 
 /** Where a tap leads. */
 export type Destination = {
-  path: '/timeline' | '/cheers' | '/changes';
+  path: '/timeline' | '/cheers' | '/changes' | `/post/${string}`;
   soldierId?: string;
 };
 

@@ -25,7 +25,8 @@ export function assemblePictures(openPicker: OpenPicker, redraw: Redraw): Pictur
         const photo = await openPicker();
         if (!photo) return 'cancelled';
         if (await isCutShort(photo.file)) return 'damaged';
-        return isTooLarge(photo) ? 'tooLarge' : await redraw(photo.uri, side, format);
+        if (isTooLarge(photo)) return 'tooLarge';
+        return await redraw(photo.uri, typeof side === 'number' ? side : side(photo), format);
       } catch {
         return 'notImage';
       }
