@@ -89,13 +89,13 @@ test('a locked backup moves everything to a new phone, where it outlives a resta
 });
 
 test('an open backup leaves out the sealed and local slices, and a restore keeps them', async () => {
-  const draft = { ...emptyState(SAVED_SLICES.draft), text: '쓰던 글' };
+  const draft = { ...emptyState(SAVED_SLICES.draft), uid: 'mine' };
   const phone = await aPhone({ ...EVERYTHING, draft });
   const file = await phone.backUp();
   expect((await phone.read(file)).states).toEqual(RECORDS);
 
   await phone.restore(file);
-  await phone.restore(await backupOf({ draft: { ...draft, text: '남의 글' } }));
+  await phone.restore(await backupOf({ draft: { ...draft, uid: 'theirs' } }));
   expect(phone.store.getState()).toMatchObject({ ...SEALED, draft });
 });
 
