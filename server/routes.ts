@@ -9,6 +9,7 @@ import { familyRoutes } from './family/routes';
 import { type Route, route } from './http/route';
 import { imageRoutes } from './images/routes';
 import { moderationRoutes } from './moderation/routes';
+import { noticeRoutes } from './notices/routes';
 import { partnerRoutes } from './partner/routes';
 import { pointsRoutes } from './points/routes';
 import { postRoutes } from './posts/routes';
@@ -34,6 +35,7 @@ export const routes: Route[] = [
   ...spaceRoutes,
   ...familyRoutes,
   ...pushRoutes,
+  ...noticeRoutes,
   ...blockRoutes,
   ...moderationRoutes,
   ...pointsRoutes,

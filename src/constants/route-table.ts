@@ -35,6 +35,7 @@ const ROUTES: Record<string, Partial<RouteRule>> = {
   event: { tab: 'timeline' },
   call: { tab: 'notes' },
   cycle: { tab: 'notes' },
+  activity: { tab: 'community', opensWith: 'anything' },
   post: { tab: 'community', opensWith: 'anything' },
   write: { tab: 'community', opensWith: 'anything' },
 

@@ -1,5 +1,6 @@
 /** What the app keeps up to date while it is open. It draws nothing, and loads after the first screen. */
 import { useOnlineSync } from '@/hooks/account/use-online-sync';
+import { useNoticeAlerts } from '@/hooks/community/use-notice-alerts';
 import { useReminderSync } from '@/hooks/reminders/use-reminder-sync';
 import { useKeptStorage, useOfflineCopy } from '@/hooks/shell/use-desktop';
 import { useSpaceSync } from '@/hooks/space/use-space-sync';
@@ -13,6 +14,7 @@ export function BackgroundWork(): null {
   useWidgetSync();
   useReminderSync();
   useOnlineSync();
+  useNoticeAlerts();
   useSpaceSync();
   return null;
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { requiredText } from '../text/fields';
 import type { Cheer } from './cheers';
+import type { NoticeAlert } from './notices';
 
 export const PUSH_PATH = '/push';
 
@@ -19,6 +20,9 @@ export type PushMessage =
   /** Listening from now on: fetch whatever may have been missed. */
   | { type: 'ready' }
   | { type: 'cheer'; cheer: Cheer }
+  | { type: 'notice'; notice: NoticeAlert }
+  /** A suspension began or ended. */
+  | { type: 'account' }
   /** A link was asked for, confirmed, declined or ended. */
   | { type: 'partner' }
   /** Something that this account can see of a space has changed. */

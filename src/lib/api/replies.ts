@@ -5,6 +5,7 @@ import type { DealReplies } from './deals';
 import type { FamilyReplies } from './family';
 import type { ImageReplies } from './images';
 import type { ModerationReplies } from './moderation';
+import type { NoticeReplies } from './notices';
 import type { PartnerReplies } from './partner';
 import type { PointsReplies } from './points';
 import type { PostReplies } from './posts';
@@ -22,6 +23,7 @@ export interface Replies
     FamilyReplies,
     ImageReplies,
     ModerationReplies,
+    NoticeReplies,
     PartnerReplies,
     PointsReplies,
     PostReplies,
