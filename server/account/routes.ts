@@ -4,6 +4,7 @@ import { changeMeSchema, deleteAccountSchema } from '../../src/lib/api/account';
 import type { Caller } from '../auth/sessions';
 import { ApiError } from '../http/errors';
 import { route } from '../http/route';
+import { deleteCopiesOf } from '../moderation/cases';
 import { unlink } from '../partner/linking';
 import { rememberEarnings } from '../points/ledger';
 import { deletePhotosOf, deleteWritingsOf } from '../posts/queries';
@@ -46,6 +47,7 @@ export const accountRoutes = [
       // A photo can't be made anonymous, so it goes even where its post stays.
       await deletePhotosOf(db, user.uid);
       if (body.deletePosts) await deleteWritingsOf(db, user.uid);
+      await deleteCopiesOf(db, user.uid);
       await rememberEarnings(db, user.uid, now);
       await rememberSuspension(db, user.uid, now);
       await deleteUser(db, user.uid);

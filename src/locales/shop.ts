@@ -13,7 +13,8 @@ export const shopWords = defineWords('shop', {
     redemptions: '교환 내역',
     points: '포인트 내역',
     'items.empty': '아직 상품이 없어요',
-    'items.hint': '새 상품을 준비하고 있어요. 모은 포인트는 그대로 남아요.',
+    'items.hint':
+      '이야기에 글과 댓글을 써서 모은 포인트로, 여기에 올라오는 상품의 교환권을 무료로 받을 수 있어요. 포인트는 사라지지 않으니 미리 모아 두세요.',
     'redemptions.empty': '아직 교환한 상품이 없어요',
     'redemptions.hint': '상품을 교환하면 여기에서 발송됐는지 볼 수 있어요.',
     'points.empty': '아직 모은 포인트가 없어요',
@@ -64,7 +65,8 @@ export const shopWords = defineWords('shop', {
     redemptions: 'Redeemed',
     points: 'Points',
     'items.empty': 'Nothing on the shelf yet',
-    'items.hint': 'New items will appear here. Your points keep until then.',
+    'items.hint':
+      'Points from posts and comments buy vouchers for the items that appear here, at no cost. They never expire, so you can save up now.',
     'redemptions.empty': 'Nothing redeemed yet',
     'redemptions.hint': 'Redeem an item, and see here when its voucher is sent.',
     'points.empty': 'No points yet',

@@ -17,8 +17,10 @@ import {
   useSendVoucherMutation,
 } from '@/stores/api/operator';
 
+import { LIVE } from './live';
+
 export function useOrders(status: RedemptionStatus): Pages<Page<Order>> {
-  return usePages(useOrdersInfiniteQuery(status));
+  return usePages(useOrdersInfiniteQuery(status, LIVE));
 }
 
 export function useRefund(order: Order): () => Promise<void> {

@@ -32,11 +32,13 @@ export const newItemSchema = itemSchema.extend({
 });
 export type NewItem = z.infer<typeof newItemSchema>;
 
-/** Stock changes by a difference, so that what was redeemed while the form was open stays gone. */
-export const itemChangeSchema = itemSchema.extend({
-  stockChange: z.int().min(-STOCK_MAX).max(STOCK_MAX),
-  active: z.boolean(),
-});
+/** What is left out stays. Stock changes by a difference, so that what was redeemed stays gone. */
+export const itemChangeSchema = itemSchema
+  .extend({
+    stockChange: z.int().min(-STOCK_MAX).max(STOCK_MAX),
+    active: z.boolean(),
+  })
+  .partial();
 export type ItemChange = z.infer<typeof itemChangeSchema>;
 
 /** `cost` is the price that the user agreed to. Any other price is refused. */
