@@ -6,16 +6,15 @@ import { View } from 'react-native';
 import { RequestNotice } from '@/components/online/request-state';
 import { SignInPrompt } from '@/components/online/sign-in-prompt';
 import { SuspendedNotice } from '@/components/online/suspended-notice';
+import { SignOutDialog } from '@/components/together/sign-out-dialog';
 import { Button, IconButton } from '@/components/ui/button';
 import { Aside, Card, Section } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Panes, Screen } from '@/components/ui/screen';
 import { Loading } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
-import { useEndSession } from '@/hooks/account/use-end-session';
 import { usePartner } from '@/hooks/account/use-partner';
 import { useAccount } from '@/hooks/use-account';
-import { useConfirm } from '@/hooks/use-confirm';
 import { useWords } from '@/hooks/use-words';
 import type { Me } from '@/lib/api/account';
 import { formatPoints } from '@/lib/shop/points';
@@ -42,16 +41,9 @@ function LegalLinks(): ReactNode {
 
 function SignedIn({ me }: { me: Me }): ReactNode {
   const t = useWords(accountWords);
-  const confirm = useConfirm();
   const status = usePartner();
-  const { signOut } = useEndSession();
-  const [dialog, setDialog] = useState<'name' | 'delete'>();
+  const [dialog, setDialog] = useState<'name' | 'signOut' | 'delete'>();
   const close = (): void => setDialog(undefined);
-
-  async function askToSignOut(): Promise<void> {
-    const question = { title: t('signOut.title'), message: t('signOut.message') };
-    if (await confirm({ ...question, confirm: t('signOut') })) await signOut();
-  }
 
   return (
     <>
@@ -96,7 +88,7 @@ function SignedIn({ me }: { me: Me }): ReactNode {
           <BlockedSection />
           <LegalLinks />
           <View className="flex-row flex-wrap gap-2">
-            <Button className="grow" label={t('signOut')} onPress={askToSignOut} />
+            <Button className="grow" label={t('signOut')} onPress={() => setDialog('signOut')} />
             <Button
               className="grow"
               kind="danger"
@@ -107,6 +99,7 @@ function SignedIn({ me }: { me: Me }): ReactNode {
         </>
       </Panes>
       {dialog === 'name' && <NameDialog name={me.displayName} onClose={close} />}
+      {dialog === 'signOut' && <SignOutDialog onClose={close} />}
       {dialog === 'delete' && <DeleteDialog onClose={close} />}
     </>
   );
