@@ -1,6 +1,6 @@
 /** Signs in by a mailed code, and returns to the screen that asked for it. */
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RequestNotice } from '@/components/online/request-state';
