@@ -5,6 +5,9 @@
 import { aliasBlockExists, blockExists } from '../blocks/queries';
 import { imageUrlOf } from '../images/queries';
 
+/** The reader who is signed out. Null would have PostgreSQL plan every query afresh. */
+export const GUEST = '00000000-0000-0000-0000-000000000000';
+
 type Row = 'p' | 'c';
 
 /** Up to here, a thread's comments are checked against the reader's blocks, and beyond it the reverse. */

@@ -11,7 +11,7 @@ const TOP = 'coalesce(c.parent_id, c.id)';
 
 export async function listComments(
   db: Db,
-  uid: string | undefined,
+  uid: string,
   postId: string,
   cursor: string | undefined
 ): Promise<Page<Comment>> {

@@ -49,7 +49,7 @@ const MATCHING = `WITH asked AS MATERIALIZED (
 
 export async function listPosts(
   db: Db,
-  uid: string | undefined,
+  uid: string,
   { board, view, q, cursor }: PostsFilter & { cursor?: string },
   now: Date
 ): Promise<Page<Post>> {

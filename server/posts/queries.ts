@@ -9,7 +9,7 @@ import {
 import type { Caller } from '../auth/sessions';
 import type { Db } from '../db/database';
 import { claimImage } from '../images/queries';
-import { hidingOf, POST, POST_SHOWN } from './columns';
+import { GUEST, hidingOf, POST, POST_SHOWN } from './columns';
 
 export function readPost(db: Db, reader: Caller | null, id: string): Promise<OpenedPost> {
   return db.one(
@@ -17,7 +17,7 @@ export function readPost(db: Db, reader: Caller | null, id: string): Promise<Ope
             EXISTS (SELECT FROM post_likes WHERE target_id = $2 AND user_id = $1) AS liked,
             EXISTS (SELECT FROM saved_posts WHERE post_id = $2 AND user_id = $1) AS saved
      FROM posts p WHERE p.id = $2 AND ($3 OR p.author_id = $1 OR ${POST_SHOWN})`,
-    [reader?.uid, id, reader?.operator]
+    [reader?.uid ?? GUEST, id, reader?.operator]
   );
 }
 

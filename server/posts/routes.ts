@@ -18,6 +18,7 @@ import { countUse, networkOf, perHour, perMinute } from '../http/limits';
 import { route } from '../http/route';
 import { sendNotices } from '../notices/queries';
 import { earnPoints } from '../points/ledger';
+import { GUEST } from './columns';
 import {
   changeComment,
   insertComment,
@@ -81,7 +82,7 @@ export const postRoutes = [
     async ({ db, user, query, now, parts, request }) => {
       if (query.q && user) await countUse(parts, MEMBER_SEARCHES, user.uid);
       else if (query.q) await countUse(parts, NETWORK_SEARCHES, networkOf(request.ip));
-      return listPosts(db, user?.uid, query, now);
+      return listPosts(db, user?.uid ?? GUEST, query, now);
     }
   ),
 
@@ -90,7 +91,7 @@ export const postRoutes = [
     { access: 'optional', params: idParamsSchema, query: threadQuerySchema },
     async ({ db, user, params, query }) => ({
       post: await readPost(db, user, params.id),
-      comments: await listComments(db, user?.uid, params.id, query.cursor),
+      comments: await listComments(db, user?.uid ?? GUEST, params.id, query.cursor),
     })
   ),
 
