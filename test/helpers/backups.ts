@@ -46,7 +46,7 @@ export const RECORDS = {
   reminders: { enabled: false, topics: ['leave'], leadDays: [3], hour: 8 },
   savings: [{ soldierId: 'a', deposit: 400_000, rate: 5.5, skipped: 1 }],
   settings: { language: 'en', scheme: 'device' },
-  widgets: [{ style: 'photo', soldierId: 'a', colour: '#8E2F45', photo: 'widget.jpg' }],
+  widgets: [{ style: 'photo', soldierId: 'a', colour: '#8E2F45', photo: 'widget.jpg', slot: 1 }],
 };
 
 export const SEALED = {

@@ -1,25 +1,21 @@
 import { router, Stack } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { followWhileClosed } from '@/background/family';
-import { FamilyScreen } from '@/components/family/family-screen';
-import { FollowScreen } from '@/components/family/follow-screen';
 import { HomeScreen } from '@/components/home/home-screen';
 import { ProfileScreen } from '@/components/profile/profile-screen';
-import { useFamilySync } from '@/hooks/family/use-family-sync';
+import { JoinScreen } from '@/components/together/join-screen';
+import { useSpaceSync } from '@/hooks/space/use-space-sync';
 import { USUAL_REMINDERS } from '@/lib/reminders/choices';
-import { eventSaved } from '@/stores/slices/events';
-import { soldierSaved } from '@/stores/slices/soldiers';
 
 import { fakeNetwork, refused, silent } from '../fakes/network';
 import { fakeNotifications } from '../fakes/notifications';
-import { aCountdown, LEAVE } from '../helpers/family';
-import { signedIn } from '../helpers/online';
+import { aCountdown } from '../helpers/family';
 import { aSoldier, withSoldier } from '../helpers/soldiers';
-import { press, renderApp, settle, type } from './render-app';
+import { press, renderApp, sees, settle, type } from './render-app';
 
 function Layout() {
-  useFamilySync();
+  useSpaceSync();
   return <Stack screenOptions={{ headerShown: false }} />;
 }
 
@@ -27,118 +23,51 @@ const ROUTES = {
   _layout: Layout,
   index: HomeScreen,
   profile: ProfileScreen,
-  family: FamilyScreen,
-  follow: FollowScreen,
+  follow: JoinScreen,
+  'f/[link]': JoinScreen,
 };
-
-describe('writing a family link', () => {
-  const VISIT = { id: 'visit', soldierId: 'a', type: 'visit', start: '2025-05-10', title: '' };
-
-  async function openFamily(link = null) {
-    const server = { link };
-    const write = ({ data }) =>
-      Object.assign(server, {
-        link: { ...data, url: 'https://majung.example/f/x', updatedAt: new Date().toISOString() },
-      });
-    const routes = {
-      'GET /family': () => server,
-      'POST /family': write,
-      'PUT /family': write,
-      'DELETE /family': () => (server.link = null),
-    };
-    const saved = { ...withSoldier(), events: [{ ...LEAVE, soldierId: 'a', memo: 'Gate 2' }] };
-    const app = await renderApp(ROUTES, signedIn(routes, {}, saved));
-    act(() => router.push('/family'));
-    await settle();
-    const change = async (action) => {
-      act(() => void app.store.dispatch(action));
-      await settle();
-    };
-    return { server, change, network: app.device.network };
-  }
-  const standing = () => screen.getByTestId('link-standing');
-
-  test('nothing is sent until it is created, and an edit waits for the network and outlasts a failure', async () => {
-    const { server, change, network } = await openFamily();
-    expect(screen.getByText('No events are shared')).toBeOnTheScreen();
-    await press(/Corporal leave/, 'checkbox');
-    fireEvent(screen.getByLabelText('Share new ones too'), 'valueChange', true);
-    expect(server.link).toBeNull();
-    await press('Create the link');
-    expect(server.link.countdown).toEqual(aCountdown());
-    expect(standing()).toHaveTextContent(/Up to date/);
-
-    const put = network.routes['PUT /family'];
-    network.routes['PUT /family'] = silent();
-    act(() => network.setOnline(false));
-    await change(eventSaved(VISIT));
-    act(() => network.setOnline(true));
-    await settle(5000);
-    expect(standing()).toHaveTextContent(/Some changes are waiting/);
-    expect(network.sent('PUT /family')).toHaveLength(1);
-
-    network.routes['PUT /family'] = put;
-    await settle(60_000);
-    await settle();
-    expect(server.link.countdown.events.map(({ id }) => id)).toEqual(['visit', LEAVE.id]);
-    expect(standing()).toHaveTextContent(/Up to date/);
-  });
-
-  test('a second device sends nothing until it takes the link over, with the same events', async () => {
-    const theirs = {
-      writerId: 'theirs',
-      countdown: aCountdown(),
-      url: '',
-      updatedAt: '2025-05-01',
-    };
-    const { server, change } = await openFamily(theirs);
-    await change(soldierSaved(aSoldier({ dischargeOverride: '2025-09-10' })));
-    expect(standing()).toHaveTextContent(/Another device/);
-    expect(server.link).toBe(theirs);
-
-    await press('Update it from this device');
-    await press('Take over the link');
-    expect(server.link.countdown).toEqual(aCountdown({ dischargeOverride: '2025-09-10' }));
-    expect(standing()).toHaveTextContent(/Up to date/);
-  });
-
-  test('deleting the soldier says that his link ends, and ends it', async () => {
-    const { server } = await openFamily();
-    await press('Create the link');
-    act(() => router.push('/profile'));
-    await press('Delete 민준');
-    expect(screen.getByText(/His family link ends too/)).toBeOnTheScreen();
-    await press('Delete');
-    await settle();
-    expect(server.link).toBeNull();
-  });
-});
 
 describe('following a family link', () => {
   const TOKEN = 'Zq3Tz7Kp0Xw9Bv2Nm5Lr8A';
   const READ = `GET /family/${TOKEN}`;
 
-  test('a bad link is named, and a good one gives one read-only soldier however often it is opened', async () => {
+  test('a bad link is named, and a good one gives one read-only soldier however it is opened', async () => {
     const network = fakeNetwork({ [READ]: refused('notFound') });
     const { store } = await renderApp(ROUTES, { url: '/follow', device: { network } });
     const link = `https://majung.example/f/${TOKEN}`;
-    type('The link you were sent', link);
+    type('The link or code you were sent', link);
     await settle();
-    expect(screen.getByText(/has ended or never existed/)).toBeOnTheScreen();
-    type('The link you were sent', link.slice(0, -1));
-    expect(screen.getByText(/There is no family link in this/)).toBeOnTheScreen();
+    sees(/has ended or never existed/);
+    type('The link or code you were sent', link.slice(0, -2));
+    sees(/There is no link or invitation code in this/);
 
-    network.routes[READ] = { countdown: aCountdown({ nickname: 'Hyun' }) };
-    for (const version of ['Partner', 'Parent']) {
-      act(() => router.push(`/follow?link=${TOKEN}`));
+    const countdown = aCountdown({ nickname: 'Hyun', enlistmentDate: '2025-01-06' });
+    network.routes[READ] = { countdown };
+    for (const address of [`/follow?link=${TOKEN}`, `/f/${TOKEN}`]) {
+      act(() => router.push(address));
       await settle();
-      await press(version, 'radio');
       await press('Follow Hyun');
     }
     expect(store.getState().soldiers.list).toHaveLength(2);
-    expect(screen.getByText('Until Hyun is home')).toBeOnTheScreen();
-    await press('Followed through a family link');
+    sees('Waiting for Hyun');
+    await press('Edit profile');
     expect(screen.queryByLabelText('Enlistment date')).toBeNull();
+  });
+
+  test('fault: a link for a soldier who is here already makes no second one', async () => {
+    const countdown = aCountdown({ nickname: 'Minjun', dischargeOverride: '2025-09-10' });
+    const own = { nickname: 'Darling', anniversary: '2023-01-01', followedToken: 'an older link' };
+    const { store } = await renderApp(ROUTES, {
+      url: `/f/${TOKEN}`,
+      saved: withSoldier(own),
+      device: { network: fakeNetwork({ [READ]: { countdown } }) },
+    });
+    await settle();
+    expect(screen.getByTestId('comparison')).toHaveTextContent(/2025.09.03.*2025.09.10/);
+    await press('Follow Minjun');
+    expect(store.getState().soldiers.list).toEqual([
+      aSoldier({ ...own, dischargeOverride: '2025-09-10', followedToken: TOKEN }),
+    ]);
   });
 
   test('the background task carries an edit to widgets and reminders; an ended link takes its events along', async () => {
@@ -169,7 +98,7 @@ describe('following a family link', () => {
     expect(store.getState().events).toEqual([]);
     expect(JSON.stringify(notifications.scheduled)).not.toContain('Corporal leave');
 
-    await press('Options');
+    await press('View');
     await press(/Keep counting on my own/);
     expect(screen.getByLabelText('Discharge date')).toHaveDisplayValue('2025.09.10');
   });

@@ -57,6 +57,12 @@ const JOINS: { [Name in SliceName]?: Join<SavedState[Name]> } = {
       own: upper.own ?? lower.own,
     }),
   },
+  appearance: {
+    join(lower, upper) {
+      const portraits = joinRows(lower.portraits ?? [], upper.portraits ?? [], 'soldierId');
+      return { ...lower, ...upper, ...(portraits.length > 0 && { portraits }) };
+    },
+  },
   games: {
     join: (lower, upper) => ({
       playing: { ...lower.playing, ...upper.playing },

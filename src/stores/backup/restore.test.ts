@@ -139,11 +139,18 @@ describe('over a phone that has moved on', () => {
   });
 
   test('a note saved while the recordings are copied is kept', async () => {
-    const phone = await aPhone(withSoldier());
+    const phone = await aPhone({ soldiers: since.soldiers });
     await phone.restore(await backupOf(RECORDS, { media: MEDIA }), {
       onProgress: () => void phone.store.keeper.save([callSaved(later)]),
     });
     expect(phone.holds().calls).toEqual([later, ...RECORDS.calls]);
+  });
+
+  test('each soldier keeps his portrait', async () => {
+    const appearanceOf = (soldierId) => ({ ...RECORDS.appearance, portraits: [{ soldierId }] });
+    const phone = await aPhone({ ...since, appearance: appearanceOf('b') });
+    await phone.restore(await backupOf({ appearance: appearanceOf('a') }));
+    expect(phone.holds().appearance.portraits).toEqual([{ soldierId: 'b' }, { soldierId: 'a' }]);
   });
 
   test('a period logged on both is one period, and the note stays locked', async () => {
@@ -218,6 +225,7 @@ test('fault: a restore over a space publishes nothing and rolls nothing back', a
   expect(sendable(space)).toEqual(sendable(before.spaces.list[0]));
   expect(questionsOf(space)).toMatchObject([
     { reason: 'missing', mine: { title: '지운 일정', audience: 'self' } },
+    { reason: 'missing', kind: 'grant' },
   ]);
   expect(after.calls).toEqual(RECORDS.calls);
 });
