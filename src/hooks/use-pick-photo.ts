@@ -1,4 +1,4 @@
-import type { Picture, PictureFormat } from '@/device/pictures/types';
+import type { Picture, PictureFormat, Side } from '@/device/pictures/types';
 import { MAX_MEGAPIXELS } from '@/lib/pictures/size';
 import { pictureWords } from '@/locales/pictures';
 
@@ -7,7 +7,7 @@ import { useDevice } from './use-device';
 import { useWords } from './use-words';
 
 /** Gives a photo fitted within `side`, or `null` when the user cancelled or was told why not. */
-export function usePickPhoto(): (side: number, format?: PictureFormat) => Promise<Picture | null> {
+export function usePickPhoto(): (side: Side, format?: PictureFormat) => Promise<Picture | null> {
   const { pictures } = useDevice();
   const t = useWords(pictureWords);
   return async (side, format) => {
