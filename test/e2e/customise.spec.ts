@@ -63,8 +63,12 @@ test('the logo is the square that was dragged and zoomed to, and marks the messe
   await openApp(page, '/logo');
   await choosePhoto(page, Buffer.from('Not a picture'));
   await expect(page.getByText(/does not open as a picture/)).toBeVisible();
+  const photo = await quarters(2400, 1800).jpeg().toBuffer();
+  await choosePhoto(page, photo.subarray(0, photo.length >> 1));
+  await expect(page.getByText(/photo is damaged/)).toBeVisible();
 
-  await choosePhoto(page, await quarters(2400, 1800).jpeg().toBuffer());
+  // With no extension, the browser gives it no picture's type.
+  await chooseFile(page, /^Choose a photo/, photo);
   const frame = page.getByTestId('crop');
   for (const key of ['+', '+', ...Array(5).fill('ArrowDown')]) await frame.press(key);
   await frame.hover();
