@@ -23,6 +23,8 @@ export interface Database extends Db {
 
 export const CONNECTION_OPTIONS = {
   application_name: 'majung',
+  // Compiling a query takes up to a second, and none here runs long enough to gain from it.
+  options: '-c jit=off',
   keepAlive: true,
   keepAliveInitialDelayMillis: 10_000,
   connectionTimeoutMillis: 10_000,
