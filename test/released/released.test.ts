@@ -32,7 +32,7 @@ describe.each(['1.0.0'])('what release %s stored', (release) => {
     const tools = { ...device, ...store, passphrase: '꽃신 신는 날 0903' };
     const quiet = () => {};
     const backup = await readBackup(sourceOf(file('majung')), tools, quiet);
-    await restoreBackup(tools, backup, 'file', quiet);
+    await restoreBackup(tools, backup, { winner: 'file', same: [] }, quiet);
     expect(store.getState()).toMatchObject(everything);
     expect(Buffer.from(device.media.files.get('voice.m4a')).toString()).toBe('voice.m4a');
   });
