@@ -64,7 +64,7 @@ function countdownCard(plan: ServicePlan, now: Date, language: Language): Html {
   const { state, countdown, percent, servedDays, remainingDays } = progressAt(plan, now);
   const rank = rankOn(plan, koreanDay(now));
   const dated = (label: string, day: Day): Html =>
-    html`<p>${label} <strong>${t('day', { day: formatDay(day, language) })}</strong></p>`;
+    html`<p>${label} <strong>${formatDay(day, language)}</strong></p>`;
   const totals = [
     [t('progress'), `${formatPercent(percent)}%`],
     [t('served'), servedDays],
@@ -126,7 +126,7 @@ export function countdownPage({ countdown, updatedAt }: Published, visit: Visit)
   const { language, now } = visit;
   const t = translator(pageWords, language);
   const today = koreanDay(now);
-  const dayText = (day: Day): string => t('day', { day: formatDay(day, language, today) });
+  const dayText = (day: Day): string => formatDay(day, language, today);
   const { serving, events } = openCountdown(countdown);
   const { coming } = splitAtToday(allEntries(serving, events, today), today);
   const rows = coming.slice(0, MOST_ROWS).map((each) => entryRow(each, serving, today, language));

@@ -63,7 +63,7 @@ test('the page counts by the Korean day, in the language of the reader or of the
   const korean = await page('', { 'Accept-Language': 'ko-KR,en;q=0.5' });
   expect(count(korean)).toBe('D-120');
   expect(korean.headers.get('Refresh')).toBe(String(12 * 3600));
-  for (const text of ['민준 전역까지', '2025년 9월 3일 수요일', '상병', '병장 진급', '4박 5일']) {
+  for (const text of ['민준 전역까지', '2025년 9월 3일 (수)', '상병', '병장 진급', '4박 5일']) {
     expect(korean.body).toContain(text);
   }
   expect((await page('', { 'Accept-Language': 'fr' })).body).toContain('Until 민준’s discharge');

@@ -5,7 +5,7 @@ import { hasBlocked } from '../blocks/queries';
 import type { Db } from '../db/database';
 import { ApiError } from '../http/errors';
 import { announce } from '../push/notices';
-import { followPartnerLink, shutOut } from '../spaces/accounts';
+import { followBreakUp, followPartnerLink, shutOut } from '../spaces/accounts';
 import { ownerOfCode, retireLinkCodes } from './codes';
 import {
   deleteLink,
@@ -68,10 +68,18 @@ export async function declineLink(db: Db, uid: string, askerUid: string): Promis
   if (await deleteRequest(db, askerUid, uid)) await tell(db, [{ uid: askerUid }]);
 }
 
-/** Ends the user's link, or withdraws the request for one. */
-export async function unlink(db: Db, uid: string, now: Date): Promise<void> {
-  await tell(db, [...(await deleteRequestFrom(db, uid)), ...(await deleteLink(db, uid))]);
+/** Gives the two who were linked, or nobody. */
+export async function endLink(db: Db, uid: string, now: Date): Promise<{ uid: string }[]> {
+  const pair = await deleteLink(db, uid);
+  await tell(db, pair);
   await followPartnerLink({ db, now }, uid);
+  return pair;
+}
+
+/** Ends the user's link as a couple's, or withdraws the request for one. */
+export async function unlink(db: Db, uid: string, now: Date): Promise<void> {
+  await tell(db, await deleteRequestFrom(db, uid));
+  for (const each of await endLink(db, uid, now)) await followBreakUp({ db, now }, each.uid);
 }
 
 /** Ends whatever would let `otherUid` reach the user. */

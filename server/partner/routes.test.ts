@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 
 import { DAY_MS } from '../../src/lib/dates/day';
 import { linkPartners } from '../../test/server/client';
-import { testServer } from '../../test/server/harness';
+import { waitingForLocks } from '../../test/server/database';
+import { eventually, testServer } from '../../test/server/harness';
 
 const server = testServer();
 
@@ -129,4 +130,20 @@ test('blocking a partner ends the link, and stops further requests', async () =>
   await blocker.put(`/blocks/${blocked.uid}`);
   expect((await statusOf(blocked)).partner).toBeNull();
   expect((await ask(blocked, blocker)).code).toBe('unknownLinkCode');
+});
+
+test('a request that is being made as its asker is blocked does not stay', async () => {
+  const [asker, asked, earlier] = await server.members(3);
+  await ask(asker, earlier);
+  let asking, blocking;
+  await server.db.transaction(async (db) => {
+    // Holds the request up after it has been checked against the blocks.
+    await db.run('SELECT FROM link_requests WHERE from_id = $1 FOR UPDATE', [asker.uid]);
+    asking = ask(asker, asked);
+    await eventually(() => waitingForLocks(server.db)).toBe(1);
+    blocking = asked.put(`/blocks/${asker.uid}`);
+    await eventually(() => waitingForLocks(server.db)).toBe(2);
+  });
+  await Promise.all([asking, blocking]);
+  expect((await statusOf(asked)).incoming).toEqual([]);
 });

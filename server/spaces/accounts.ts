@@ -1,7 +1,7 @@
 /** What a change to an account does to its spaces. */
-import { isOwner } from '../../src/lib/space/roster';
+import { inCouple, isOwner } from '../../src/lib/space/roster';
 import { dropJoinRequest } from './managing';
-import { removeMember } from './members';
+import { closeCoupleRecords, removeMember } from './members';
 import { listSpaceIds } from './queries';
 import { changeSpace, settleCouple, type Work } from './saving';
 import type { Turn } from './space';
@@ -12,6 +12,12 @@ async function inEachSpace(turn: Turn, uid: string, work: Work<void>): Promise<v
 
 export function followPartnerLink(turn: Turn, uid: string): Promise<void> {
   return inEachSpace(turn, uid, (space) => settleCouple(turn.db, space));
+}
+
+export function followBreakUp(turn: Turn, uid: string): Promise<void> {
+  return inEachSpace(turn, uid, (space) => {
+    if (inCouple({ uid, roster: space.roster })) closeCoupleRecords(space, uid);
+  });
 }
 
 export function tellOfNewName(turn: Turn, uid: string): Promise<void> {

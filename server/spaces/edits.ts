@@ -77,7 +77,7 @@ function write(edit: Edit, after: Content | null, fields: string[]): Outcome {
   return undefined;
 }
 
-/** A deleted record that is made again keeps its author, and only its author can widen it. */
+/** A deleted record that is made again keeps its author, and is no more visible than it was. */
 function create(edit: Edit, to: Content): Outcome {
   const { space, uid, key, stored } = edit;
   const fields = editedFields({}, to);
@@ -88,7 +88,7 @@ function create(edit: Edit, to: Content): Outcome {
   }
   const marker = space.records.get(stored)?.content;
   if (!marker || marker.authorUid === uid) {
-    const audience = allowedAudience(edit, to.audience);
+    const audience = narrower(allowedAudience(edit, to.audience), marker?.audience ?? 'family');
     return write(edit, { ...to, audience, authorUid: uid }, fields);
   }
   const mayRevive = shownTo(edit, stored, marker) && mayChange(edit, marker);

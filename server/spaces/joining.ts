@@ -1,4 +1,4 @@
-/** Inviting, accepting and admitting. */
+/** Inviting, accepting, admitting and removing. */
 import type { Person } from '../../src/lib/api/common';
 import type { Joining } from '../../src/lib/api/spaces';
 import { MAX_SPACES } from '../../src/lib/space/limits';
@@ -8,6 +8,7 @@ import {
   hasPlace,
   inCouple,
   isOwner,
+  linkedHalf,
   mayInvite,
   memberOf,
   ownerOf,
@@ -15,7 +16,7 @@ import {
 } from '../../src/lib/space/roster';
 import { hasBlocked } from '../blocks/queries';
 import { ApiError } from '../http/errors';
-import { linkIfFree, unlink } from '../partner/linking';
+import { endLink, linkIfFree, unlink } from '../partner/linking';
 import { findPartner } from '../partner/queries';
 import { announce } from '../push/notices';
 import {
@@ -27,8 +28,8 @@ import {
   saveJoinRequest,
   takeJoinRequest,
 } from './doorstep';
-import { asMember, asOwner } from './managing';
-import { addMember } from './members';
+import { asMember, asOwner, dropJoinRequest } from './managing';
+import { addMember, removeMember } from './members';
 import { listSpaceIds } from './queries';
 import { changeSpace } from './saving';
 import type { OpenSpace, Turn } from './space';
@@ -111,7 +112,7 @@ export async function acceptInvitation(turn: Turn, code: string, user: Person): 
     return true;
   });
   // A parent who was linked as his partner is now family, which frees that place.
-  if (isParentsLink) await unlink(db, uid, turn.now);
+  if (isParentsLink) await endLink(db, uid, turn.now);
   return { id, admitted };
 }
 
@@ -133,4 +134,16 @@ export async function admit(
     return invitedBy === uid && counterpartRole({ uid, roster }) === applicant.role;
   });
   if (isOtherHalf) await linkIfFree(turn.db, [uid, otherUid], turn.now);
+}
+
+/** Ends a membership or a request: one's own, or as the owner anyone's. Removing her unlinks a couple. */
+export async function remove(turn: Turn, id: string, uid: string, otherUid: string): Promise<void> {
+  async function work(space: OpenSpace): Promise<boolean> {
+    if (linkedHalf({ uid, roster: space.roster })?.uid === otherUid) return true;
+    await dropJoinRequest(turn, space, otherUid);
+    removeMember(space, otherUid, otherUid === uid ? 'left' : 'removed');
+    return false;
+  }
+  const unlinks = otherUid === uid ? changeSpace(turn, id, work) : asOwner(turn, id, uid, work);
+  if (await unlinks) await unlink(turn.db, uid, turn.now);
 }

@@ -1,4 +1,4 @@
-/** What an owner does to a space: removing people, the link, and merging it into another. */
+/** What an owner does to a space: declining a request, the link, and merging it into another. */
 import { TOKEN_ALPHABET, TOKEN_LENGTH } from '../../src/lib/family/token';
 import { isOwner, memberOf, ownerOf } from '../../src/lib/space/roster';
 import { hasBlocked } from '../blocks/queries';
@@ -6,7 +6,7 @@ import { ApiError } from '../http/errors';
 import { announce } from '../push/notices';
 import { randomCode } from '../secrets';
 import { saveJoinRequest, takeJoinRequest } from './doorstep';
-import { removeEveryone, removeMember } from './members';
+import { removeEveryone } from './members';
 import { changeSpace, type Work } from './saving';
 import type { OpenSpace, Turn } from './space';
 
@@ -39,15 +39,6 @@ export async function dropJoinRequest(turn: Turn, space: OpenSpace, uid: string)
   if (!(await takeJoinRequest(turn, space.id, uid))) return;
   space.toTell.add(ownerOf(space.roster)?.uid);
   await announce(turn.db, uid, { type: 'space' });
-}
-
-/** Ends a membership or a request: one's own, or as the owner anyone's. */
-export function remove(turn: Turn, id: string, uid: string, otherUid: string): Promise<void> {
-  async function work(space: OpenSpace): Promise<void> {
-    await dropJoinRequest(turn, space, otherUid);
-    removeMember(space, otherUid, otherUid === uid ? 'left' : 'removed');
-  }
-  return otherUid === uid ? changeSpace(turn, id, work) : asOwner(turn, id, uid, work);
 }
 
 export function setLink(turn: Turn, id: string, uid: string, open: boolean): Promise<void> {

@@ -46,6 +46,19 @@ export function removeMember(space: OpenSpace, uid: string, reason: Ending, eras
   space.moves.push({ type: 'departed', member, reason });
 }
 
+/** After a break-up with someone who was not in the space: what was meant for the two is one's own. */
+export function closeCoupleRecords(space: OpenSpace, uid: string): void {
+  for (const [stored, { content, deleted, seq }] of space.records) {
+    if (content.audience !== 'couple' || content.authorUid !== uid) continue;
+    putRecord(space, stored, {
+      content: { ...content, audience: 'self' },
+      ...(deleted && { seq }),
+    });
+  }
+  space.partedSeq = space.seq;
+  for (const member of space.roster.members) space.toTell.add(member.uid);
+}
+
 export function removeEveryone(space: OpenSpace, reason: Ending): void {
   for (const { uid } of space.roster.members) removeMember(space, uid, reason);
 }

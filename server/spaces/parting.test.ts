@@ -11,6 +11,7 @@ import { copiesKept, spaceLeft, spacesForgotten } from '@/stores/spaces/parting'
 import { spacePlaced, spaceStarted } from '@/stores/spaces/placing';
 
 import { aSoldier } from '../../test/helpers/soldiers';
+import { linkPartners } from '../../test/server/client';
 import { everythingStored, waitingForLocks } from '../../test/server/database';
 import { eventually, testServer } from '../../test/server/harness';
 import { aFamily, newPhone, phoneOf, syncAll } from '../../test/server/spaces';
@@ -118,6 +119,21 @@ test('a later partner sees nothing of the earlier couple, not even an edit that 
   expect(him.eventIds()).toEqual(['hers-tryst', 'his-tryst', 'unsent-tryst']);
   expect(next.soldier().anniversary).toBe('2025-04-01');
   expect(next.heard()).not.toMatch(/tryst|2023-02-14|2004-11-0/);
+});
+
+test('nor does a later partner see what was meant for one who never joined', async () => {
+  const [him, next] = [await newPhone(server), await newPhone(server)];
+  await linkPartners(await server.member(), him.account);
+  await him.start('soldier');
+  await him.add('tryst', 'couple');
+  await him.editSoldier({ anniversary: '2023-02-14' });
+  await him.sync();
+  await him.account.delete('/partner');
+  await him.bringIn(next, 'partner');
+  await him.add('date', 'couple');
+  await syncAll(him, next);
+  expect(next.eventIds()).toEqual(['date']);
+  expect(next.heard()).not.toMatch(/tryst|2023-02-14/);
 });
 
 test('a device that slept through her leaving and rejoining keeps what was hers', async () => {

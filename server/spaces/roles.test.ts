@@ -126,6 +126,7 @@ describe('invitations', () => {
 
     await him.accept(code);
     const typed = ` ${code.slice(0, 5)}-${code.slice(5)}`.toLowerCase();
+    await mum.losingReply(/accept/, () => mum.accept(typed));
     expect((await mum.accept(typed)).data.admitted).toBe(true);
     expect(mum.soldier()).toMatchObject({
       nickname: '김민준',
@@ -155,6 +156,9 @@ describe('invitations', () => {
     await him.sync();
     expect(him.soldier().version).toBe('soldier');
     expect(await partnerOf(him)).toBe(her.uid);
+
+    await him.remove(id, her.uid);
+    expect(await partnerOf(him)).toBeNull();
   });
 
   test('her records for the two reach him only once they have linked', async () => {

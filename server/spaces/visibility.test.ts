@@ -164,7 +164,7 @@ test('nothing leaves before a space is started, and calls, periods and pins neve
         {
           id: 'c',
           soldierId: 'a',
-          at: '2025-05-01T10:00:00.000Z',
+          at: '2025-05-01T10:00',
           durationSec: 60,
           memo: 'whisper',
         },

@@ -19,11 +19,11 @@ export async function phoneOf(server, account, entries = {}) {
   const device = fakeDevice({ storage: fakeStorage(entries) });
   const store = createAppStore(device);
   const traffic = [];
-  let losing = false;
+  let losing: RegExp | undefined;
   device.network.send = async ({ method, url, data, headers }) => {
     const { status, body } = await apiClient(server.url).call(method, url, data, headers);
     traffic.push({ url, sent: JSON.stringify(data), status, reply: body });
-    if (losing) return { problem: 'timeout' };
+    if (losing?.test(url)) return { problem: 'timeout' };
     return { status, data: body };
   };
 
@@ -74,11 +74,12 @@ export async function phoneOf(server, account, entries = {}) {
       await device.session.write(as.token);
       await phone.save(accountRead((await as.get('/me')).body));
     },
-    async syncLosingReply() {
-      losing = true;
-      await phone.sync();
-      losing = false;
+    async losingReply(to: RegExp, call) {
+      losing = to;
+      await call();
+      losing = undefined;
     },
+    syncLosingReply: () => phone.losingReply(/sync/, phone.sync),
     async start(role, choices = {}) {
       if (!phone.soldier()) await phone.save(soldierSaved(aSoldier()));
       await phone.save(

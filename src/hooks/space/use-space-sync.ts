@@ -39,7 +39,7 @@ function useOwnSpaces(): void {
   const online = useOnline();
   const uid = useAppSelector(selectUid);
   const readable = useAppSelector(isReadable);
-  const hasToSend = useAppSelector(selectHasToSend);
+  const isDue = useAppSelector((state) => selectHasToSend(state) || state.spaces.stalled);
   const hasSpace = useAppSelector(
     ({ spaces, family }) => spaces.list.length > 0 || !!family.publication
   );
@@ -67,8 +67,8 @@ function useOwnSpaces(): void {
   }, [store, device, ready, uid]);
 
   useEffect(() => {
-    if (ready && hasToSend) return keepDoing(() => void syncSpaces(store, device), RETRY_MS);
-  }, [store, device, ready, hasToSend, rows]);
+    if (ready && isDue) return keepDoing(() => void syncSpaces(store, device), RETRY_MS);
+  }, [store, device, ready, isDue, rows]);
 }
 
 function useFollowedLinks(): void {

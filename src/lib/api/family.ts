@@ -6,51 +6,24 @@ import { MAX_NICKNAME, serviceTermsSchema } from '../service/soldier';
 import { storedText } from '../text/fields';
 import type { Instant } from './common';
 
-export const MAX_SHARED_EVENTS = 200;
-
-export const sharedSoldierSchema = serviceTermsSchema.safeExtend({
+const sharedSoldierSchema = serviceTermsSchema.safeExtend({
   nickname: storedText(MAX_NICKNAME),
 });
 
 export const countdownSchema = z.object({
   soldier: sharedSoldierSchema,
-  events: z
-    .array(sharedEventSchema.safeExtend({ id: z.string().regex(/^[\w-]{1,64}$/) }))
-    .max(MAX_SHARED_EVENTS)
-    .refine((events) => new Set(events.map(({ id }) => id)).size === events.length),
+  events: z.array(sharedEventSchema),
 });
 export type Countdown = z.infer<typeof countdownSchema>;
-
-export const linkWriteSchema = z.object({
-  writerId: z.uuid().toLowerCase(),
-  countdown: countdownSchema,
-});
-export type LinkWrite = z.infer<typeof linkWriteSchema>;
-
-export const revocationSchema = linkWriteSchema.pick({ writerId: true }).partial();
-
-/** A link as its owner sees it. */
-export interface OwnLink extends LinkWrite {
-  url: string;
-  updatedAt: Instant;
-}
-
-export interface LinkStatus {
-  link: OwnLink | null;
-}
 
 /** A link as anyone who holds it sees it. */
 export interface Published {
   countdown: Countdown;
-  /** Rises with every write. */
+  /** Rises whenever what the link holds changes. */
   revision: number;
   updatedAt: Instant;
 }
 
 export interface FamilyReplies {
-  'GET /family': LinkStatus;
-  'POST /family': LinkStatus;
-  'PUT /family': LinkStatus;
-  'DELETE /family': null;
   'GET /family/:token': Published;
 }

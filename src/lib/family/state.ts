@@ -1,29 +1,22 @@
 /** What a device remembers of family links. */
 import { z } from 'zod';
 
-import { MAX_NICKNAME } from '../service/soldier';
-import { optionalText } from '../text/fields';
-
-export const choiceSchema = z.object({
-  /** The name on the link, where his nickname is too private for it. Empty for the nickname. */
-  name: optionalText(MAX_NICKNAME),
-  /** Whether each event is shared, for every event that there was when the choice was made. */
-  picks: z.record(z.string(), z.boolean()),
-  /** Whether leave, visits and passes that are added later are shared. */
-  newMeetings: z.boolean(),
-});
-export type Choice = z.infer<typeof choiceSchema>;
-
-const publicationSchema = choiceSchema.extend({
+/** The link that release 1.0 wrote from this device. */
+const publicationSchema = z.object({
   uid: z.string(),
   writerId: z.string(),
-  /** Null once he is deleted, until the server has been told to end the link. */
+  /** Null if he was deleted before the server could be told to end the link. */
   soldierId: z.string().nullable(),
+  /** The name on the link. Empty for his nickname. */
+  name: z.string(),
+  picks: z.record(z.string(), z.boolean()),
+  /** Whether the link has the leave, visits and passes that `picks` does not name. */
+  newMeetings: z.boolean(),
 });
 export type Publication = z.infer<typeof publicationSchema>;
 
 export const familySchema = z.object({
-  /** The link that this device writes. */
+  /** Null once it has been turned into a space. */
   publication: publicationSchema.nullable(),
   /** The followed links that have ended. */
   endedTokens: z.array(z.string()),

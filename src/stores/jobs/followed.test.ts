@@ -1,12 +1,9 @@
 import { expect, test } from 'vitest';
 
-import { countdownSchema } from '@/lib/api/family';
-import { shareCountdown } from '@/lib/family/share';
-
 import { fakeDevice } from '../../../test/fakes/device';
 import { fakeNetwork, refused } from '../../../test/fakes/network';
 import { aCountdown, LEAVE } from '../../../test/helpers/family';
-import { aSoldier, withSoldier } from '../../../test/helpers/soldiers';
+import { withSoldier } from '../../../test/helpers/soldiers';
 import { slicesReplaced } from '../storage/status';
 import { createAppStore } from '../store';
 import { refreshFollowed } from './followed';
@@ -15,13 +12,13 @@ const RECEIVED = { ...LEAVE, id: `a/${LEAVE.id}`, soldierId: 'a' };
 const OWN = { ...LEAVE, id: 'own', soldierId: 'a', memo: '터미널 2번 출구' };
 
 /** Two devices followed one link, one took the soldier over, and their records were joined. */
-async function restored(answer, endedTokens = []) {
+async function restored(answer, endedTokens = [], memo = undefined) {
   const device = fakeDevice({ network: fakeNetwork({ 'GET /family/token': answer }) });
   const store = createAppStore(device);
   await store.keeper.save([
     slicesReplaced({
-      ...withSoldier({ followedToken: 'token' }),
-      events: [OWN, RECEIVED],
+      ...withSoldier({ followedToken: 'token', nickname: '자기', anniversary: '2023-02-14' }),
+      events: [OWN, { ...RECEIVED, memo }],
       family: { publication: null, endedTokens },
     }),
   ]);
@@ -29,6 +26,9 @@ async function restored(answer, endedTokens = []) {
   const { events } = store.getState();
   await refreshFollowed(store, device);
   expect(store.getState().events).toBe(events);
+  expect(store.getState().soldiers.list).toMatchObject([
+    { nickname: '자기', anniversary: '2023-02-14' },
+  ]);
   return { events, calls: device.network.sent('GET /family/token').length };
 }
 
@@ -43,8 +43,14 @@ test('events that a restore brought back from an ended link go again', async () 
   expect(await restored(refused('notFound'), ['token'])).toEqual({ events: [OWN], calls: 1 });
 });
 
-test('an event that came through a link can be shared on another', () => {
-  const choice = { name: '', picks: {}, newMeetings: true };
-  const shared = shareCountdown(aSoldier(), [RECEIVED], choice, '2025-05-06');
-  expect(countdownSchema.parse(shared).events).toEqual([LEAVE]);
+test('a follower’s memo stays on its event, and on its day once the event has gone', async () => {
+  const kept = await restored({ countdown: aCountdown({}, [{ ...LEAVE, title: '' }]) }, [], '갈비');
+  expect(kept.events[1]).toEqual({ ...RECEIVED, title: '', memo: '갈비' });
+  const ended = await restored(refused('notFound'), [], '갈비');
+  expect(ended.events[1]).toMatchObject({
+    type: 'custom',
+    start: LEAVE.start,
+    title: '',
+    memo: '갈비',
+  });
 });

@@ -109,7 +109,7 @@ async function syncAll(store: AppStore, services: ApiServices): Promise<Failure 
     const uid = selectUid(store.getState());
     if (!uid) return { code: 'signedOut' };
     const { data: hasMore, error } = await syncOnce(store, services, uid);
-    if (error && selectHasToSend(store.getState())) await store.keeper.save([syncStalled()]);
+    if (error && error.code !== 'offline') await store.keeper.save([syncStalled()]);
     if (error || !hasMore) return error;
   }
   return undefined;

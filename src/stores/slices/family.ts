@@ -1,7 +1,7 @@
-/** The family link that this device writes, and the followed ones that have ended. */
+/** The followed family links that have ended, and a link from release 1.0 until it is a space. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { familySchema, type FamilyState, type Publication } from '@/lib/family/state';
+import { familySchema, type FamilyState } from '@/lib/family/state';
 import { MAX_SOLDIERS, type Soldier } from '@/lib/service/soldier';
 
 import type { SavedSlice } from '../saved-slice';
@@ -13,17 +13,11 @@ const slice = createSlice({
   name: 'family',
   initialState,
   reducers: {
-    publicationSaved(state, { payload }: PayloadAction<Publication>) {
-      state.publication = payload;
-    },
-    /** Names the writer, so that a late answer about an old link leaves a new one alone. */
-    publicationDropped(state, { payload: writerId }: PayloadAction<string>) {
-      if (state.publication?.writerId === writerId) state.publication = null;
-    },
     publicationUpgraded(state) {
       state.publication = null;
     },
     followEnded(state, { payload: token }: PayloadAction<string>) {
+      if (state.endedTokens.includes(token)) return;
       state.endedTokens = [...state.endedTokens, token].slice(-MAX_SOLDIERS);
     },
   },
@@ -32,17 +26,14 @@ const slice = createSlice({
       if (publication?.soldierId === soldierId) publication.soldierId = null;
     }),
   selectors: {
-    selectPublication: (state): Publication | null => state.publication,
     selectFollowEnded: (state, { followedToken }: Soldier): boolean =>
       followedToken !== undefined && state.endedTokens.includes(followedToken),
   },
 });
 
-export const { publicationSaved, publicationDropped, publicationUpgraded, followEnded } =
-  slice.actions;
-export const { selectPublication, selectFollowEnded } = slice.selectors;
+export const { publicationUpgraded, followEnded } = slice.actions;
+export const { selectFollowEnded } = slice.selectors;
 
-// Out of backups, or a restored desktop would become a second writer beside the phone.
 export const savedFamily: SavedSlice<FamilyState> = {
   reducer: slice.reducer,
   schema: familySchema,

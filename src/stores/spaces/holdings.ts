@@ -119,7 +119,9 @@ export function withoutSpace(
 ): Holdings {
   const list = held.spaces.list.filter((each) => !isSame(each, space));
   const next = { ...held, spaces: { ...held.spaces, list } };
-  const { id, uid, soldierId } = space;
+  const { id, uid } = space;
+  // The end of a mere link leaves nothing to tell its owner.
+  const soldierId = space.roster.linkOnly && parting?.told ? null : space.soldierId;
   const since = (!space.startAs && memberOf(space)?.since) || null;
   return parting ? withParting(next, { ...parting, id, uid, soldierId, since }) : next;
 }

@@ -1,16 +1,19 @@
 /** Ties a space to a soldier on this device: one that the user starts, or one that has arrived. */
 import { nanoid } from '@reduxjs/toolkit';
 import { omit } from 'es-toolkit/object/omit';
+import { pick } from 'es-toolkit/object/pick';
 import { pickBy } from 'es-toolkit/object/pickBy';
 import { randomUUID } from 'expo-crypto';
 
 import type { Person } from '@/lib/api/common';
 import type { Grant } from '@/lib/leave/grant';
+import { sameData } from '@/lib/saved/same-data';
 import type { ScheduleEvent } from '@/lib/schedule/event';
 import type { Soldier } from '@/lib/service/soldier';
 import type { Audience } from '@/lib/space/audience';
+import { EVENT_FIELDS, fieldsWith } from '@/lib/space/fields';
 import { SHARED_MEETINGS } from '@/lib/space/habits';
-import { editedFields } from '@/lib/space/merge';
+import { currentContents } from '@/lib/space/outbox';
 import { idOf, isAuthored, isMirrored, kindOf } from '@/lib/space/records';
 import type { Role } from '@/lib/space/roster';
 import { cameByLink, contentsOf, keyOf, type SoldierRows } from '@/lib/space/rows';
@@ -86,7 +89,8 @@ export function spaceStarted(start: Start): SpaceChange {
 
     const fresh = newSpace(randomUUID(), soldierId, me, role);
     const space = { ...fresh, ...link, roster: fresh.roster, startAs: role };
-    const changes = changesBetween(link ? contentsOf(old, true) : {}, contents, space.seq);
+    const held = link ? omit(currentContents(link), ['habits']) : {};
+    const changes = changesBetween(held, contents, space.seq);
     return withShown(withRows(latest, rows), withQueued(space, changes));
   });
 }
@@ -141,15 +145,14 @@ interface Placing {
 
 /** An event that the space has takes its id there, and so brings only its memo. */
 function eventsBrought(rows: SoldierRows, space: Space, placing: Placing): ScheduleEvent[] {
-  const mine = contentsOf(rows, false);
+  const told = fieldsWith(EVENT_FIELDS, 'link');
   const brought = new Map<string, ScheduleEvent>();
   for (const event of rows.events) {
     const key = keyOf(event);
     const theirs = space.records[key];
     const followed = Boolean(rows.soldier.followedToken) && cameByLink(event);
     if (followed && !event.memo) continue;
-    const edited =
-      theirs && editedFields({ ...mine[key], audience: theirs.audience }, theirs).length;
+    const edited = theirs && !sameData(pick(event, told), pick(theirs, told));
     const id = placing.same?.[event.id] ?? (edited && !followed ? nanoid() : event.id);
     const memo = [brought.get(id)?.memo, event.memo].filter(Boolean).join('\n') || undefined;
     const audience = placing.audiences?.[event.id] ?? 'self';
