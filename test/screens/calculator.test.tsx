@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, screen, within } from 'expo-router/testing-library';
 import { Profiler } from 'react';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { ExplainScreen } from '@/components/explain/explain-screen';
 import { HomeScreen } from '@/components/home/home-screen';
@@ -9,8 +10,9 @@ import { OnboardingScreen } from '@/components/profile/onboarding-screen';
 import { ProfileScreen } from '@/components/profile/profile-screen';
 import { useVersion } from '@/hooks/use-words';
 import { appearanceChanged } from '@/stores/slices/appearance';
+import { soldierSaved } from '@/stores/slices/soldiers';
 
-import { withSoldier } from '../helpers/soldiers';
+import { aSoldier, withSoldier } from '../helpers/soldiers';
 import { press, renderApp, settle, type } from './render-app';
 
 const ROUTES = {
@@ -95,9 +97,62 @@ test('a new theme and then a new nickname keep a sailor’s category and overrid
   expect(screen.getByTestId('discharge')).toHaveTextContent(/Navy.*Adjusted.*2025\.11\.10/);
 });
 
+test.each([
+  ['Recalculate', { promotionOverrides: {} }, '2025.09.10'],
+  [
+    'Keep as set',
+    { dischargeOverride: '2025-09-04', promotionOverrides: { corporal: '2025-01-01' } },
+    '2025.09.04',
+  ],
+])('a new entry date asks about adjusted dates: %s', async (answer, kept, discharge) => {
+  const adjusted = {
+    dischargeOverride: '2025-09-04',
+    promotionOverrides: { corporal: '2025-01-01' },
+  };
+  const { store } = await renderApp(ROUTES, { url: '/profile', saved: withSoldier(adjusted) });
+  type('Enlistment date', '2024.3.11');
+  expect(screen.getByRole('radio', { name: 'Recalculate' })).toBeChecked();
+  await press(answer, 'radio');
+  expect(screen.getByLabelText('Discharge date')).toHaveDisplayValue(discharge);
+  await press('Save');
+  expect(store.getState().soldiers.list).toEqual([
+    aSoldier({ enlistmentDate: '2024-03-11', ...kept }),
+  ]);
+});
+
+test('the profile saves only what it changed, over what another window has saved', async () => {
+  const { store } = await renderApp(ROUTES, { url: '/profile' });
+  const theirs = { nickname: 'Jiho', birthday: '2004-05-08', checklist: { haircut: true } };
+  const edited = aSoldier({ ...theirs, promotionOverrides: { corporal: '2025-01-01' } });
+  act(() => void store.keeper.save([soldierSaved(edited)]));
+  await settle();
+  type('Promotion to Sergeant', '2025.7.1');
+  type('Graduation', '2024.4.11');
+  type('Your birthday', '040701');
+  await press('Save');
+  expect(store.getState().soldiers.list[0]).toMatchObject({
+    ...theirs,
+    promotionOverrides: { corporal: '2025-01-01', sergeant: '2025-07-01' },
+    graduationOverride: '2024-04-11',
+    partnerBirthday: '2004-07-01',
+  });
+});
+
+test('onboarding keeps its button above the home bar', async () => {
+  const OverHomeBar = () => (
+    <SafeAreaInsetsContext value={{ top: 47, right: 0, bottom: 34, left: 0 }}>
+      <OnboardingScreen />
+    </SafeAreaInsetsContext>
+  );
+  await renderApp({ index: OverHomeBar }, { saved: {} });
+  const [frame] = screen.root.findAll(({ props }) => props.style?.paddingBottom === 34);
+  expect(within(frame).getByText('Start counting')).toBeOnTheScreen();
+});
+
 test('a second soldier may be home already, and Home switches between the two', async () => {
   await renderApp(ROUTES);
-  await press('Add a soldier');
+  act(() => router.push('/soldier-new'));
+  await settle();
   type('Nickname', 'Hyun');
   type('Enlistment date', '2022-01-03');
   await press('Add');

@@ -56,6 +56,17 @@ describe('reminders', () => {
     expect(waiting()).toEqual([]);
   });
 
+  test('are previewed in full, every one of them', async () => {
+    const { device } = await open('/reminders');
+    await turn(true);
+    await press(/^Show all/);
+    const previews = screen.getAllByTestId('reminder');
+    expect(previews).toHaveLength(device.notifications.scheduled.length);
+    device.notifications.scheduled.forEach(({ title, body }, index) =>
+      expect(previews[index]).toHaveTextContent(title + body, { exact: false })
+    );
+  });
+
   test.each(['denied', 'undecided'])('point to Settings when asking ends in %s', async (answer) => {
     const notifications = fakeNotifications({ answer });
     await open('/reminders', { device: { notifications } });

@@ -9,17 +9,17 @@ import { Tag } from '@/components/ui/tag';
 import { Txt } from '@/components/ui/txt';
 import { useInbox } from '@/hooks/cheers/use-inbox';
 import { useReadMarks } from '@/hooks/cheers/use-read-marks';
+import { useStickerName } from '@/hooks/cheers/use-sticker-name';
 import { useAgo } from '@/hooks/use-ago';
 import { useWords } from '@/hooks/use-words';
 import type { Cheer } from '@/lib/api/cheers';
 import { cheerWords } from '@/locales/cheers';
-import { pushWords } from '@/locales/push';
 
 import { Sticker } from './sticker';
 
 function CheerRow({ cheer }: { cheer: Cheer }): ReactNode {
   const t = useWords(cheerWords);
-  const names = useWords(pushWords);
+  const names = useStickerName();
   const ago = useAgo();
   const stickerName = names(cheer.stickerId);
   return (

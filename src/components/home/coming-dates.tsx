@@ -1,6 +1,7 @@
 /** The next leave, visit and passes in one line, with a birthday or couple day where there is room. */
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -19,7 +20,7 @@ import { homeWords } from '@/locales/home';
 
 import { Cells } from './cells';
 
-const CELL = 'min-h-12 grow items-center justify-center px-1.5 py-1';
+const CELL = 'min-h-12 grow items-center justify-center p-1';
 const PLACES = 3;
 
 function ComingDate({ entry, day: { serving, today } }: { entry: Entry; day: HomeDay }): ReactNode {
@@ -36,10 +37,14 @@ function ComingDate({ entry, day: { serving, today } }: { entry: Entry; day: Hom
       <Txt kind="number" tone={ENTRY_TONES[entry.type]}>
         {away < 0 ? schedule('nthDay', { count: 1 - away }) : formatDDay(away)}
       </Txt>
-      <Txt kind="caption" size={12} tone="text" numberOfLines={1} className="max-w-full">
-        {entryName(entry, serving, language)}
-        <Txt kind="caption" size={12}>{` ${t('briefDay', dayParts(entry.start))}`}</Txt>
-      </Txt>
+      <View className="max-w-full flex-row gap-1">
+        <Txt kind="caption" size={12} tone="text" numberOfLines={1} className="shrink">
+          {entryName(entry, serving, language)}
+        </Txt>
+        <Txt kind="caption" size={12}>
+          {t('briefDay', dayParts(entry.start))}
+        </Txt>
+      </View>
     </Tap>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { CaptureButton } from '@/components/capture/capture-button';
 import { Aside } from '@/components/ui/card';
@@ -13,9 +14,11 @@ export function Dashboard({ day, compact }: { day: HomeDay; compact?: boolean })
   return (
     <>
       <TodayCard day={day} />
-      <Calculator plan={day.serving.plan} today={day.today} compact={compact} />
-      <ComingDates day={day} />
-      <Aside>{day.quote}</Aside>
+      <Calculator plan={day.serving.plan} today={day.today} compact={compact || day.lastDay} />
+      {!day.lastDay && <ComingDates day={day} />}
+      <View testID="quote">
+        <Aside>{day.quote}</Aside>
+      </View>
     </>
   );
 }

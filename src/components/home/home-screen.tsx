@@ -13,8 +13,8 @@ import { TogetherNotice } from '@/components/together/together-notice';
 import { IconButton } from '@/components/ui/button';
 import { Panes, Screen } from '@/components/ui/screen';
 import { textColumn } from '@/components/ui/txt';
-import { useCompact } from '@/hooks/home/use-compact';
 import { type HomeDay, useHomeDay } from '@/hooks/home/use-home-day';
+import { useRoom } from '@/hooks/home/use-room';
 import { useIsDesktop } from '@/hooks/use-look';
 import { useWords } from '@/hooks/use-words';
 import { homeWords } from '@/locales/home';
@@ -22,6 +22,9 @@ import { homeWords } from '@/locales/home';
 import { CaptureDashboard, Dashboard } from './dashboard';
 import { ParentSummary } from './parent-summary';
 import { SoldierSwitch } from './soldier-switch';
+
+/** Where height is short, Home also takes back the margin under a screen, so as not to scroll. */
+const GAPS = { tight: '-mb-6 gap-2', enough: '-mb-6 gap-2.5', ample: 'gap-4' };
 
 function Timeline(): ReactNode {
   const { later } = useLater();
@@ -31,7 +34,7 @@ function Timeline(): ReactNode {
 function Buttons({ day }: { day: HomeDay }): ReactNode {
   if (day.serving.soldier.version === 'parent') return <CheerButton />;
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View testID="home-buttons" className="flex-row flex-wrap gap-2">
       <View className="justify-center border border-rule bg-card">
         <CaptureDashboard day={day} />
       </View>
@@ -46,10 +49,23 @@ function Buttons({ day }: { day: HomeDay }): ReactNode {
 export function HomeScreen(): ReactNode {
   const t = useWords(homeWords);
   const desktop = useIsDesktop();
-  const compact = useCompact();
+  const room = useRoom();
   const sky = useSky();
   const day = useHomeDay();
   const { soldier, plan } = day.serving;
+  const column = (
+    <View className={GAPS[room]}>
+      <HomeScene plan={plan} today={day.today} />
+      <TogetherNotice />
+      <DidHeGo />
+      {soldier.version === 'parent' ? (
+        <ParentSummary day={day} />
+      ) : (
+        <Dashboard day={day} compact={room === 'tight'} />
+      )}
+      {desktop && <Buttons day={day} />}
+    </View>
+  );
 
   return (
     <Screen
@@ -71,20 +87,14 @@ export function HomeScreen(): ReactNode {
         </>
       }
       footer={!desktop && <Buttons day={day} />}>
-      <Panes>
-        <View className={compact ? 'gap-2' : 'gap-2.5'}>
-          <HomeScene plan={plan} today={day.today} />
-          <TogetherNotice />
-          <DidHeGo />
-          {soldier.version === 'parent' ? (
-            <ParentSummary day={day} />
-          ) : (
-            <Dashboard day={day} compact={compact} />
-          )}
-          {desktop && <Buttons day={day} />}
-        </View>
-        {desktop && <Timeline />}
-      </Panes>
+      {desktop ? (
+        <Panes>
+          {column}
+          <Timeline />
+        </Panes>
+      ) : (
+        column
+      )}
     </Screen>
   );
 }

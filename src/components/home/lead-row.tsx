@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FlowerShoes } from '@/components/art/flower-shoes';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
 import { openCard } from '@/hooks/cards/open-card';
 import type { HomeDay } from '@/hooks/home/use-home-day';
+import { useRoom } from '@/hooks/home/use-room';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import type { Occasion } from '@/lib/schedule/entry';
 import { leadText } from '@/lib/today/describe';
@@ -40,26 +40,25 @@ const ICONS: Record<Situation['kind'] | Occasion['type'], IconName> = {
 export function LeadRow({ day: { lead, serving, today } }: { day: HomeDay }): ReactNode {
   const t = useWords(homeWords);
   const { headline, detail } = leadText(lead, serving, today, useLanguage());
+  const ample = useRoom() === 'ample';
   const festive = lead.kind === 'occasion';
   const kind = festive ? lead.occasions[0].type : lead.kind;
-  const card = kind === 'discharge' || kind === 'after' ? 'lookBack' : festive && 'occasion';
+  const card = kind === 'after' ? 'lookBack' : festive && 'occasion';
 
   return (
     <Tap
       testID="today"
       accessibilityHint={t(card ? 'toCard' : 'toTimeline')}
       onPress={() => (card ? openCard(card) : router.navigate('/timeline'))}
-      className={`min-h-14 flex-row items-center gap-3 overflow-hidden px-3.5 ${festive ? 'bg-accent py-2.5' : 'py-1.5'}`}>
+      className={`flex-row items-center gap-3 overflow-hidden px-3.5 ${ample ? 'min-h-20' : 'min-h-14'} ${festive ? 'bg-accent py-2.5' : 'py-1.5'}`}>
       {festive && kind !== 'enlistment' && <Confetti />}
-      {kind === 'discharge' && serving.soldier.version === 'partner' ? (
-        <View className="rounded-full bg-card px-1.5 py-3">
-          <FlowerShoes size={44} />
-        </View>
-      ) : (
-        <Icon name={ICONS[kind]} size={22} tone={festive ? 'card' : 'accent'} />
-      )}
+      <Icon name={ICONS[kind]} size={22} tone={festive ? 'card' : 'accent'} />
       <View className="flex-1">
-        <Txt kind="strong" size={17} tone={festive ? 'card' : 'text'} numberOfLines={3}>
+        <Txt
+          kind="strong"
+          size={ample || festive ? 19 : 17}
+          tone={festive ? 'card' : 'text'}
+          numberOfLines={3}>
           {headline}
         </Txt>
         <Txt kind="caption" tone={festive ? 'card' : 'faint'}>

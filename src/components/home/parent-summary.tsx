@@ -12,26 +12,29 @@ import { Txt } from '@/components/ui/txt';
 import type { HomeDay } from '@/hooks/home/use-home-day';
 import { useMinute } from '@/hooks/use-today';
 import { useLanguage, useWords } from '@/hooks/use-words';
-import { type Day, daysBetween } from '@/lib/dates/day';
+import { daysBetween } from '@/lib/dates/day';
 import { formatDay } from '@/lib/dates/format';
 import { entryName } from '@/lib/schedule/describe';
-import { countedTo, endKey, formatPercent, progressAt, type ServicePlan } from '@/lib/service';
+import { countedTo, endKey, formatPercent, progressAt } from '@/lib/service';
 import { endDateName, serviceWords } from '@/lib/service/words';
 import { nextMeeting } from '@/lib/today/lead';
 import { homeWords } from '@/locales/home';
 
 import { TodayCard } from './today-card';
 
-function Homecoming({ plan, today }: { plan: ServicePlan; today: Day }): ReactNode {
+function Homecoming({ day: { serving, lead, today } }: { day: HomeDay }): ReactNode {
+  const { plan } = serving;
   const t = useWords(homeWords);
   const service = useWords(serviceWords);
   const language = useLanguage();
   const { state, countdown, servedDays, percent } = progressAt(plan, new Date(useMinute()));
   const { event, day } = countedTo(plan, today);
   const before = state === 'before';
+  // With nothing to say about today, the count has the room to itself.
+  const alone = lead.kind === 'waiting';
   const counting = countdown > 0;
   return (
-    <View className="gap-1 px-4 py-3">
+    <View className={alone ? 'gap-3 px-4 py-6' : 'gap-1 px-4 py-3'}>
       <View testID="discharge" className="flex-row flex-wrap items-center gap-x-2">
         <Txt kind="strong" tone="accent">
           {service('dateOf', { event: service(event) })}
@@ -41,7 +44,7 @@ function Homecoming({ plan, today }: { plan: ServicePlan; today: Day }): ReactNo
       </View>
       <View accessible testID="countdown" className="flex-row flex-wrap items-baseline gap-x-1">
         {counting && (
-          <Txt kind="hero" tone="accent">
+          <Txt kind="hero" size={alone ? 76 : undefined} tone="accent">
             {countdown}
           </Txt>
         )}
@@ -102,12 +105,12 @@ function NextMeeting({ day: { serving, events, today } }: { day: HomeDay }): Rea
 
 export function ParentSummary({ day }: { day: HomeDay }): ReactNode {
   const t = useWords(homeWords);
-  const { lead, situation, serving, today } = day;
+  const { lead, situation } = day;
   return (
     <>
       {lead.kind !== 'waiting' && <TodayCard day={day} />}
       <Card ruled>
-        <Homecoming plan={serving.plan} today={today} />
+        <Homecoming day={day} />
         {!['before', 'recruit', 'after'].includes(situation.kind) && <NextMeeting day={day} />}
         <Tap
           onPress={() => router.push('/figures')}

@@ -73,7 +73,7 @@ export function Steps({ plan, today }: { plan: ServicePlan; today: Day }): React
   const unit = rank ? 'Step' : 'Month';
 
   return (
-    <Cells ems={10.5}>
+    <Cells ems={12}>
       {today < plan.enlistmentDate && (
         <Goal
           testID="discharge"

@@ -8,7 +8,6 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
 import type { HomeDay } from '@/hooks/home/use-home-day';
-import { useLookBack } from '@/hooks/home/use-look-back';
 import { useMinute } from '@/hooks/use-today';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { checklistOn } from '@/lib/today/checklist';
@@ -17,8 +16,7 @@ import { nextPhoneTime } from '@/lib/today/phone';
 import { phoneText } from '@/lib/today/phone-text';
 import { homeWords } from '@/locales/home';
 
-import { Cells } from './cells';
-import { Figure } from './figure';
+import { DischargeDay } from './discharge-day';
 import { LeadRow } from './lead-row';
 
 const RULED = 'border-t border-rule';
@@ -66,26 +64,11 @@ function PhoneLine({ day: { serving, events } }: { day: HomeDay }): ReactNode {
   );
 }
 
-function LookBackFigures(): ReactNode {
-  const t = useWords(homeWords);
-  const { days, meetings, calls } = useLookBack();
-  return (
-    <View testID="look-back" className={RULED}>
-      <Cells ems={5.5}>
-        <Figure label={t('lookBack.days')} value={days} />
-        {meetings > 0 && <Figure label={t('lookBack.meetings')} value={meetings} />}
-        {calls > 0 && <Figure label={t('lookBack.calls')} value={calls} />}
-      </Cells>
-    </View>
-  );
-}
-
 function SecondLine({ day }: { day: HomeDay }): ReactNode {
   const t = useWords(homeWords);
   const language = useLanguage();
   const { serving, today, lead, situation } = day;
   const checklist = checklistOn(serving, today);
-  if (today === serving.plan.dischargeDate) return <LookBackFigures />;
   if (checklist.due) {
     return (
       <View className={RULED}>
@@ -109,8 +92,14 @@ function SecondLine({ day }: { day: HomeDay }): ReactNode {
 export function TodayCard({ day }: { day: HomeDay }): ReactNode {
   return (
     <View className="border border-accent bg-card">
-      <LeadRow day={day} />
-      <SecondLine day={day} />
+      {day.lastDay ? (
+        <DischargeDay day={day} />
+      ) : (
+        <>
+          <LeadRow day={day} />
+          <SecondLine day={day} />
+        </>
+      )}
     </View>
   );
 }

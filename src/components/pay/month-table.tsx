@@ -29,7 +29,7 @@ export function MonthTable({ columns, rows, totals }: MonthTableProps): ReactNod
   const thisMonth = monthStart(useToday());
   const em = useReadingSize(SIZE);
   // No width depends on what a cell holds, so a long rank wraps in its cell and moves no column.
-  const month = { ...textColumn(MONTH_EMS * em), flexGrow: 8 };
+  const month = { ...textColumn(MONTH_EMS * em), flexGrow: 40 };
   const cell = { className: 'text-right', style: textColumn(AMOUNT_EMS * em) };
   return (
     <Section title={t('table')}>

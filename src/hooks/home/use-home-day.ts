@@ -18,6 +18,8 @@ export interface HomeDay {
   serving: Serving;
   events: readonly Occurrence[];
   today: Day;
+  /** Today is discharge day. */
+  lastDay: boolean;
   lead: Lead;
   /** The lead itself, unless an occasion has taken its place. */
   situation: Situation;
@@ -38,12 +40,14 @@ export function useHomeDay(): HomeDay {
 
   const date = formatDay(today, language, today);
   const count = daysTogether(soldier, today);
-  const stage = today === plan.dischargeDate ? 'lastDay' : progressOn(plan, today).state;
+  const lastDay = today === plan.dischargeDate;
+  const stage = lastDay ? 'lastDay' : progressOn(plan, today).state;
   const situation = situationOn(serving, events, today);
   return {
     serving,
     events,
     today,
+    lastDay,
     situation,
     lead: leadOn(serving, events, today),
     eyebrow: [abroad ? t('inKorea', { date }) : date, count && schedule('together', { count })]

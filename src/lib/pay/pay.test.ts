@@ -122,7 +122,7 @@ describe('savings', () => {
     const problem = (schema, text) => schema.safeParse(text).error.issues[0].message;
     expect([
       problem(typedDeposit, '56만'),
-      problem(typedRate, '-1'),
+      problem(typedRate, '5.125'),
       problem(typedRate, '21'),
     ]).toEqual(['tooLarge:550000', 'notARate', 'tooLarge:20']);
   });

@@ -57,6 +57,23 @@ test('a parent hears of birthdays and not of couple days', () => {
   ]);
 });
 
+test('training is told of, and so is the day on which he can be reached again', () => {
+  const events = [anEvent('training', '2025-05-19/2025-05-22')];
+  expect(told({ events, topics: ['custom'] })).toEqual([
+    '2025-05-12 In 7 days · Training',
+    '2025-05-18 Tomorrow · Training',
+    '2025-05-22 Tomorrow · Back in touch after training',
+  ]);
+});
+
+test('the eves of enlistment, graduation and discharge say what to see to', () => {
+  const soldiers = [aSoldier({ enlistmentDate: '2025-06-02', checklist: { haircut: true } })];
+  const [enlistment, graduation, ...later] = plan({ soldiers, topics: ['service'], leadDays: [1] });
+  expect(enlistment.body).toMatch(/17 things on the checklist/);
+  expect(graduation.body).toMatch(/Jul 8.*only expected/s);
+  expect(later.at(-1).body).toMatch(/Keep the savings account open/);
+});
+
 inEveryZone(() => {
   test('the nearest 64 are kept, one to a Korean day, at the chosen hour on the phone', () => {
     const property = fc.property(fc.nat(365), fc.nat(23), (offset, hour) => {

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { aSoldier } from '../../../test/helpers/soldiers';
 import { draftOf, draftSchema } from './draft';
+import { outdatedOverrides } from './edits';
 import { followingMoves } from './overrides';
 import { soldierSchema } from './soldier';
 
@@ -59,6 +60,9 @@ describe('a typed profile', () => {
     [{ category: 'paid_volunteer', months: '49' }, { months: 'tooLarge:48' }],
     [{ category: 'custom' }, { months: 'required' }],
     [{ birthday: '2004.2.30' }, { birthday: 'day.noSuchDay' }],
+    [{ birthday: '2030.1.1' }, { birthday: 'notBornYet' }],
+    [{ partnerBirthday: '300101' }, { partnerBirthday: 'notBornYet' }],
+    [{ overrides: { graduation: '2025.9.3' } }, { 'overrides.graduation': 'notBeforeEnd' }],
     [{ overrides: { discharge: '2024.3.4' } }, { 'overrides.discharge': 'notAfterStart' }],
     [{ overrides: { discharge: '2095.9.3' } }, { 'overrides.discharge': 'serviceTooLong' }],
     [{ overrides: { corporal: '2024.6.1' } }, { 'overrides.corporal': 'notAfterLowerRank' }],
@@ -75,4 +79,15 @@ it.each([
 ])('after %j the later promotions would move to %j', (promotionOverrides, expected) => {
   const moves = followingMoves({ ...PROFILE, promotionOverrides }, 'private_first_class');
   expect(moves.map(({ date }) => date)).toEqual(expected);
+});
+
+it.each([
+  [{ category: 'air_force' }, ['discharge']],
+  [{ enlistmentDate: '2023.03.04' }, ['discharge']],
+  [{ enlistmentDate: '2024년 3월 4일' }, []],
+  [{ nickname: '지호', version: 'parent' }, []],
+  [{ category: 'air_force', overrides: { discharge: '2025.12.04' } }, []],
+])('after %j the adjusted dates to ask about are %j', (typed, expected) => {
+  const opened = draftOf({ ...PROFILE, dischargeOverride: '2025-09-04' });
+  expect(outdatedOverrides(opened, { ...opened, ...typed })).toEqual(expected);
 });

@@ -1,6 +1,7 @@
 /** The one thing that matters on a day, which Home says above all its figures. */
 import { type Day, plusDays, plusMonths } from '../dates/day';
 import type { Entry, Milestone, Serving } from '../schedule/entry';
+import { isUnderWay } from '../schedule/event';
 import { milestonesBetween } from '../schedule/milestones';
 import type { Occurrence } from '../schedule/occurrences';
 import { byStart, lastDay } from '../schedule/span';
@@ -72,9 +73,11 @@ export function comingDates(serving: Serving, events: readonly Occurrence[], day
   const ahead = milestonesBetween(serving, plusDays(day, 1), plusMonths(day, 12))
     .filter(({ type }) => !COUNTED_ELSEWHERE.includes(type))
     .sort(byStart);
+  // A planned leave whose day has come is a question, until someone says that he went.
+  const known = events.filter((event) => event.start > day || isUnderWay(event, day));
   const meetings = [
     ...ahead.filter(({ type }) => type === 'graduation'),
-    ...nextMeetings(events, day),
+    ...nextMeetings(known, day),
   ];
   const others = ahead.filter(({ type }) => type !== 'graduation');
   return [...meetings, ...others.slice(0, Math.max(0, FILLED_PLACES - meetings.length))].sort(
