@@ -1,28 +1,35 @@
 /** Raises cheers as notifications, each once, whether the open app or the background check finds it. */
 import type { Device } from '@/device';
 import type { Cheer } from '@/lib/api/cheers';
+import { stickerKey } from '@/lib/service/salute';
 import type { Language } from '@/lib/words/define';
 import { translator } from '@/lib/words/translate';
 import { pushWords } from '@/locales/push';
 
+import { savedSoldiers, selectActiveSoldier } from '../slices/soldiers';
+import { readEntry } from '../storage/entries';
+
 import { markKnown } from './newest-known';
 
-type Services = Pick<Device, 'notifications' | 'storage'>;
+type Services = Pick<Device, 'notifications' | 'storage' | 'vault'>;
 
 const MOST_AT_ONCE = 5;
 
 export const markCheerKnown = (services: Services, { id }: Cheer): Promise<boolean> =>
   markKnown(services, 'majung.newestCheer', id);
 
-function show({ notifications }: Services, cheer: Cheer, language: Language): Promise<boolean> {
+async function show(services: Services, cheer: Cheer, language: Language): Promise<boolean> {
   const t = translator(pushWords, language);
-  return notifications
+  const soldiers = await readEntry(services, 'soldiers', savedSoldiers);
+  const soldier =
+    'state' in soldiers ? selectActiveSoldier({ soldiers: soldiers.state }) : undefined;
+  return services.notifications
     .show(
       { id: 'cheers', name: t('channel') },
       {
         id: `cheer-${cheer.id}`,
         title: t('cheer', { name: cheer.fromName }),
-        body: cheer.text || t(cheer.stickerId),
+        body: cheer.text || t(stickerKey(cheer.stickerId, soldier)),
         opens: { path: '/cheers' },
       }
     )
