@@ -1,14 +1,12 @@
-import { getLocales } from 'expo-localization';
-
-import { type Language, pickLanguage } from '@/lib/words/define';
+import type { Device } from '@/device';
+import { type Language } from '@/lib/words/define';
+import { languageOf } from '@/lib/words/language';
 import { savedSettings } from '@/stores/slices/settings';
-import { readEntry, type StorageServices } from '@/stores/storage/entries';
+import { readEntry } from '@/stores/storage/entries';
 
 /** The user's language, for a task that runs with no store. */
-export async function storedLanguage(shelf: StorageServices): Promise<Language> {
-  const entry = await readEntry(shelf, 'settings', savedSettings);
+export async function storedLanguage(device: Device): Promise<Language> {
+  const entry = await readEntry(device, 'settings', savedSettings);
   const chosen = 'state' in entry ? entry.state.language : 'device';
-  return chosen === 'device'
-    ? pickLanguage(getLocales().map(({ languageTag }) => languageTag))
-    : chosen;
+  return languageOf(chosen, device.languages.tags());
 }

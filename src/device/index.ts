@@ -6,6 +6,7 @@ import { desktop } from './desktop';
 import { documents } from './documents';
 import { gallery } from './gallery';
 import { homeWidgets } from './home-widgets';
+import { languages } from './languages';
 import { links } from './links';
 import { location } from './location';
 import { media } from './media';
@@ -27,6 +28,7 @@ export const device = {
   documents,
   gallery,
   homeWidgets,
+  languages,
   links,
   location,
   media,

@@ -9,7 +9,7 @@ import type { Settings } from '../lib/saved/settings';
 import { countedTo, formatPercent, planService, progressAt, progressOn } from '../lib/service';
 import type { Soldier } from '../lib/service/soldier';
 import { serviceWords } from '../lib/service/words';
-import { pickLanguage } from '../lib/words/define';
+import { languageOf } from '../lib/words/language';
 
 /** The script has no room for migrations: up to these versions, the fields that it reads are alike. */
 export const READABLE_VERSIONS = { soldiers: 2, settings: 2, appearance: 2 };
@@ -38,8 +38,7 @@ export function drawSplash(splash: HTMLElement): boolean {
   const plan = planService(soldier);
   const today = koreanDay(now);
   const { countdown } = progressOn(plan, today);
-  const words =
-    serviceWords.tables[language === 'device' ? pickLanguage(navigator.languages) : language];
+  const words = serviceWords.tables[languageOf(language, navigator.languages)];
   const { event, day } = countedTo(plan, today);
   const lines = [
     soldier.nickname,

@@ -27,6 +27,7 @@ export function fakeDevice(own = {}) {
     documents: fakeDocuments(),
     gallery: fakeGallery(),
     homeWidgets: fakeHomeWidgets(),
+    languages: { tags: () => ['en-US'] },
     links: fakeLinks(),
     location: fakeLocation(),
     media: fakeMedia(),

@@ -1,6 +1,5 @@
 /** What every screen can count on: device services, saved state, language and look. */
-import { useLocales } from 'expo-localization';
-import { type ReactNode, useLayoutEffect } from 'react';
+import { type ReactNode, useLayoutEffect, useSyncExternalStore } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,9 +10,10 @@ import { GestureRoot } from '@/components/ui/gesture-area';
 import { KeyboardRoot } from '@/components/ui/keyboard';
 import { Toasts } from '@/components/ui/toasts';
 import type { Device } from '@/device';
-import { DeviceContext } from '@/hooks/use-device';
+import { onReturn } from '@/hooks/on-return';
+import { DeviceContext, useDevice } from '@/hooks/use-device';
 import { useAppSelector } from '@/hooks/use-store';
-import { pickLanguage } from '@/lib/words/define';
+import { languageOf } from '@/lib/words/language';
 import { i18n } from '@/lib/words/translate';
 import type { AppStore } from '@/stores/store';
 
@@ -22,9 +22,8 @@ import { LookProvider } from './look-provider';
 function WhenRead({ children }: { children: ReactNode }): ReactNode {
   const read = useAppSelector((state) => state._persist.rehydrated);
   const chosen = useAppSelector((state) => state.settings.language);
-  const locales = useLocales();
-  const language =
-    chosen === 'device' ? pickLanguage(locales.map((each) => each.languageTag)) : chosen;
+  const { languages } = useDevice();
+  const language = useSyncExternalStore(onReturn, () => languageOf(chosen, languages.tags()));
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);
