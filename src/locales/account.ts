@@ -22,8 +22,7 @@ export const accountWords = defineWords('account', {
     privacy: '개인정보 처리방침',
     signOut: '로그아웃',
     'signOut.title': '로그아웃할까요?',
-    'signOut.message':
-      '날짜와 노트는 이 기기에 그대로 남아요. 쓰다 만 글과 댓글은 지워지고, 가족 링크는 다시 로그인할 때까지 바뀌지 않아요.',
+    'signOut.message': '날짜와 노트는 이 기기에 그대로 남아요. 쓰다 만 글과 댓글은 지워져요.',
     signedOut: '로그아웃했어요',
     delete: '계정 삭제',
     'delete.title': '계정을 삭제할까요?',
@@ -60,7 +59,7 @@ export const accountWords = defineWords('account', {
     signOut: 'Sign out',
     'signOut.title': 'Sign out?',
     'signOut.message':
-      'Your dates and notes stay on this device. Unsent posts and comments are discarded, and your family link stops updating until you sign in again.',
+      'Your dates and notes stay on this device. Unsent posts and comments are discarded.',
     signedOut: 'Signed out',
     delete: 'Delete account',
     'delete.title': 'Delete your account?',

@@ -13,6 +13,7 @@ import { Row } from '@/components/ui/row';
 import { Panes, Screen } from '@/components/ui/screen';
 import { Loading } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
+import { useFinishDeletion } from '@/hooks/account/use-deletion';
 import { usePartner } from '@/hooks/account/use-partner';
 import { useAccount } from '@/hooks/use-account';
 import { useWords } from '@/hooks/use-words';
@@ -108,6 +109,8 @@ function SignedIn({ me }: { me: Me }): ReactNode {
 export function AccountScreen(): ReactNode {
   const t = useWords(accountWords);
   const me = useAccount();
+  // Here too, since no background work runs while a record is unreadable.
+  useFinishDeletion();
   return (
     <Screen wide={me !== null} title={t('title')}>
       {me ? (
