@@ -8,12 +8,12 @@ import { FormText } from '@/components/ui/form';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
 import { useCheerForm } from '@/hooks/cheers/use-cheer-form';
+import { useStickerName } from '@/hooks/cheers/use-sticker-name';
 import { useOnline } from '@/hooks/use-online';
 import { useWords } from '@/hooks/use-words';
 import { CHEER_MAX, STICKER_IDS, type StickerId } from '@/lib/api/cheers';
 import type { Person } from '@/lib/api/common';
 import { cheerWords } from '@/locales/cheers';
-import { pushWords } from '@/locales/push';
 
 import { Sticker } from './sticker';
 
@@ -24,7 +24,7 @@ interface PickerProps {
 
 function StickerPicker({ value, onChange }: PickerProps): ReactNode {
   const t = useWords(cheerWords);
-  const names = useWords(pushWords);
+  const names = useStickerName();
   const size = Math.min(Math.floor(useWindowDimensions().width / 4) - 26, 84);
   return (
     <View role="radiogroup" aria-label={t('sticker')} className="-m-1.5 mb-0 flex-row flex-wrap">
@@ -47,7 +47,7 @@ function StickerPicker({ value, onChange }: PickerProps): ReactNode {
 
 export function CheerComposer({ partner }: { partner: Person }): ReactNode {
   const t = useWords(cheerWords);
-  const names = useWords(pushWords);
+  const names = useStickerName();
   const online = useOnline();
   const { control, stickerId, isSubmitting, pick, submit } = useCheerForm(partner);
 
