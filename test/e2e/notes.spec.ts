@@ -36,7 +36,10 @@ test('check 12: cycles 28, 30 and 29 days apart predict the last start plus 29',
 
   // Gaps of 37, 30 and 29 days have a mean of 32 and a median of 30.
   await page.getByRole('radio', { name: /Today/ }).hover();
-  await page.mouse.wheel(0, 2000);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(page.getByText('2025.01.28')).toBeVisible({ timeout: 200 });
+  }).toPass();
   await press(page, /2025\.01\.28/);
   await field(page, 'First day').fill('2025-01-19');
   await press(page, 'Save');

@@ -82,7 +82,15 @@ jest.mock('expo-widgets', () => ({
 }));
 jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({
   AndroidWidget: {
-    getWidgetInfo: async (widgetName) => [{ widgetName, widgetId: 1, width: 330, height: 170 }],
+    getWidgetInfo: async (widgetName) => [
+      {
+        widgetName,
+        widgetId: 1,
+        width: 330,
+        height: 170,
+        screenInfo: { screenWidthDp: 411, screenHeightDp: 866 },
+      },
+    ],
     drawWidgetById: (tree, name) => (mockPhone.widgets[name] = tree),
   },
 }));

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { START } from '@/constants/route-table';
-import { notify, notifyError } from '@/hooks/notify';
+import { dismiss, notify, notifyError } from '@/hooks/notify';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useDevice } from '@/hooks/use-device';
 import { useAppStore } from '@/hooks/use-store';
@@ -22,6 +22,8 @@ export function useEraseDevice(): (occasion: Occasion) => Promise<void> {
   const language = useLanguage();
 
   async function erase(): Promise<void> {
+    // An undo that is still on offer would bring its record back.
+    dismiss();
     if (!(await eraseDevice(store, device, language))) {
       return notifyError(t('failed'), { label: t('retry'), onPress: () => void erase() });
     }
