@@ -2,7 +2,7 @@
 import type { Ending } from '../../src/lib/api/spaces';
 import { editedFields, withFields } from '../../src/lib/space/merge';
 import { type Content, USUAL_GRANT } from '../../src/lib/space/records';
-import { linkedHalf, type Member, memberOf } from '../../src/lib/space/roster';
+import { linkedHalf, type Member, memberOf, otherHalf } from '../../src/lib/space/roster';
 import { liveContent, type OpenSpace, putRecord, readKey, storedKey } from './space';
 
 export function addMember(space: OpenSpace, member: Member): void {
@@ -56,7 +56,7 @@ export function closeCoupleRecords(space: OpenSpace, uid: string): void {
     });
   }
   space.partedSeq = space.seq;
-  for (const member of space.roster.members) space.toTell.add(member.uid);
+  space.toTell.add(uid).add(otherHalf({ uid, roster: space.roster })?.uid);
 }
 
 export function removeEveryone(space: OpenSpace, reason: Ending): void {

@@ -13,8 +13,9 @@ import { DAY_MS } from '@/lib/dates/day';
 import { accountWords } from '@/locales/account';
 import { callApi } from '@/stores/api/call';
 import { eraseDevice } from '@/stores/jobs/erase-device';
-import { deletionAwaited, signedOut } from '@/stores/slices/account';
+import { deletionAwaited, selectUid, signedOut } from '@/stores/slices/account';
 import { draftsDiscarded } from '@/stores/slices/draft';
+import { copiesKept } from '@/stores/spaces/parting';
 
 /** A session that is found ended later than this may have ended for another reason. */
 const DOUBT_MS = 7 * DAY_MS;
@@ -32,7 +33,8 @@ export function useDeleteAccount(): (choices: Choices) => Promise<Failure | unde
   return async ({ deletePosts, wipeDevice }) => {
     if (!device.network.isOnline()) return { code: 'offline' };
     const triedBefore = getState().account.deletion !== undefined;
-    const deletion = { wipeDevice, sure: true, until: Date.now() + DOUBT_MS };
+    const uid = selectUid(getState());
+    const deletion = { uid, wipeDevice, sure: true, until: Date.now() + DOUBT_MS };
     dispatch(deletionAwaited(deletion));
     await keeper.flush();
 
@@ -64,6 +66,7 @@ export function useFinishDeletion(): void {
     store.dispatch(deletionAwaited(undefined));
     if (!deletion || deletion.until < Date.now()) return;
     store.dispatch(draftsDiscarded());
+    if (deletion.uid) await store.keeper.save([copiesKept(deletion.uid)]);
     const erased = !deletion.wipeDevice || (await eraseDevice(store, device, language));
     if (!deletion.sure) notifyError(t('delete.unsure'));
     else if (erased) notify(t('deleted'));

@@ -33,6 +33,13 @@ export const accountSchema = z.object({
   awaitedCode: z.object({ email: z.string(), attempt: z.string(), until: z.number() }).optional(),
   errand: errandSchema.optional(),
   /** A deletion that was sent. With `sure`, the session's end means that it went through. */
-  deletion: z.object({ wipeDevice: z.boolean(), sure: z.boolean(), until: z.number() }).optional(),
+  deletion: z
+    .object({
+      uid: z.string().optional(),
+      wipeDevice: z.boolean(),
+      sure: z.boolean(),
+      until: z.number(),
+    })
+    .optional(),
 });
 export type AccountState = z.infer<typeof accountSchema>;
