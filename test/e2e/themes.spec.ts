@@ -1,7 +1,9 @@
 import { THEMES } from '../../src/constants/themes';
 import { channels } from '../../src/lib/colour';
+import { quoteOn } from '../../src/lib/quotes';
+import { planService } from '../../src/lib/service';
 import { themeWords } from '../../src/locales/themes';
-import { withSoldier } from '../helpers/soldiers';
+import { aSoldier, withSoldier } from '../helpers/soldiers';
 import { expect, field, goTo, openApp, press, storedText, test } from './app';
 import { chooseFile } from './files';
 import { quarters } from './pictures';
@@ -24,9 +26,9 @@ test('theme: a new partner starts on a warm one, and sees another as she picks i
   await press(page, 'Voyage', 'radio');
   await expect(page.getByTestId('scene-sea')).toBeVisible();
   await expect(title(page)).toHaveCSS('color', rgb(THEMES.sea.day.palette.text));
-  await page.getByRole('textbox', { name: /name/i }).fill('민준');
+  await field(page, 'Nickname').fill('민준');
   await field(page, 'Enlistment date').fill('2024-03-04');
-  await press(page, 'Start');
+  await press(page, 'Start counting');
   await expect(page.getByTestId('theme-sea')).toBeVisible();
   expect(await storedText(page, 'appearance')).toContain('"sea"');
 });
@@ -47,6 +49,7 @@ test('theme: each dresses the whole app by day and night, and Home fits the scre
   await press(page, 'Use this');
   await expect(page.getByRole('radio', { name: 'My photo' })).toBeChecked();
 
+  const quote = quoteOn(planService(aSoldier()), '2025-05-06', 'partner', 'en');
   for (const [index, id] of Object.keys(THEMES).entries()) {
     const night = index % 2 === 1;
     const { palette } = THEMES[id][night ? 'night' : 'day'];
@@ -63,6 +66,6 @@ test('theme: each dresses the whole app by day and night, and Home fits the scre
       'color',
       rgb(palette.accent)
     );
-    await expect(page.getByTestId('quote'), id).toBeInViewport({ ratio: 1 });
+    await expect(page.getByText(quote), id).toBeInViewport({ ratio: 1 });
   }
 });

@@ -29,6 +29,9 @@ jest.mock('expo-font', () => ({
   loadAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('@/device/media/files', () => ({
+  fileSource: () => require('../helpers/bytes').sourceOf(new Uint8Array(64)),
+}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { PNG: 'png', JPEG: 'jpeg' },

@@ -67,10 +67,10 @@ export function LookBackCard({ card }: { card: CardDesign }): ReactNode {
   const { title, span, totals } = card.content.lookBack!;
   return (
     <Celebration card={card} occasion={{ type: 'discharge' }} title={title} dates={span}>
-      <View className="w-11/12 flex-row justify-evenly">
+      <View className="w-full flex-row justify-evenly">
         {totals.map(({ label, value }) => (
           <View key={label} className="shrink">
-            <CardText size={27} face="strongDigits">
+            <CardText size={totals.length > 3 ? 19 : 25} face="strongDigits">
               {value}
             </CardText>
             <CardText size={10.5} face="plain" tone="faint">

@@ -30,7 +30,7 @@ const PINK = '#F9B8C8';
 const BLUE = '#6FB1E0';
 
 const SPARKLES: Drawing = {
-  sparkles: [GOLD, star(12, 20, 6, 4, 0.35) + star(89, 42, 4.5, 4, 0.35), NONE],
+  sparkles: [GOLD, star(9, 52, 6, 4, 0.35) + star(86, 14, 5, 4, 0.35), NONE],
 };
 const candles = (path: (x: number) => string): string =>
   repeat(3, (index) => path(38 + index * 12));
@@ -44,7 +44,7 @@ const CAKE: Drawing = {
   berries: [ROSE, repeat(5, (index) => oval(32 + index * 9, 54, 1.8)), NONE],
 };
 
-const HEARTS: Drawing = { behind: [PINK, heart(65, 33, 21)], inFront: [ROSE, heart(43, 39, 27)] };
+const HEARTS: Drawing = { behind: [PINK, heart(70, 44, 18)], inFront: [ROSE, heart(42, 37, 27)] };
 
 const MEDAL: Drawing = {
   ribbons: [ROSE, 'M39 42l-9 22l9-2l5 6l6-22zM61 42l9 22l-9-2l-5 6l-6-22z'],
@@ -78,11 +78,11 @@ export function Emblem({ occasion, size }: { occasion: Occasion; size: number })
 
 /** He stands at the foot of a card whose theme has no scene. */
 export function Gomi({ character, size }: { character: Character; size: number }): ReactNode {
-  const Bear = useScene('bear')?.Bear;
+  const art = useScene('bear');
   return (
     <View className="self-center">
       <Svg width={size * 1.16} height={size} viewBox="-4 0 116 99">
-        {Bear && <Bear {...character} />}
+        {art?.Bear && <art.Bear {...character} />}
       </Svg>
     </View>
   );
@@ -93,7 +93,7 @@ export function Confetti({ height }: { height: number }): ReactNode {
   const pieces = (seed: number): string =>
     repeat(8, (index) => {
       const inset = 8 + chance(seed, index) * 34;
-      const y = ((index + chance(-seed, index)) * height * 0.72) / 8;
+      const y = ((index + (seed - 1) * 0.62 + chance(-seed, index) * 0.4) * height * 0.7) / 8 + 8;
       return `M${index % 2 ? inset : CARD_UNITS - inset} ${y}l${chance(seed, index + 8) * 9 - 4.5} 4.5`;
     });
   const thrown = [ROSE, GOLD, BLUE].map((colour, index) => [

@@ -41,7 +41,7 @@ function Dots({
   const rows = Math.ceil(days.length / columns);
   const marks = days.map((day, index) => {
     const [x, y] = [(index % columns) * 10 + 5, Math.floor(index / columns) * 10 + 5];
-    return day === 'together' ? heart(x, y - 0.4, 5) : oval(x, y, 3.6);
+    return day === 'together' ? heart(x, y - 0.3, 4.4) : oval(x, y, 3.6);
   });
   return (
     <Svg

@@ -25,7 +25,7 @@ function Stack({ card }: { card: CardDesign }): ReactNode {
       <CardText size={14} tone="faint" style={{ marginTop: 20 * unit }}>
         {captionOf(fact)}
       </CardText>
-      <CardText size={fittedSize(fact.value, 'digits', 250, 84)} face="strongDigits" tone="accent">
+      <CardText size={fittedSize(fact.value, 'digits', 244, 84)} face="strongDigits" tone="accent">
         {fact.value}
       </CardText>
       <View

@@ -21,7 +21,7 @@ const HANGING: ThemeId[] = ['blossom', 'letter', 'camo'];
 
 /** A taller card has a larger scene and larger words. */
 const SHAPES: Record<CardShape, { sceneRatio: number; zoom: number }> = {
-  '9:16': { sceneRatio: 2.1, zoom: 1.1 },
+  '9:16': { sceneRatio: 2.4, zoom: 1.1 },
   '4:5': { sceneRatio: 2.9, zoom: 0.96 },
   '1:1': { sceneRatio: SCENE_RATIO, zoom: 0.78 },
 };
@@ -59,7 +59,9 @@ export function Poster({ children, ...foot }: FootProps & { children: ReactNode 
   const moment = momentOn(useSoldier().plan, useToday());
   const { sceneRatio: ratio, zoom } = SHAPES[foot.shape];
   const words = (
-    <View className="flex-1 items-center justify-center" style={{ paddingHorizontal: 20 * unit }}>
+    <View
+      className="flex-1 items-center justify-center"
+      style={{ paddingHorizontal: (isDrawn(id) ? 24 : 8) * unit }}>
       <UnitContext value={unit * zoom}>{children}</UnitContext>
     </View>
   );
@@ -77,7 +79,7 @@ export function Poster({ children, ...foot }: FootProps & { children: ReactNode 
           style={[margins, { padding: 4 * unit }]}>
           <View className="flex-1 border border-rule">
             {words}
-            <Gomi character={moment.character} size={(290 / ratio) * unit} />
+            <Gomi character={moment.character} size={(310 / ratio) * unit} />
           </View>
         </View>
       );

@@ -10,7 +10,7 @@ interface SceneModule {
   Scene: (props: SceneProps) => ReactNode;
   /** Where a narrow frame should look, from 0 at the left to 1 at the right. The middle otherwise. */
   focus?: (share: number) => number;
-  /** The character by himself. */
+  /** The character by himself. Importing him directly would move him into the first load. */
   Bear?: (character: SceneProps['character']) => ReactNode;
 }
 

@@ -1,7 +1,7 @@
 /** Draws a widget's scene in the app, as src/widgets draws it on a home screen. */
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
-import { Image, Text, View } from 'react-native';
+import { Image, Platform, Text, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { FONT_FILES } from '@/constants/font-files';
@@ -12,7 +12,10 @@ import { shapesSvg } from '@/lib/widgets/svg';
 // A widget follows neither the font nor the text size that was chosen for the app.
 const { strong, strongDigits } = FONTS.notebook;
 const FILES = { [strong]: FONT_FILES[strong], [strongDigits]: FONT_FILES[strongDigits] };
-const FAMILIES = { words: strong, digits: strongDigits };
+const FAMILIES = {
+  words: strong,
+  digits: Platform.OS === 'web' ? `${strongDigits}, ${strong}` : strongDigits,
+};
 
 function PreviewLine({ line, loaded }: { line: Line; loaded: boolean }): ReactNode {
   const height = line.size * LINE_BOX;

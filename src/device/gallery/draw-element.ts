@@ -29,8 +29,10 @@ export async function drawElement(target: HTMLElement): Promise<string> {
     // The screens behind a dialog need no copy.
     ignoreElements: (each) => each.matches('body > div') && !each.contains(target),
     async onclone(frame, copy) {
-      // A preview may show the view scaled.
-      copy.parentElement!.style.transform = 'none';
+      // A preview shows the view scaled, and perhaps between two pixels.
+      const { style } = copy.parentElement!;
+      if (style.transform)
+        Object.assign(style, { transform: 'none', position: 'fixed', top: 0, left: 0 });
       // A canvas has no tabular digits, and would leave gaps in numbers laid out with them.
       for (const text of copy.querySelectorAll<HTMLElement>('div, span')) {
         text.style.fontVariant = 'normal';

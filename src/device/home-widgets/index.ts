@@ -28,11 +28,7 @@ async function sharePhotos(uris: Record<string, string>): Promise<Record<string,
     if (!shared.exists) await new File(uri).copy(shared);
     return [name, shared.uri] as const;
   });
-  // The numbers matter more than a photo that cannot be copied.
-  const results = await Promise.allSettled(copies);
-  return Object.fromEntries(
-    results.flatMap((copy) => (copy.status === 'fulfilled' ? [copy.value] : []))
-  );
+  return Object.fromEntries(await Promise.all(copies));
 }
 
 /** The part of the source that one style's timeline is made from. */
@@ -50,7 +46,8 @@ async function update(source: WidgetSource): Promise<void> {
   const today = koreanDay(new Date());
   const { width, height } = Dimensions.get('screen');
   const scale = widgetScale(Math.min(width, height));
-  const photoUris = await sharePhotos(source.photoUris ?? {});
+  // The numbers matter more than a photo that cannot be copied.
+  const photoUris = await sharePhotos(source.photoUris ?? {}).catch(() => ({}));
 
   for (const style of WIDGET_STYLES) {
     const own = sourceOf(style, { ...source, photoUris });
@@ -77,5 +74,9 @@ function show(source: WidgetSource): Promise<void> {
 export const homeWidgets: HomeWidgets | null = {
   system: 'ios',
   show,
-  clear: (language) => show({ soldiers: [], setups: [], language }),
+  async clear(language) {
+    await show({ soldiers: [], setups: [], language });
+    // Here a photo that stays is a failure.
+    await sharePhotos({});
+  },
 };

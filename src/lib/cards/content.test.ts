@@ -38,7 +38,7 @@ test('an occasion has a card on its day, and the look back from discharge on, wi
   });
   expect(contentOn('2025-09-04')).toMatchObject({
     occasion: undefined,
-    lookBack: { title: '549일의 기다림', totals: [{ value: '2' }, { value: '5' }] },
+    lookBack: { title: '549일의 기다림', totals: [{ value: '2번' }, { value: '5일' }] },
   });
 });
 

@@ -117,7 +117,7 @@ export function cardContent(source: CardSource, shown: Shown): CardContent {
           totals: (Object.keys(totals) as (keyof typeof totals)[])
             .filter((name) => totals[name] > 0)
             .map((name) => ({
-              value: String(totals[name]),
+              value: t(`${name}.figure`, { figure: totals[name] }),
               label: t(name, { count: totals[name] }),
             })),
         }

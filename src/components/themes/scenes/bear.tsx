@@ -74,6 +74,6 @@ export function Scene({ share, character, ground, pick }: SceneProps): ReactNode
   );
 }
 
-export const focus = (share: number): number => share;
+export const focus = Math.round;
 
 export { Bear };

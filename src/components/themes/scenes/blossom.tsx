@@ -45,4 +45,4 @@ export function Scene({ share, pick }: SceneProps): ReactNode {
   );
 }
 
-export const focus = (share: number): number => share;
+export const focus = Math.round;

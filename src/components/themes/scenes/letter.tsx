@@ -86,4 +86,4 @@ export function Scene({ share, pick }: SceneProps): ReactNode {
   );
 }
 
-export const focus = (share: number): number => (share < 0.5 ? 0 : 0.9);
+export const focus = (share: number): number => Math.round(share) * 0.93;

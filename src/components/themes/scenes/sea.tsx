@@ -47,4 +47,4 @@ export function Scene({ share, ground, pick }: SceneProps): ReactNode {
   );
 }
 
-export const focus = (share: number): number => share;
+export const focus = Math.round;
