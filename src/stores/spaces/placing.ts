@@ -1,27 +1,20 @@
 /** Ties a space to a soldier on this device: one that the user starts, or one that has arrived. */
 import { nanoid } from '@reduxjs/toolkit';
 import { omit } from 'es-toolkit/object/omit';
-import { pick } from 'es-toolkit/object/pick';
-import { pickBy } from 'es-toolkit/object/pickBy';
 import { randomUUID } from 'expo-crypto';
 
 import type { Person } from '@/lib/api/common';
-import type { Grant } from '@/lib/leave/grant';
-import { sameData } from '@/lib/saved/same-data';
-import type { ScheduleEvent } from '@/lib/schedule/event';
 import type { Soldier } from '@/lib/service/soldier';
-import type { Audience } from '@/lib/space/audience';
-import { EVENT_FIELDS, fieldsWith } from '@/lib/space/fields';
 import { SHARED_MEETINGS } from '@/lib/space/habits';
 import { currentContents } from '@/lib/space/outbox';
-import { idOf, isAuthored, isMirrored, kindOf } from '@/lib/space/records';
 import type { Role } from '@/lib/space/roster';
-import { cameByLink, contentsOf, keyOf, type SoldierRows } from '@/lib/space/rows';
+import { contentsOf, type SoldierRows } from '@/lib/space/rows';
 import type { Space } from '@/lib/space/state';
 
 import { SAVED_SLICES } from '../saved-slices';
 import { partingRead, selectSpaceOf } from '../slices/spaces';
 import { emptyState, WriteRefused } from '../storage/entries';
+import { type Audiences, type Placing, withBrought } from './bringing';
 import {
   changesBetween,
   findSpace,
@@ -55,9 +48,6 @@ export function newSpace(id: string, soldierId: string, member: Person, role: Ro
     outbox: [],
   };
 }
-
-/** By event id. An event that is left out stays its author's alone. */
-type Audiences = Partial<Record<string, Audience>>;
 
 interface Start {
   soldierId: string;
@@ -132,65 +122,6 @@ export function withAllShown(held: Holdings): Holdings {
     if (!known && candidates.length) return next;
     return withShown(next, { ...space, soldierId: known?.id ?? unusedSoldierId(next, space) });
   }, held);
-}
-
-interface Placing {
-  /** Left out, he is someone new on this device. */
-  soldierId?: string;
-  version?: Soldier['version'];
-  audiences?: Audiences;
-  /** For each of the user's events that the space already has, the id that it has there. */
-  same?: Partial<Record<string, string>>;
-}
-
-/** An event that the space has takes its id there, and so brings only its memo. */
-function eventsBrought(rows: SoldierRows, space: Space, placing: Placing): ScheduleEvent[] {
-  const told = fieldsWith(EVENT_FIELDS, 'link');
-  const brought = new Map<string, ScheduleEvent>();
-  for (const event of rows.events) {
-    const key = keyOf(event);
-    const theirs = space.records[key];
-    const followed = Boolean(rows.soldier.followedToken) && cameByLink(event);
-    if (followed && !event.memo) continue;
-    const edited = theirs && !sameData(pick(event, told), pick(theirs, told));
-    const id = placing.same?.[event.id] ?? (edited && !followed ? nanoid() : event.id);
-    const memo = [brought.get(id)?.memo, event.memo].filter(Boolean).join('\n') || undefined;
-    const audience = placing.audiences?.[event.id] ?? 'self';
-    brought.set(id, { ...omit(event, ['authorUid']), id, memo, audience });
-  }
-  return [...brought.values()];
-}
-
-/** Each grant that the space has stands for one like it here, or his leave would count twice. */
-function grantsBrought({ grants }: SoldierRows, { records }: Space): Grant[] {
-  const theirs = Object.keys(records).filter((key) => kindOf(key) === 'grant' && isAuthored(key));
-  return grants.flatMap((grant) => {
-    const twin = theirs.findIndex(
-      (key) =>
-        idOf(key) === grant.id ||
-        (records[key]!.kind === grant.kind && records[key]!.days === grant.days)
-    );
-    if (twin < 0 || isMirrored(keyOf(grant))) return omit(grant, ['audience', 'authorUid']);
-    theirs.splice(twin, 1);
-    return [];
-  });
-}
-
-function withBrought(held: Holdings, space: Space, placing: Placing): Holdings {
-  const old = rowsOf(held, space.soldierId);
-  if (!old) throw new WriteRefused('gone');
-  const rows = {
-    ...old,
-    soldier: { ...old.soldier, version: placing.version ?? old.soldier.version },
-    events: eventsBrought(old, space, placing),
-    grants: grantsBrought(old, space),
-  };
-  // Where the space has a record, its copy holds. A memo or an anniversary that differs is asked about.
-  const offered = pickBy(
-    contentsOf(rows, space.roster.linkOnly),
-    (_, key) => !space.records[key] || isMirrored(key) || kindOf(key) === 'memo'
-  ) as Space['records'];
-  return withShown(withRows(held, rows), withQueued(space, changesBetween({}, offered, space.seq)));
 }
 
 /** A soldier who is in another of the user's spaces leaves that one. */
