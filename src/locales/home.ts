@@ -83,6 +83,7 @@ export const homeWords = defineWords('home', {
     toPhoneHours: 'Edit the phone hours',
     'lookBack.days': 'Days waited',
     'lookBack.days_soldier': 'Days done',
+    'lookBack.days_parent': 'Days',
     'lookBack.meetings': 'Meetings',
     'lookBack.calls': 'Calls',
     briefDay: '{{month}}/{{date}}',

@@ -75,8 +75,6 @@ export const profileWords = defineWords('profile', {
     keepCounting: '내가 직접 관리하기',
     'keepCounting.detail': '복무 정보와 일정을 직접 고칠 수 있게 돼요',
     remove: '{{name}} 삭제',
-    'remove.link':
-      '가족 링크도 닫혀요. 이 기기가 로그인한 채 인터넷에 연결될 때까지는 열려 있어요.',
     'remove.title': '{{name, 을}} 삭제할까요?',
     'remove.message':
       '복무 정보와 함께 이 사람의 일정, 휴가 일수, 통화 기록과 녹음, 위젯, 부대 위치, 적금 설정이 지워져요. 되돌릴 수 없어요.',
@@ -93,7 +91,7 @@ export const profileWords = defineWords('profile', {
   },
   en: {
     welcome: 'A day at a time',
-    promise: 'One enlistment date is all it takes. No account, and no connection needed.',
+    promise: 'One date is all it takes: no account, no connection.',
     start: 'Start counting',
     otherLanguage: '한국어',
     restore: 'Restore a backup',
@@ -165,8 +163,6 @@ export const profileWords = defineWords('profile', {
     keepCounting: 'Keep counting on my own',
     'keepCounting.detail': 'His profile and events become yours to edit',
     remove: 'Delete {{name}}',
-    'remove.link':
-      'His family link ends too. It stays open until this device is online and signed in.',
     'remove.title': 'Delete {{name}}?',
     'remove.message':
       'His events, leave, call notes and recordings, widgets, unit position and savings settings go with his profile. This cannot be undone.',

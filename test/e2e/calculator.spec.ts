@@ -74,7 +74,7 @@ test('Home fits 390 × 844 with its main button on every kind of day', async ({ 
     ['2025-06-01', 'Promotion to Sergeant'],
     ['2025-06-11', 'On leave'],
     ['2025-06-14', 'In training'],
-    ['2025-09-03', 'Discharge day at last!'],
+    ['2025-09-03', 'Discharge day!'],
     ['2026-01-05', 'Reserve Sergeant'],
   ]) {
     await page.clock.setSystemTime(`${day}T12:00:00+09:00`);

@@ -12,8 +12,9 @@ import type { HomeDay } from '@/hooks/home/use-home-day';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { dayParts, daysBetween } from '@/lib/dates/day';
 import { formatDDay } from '@/lib/dates/format';
-import { entryDates, entryName } from '@/lib/schedule/describe';
-import type { Entry } from '@/lib/schedule/entry';
+import { entryDates } from '@/lib/schedule/describe';
+import { type Entry, isEvent } from '@/lib/schedule/entry';
+import { entryLabels, fittingLabel } from '@/lib/schedule/labels';
 import { scheduleWords } from '@/lib/schedule/words';
 import { comingDates } from '@/lib/today/lead';
 import { homeWords } from '@/locales/home';
@@ -22,12 +23,22 @@ import { Cells } from './cells';
 
 const CELL = 'min-h-12 grow items-center justify-center p-1';
 const PLACES = 3;
+/** The room for a name in a line of three cells, and of more, in ems. */
+const NAME_EMS = { few: 6.7, many: 4.2 };
 
-function ComingDate({ entry, day: { serving, today } }: { entry: Entry; day: HomeDay }): ReactNode {
+interface ComingDateProps {
+  entry: Entry;
+  day: HomeDay;
+  ems: number;
+}
+
+function ComingDate({ entry, day: { serving, today }, ems }: ComingDateProps): ReactNode {
   const t = useWords(homeWords);
   const schedule = useWords(scheduleWords);
   const language = useLanguage();
   const away = daysBetween(today, entry.start);
+  const labels = entryLabels(entry, serving, language);
+  const name = (isEvent(entry) && entry.title) || (fittingLabel(labels, ems) ?? labels.at(-1));
   return (
     <Tap
       testID="entry"
@@ -39,7 +50,7 @@ function ComingDate({ entry, day: { serving, today } }: { entry: Entry; day: Hom
       </Txt>
       <View className="max-w-full flex-row gap-1">
         <Txt kind="caption" size={12} tone="text" numberOfLines={1} className="shrink">
-          {entryName(entry, serving, language)}
+          {name}
         </Txt>
         <Txt kind="caption" size={12}>
           {t('briefDay', dayParts(entry.start))}
@@ -54,12 +65,13 @@ export function ComingDates({ day }: { day: HomeDay }): ReactNode {
   const { serving, events, today } = day;
   const entries = comingDates(serving, events, today);
   const invites = entries.length < PLACES && today < serving.plan.dischargeDate;
+  const ems = entries.length > PLACES ? NAME_EMS.many : NAME_EMS.few;
   if (!entries.length && !invites) return null;
   return (
     <Card ruled testID="next-meetings">
       <Cells ems={5.4}>
         {entries.map((entry) => (
-          <ComingDate key={entry.id} entry={entry} day={day} />
+          <ComingDate key={entry.id} entry={entry} day={day} ems={ems} />
         ))}
         {invites && (
           <Tap onPress={() => router.push('/event')} className={CELL}>

@@ -1,6 +1,6 @@
 /** What matters today, how long is left, and when do we next meet? */
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { CardButton } from '@/components/cards/card-button';
@@ -23,8 +23,7 @@ import { CaptureDashboard, Dashboard } from './dashboard';
 import { ParentSummary } from './parent-summary';
 import { SoldierSwitch } from './soldier-switch';
 
-/** Where height is short, Home also takes back the margin under a screen, so as not to scroll. */
-const GAPS = { tight: '-mb-6 gap-2', enough: '-mb-6 gap-2.5', ample: 'gap-4' };
+const GAPS = { tight: 8, enough: 10, ample: 16 };
 
 function Timeline(): ReactNode {
   const { later } = useLater();
@@ -38,8 +37,10 @@ function Buttons({ day }: { day: HomeDay }): ReactNode {
       <View className="justify-center border border-rule bg-card">
         <CaptureDashboard day={day} />
       </View>
-      <CardButton />
-      <View style={textColumn(120)}>
+      <View className="grow">
+        <CardButton />
+      </View>
+      <View style={{ ...textColumn(120), flexGrow: 99 }}>
         <CheerButton />
       </View>
     </View>
@@ -49,15 +50,22 @@ function Buttons({ day }: { day: HomeDay }): ReactNode {
 export function HomeScreen(): ReactNode {
   const t = useWords(homeWords);
   const desktop = useIsDesktop();
-  const room = useRoom();
+  const [noticesHeight, setNoticesHeight] = useState(0);
+  const room = useRoom(noticesHeight);
+  const gap = GAPS[room];
   const sky = useSky();
   const day = useHomeDay();
   const { soldier, plan } = day.serving;
   const column = (
-    <View className={GAPS[room]}>
+    // It takes back most of the margin under a screen, so as not to scroll.
+    <View className="-mb-6" style={{ gap }}>
       <HomeScene plan={plan} today={day.today} />
-      <TogetherNotice />
-      <DidHeGo />
+      <View
+        style={{ gap, marginBottom: noticesHeight ? 0 : -gap }}
+        onLayout={({ nativeEvent }) => setNoticesHeight(nativeEvent.layout.height)}>
+        <TogetherNotice />
+        <DidHeGo />
+      </View>
       {soldier.version === 'parent' ? (
         <ParentSummary day={day} />
       ) : (

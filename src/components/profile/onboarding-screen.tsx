@@ -9,7 +9,7 @@ import { HaveAccountButton } from '@/components/together/have-account-button';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
-import { Txt } from '@/components/ui/txt';
+import { textColumn, Txt } from '@/components/ui/txt';
 import { useSoldierForm } from '@/hooks/profile/use-soldier-form';
 import { useStartingTheme } from '@/hooks/themes/use-starting-theme';
 import { useSave } from '@/hooks/use-save';
@@ -24,11 +24,18 @@ import { NewSoldierFields } from './new-soldier-fields';
 /** For someone whose dates exist already. */
 function OtherWaysIn(): ReactNode {
   const t = useWords(profileWords);
+  const column = textColumn(116);
   return (
-    <View className="-mx-4 -mb-3 flex-row flex-wrap justify-center">
-      <Button kind="quiet" label={t('follow')} onPress={() => router.push('/join')} />
-      <HaveAccountButton />
-      <Button kind="quiet" label={t('restore')} onPress={() => router.push('/restore')} />
+    <View className="-mx-4 -mb-4 flex-row flex-wrap items-center">
+      <View style={column}>
+        <Button kind="quiet" label={t('follow')} onPress={() => router.push('/join')} />
+      </View>
+      <View style={column}>
+        <HaveAccountButton />
+      </View>
+      <View style={column}>
+        <Button kind="quiet" label={t('restore')} onPress={() => router.push('/restore')} />
+      </View>
     </View>
   );
 }

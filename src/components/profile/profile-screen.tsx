@@ -30,7 +30,10 @@ function ProfileForm({ soldier }: { soldier: Soldier }): ReactNode {
   const datesFirst = useLocalSearchParams().first === 'dates';
   const whose = useWhose() && soldier.nickname;
   const editable = useCanEdit(soldier)('service');
-  const form = useSoldierForm(soldier);
+  // A birthday that is out of sight must not be able to refuse the save.
+  const form = useSoldierForm(
+    editable ? soldier : { ...soldier, birthday: undefined, birthdayCalendar: undefined }
+  );
   const close = useDiscardGuard(form.dirty);
   const details = (
     <>

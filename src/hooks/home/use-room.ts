@@ -9,13 +9,13 @@ export type Room = 'tight' | 'enough' | 'ample';
 const SCENE_HEIGHT = { notebook: 0, drawn: 110, photo: 200 };
 const HOME_HEIGHT = { enough: 700, ample: 760 };
 
-/** How much height the window leaves for Home under the theme's scene. */
-export function useRoom(): Room {
+/** How much height the window leaves for Home under the theme's scene and `taken` points more. */
+export function useRoom(taken = 0): Room {
   const theme = useThemeId();
   const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const scene = theme === 'notebook' || theme === 'photo' ? theme : 'drawn';
-  const left = height - top - bottom - SCENE_HEIGHT[scene];
+  const left = height - top - bottom - SCENE_HEIGHT[scene] - taken;
   if (left < HOME_HEIGHT.enough) return 'tight';
   return left < HOME_HEIGHT.ample ? 'enough' : 'ample';
 }

@@ -101,7 +101,7 @@ it.each([
   ['2027-01-30', '휴가 중 · 오늘 복귀', 'On leave · Back today'],
   ['2027-02-11', '훈련 중 · 연락까지 D-2', 'In training · Contact D-2'],
   ['2027-08-09', '집에 오는 날 D-30', 'Home for good D-30'],
-  ['2027-09-08', '전역을 축하해요!', 'Discharge day at last!'],
+  ['2027-09-08', '전역을 축하해요!', 'Discharge day!'],
   ['2027-09-09', '예비역 병장', 'Reserve Sergeant'],
   ['2028-01-01', '예비역 병장 · 예비군 1년 차', 'Reserve Sergeant · Year 1'],
 ])('on %s Home says %s', (day, ko, en) => {

@@ -89,7 +89,7 @@ export const todayWords = defineWords('today', {
     'line.discharge': 'You waited to the end. Wear the flower shoes.',
     'line.discharge_soldier': 'You saw it through. Well done.',
     'line.discharge_parent': 'It is safely over. You served this time too.',
-    congratulations: '{{event}} day at last!',
+    congratulations: '{{event}} day!',
 
     today: 'today',
     tomorrow: 'tomorrow',
