@@ -15,6 +15,7 @@ export const inviteWords = defineWords('invite', {
     message: '마중에서 {{name}}의 일정을 함께 봐요.\n{{url}}\n초대 코드: {{code}}',
     withdraw: '초대 취소',
     'keep.how': '아무도 초대하지 않으면 나만 봐요. 다른 기기에서 로그인하면 그대로 이어져요.',
+    'keep.withLink': '가족 링크는 지금 그대로예요. 나머지는 누군가를 초대하기 전까지 나만 봐요.',
     kept: '계정에 보관해요',
   },
   en: {
@@ -32,6 +33,8 @@ export const inviteWords = defineWords('invite', {
     withdraw: 'Withdraw it',
     'keep.how':
       'Until you invite someone, only you see it. It follows you to any device where you sign in.',
+    'keep.withLink':
+      'The family link stays as it is. Until you invite someone, only you see the rest.',
     kept: 'His dates are kept in your account',
   },
 });

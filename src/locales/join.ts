@@ -3,6 +3,8 @@ import { defineWords } from '@/lib/words/define';
 export const joinWords = defineWords('join', {
   ko: {
     title: '받은 초대와 링크',
+    'title.invitation': '초대장',
+    'title.link': '가족 링크',
     paste: '받은 링크나 초대 코드',
     'paste.hint': '받은 메시지를 통째로 붙여 넣어도 돼요.',
     nothingFound:
@@ -61,6 +63,8 @@ export const joinWords = defineWords('join', {
   },
   en: {
     title: 'Invitations and links',
+    'title.invitation': 'An invitation',
+    'title.link': 'A family link',
     paste: 'The link or code you were sent',
     'paste.hint': 'You can paste the whole message.',
     nothingFound:

@@ -13,6 +13,8 @@ export const noticeWords = defineWords('together-notice', {
     linkEnded: '가족 링크가 닫혀서 날짜를 새로 받지 않아요.',
     news: '{{name}} 님이 일정을 바꿨어요.',
     moreNews: '바뀐 내용이 {{count}}개 있어요.',
+    offline: '오프라인이라 고친 복무 정보를 아직 못 보냈어요.',
+    unreachable: '서버에 닿지 않아 고친 복무 정보를 아직 못 보냈어요.',
     signedOut: '로그아웃 상태라 수정 {{count}}개를 아직 못 보냈어요.',
   },
   en: {
@@ -28,6 +30,8 @@ export const noticeWords = defineWords('together-notice', {
     news: '{{name}} changed the dates.',
     moreNews_one: 'One thing has changed.',
     moreNews_other: '{{count}} things have changed.',
+    offline: 'You are offline, so your edit to his profile has not been sent.',
+    unreachable: 'The server is out of reach, so your edit to his profile has not been sent.',
     signedOut_one: 'You are signed out, so one edit has not been sent.',
     signedOut_other: 'You are signed out, so {{count}} edits have not been sent.',
   },

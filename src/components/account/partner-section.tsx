@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { ShareButtons } from '@/components/online/share-buttons';
 import { AskCard } from '@/components/together/ask-card';
+import { PairUpgrade } from '@/components/together/upgrade-offers';
 import { Button } from '@/components/ui/button';
 import { Card, Section } from '@/components/ui/card';
 import { FormText } from '@/components/ui/form';
@@ -31,7 +32,6 @@ function Linked({ partner: { displayName: name } }: { partner: Person }): ReactN
   const t = useWords(partnerWords);
   const confirm = useConfirm();
   const take = usePartnerStep();
-  const hasSoldier = useVersion() !== undefined;
 
   async function unlink(): Promise<void> {
     const question = { title: t('unlink.title', { name }), message: t('unlink.message') };
@@ -48,7 +48,6 @@ function Linked({ partner: { displayName: name } }: { partner: Person }): ReactN
         detail={t('cheer')}
         onPress={() => router.dismissTo('/cheers')}
       />
-      {hasSoldier && <Row icon="people-outline" title={t('shareDates')} onPress={openTogether} />}
       <Row icon="unlink-outline" title={t('unlink')} onPress={unlink} />
     </Card>
   );
@@ -159,6 +158,7 @@ export function PartnerSection({ status }: { status: PartnerStatus }): ReactNode
   return (
     <Section title={t('title')}>
       {status.partner ? <Linked partner={status.partner} /> : <Unlinked status={status} />}
+      <PairUpgrade />
     </Section>
   );
 }

@@ -42,7 +42,7 @@ function JoinForm({ given }: { given: string }): ReactNode {
 
   if (joining.accepted) {
     return (
-      <Screen title={t('title')}>
+      <Screen title={t('title.invitation')}>
         <Accepted joining={joining.accepted} refresh={joining.refresh} />
       </Screen>
     );
@@ -69,7 +69,9 @@ function JoinForm({ given }: { given: string }): ReactNode {
       )
     );
   return (
-    <Screen title={t('title')} footer={!error && footer}>
+    <Screen
+      title={t(code ? 'title.invitation' : token ? 'title.link' : 'title')}
+      footer={!error && footer}>
       {(!given || text !== given || Boolean(error ?? problem)) && (
         <TextField
           label={t('paste')}

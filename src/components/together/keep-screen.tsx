@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 
 import { notify } from '@/hooks/notify';
+import { useSpace } from '@/hooks/space/use-space';
 import { useShareForm } from '@/hooks/together/use-share-form';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useSoldier } from '@/hooks/use-soldier';
@@ -16,7 +17,9 @@ export function KeepScreen(): ReactNode {
   const t = useWords(inviteWords);
   const title = useWords(togetherWords)('keep');
   const goBack = useGoBack('/together');
-  const form = useShareForm(useSoldier().soldier, 'self');
+  const { soldier } = useSoldier();
+  const form = useShareForm(soldier, 'self');
+  const intro = t(useSpace(soldier.id)?.link.open ? 'keep.withLink' : 'keep.how');
 
   function close(): void {
     notify(t('kept'));
@@ -25,7 +28,7 @@ export function KeepScreen(): ReactNode {
 
   return (
     <ShareGate title={title}>
-      <ShareStep form={form} title={title} intro={t('keep.how')} action={title} onAgreed={close} />
+      <ShareStep form={form} title={title} intro={intro} action={title} onAgreed={close} />
     </ShareGate>
   );
 }

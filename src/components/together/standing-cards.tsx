@@ -35,10 +35,10 @@ function Intro({ soldier }: { soldier: Soldier }): ReactNode {
         <Txt kind="heading">{t('intro')}</Txt>
         <Txt kind="caption">{t('intro.detail')}</Txt>
       </View>
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-x-5 gap-y-1">
         {audiences.map((audience) => (
-          <View key={audience} className="grow items-center gap-1 bg-sunk px-3 py-3">
-            <Icon name={AUDIENCE_ICONS[audience]} size={22} tone="accent" />
+          <View key={audience} className="flex-row items-center gap-1.5">
+            <Icon name={AUDIENCE_ICONS[audience]} size={18} tone="accent" />
             <Txt kind="strong" size={14}>
               {audienceName(audience)}
             </Txt>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import type { IconName } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/states';
+import { useUnsent } from '@/hooks/space/use-space';
 import { useMatters } from '@/hooks/together/use-matters';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useAppSelector } from '@/hooks/use-store';
@@ -11,8 +12,6 @@ import { useWords } from '@/hooks/use-words';
 import type { Matter } from '@/lib/together/matters';
 import { noticeWords } from '@/locales/together-notice';
 import { selectFollowEnded } from '@/stores/slices/family';
-
-import { UnsentMark } from './sharing-mark';
 
 const ICONS: Record<Matter['kind'], IconName> = {
   questions: 'git-compare-outline',
@@ -42,12 +41,15 @@ export function TogetherNotice(): ReactNode {
   const t = useWords(noticeWords);
   const { soldier } = useSoldier();
   const linkEnded = useAppSelector((state) => selectFollowEnded(state, soldier));
+  const unsent = useUnsent(soldier);
   // That a copy is now private is said only over that copy.
   const matter = useMatters().matters.find(
     ({ kind, soldierId }) => kind !== 'parted' || soldierId === soldier.id
   );
   if (matter) return <MatterNotice matter={matter} />;
-  if (!linkEnded) return <UnsentMark row={soldier} />;
+  if (unsent === 'offline' || unsent === 'unreachable')
+    return <Notice icon="cloud-offline-outline" text={t(unsent)} />;
+  if (!linkEnded) return null;
   return (
     <Notice
       kind="warning"

@@ -15,6 +15,7 @@ import { useSpaceActs } from '@/hooks/together/use-space-acts';
 import { useAccount } from '@/hooks/use-account';
 import { useSoldier, useWhose } from '@/hooks/use-soldier';
 import { useWords } from '@/hooks/use-words';
+import { mayEdit } from '@/lib/space/access';
 import { sharedName } from '@/lib/space/outbox';
 import { linkedHalf, otherHalf } from '@/lib/space/roster';
 import type { Space } from '@/lib/space/state';
@@ -71,12 +72,14 @@ function Upkeep({ space }: { space: Space }): ReactNode {
           detail={t('changes.detail')}
           onPress={() => router.push('/changes')}
         />
-        <Row
-          icon="create-outline"
-          title={t('name')}
-          detail={sharedName(space)}
-          onPress={() => setRenaming(true)}
-        />
+        {mayEdit(space, 'service') && (
+          <Row
+            icon="create-outline"
+            title={t('name')}
+            detail={sharedName(space)}
+            onPress={() => setRenaming(true)}
+          />
+        )}
         <ReceivedRow />
       </Card>
       <Button kind="danger" icon="exit-outline" label={t('quit.button')} onPress={quit} />
@@ -107,7 +110,7 @@ export function TogetherScreen(): ReactNode {
           {!space && <Unshared soldier={soldier} />}
           {space && !own && <OutOfReach space={space} />}
           {own && (agreedTo(own) ? <People space={own} /> : <LinkUpgrade />)}
-          {mayShare && <PairUpgrade soldier={soldier} space={own} />}
+          <PairUpgrade />
         </>
         <>
           {mayShare && <WaysIn soldier={soldier} space={own} />}

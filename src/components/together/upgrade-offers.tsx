@@ -2,15 +2,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { usePartner } from '@/hooks/account/use-partner';
-import { useAppSelector } from '@/hooks/use-store';
+import { usePairOffer } from '@/hooks/together/use-pair-offer';
 import { useWords } from '@/hooks/use-words';
-import type { Soldier } from '@/lib/service/soldier';
 import type { Role } from '@/lib/space/roster';
-import type { Space } from '@/lib/space/state';
-import { rolesForLinked } from '@/lib/together/offers';
 import { togetherWords } from '@/locales/together';
-import { selectOwnSpaces } from '@/stores/slices/spaces';
 
 import { AskCard } from './ask-card';
 
@@ -28,15 +23,10 @@ export function LinkUpgrade(): ReactNode {
 const inviteLinked = (role: Role): void =>
   router.push({ pathname: '/invite', params: { role, to: 'partner' } });
 
-export function PairUpgrade({ soldier, space }: { soldier: Soldier; space?: Space }): ReactNode {
+export function PairUpgrade(): ReactNode {
   const t = useWords(togetherWords);
-  const partner = usePartner().data?.partner;
-  const offered = useAppSelector((state) => state.spaces.offer !== null);
-  const sharing = useAppSelector(selectOwnSpaces).some(({ roster }) =>
-    roster.members.some(({ uid }) => uid === partner?.uid)
-  );
-  const roles = rolesForLinked(space, soldier.version);
-  if (!partner || sharing || offered || !roles.length) return null;
+  const { partner, roles } = usePairOffer();
+  if (!partner || !roles.length) return null;
   return (
     <AskCard
       title={t('upgrade.pair', { name: partner.displayName })}

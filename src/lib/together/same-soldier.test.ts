@@ -26,3 +26,8 @@ test('a name with another entry date is a guess, and the same id is not', () => 
   expect([likeliest(mistyped, [minjun]), isSurelyHim(mistyped, minjun)]).toEqual([minjun, false]);
   expect(likeliest({ ...younger, id: 'm' }, [younger, minjun])).toBe(minjun);
 });
+
+test('someone typed in only to get started is asked about, and not assumed to be him', () => {
+  expect(pairSoldiers([minjun], [younger])).toEqual([{ theirs: minjun, ours: younger }]);
+  expect(isSurelyHim(minjun, younger)).toBe(false);
+});

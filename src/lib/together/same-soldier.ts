@@ -43,10 +43,14 @@ export interface Pair<Row = Soldier> {
   ours: Row;
 }
 
-/** Those of two lists who are each other's likeliest. */
+/** Those of two lists who are each other's likeliest. If one is left in each, they are worth a question. */
 export function pairSoldiers(theirs: readonly Soldier[], ours: readonly Soldier[]): Pair[] {
-  return theirs.flatMap((him) => {
+  const pairs = theirs.flatMap((him) => {
     const match = likeliest(him, ours);
     return match && likeliest(match, theirs) === him ? [{ theirs: him, ours: match }] : [];
   });
+  const [filed, ...moreFiled] = theirs.filter((him) => !pairs.some((pair) => pair.theirs === him));
+  const [held, ...moreHeld] = ours.filter((him) => !pairs.some((pair) => pair.ours === him));
+  const alone = filed && held && !moreFiled.length && !moreHeld.length;
+  return alone ? [...pairs, { theirs: filed, ours: held }] : pairs;
 }
