@@ -123,5 +123,8 @@ export function recognise(file: Held, present: SavedState, same: readonly Pair[]
     const rows = recogniseRows({ theirs: theirs.leave, ours: ours.leave }, sameGrant, isShared);
     [theirs.leave, ours.leave] = [rows.theirs, rows.ours];
   }
+  theirs.savings &&= theirs.savings.filter(
+    ({ soldierId: id }) => !isShared(id) || !ours.savings.some((row) => row.soldierId === id)
+  );
   return { theirs, ours };
 }

@@ -207,6 +207,7 @@ test('fault: a restore over a space publishes nothing and rolls nothing back', a
   const phone = await aPhone({
     ...withSoldier({ dischargeOverride: '2025-09-10' }),
     events: [{ ...leave, end: '2025-05-28' }, surprise],
+    savings: [{ ...RECORDS.savings[0], deposit: 550_000 }],
     account: { me: aMember() },
   });
   const start = { soldierId: 'a', role: 'partner', name: '민준', audiences: { e1: 'family' } };
