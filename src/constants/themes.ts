@@ -41,7 +41,7 @@ export const THEMES: Record<ThemeId, Record<Scheme, Theme>> = {
     ['#211913', '#2D221A', '#433427', '#5E4A37', '#F8EEDD', '#CDB99C', '#F2BC72', '#18213F', '#39425F'],
   ),
   blossom: theme(
-    ['#FCECEE', '#FFFAFA', '#F6D8DF', '#E2B3C0', '#3A1A27', '#6E4556', '#A82454', '#F9D3DE', '#FCECEE'],
+    ['#FCECEE', '#FFFAFA', '#F6DEE3', '#E2B3C0', '#3A1A27', '#6E4556', '#A82454', '#F9D3DE', '#FCECEE'],
     ['#21121A', '#2E1A24', '#462836', '#654051', '#FBECF0', '#D4B0BD', '#F7A3BE', '#3A1B36', '#21121A'],
   ),
   dawn: theme(

@@ -1,6 +1,6 @@
 /** The colours, typefaces and text size in force at a place in the tree. */
 import { createContext, use } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { type Theme, THEMES } from '@/constants/themes';
 import { DESKTOP_WIDTH, type Face, type Palette, type Scheme } from '@/constants/tokens';
@@ -10,6 +10,7 @@ import { useAppSelector } from './use-store';
 
 export interface Look {
   palette: Palette;
+  scheme: Scheme;
   faces: Record<Face, string>;
   textScale: number;
 }
@@ -27,9 +28,7 @@ export function usePalette(): Palette {
 }
 
 export function useScheme(): Scheme {
-  const chosen = useAppSelector((state) => state.settings.scheme);
-  const system = useColorScheme() === 'dark' ? 'night' : 'day';
-  return chosen === 'device' ? system : chosen;
+  return useLook().scheme;
 }
 
 export function useThemeId(): ThemeId {

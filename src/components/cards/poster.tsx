@@ -87,7 +87,7 @@ export function Poster({ children, ...foot }: FootProps & { children: ReactNode 
     if (HANGING.includes(id)) {
       return (
         <>
-          <ThemeScene id={id} moment={moment} ratio={ratio} />
+          <ThemeScene follows id={id} moment={moment} ratio={ratio} />
           {words}
         </>
       );
@@ -99,7 +99,7 @@ export function Poster({ children, ...foot }: FootProps & { children: ReactNode 
           style={{ position: 'absolute', top: 0, left: 0, right: 0, bottom: 4 * unit }}
         />
         {words}
-        <SceneArt id={id} moment={moment} ratio={ratio} />
+        <SceneArt follows id={id} moment={moment} ratio={ratio} />
       </View>
     );
   }

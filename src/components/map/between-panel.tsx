@@ -49,7 +49,7 @@ interface BetweenPanelProps {
 }
 
 export function BetweenPanel({
-  pins: { at, search },
+  pins: { at, search, locate },
   labels,
   onPlace,
 }: BetweenPanelProps): ReactNode {
@@ -115,6 +115,12 @@ export function BetweenPanel({
           {t(`remark.${remark.about}`, { name: labels.unit, degrees: remark.degrees ?? 0 })}
         </Aside>
       )}
+      <Button
+        icon="locate-outline"
+        label={t('locate')}
+        busy={search === 'locating'}
+        onPress={locate}
+      />
       {problem === 'denied' && links.openSettings && (
         <Button label={common('openSettings')} onPress={links.openSettings} />
       )}

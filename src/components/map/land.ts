@@ -19,7 +19,7 @@ export const outline = once((): Record<'land' | 'provinces' | 'rivers', Chain[]>
 /** The lines drawn over Korea, from the bottom up. Sizes are in points. */
 export const INLAND_LINES = [
   { name: 'provinces', width: 1, dashes: [5, 3] },
-  { name: 'rivers', width: 2, dashes: undefined },
+  { name: 'rivers', width: 2.5, dashes: undefined },
 ] as const;
 
 type Feature = 'sea' | 'land' | 'coast' | 'provinces' | 'rivers' | 'route';

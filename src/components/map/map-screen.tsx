@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { WhenReadable } from '@/components/storage/when-readable';
-import { Button, IconButton } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { usePins } from '@/hooks/map/use-pins';
@@ -67,20 +67,9 @@ function CoupleMap(): ReactNode {
             />
           </Card>
           {!placing && (
-            <View
-              pointerEvents="box-none"
-              className="absolute inset-x-2 top-2 flex-row items-start justify-end gap-2">
-              <Button
-                className="shrink"
-                icon="locate-outline"
-                label={t('locate')}
-                busy={pins.search === 'locating'}
-                onPress={pins.locate}
-              />
-              <Card ruled>
-                <IconButton icon="scan-outline" label={t('showPins')} onPress={refit} />
-              </Card>
-            </View>
+            <Card ruled className="absolute right-2 top-2">
+              <IconButton icon="scan-outline" label={t('showPins')} onPress={refit} />
+            </Card>
           )}
         </View>
       </View>

@@ -10,7 +10,7 @@ import { useLanguage } from '@/hooks/use-words';
 import type { End } from '@/lib/map/places';
 import type { Town } from '@/lib/map/towns';
 
-export const END_TONES: Record<End, Tone> = { own: 'love', unit: 'accent' };
+export const END_TONES: Record<End, Tone> = { own: 'love', unit: 'visit' };
 
 const DROP = 'M16 39C11 31 2 24 2 15a14 14 0 0 1 28 0c0 9-9 16-14 24Z';
 const EMBLEMS: Record<End, string> = {

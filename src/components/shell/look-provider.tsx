@@ -4,15 +4,16 @@ import { DefaultTheme, type Theme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ComponentProps, type ReactNode, useEffect, useMemo } from 'react';
-import { Appearance, Platform } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { paperTheme } from '@/components/themes/paper-theme';
 import type { IconName } from '@/components/ui/icon';
 import { PaletteScope } from '@/components/ui/palette-scope';
+import { THEMES } from '@/constants/themes';
 import { type Palette, PARENT_TEXT_SCALE, type Scheme } from '@/constants/tokens';
 import { useTypefaces } from '@/hooks/shell/use-typefaces';
-import { LookContext, useScheme, useTheme, useThemeId } from '@/hooks/use-look';
+import { LookContext, useThemeId } from '@/hooks/use-look';
 import { useAppSelector } from '@/hooks/use-store';
 import { useVersion } from '@/hooks/use-words';
 
@@ -30,12 +31,16 @@ function routerTheme(palette: Palette, scheme: Scheme): Theme {
 }
 
 export function LookProvider({ children }: { children: ReactNode }): ReactNode {
-  const scheme = useScheme();
   const chosen = useAppSelector((state) => state.settings.scheme);
+  const system = useColorScheme() === 'dark' ? 'night' : 'day';
+  const scheme: Scheme = chosen === 'device' ? system : chosen;
   const { faces, ready } = useTypefaces();
   const textScale = useVersion() === 'parent' ? PARENT_TEXT_SCALE : 1;
-  const { palette } = useTheme(useThemeId());
-  const look = useMemo(() => ({ palette, faces, textScale }), [palette, faces, textScale]);
+  const { palette } = THEMES[useThemeId()][scheme];
+  const look = useMemo(
+    () => ({ palette, scheme, faces, textScale }),
+    [palette, scheme, faces, textScale]
+  );
 
   useEffect(() => {
     if (Platform.OS === 'web') return;

@@ -33,15 +33,18 @@ export const momentOn = (plan: ServicePlan, day: Day): Moment => ({
 interface ThemeSceneProps {
   id: DrawnThemeId;
   moment: Moment;
-  /** Width ÷ height. A narrower frame than the scene's own shows a part of it. */
+  /** Width ÷ height. A narrower frame than the scene's own shows its middle. */
   ratio?: number;
+  /** Shows instead the end of the scene where the story now is. */
+  follows?: boolean;
 }
 
-export function SceneArt({ id, moment, ratio = SCENE_RATIO }: ThemeSceneProps): ReactNode {
+export function SceneArt({ id, moment, ratio = SCENE_RATIO, follows }: ThemeSceneProps): ReactNode {
   const art = useScene(id);
   const night = useScheme() === 'night';
   const { palette } = useTheme(id);
   const width = HEIGHT * ratio;
+  const focus = follows && art?.focus ? art.focus(moment.share) : 0.5;
   return (
     <View aria-hidden className="w-full" style={{ aspectRatio: ratio }}>
       {art && (
@@ -49,7 +52,7 @@ export function SceneArt({ id, moment, ratio = SCENE_RATIO }: ThemeSceneProps): 
           <Svg
             width="100%"
             height="100%"
-            viewBox={`${(WIDTH - width) * (art.focus?.(moment.share) ?? 0.5)} 0 ${width} ${HEIGHT}`}
+            viewBox={`${(WIDTH - width) * focus} 0 ${width} ${HEIGHT}`}
             preserveAspectRatio="xMidYMid slice">
             <art.Scene
               {...moment}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
+import { useLook } from '@/hooks/use-look';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
 import type { Soldier } from '@/lib/service/soldier';
@@ -75,7 +76,9 @@ export function PreviewBoard({
   const today = useToday();
   const [width, setWidth] = useState(NARROWEST);
   const scale = Math.min((width - 2 * PADDING) / medium.width, LARGEST_SCALE);
-  const thumbnail = Math.floor((width - 1 + THUMBNAIL_GAP) / styles.length) - THUMBNAIL_GAP;
+  // Enlarged names need wider thumbnails, in two rows.
+  const across = useLook().textScale > 1 ? styles.length / 2 : styles.length;
+  const thumbnail = Math.floor((width - 1 + THUMBNAIL_GAP) / across) - THUMBNAIL_GAP;
   const widget = widgetOf(chosen, soldier, source);
 
   return (

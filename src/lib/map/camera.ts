@@ -23,6 +23,8 @@ export const EDGE_LATITUDE = 85;
 const LONE_POINT_ZOOM = 8;
 /** Room around fitted points, so that their pins stand clear of the edges and the map's buttons. */
 const MARGIN = { x: 78, y: 56 };
+/** The least share of a large frame that shows the country around the pins, on each side. */
+const SURROUNDINGS = 0.2;
 
 const worldSize = (zoom: number): number => 256 * 2 ** zoom;
 
@@ -56,7 +58,8 @@ export function cameraFor(points: readonly Point[], frame: Frame): Camera {
     const values = projected.map((each) => each[axis]);
     const [least, most] = [Math.min(...values), Math.max(...values)];
     const side = axis === 'x' ? frame.width : frame.height;
-    const room = Math.max(side - 2 * MARGIN[axis], MARGIN[axis]);
+    const margin = Math.max(MARGIN[axis], side * SURROUNDINGS);
+    const room = Math.max(side - 2 * margin, margin);
     return { middle: (least + most) / 2, zoom: Math.log2(room / worldSize(0) / (most - least)) };
   });
   const zoom = points.length === 1 ? LONE_POINT_ZOOM : Math.min(across!.zoom, down!.zoom);
