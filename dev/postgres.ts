@@ -51,7 +51,12 @@ export function ensureDatabase(name: string): Promise<string> {
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-  await administer((client) =>
-    client.query(`DROP DATABASE IF EXISTS ${escapeIdentifier(name)} WITH (FORCE)`)
-  );
+  await administer(async (client) => {
+    // `WITH (FORCE)` is refused to an ordinary role whenever autovacuum happens to be connected.
+    await client.query(
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+      [name]
+    );
+    await client.query(`DROP DATABASE IF EXISTS ${escapeIdentifier(name)}`);
+  });
 }
