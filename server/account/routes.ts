@@ -4,6 +4,7 @@ import { changeMeSchema, deleteAccountSchema } from '../../src/lib/api/account';
 import type { Caller } from '../auth/sessions';
 import { ApiError } from '../http/errors';
 import { route } from '../http/route';
+import { eraseLettersOf } from '../letters/delivery';
 import { deleteCopiesOf } from '../moderation/cases';
 import { unlink } from '../partner/linking';
 import { rememberEarnings } from '../points/ledger';
@@ -44,6 +45,7 @@ export const accountRoutes = [
     async ({ db, user, body, now }) => {
       await leaveEverySpace({ db, now }, user.uid);
       await unlink(db, user.uid, now);
+      await eraseLettersOf(db, user.uid);
       // A photo can't be made anonymous, so it goes even where its post stays.
       await deletePhotosOf(db, user.uid);
       if (body.deletePosts) await deleteWritingsOf(db, user.uid);

@@ -6,6 +6,8 @@ import { below, PAGE_LIMIT, toPage } from '../db/paging';
 const CHEER = `id, from_id AS "fromUid", to_id AS "toUid", sticker_id AS "stickerId", text, read,
   created_at AS "createdAt", (SELECT display_name FROM users u WHERE u.id = from_id) AS "fromName"`;
 
+const RECEIVED = 'to_id = $1 AND deleted_by IS DISTINCT FROM $1';
+
 export function insertCheer(
   db: Db,
   fromUid: string,
@@ -26,11 +28,11 @@ export function readSentCheer(db: Db, fromUid: string, id: string): Promise<Chee
 
 export async function readInbox(db: Db, uid: string, cursor: string | undefined): Promise<Inbox> {
   const cheers = await db.rows<Cheer>(
-    `SELECT ${CHEER} FROM cheers WHERE to_id = $1 AND id < $2 ORDER BY id DESC LIMIT ${PAGE_LIMIT}`,
+    `SELECT ${CHEER} FROM cheers WHERE ${RECEIVED} AND id < $2 ORDER BY id DESC LIMIT ${PAGE_LIMIT}`,
     [uid, below(cursor)]
   );
   const { unread } = await db.one<{ unread: number }>(
-    'SELECT count(*)::int AS unread FROM cheers WHERE to_id = $1 AND NOT read',
+    `SELECT count(*)::int AS unread FROM cheers WHERE ${RECEIVED} AND NOT read`,
     [uid]
   );
   return { ...toPage(cheers), unread };

@@ -15,6 +15,7 @@ const EXPIRING_TABLES = [
   'space_requests',
   'space_changes',
   'images',
+  'letter_photos',
   'report_cases',
   'weather_readings',
 ];

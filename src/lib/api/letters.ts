@@ -1,0 +1,140 @@
+/** Letters, and the conversations that hold them with a couple's cheers. */
+import { z } from 'zod';
+
+import { daySchema } from '../dates/schema';
+import { RANKS } from '../service/terms';
+import { requiredText } from '../text/fields';
+import type { StickerId } from './cheers';
+import { idSchema, type Instant, type Page, pageQuerySchema } from './common';
+
+export const LETTER_MAX = 5000;
+export const MAX_PHOTOS = 3;
+export const LETTERS_A_DAY = 100;
+export const PHOTOS_A_DAY = 100;
+/** That one account has written. */
+export const MAX_LETTERS = 5000;
+
+export const PAPER_IDS = ['sprig', 'airmail', 'blossom', 'ridge', 'moon'] as const;
+export type PaperId = (typeof PAPER_IDS)[number];
+
+const uuid = z.uuid().toLowerCase();
+export const uuidParamsSchema = z.object({ id: uuid });
+
+/** `day` is the day that the writer was shown. A rank stands for the promotion to it. */
+export const sealSchema = z.object({
+  until: z.enum(['date', 'graduation', 'discharge', ...RANKS]),
+  day: daySchema.refine((day) => day < '2100', 'noSuchYear'),
+});
+export type Seal = z.infer<typeof sealSchema>;
+
+export const newLetterSchema = z.object({
+  /** Sending under the same one again changes that letter, and never makes a second. */
+  draftId: uuid,
+  spaceId: uuid,
+  /** Null for a soldier who has not joined. */
+  toUid: uuid.nullable(),
+  text: requiredText(LETTER_MAX),
+  paper: z.enum(PAPER_IDS),
+  photoIds: z.array(uuid).max(MAX_PHOTOS, `tooManyPhotos:${MAX_PHOTOS}`).default([]),
+  seal: sealSchema.nullable().default(null),
+});
+export type NewLetter = z.infer<typeof newLetterSchema>;
+
+export const FILTERS = ['all', 'unread', 'sealed'] as const;
+export type Filter = (typeof FILTERS)[number];
+
+/** Without `whole`, a letter's text is cut to its first lines. */
+export const messagesQuerySchema = pageQuerySchema.extend({
+  filter: z.enum(FILTERS).default('all'),
+  whole: z.literal('true').optional(),
+});
+
+export const readMessagesSchema = z.object({ ids: z.array(idSchema).max(100) });
+export const earlierDaySchema = z.object({ day: daySchema });
+
+export interface LetterPhoto {
+  id: string;
+  /** Width ÷ height. */
+  ratio: number;
+}
+
+interface Sent {
+  id: string;
+  /** Changes whenever the message does. */
+  mark: number;
+  mine: boolean;
+  read: boolean;
+  createdAt: Instant;
+}
+
+export interface Letter extends Sent {
+  kind: 'letter';
+  /** Among its writer's letters to this reader, from 1. */
+  number: number;
+  state: 'waiting' | 'sealed' | 'delivered' | 'opened' | 'returned';
+  paper: PaperId;
+  seal: Seal | null;
+  dischargeDate: string;
+  /** Its reader gets neither text nor photos before opening it. */
+  text: string | null;
+  photos: LetterPhoto[];
+  /** For its writer. */
+  draftId: string | null;
+}
+
+export interface SentCheer extends Sent {
+  kind: 'cheer';
+  stickerId: StickerId;
+  text: string;
+}
+
+export type Message = Letter | SentCheer;
+
+export const conversationSchema = z.object({
+  /** The other's uid, or the space's id while there is no such account. */
+  id: z.string(),
+  hasAccount: z.boolean(),
+  name: z.string(),
+  /** Null where letters cannot be written. */
+  spaceId: z.string().nullable(),
+  toSoldier: z.boolean(),
+  /** Whether the other is in that space. */
+  joined: z.boolean(),
+  /** The sum of its messages' marks, by which a device knows that its copy is whole. */
+  mark: z.number(),
+  messages: z.int(),
+  letters: z.int(),
+  nextNumber: z.int(),
+  unreadLetters: z.int(),
+  unreadCheers: z.int(),
+  sealed: z.int(),
+  waiting: z.int(),
+  /** When a letter that is still unread last came or was unsealed. */
+  arrivedAt: z.string().nullable(),
+  /** A milestone that the caller's seals follow has moved forward to this day. */
+  earlierDay: z.string().nullable(),
+});
+export type Conversation = z.infer<typeof conversationSchema>;
+
+/** All that a notification or the socket says of a letter. */
+export interface LetterAlert {
+  conversationId: string;
+  name: string;
+  arrivedAt: Instant;
+}
+
+export interface LetterReplies {
+  'GET /conversations': { items: Conversation[] };
+  'GET /conversations/:id': Page<Message>;
+  'POST /conversations/:id/confirm': null;
+  'POST /conversations/:id/earlier': null;
+  'POST /letters': Letter;
+  'POST /letters/:id/open': Letter;
+  'DELETE /letters/:id': null;
+  'POST /letter-photos': { id: string };
+  /** As a `data:` address, since a page's `<img>` can't send a token. */
+  'GET /letter-photos/:id': { uri: string };
+  'POST /messages/read': null;
+  'POST /messages/:id/report': null;
+  'DELETE /messages/:id': null;
+}
