@@ -7,6 +7,7 @@ import { aliasParamsSchema } from '../../src/lib/api/moderation';
 import { ApiError } from '../http/errors';
 import { perDay } from '../http/limits';
 import { route } from '../http/route';
+import { returnLettersBetween } from '../letters/delivery';
 import { cutTies } from '../partner/linking';
 import { block, blockAlias, listBlocked, unblock, unblockAlias } from './queries';
 
@@ -22,6 +23,7 @@ export const blockRoutes = [
       if (params.uid === user.uid) throw new ApiError('forbidden');
       await block(db, user.uid, params.uid, now);
       await cutTies(db, user.uid, params.uid, now);
+      await returnLettersBetween({ db, now }, user.uid, params.uid);
     }
   ),
 
