@@ -15,20 +15,23 @@ CREATE FUNCTION search_fold(written text) RETURNS text IMMUTABLE PARALLEL SAFE
 CREATE FUNCTION search_shelf(post_id bigint) RETURNS integer IMMUTABLE PARALLEL SAFE
   RETURN post_id >> 13;
 
--- Up to three characters from each place in each word: 첫휴가때 gives 첫휴가, 휴가때, 가때 and 때.
--- Any run of one to three characters is then the start of a key.
+-- Each word's runs of two and three characters, and its last one: 첫휴가 gives 첫휴, 휴가, 가 and 첫휴가.
+-- Any single character is then the start of a key.
 CREATE FUNCTION search_keys(shelf integer, folded text) RETURNS tsvector
   IMMUTABLE PARALLEL SAFE COST 1000
   RETURN array_to_tsvector(ARRAY(
-    SELECT (SELECT shelf::text || ' ') || substr(word, generate_series(1, length(word)), 3)
-    FROM unnest(string_to_array(folded, ' ')) word));
+    SELECT (SELECT shelf::text || ' ') || run FROM (
+      SELECT substr(word, generate_series(1, length(word)), 2) FROM string_to_table(folded, ' ') word
+      UNION ALL
+      SELECT substr(word, generate_series(1, length(word) - 2), 3) FROM string_to_table(folded, ' ') word
+    ) runs (run)));
 
 -- The keys that a match must have, as a tsquery with a tab in place of the shelf. A dozen narrow
 -- it down enough.
 CREATE FUNCTION search_pattern(words text[]) RETURNS text IMMUTABLE PARALLEL SAFE
   RETURN array_to_string(ARRAY(
     SELECT E'''\t ' || replace(replace(run, '\', '\\'), '''', '''''')
-           || CASE length(run) WHEN 3 THEN '''' ELSE ''':*' END
+           || CASE length(run) WHEN 1 THEN ''':*' ELSE '''' END
     FROM unnest(words) word, generate_series(1, greatest(length(word) - 2, 1)) place,
          substr(word, place, 3) run
     GROUP BY run ORDER BY length(run) DESC, run LIMIT 12), ' & ');

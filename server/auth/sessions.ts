@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 
 import type { Instant, Person } from '../../src/lib/api/common';
 import type { Db } from '../db/database';
+import { together } from '../db/together';
 
 const SESSION_DAYS = 90;
 
@@ -27,22 +28,31 @@ export async function openSession(
   ]);
 }
 
+// The inner SELECT hides how many there are, or PostgreSQL would plan each single look-up afresh.
+const readCaller = together((db, tokenHashes: Buffer[]) =>
+  db.rows<Caller | { uid: null }>(
+    `SELECT caller.* FROM unnest((SELECT $1::bytea[])) WITH ORDINALITY asked (hash, place)
+     LEFT JOIN LATERAL (
+       SELECT u.id AS uid, u.display_name AS "displayName", u.operator,
+              u.terms_accepted_at IS NOT NULL AS "termsAccepted",
+              EXISTS (SELECT FROM suspensions WHERE user_id = u.id) AS suspended,
+              s.id AS "sessionId", s.expires_at AS "expiresAt"
+       FROM sessions s JOIN users u ON u.id = s.user_id
+       WHERE s.token_hash = asked.hash LIMIT 1
+     ) caller ON true ORDER BY place`,
+    [tokenHashes]
+  )
+);
+
 /** Also extends the session, at most once a day. */
 export async function findCaller(
   db: Db,
   tokenHash: Buffer,
   now: Date
 ): Promise<Caller | undefined> {
-  const caller = await db.first<Caller>(
-    `SELECT u.id AS uid, u.display_name AS "displayName", u.operator,
-            u.terms_accepted_at IS NOT NULL AS "termsAccepted",
-            EXISTS (SELECT FROM suspensions WHERE user_id = u.id) AS suspended,
-            s.id AS "sessionId", s.expires_at AS "expiresAt"
-     FROM sessions s JOIN users u ON u.id = s.user_id
-     WHERE s.token_hash = $1 AND s.expires_at > $2`,
-    [tokenHash, now]
-  );
-  if (!caller || new Date(caller.expiresAt) > addDays(now, SESSION_DAYS - 1)) return caller;
+  const caller = await readCaller(db, tokenHash);
+  if (caller.uid === null || new Date(caller.expiresAt) <= now) return undefined;
+  if (new Date(caller.expiresAt) > addDays(now, SESSION_DAYS - 1)) return caller;
   const expiresAt = addDays(now, SESSION_DAYS).toISOString();
   await db.run('UPDATE sessions SET expires_at = $2 WHERE id = $1', [caller.sessionId, expiresAt]);
   return { ...caller, expiresAt };

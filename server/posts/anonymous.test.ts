@@ -72,6 +72,12 @@ test('no reply that another member can get holds an anonymous author’s id or n
     expect(everything.includes(secret), secret).toBe(false);
   }
   pushed.socket.close();
+
+  const operator = await server.member({ operator: true });
+  expect((await thread(operator, asked)).post.authorUid).toBeNull();
+  expect(await listed(operator, '/operator/reports')).toMatchObject(
+    Array(2).fill({ anonymous: true, authorUid: author.uid })
+  );
 });
 
 test('people are numbered in each thread alone, and a name is never joined to a number', async () => {

@@ -12,6 +12,7 @@ type Row = 'p' | 'c';
 
 /** Up to here, a thread's comments are checked against the reader's blocks, and beyond it the reverse. */
 const SHORT_THREAD = 100;
+const FEW_BLOCKS = 32;
 
 export const signatureOf = (row: Row): string => `
   CASE WHEN ${row}.alias IS NULL THEN ${row}.author_id END AS "authorUid",
@@ -23,16 +24,21 @@ const writingOf = (row: Row): string => `${row}.id, ${signatureOf(row)},
   (${row}.author_id = $1) IS TRUE AS mine, ${row}.text, ${row}.like_count AS "likeCount",
   ${row}.created_at AS "createdAt", ${row}.edited_at IS NOT NULL AS edited`;
 
-/** Worked out once for a query, which spares most readers a look-up for each row. */
-const BLOCKS_ANYONE = 'EXISTS (SELECT FROM blocks WHERE user_id = $1)';
+/**
+ * Whom the reader has blocked, read once for a query to spare most rows a look-up. A null in it,
+ * for a blocked alias or for more blocks than are listed, means that any row may be blocked.
+ */
+const SUSPECTS = `ARRAY(SELECT CASE WHEN row_number() OVER () < ${FEW_BLOCKS} THEN blocked_id END
+  FROM blocks WHERE user_id = $1 LIMIT ${FEW_BLOCKS})`;
 
 /** A block of a person covers only named writing, or it would tell who wrote the rest. */
-const blocked = (row: Row, postId: string): string => `CASE WHEN ${row}.alias IS NULL
-  THEN ${blockExists('$1', `${row}.author_id`)}
+const blocked = (row: Row, postId: string): string => `CASE
+  WHEN ${row}.author_id <> ALL (${SUSPECTS}) THEN false
+  WHEN ${row}.alias IS NULL THEN ${blockExists('$1', `${row}.author_id`)}
   ELSE ${aliasBlockExists('$1', postId, `${row}.alias`)} END`;
 
 const shown = (row: Row, postId: string): string =>
-  `(NOT ${row}.hidden AND CASE WHEN ${BLOCKS_ANYONE} THEN NOT ${blocked(row, postId)} ELSE true END)`;
+  `NOT ${row}.hidden AND NOT ${blocked(row, postId)}`;
 
 export const POST_SHOWN = shown('p', 'p.id');
 export const COMMENT_SHOWN = shown('c', 'c.post_id');
@@ -40,7 +46,7 @@ export const COMMENT_SHOWN = shown('c', 'c.post_id');
 const COMMENTS_OF_POST = 'SELECT count(*) FROM comments c WHERE c.post_id = p.id AND NOT c.hidden';
 
 const BLOCKED_COMMENTS = `CASE
-  WHEN p.comment_count = 0 OR NOT ${BLOCKS_ANYONE} THEN 0
+  WHEN p.comment_count = 0 OR NOT EXISTS (SELECT FROM blocks WHERE user_id = $1) THEN 0
   WHEN p.comment_count <= ${SHORT_THREAD}
     OR (SELECT true FROM blocks WHERE post_id = p.id AND user_id = $1 LIMIT 1)
     THEN (${COMMENTS_OF_POST} AND ${blocked('c', 'p.id')})

@@ -44,6 +44,10 @@ export function PagedList<Item extends { id: string }>({
     list.pages.flatMap((page) => page.items),
     ({ id }) => id
   );
+  // A row is revealed once. When later rows push it down, the reader stays where they are.
+  const place = items.findIndex(({ id }) => id === reveal);
+  const [found, setFound] = useState<{ id?: string; place?: number }>({});
+  if (place >= 0 && found.id !== reveal) setFound({ id: reveal, place });
 
   function pull(): void {
     setPulled(true);
@@ -52,7 +56,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <RuledList
-      reveal={reveal}
+      reveal={found.place === place ? reveal : undefined}
       data={items}
       keyExtractor={({ id }) => id}
       renderRow={renderRow}
