@@ -1,5 +1,6 @@
 /** What a change to an account does to its spaces. */
-import { inCouple, isOwner } from '../../src/lib/space/roster';
+import { holderOf, inCouple, isOwner } from '../../src/lib/space/roster';
+import { returnLettersOf } from '../letters/delivery';
 import { dropJoinRequest } from './managing';
 import { closeCoupleRecords, removeMember } from './members';
 import { listSpaceIds } from './queries';
@@ -15,8 +16,10 @@ export function followPartnerLink(turn: Turn, uid: string): Promise<void> {
 }
 
 export function followBreakUp(turn: Turn, uid: string): Promise<void> {
-  return inEachSpace(turn, uid, (space) => {
-    if (inCouple({ uid, roster: space.roster })) closeCoupleRecords(space, uid);
+  return inEachSpace(turn, uid, async (space) => {
+    if (!inCouple({ uid, roster: space.roster })) return;
+    closeCoupleRecords(space, uid);
+    if (!holderOf(space.roster, 'soldier')) await returnLettersOf(turn, space.id, uid);
   });
 }
 

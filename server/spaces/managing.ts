@@ -3,6 +3,7 @@ import { TOKEN_ALPHABET, TOKEN_LENGTH } from '../../src/lib/family/token';
 import { isOwner, memberOf, ownerOf } from '../../src/lib/space/roster';
 import { hasBlocked } from '../blocks/queries';
 import { ApiError } from '../http/errors';
+import { carryLetters } from '../letters/delivery';
 import { announce } from '../push/notices';
 import { randomCode } from '../secrets';
 import { saveJoinRequest, takeJoinRequest } from './doorstep';
@@ -71,6 +72,7 @@ export function mergeSpaces(
       if (keepLink && ending.link.token && !staying.link.token) {
         staying.link = { token: ending.link.token, seq: staying.seq };
       }
+      await carryLetters(turn, id, staying);
       removeEveryone(ending, 'merged');
     })
   );

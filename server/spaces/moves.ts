@@ -1,10 +1,13 @@
 /** What follows outside a space's records when someone joins or goes, or its couple links. */
+import { followMove } from '../letters/delivery';
 import { announce } from '../push/notices';
 import { forgetInLog } from './history';
 import type { Move, OpenSpace, Turn } from './space';
 
 /** Runs in the same transaction, once the new roster has been stored. */
-export async function afterMove({ db }: Turn, space: OpenSpace, move: Move): Promise<void> {
+export async function afterMove(turn: Turn, space: OpenSpace, move: Move): Promise<void> {
+  const { db } = turn;
+  await followMove(turn, space, move);
   if (move.type !== 'departed') return;
   const { uid, since } = move.member;
   await db.run(

@@ -4,6 +4,7 @@ import { sameData } from '../../src/lib/saved/same-data';
 import { holderOf } from '../../src/lib/space/roster';
 import type { Db } from '../db/database';
 import { ApiError } from '../http/errors';
+import { followDates } from '../letters/seals';
 import { findCoupleId } from '../partner/queries';
 import { announce } from '../push/notices';
 import { saveLog } from './history';
@@ -111,6 +112,9 @@ async function save(turn: Turn, before: OpenSpace, space: OpenSpace): Promise<vo
     members.filter((uid) => space.toTell.has(uid) || sees(uid))
   );
   for (const move of space.moves) await afterMove(turn, space, move);
+  if (space.records.get('soldier') !== before.records.get('soldier')) {
+    await followDates(turn, space.id);
+  }
 
   for (const table of members.length ? [] : ENDS_WITH_SPACE) {
     await db.run(`DELETE FROM space_${table} WHERE space_id = $1`, [space.id]);
