@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
-import { useTextStyle } from '@/components/ui/txt';
+import { useReadingSize, useTextStyle } from '@/components/ui/txt';
 import { ENTRY_TONES } from '@/constants/schedule-colours';
 import type { CalendarItem } from '@/hooks/schedule/use-month';
-import { useLook } from '@/hooks/use-look';
+import { usePalette } from '@/hooks/use-look';
 import type { Day } from '@/lib/dates/day';
 import { isTentative } from '@/lib/schedule/event';
 import { fittingLabel } from '@/lib/schedule/labels';
@@ -49,11 +49,11 @@ interface DayBandsProps {
 }
 
 export function DayBands({ layout, labelsOf, dayWidth, today }: DayBandsProps): ReactNode {
-  const { palette, textScale } = useLook();
+  const palette = usePalette();
   const face = useTextStyle('tiny', 'faint');
   const roomy = dayWidth >= ROOMY;
   // Lanes must line up from day to day, so the system's text size leaves them alone.
-  const fontSize = Math.floor((roomy ? 12 : 10) * textScale);
+  const fontSize = useReadingSize(roomy ? 12 : 10);
   const height = fontSize + 7;
   const pitch = height + GAP;
   const lanes = Math.max(layout.bands.length + Number(layout.hidden > 0), roomy ? LANES : 1);

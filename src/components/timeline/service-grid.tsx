@@ -39,14 +39,17 @@ export function ServiceGrid({ serving, today }: { serving: Serving; today: Day }
       role="img"
       aria-label={t('grid', { total: plan.totalDays, served: progressOn(plan, today).servedDays })}>
       <View className="flex-row gap-2">
-        <Txt
-          kind="digits"
-          tone="faint"
-          allowFontScaling={false}
-          className="-mt-0.5 text-right"
-          style={{ fontSize: 10, lineHeight: rowHeight }}>
-          {labels.join('\n')}
-        </Txt>
+        {/* The months' labels cannot be set at the parent version's size. */}
+        {serving.soldier.version !== 'parent' && (
+          <Txt
+            kind="digits"
+            tone="faint"
+            allowFontScaling={false}
+            className="-mt-0.5 text-right"
+            style={{ fontSize: 10, lineHeight: rowHeight }}>
+            {labels.join('\n')}
+          </Txt>
+        )}
         <View className="flex-1">
           <Svg
             width="100%"
