@@ -1,7 +1,9 @@
 /** The colours of dates: on tags, on the calendar and in the grid of days. */
+import { mix } from '@/lib/colour';
+import type { Layer } from '@/lib/schedule/day-grid';
 import type { Entry } from '@/lib/schedule/entry';
 
-import type { Tone } from './tokens';
+import type { Palette, Tone } from './tokens';
 
 export const ENTRY_TONES: Record<Entry['type'], Tone> = {
   leave: 'leave',
@@ -23,5 +25,20 @@ export const ENTRY_TONES: Record<Entry['type'], Tone> = {
   discharge: 'accent',
 };
 
-/** Mid tones that carry no text, and stand apart on both the day and the night card. */
-export const GRID_FILLS = { served: '#879866', leave: '#DB9A2B' };
+/** They carry no text, and stand apart on the card of every theme. */
+export function gridFills({
+  card,
+  sunk,
+  text,
+  accent,
+  leave,
+  love,
+}: Palette): Record<Layer, string> {
+  return {
+    ahead: sunk,
+    served: mix(card, accent, 0.46),
+    leave: mix(leave, '#DB9A2B', 0.5),
+    landmark: text,
+    today: love,
+  };
+}

@@ -5,12 +5,12 @@ import Svg, { Path } from 'react-native-svg';
 
 import { Card } from '@/components/ui/card';
 import { Txt } from '@/components/ui/txt';
-import { GRID_FILLS } from '@/constants/schedule-colours';
+import { gridFills } from '@/constants/schedule-colours';
 import { useLeave } from '@/hooks/leave/use-leave';
 import { useIsDesktop, usePalette } from '@/hooks/use-look';
 import { useWords } from '@/hooks/use-words';
 import type { Day } from '@/lib/dates/day';
-import { dayGrid, type Layer, LAYERS } from '@/lib/schedule/day-grid';
+import { dayGrid, LAYERS } from '@/lib/schedule/day-grid';
 import type { Serving } from '@/lib/schedule/entry';
 import { endKey, progressOn } from '@/lib/service';
 import { serviceWords } from '@/lib/service/words';
@@ -26,12 +26,7 @@ export function ServiceGrid({ serving, today }: { serving: Serving; today: Day }
   const end = useWords(serviceWords)(endKey(plan.category));
   const leaves = useLeave(serving).leaves.filter(({ went }) => went !== false);
   const { columns, labels, paths } = dayGrid(plan, leaves, today);
-  const fills: Record<Layer, string> = {
-    ...GRID_FILLS,
-    ahead: palette.sunk,
-    landmark: palette.text,
-    today: palette.love,
-  };
+  const fills = gridFills(palette);
 
   return (
     <Card
