@@ -48,7 +48,7 @@ export const eventWords = defineWords('event', {
     'scope.onward': '이번부터 모두',
     'delete.once': '이번만 삭제',
     'delete.onward': '이번부터 모두 삭제',
-    clash: '겹치는 일정이 있어요: {{names}}.',
+    clash: '{{names}} 일정과 겹쳐요.',
     'outside.before': '복무는 {{day}}에 시작해요.',
     'outside.after': '복무는 {{day}}에 끝나요.',
     'outside.free': '복무 기간 밖의 날은 휴가에서 빼지 않아요.',

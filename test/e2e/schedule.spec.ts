@@ -35,7 +35,8 @@ test('the timeline folds the past, filters, and undoes a delete by swipe or key'
   await press(page, 'Occasions', 'radio');
   await expect(entries(page, '100 days together')).toContainText('D-33');
   await press(page, 'Meet-ups', 'radio');
-  await expect(entries(page)).toHaveText([/Spring leave/]);
+  await expect(entries(page)).toHaveText([/Graduation/, /Spring leave/]);
+  await press(page, '1 past date');
 
   await entries(page).hover({ position: { x: 300, y: 20 } });
   const { y } = await entries(page).boundingBox();

@@ -68,7 +68,7 @@ function BestDays(): ReactNode {
         {!suggestions.length && <Empty title={t('noRoom')} message={t('noRoomDetail')} />}
       </>
       <>
-        {final && <FinalLeaveCard trip={final} {...{ left, serving, today, plan }} />}
+        {final && <FinalLeaveCard trip={final} {...{ serving, today, plan }} />}
         <Aside>{best.avoidsPeriod ? `${t('how')} ${t('period')}` : t('how')}</Aside>
       </>
     </Panes>

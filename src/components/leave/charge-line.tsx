@@ -1,9 +1,7 @@
 /** What a leave is charged to, kept in sight above its Save button. */
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { Txt } from '@/components/ui/txt';
+import { SaveNote } from '@/components/schedule/save-note';
 import type { Charge } from '@/hooks/leave/use-charge';
 import { useDrawsText } from '@/hooks/leave/use-draws-text';
 import { useWords } from '@/hooks/use-words';
@@ -20,17 +18,10 @@ export function ChargeLine({ charge, first }: { charge: Charge; first: boolean }
     : balance && t('totalLeft', { count: balance.total.left });
 
   return (
-    <View className="flex-row items-center gap-2">
-      <Icon name={lacking ? 'alert-circle-outline' : 'ticket-outline'} size={16} tone="leave" />
-      <Txt
-        testID="charge"
-        kind="label"
-        tone={lacking ? 'leave' : 'text'}
-        aria-live="polite"
-        maxFontSizeMultiplier={1.4}
-        className="flex-1">
-        {after ? `${cost} · ${after}` : cost}
-      </Txt>
-    </View>
+    <SaveNote
+      testID="charge"
+      icon={lacking ? undefined : 'ticket-outline'}
+      text={after ? `${cost} · ${after}` : cost}
+    />
   );
 }

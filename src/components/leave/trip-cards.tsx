@@ -102,8 +102,8 @@ export function SuggestionCard(props: TripProps<Suggestion> & { best: boolean })
   );
 }
 
-export function FinalLeaveCard(props: TripProps<FinalLeave> & { left: number }): ReactNode {
-  const { trip, serving, today, left } = props;
+export function FinalLeaveCard(props: TripProps<FinalLeave>): ReactNode {
+  const { trip, serving, today } = props;
   const t = useWords(bestDaysWords);
   const language = useLanguage();
   const end = useWords(serviceWords)(endKey(serving.plan.category));
@@ -111,7 +111,7 @@ export function FinalLeaveCard(props: TripProps<FinalLeave> & { left: number }):
   const working = [
     t('finalDetail', { count: trip.days, end }),
     joins && t('finalJoins'),
-    trip.days < left && t('finalLoses', { count: left - trip.days }),
+    trip.lost > 0 && t('finalLoses', { count: trip.lost }),
   ];
 
   return (

@@ -1,16 +1,15 @@
 /** Who will see an event, beside the button that saves it. Nothing for a soldier in no space. */
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { AUDIENCE_ICONS } from '@/components/together/sharing-mark';
-import { Icon } from '@/components/ui/icon';
-import { Txt } from '@/components/ui/txt';
 import { useAudiences } from '@/hooks/space/use-space';
 import { useWords } from '@/hooks/use-words';
 import type { EventType } from '@/lib/schedule/event';
 import type { Audience } from '@/lib/space/audience';
 import { isOnLink } from '@/lib/space/fields';
 import { eventWords } from '@/locales/event';
+
+import { SaveNote } from './save-note';
 
 interface AudienceLineProps {
   soldierId: string;
@@ -24,12 +23,6 @@ export function AudienceLine({ soldierId, type, ...given }: AudienceLineProps): 
   const { choices, usual, hasLink } = useAudiences(soldierId);
   const { audience = usual(type) } = given;
   if (!choices.length) return null;
-  return (
-    <View className="max-w-full flex-row items-center gap-2">
-      <Icon name={AUDIENCE_ICONS[audience]} size={16} tone="faint" />
-      <Txt kind="label" maxFontSizeMultiplier={1.4} className="shrink">
-        {t(`seenBy.${hasLink && isOnLink({ type, audience }) ? 'link' : audience}`)}
-      </Txt>
-    </View>
-  );
+  const widest = hasLink && isOnLink({ type, audience }) ? 'link' : audience;
+  return <SaveNote icon={AUDIENCE_ICONS[audience]} text={t(`seenBy.${widest}`)} />;
 }

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
-import { Notice } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
 import type { EventForm } from '@/hooks/schedule/use-event-form';
 import { useToday } from '@/hooks/use-today';
@@ -17,7 +16,9 @@ import { eventName, scheduleWords } from '@/lib/schedule/words';
 import type { ServicePlan } from '@/lib/service';
 import { eventWords } from '@/locales/event';
 
-const MOST_NAMED = 3;
+import { SaveNote } from './save-note';
+
+const MOST_NAMED = 2;
 
 function useNames(events: readonly Occurrence[]): string {
   const t = useWords(scheduleWords);
@@ -33,7 +34,7 @@ function useNames(events: readonly Occurrence[]): string {
   return count > 0 ? t('andMore', { names, count }) : names;
 }
 
-export function ClashNotice({ form, plan }: { form: EventForm; plan: ServicePlan }): ReactNode {
+export function ClashLine({ form, plan }: { form: EventForm; plan: ServicePlan }): ReactNode {
   const t = useWords(eventWords);
   const names = useNames(form.clashes);
   const { span, draft } = form;
@@ -46,7 +47,7 @@ export function ClashNotice({ form, plan }: { form: EventForm; plan: ServicePlan
   ]
     .filter(Boolean)
     .join(' ');
-  return text ? <Notice kind="warning" text={text} /> : null;
+  return text ? <SaveNote text={text} /> : null;
 }
 
 export function ReplaceDialog({

@@ -24,7 +24,7 @@ import { commonWords } from '@/locales/common';
 import { eventWords } from '@/locales/event';
 
 import { AudienceLine } from './audience-line';
-import { ClashNotice, ReplaceDialog } from './clashes';
+import { ClashLine, ReplaceDialog } from './clashes';
 import { RepeatField, ScopeField, StatusField, TimeFields, TypeField } from './event-fields';
 import { MemoForm } from './memo-form';
 import { RangePicker } from './range-picker';
@@ -47,6 +47,7 @@ function EventForm({ serving, event, start }: EventFormProps): ReactNode {
   const sharing = { soldierId: serving.soldier.id, type: draft.type };
   const footer = (
     <>
+      <ClashLine form={form} plan={serving.plan} />
       {isLeave && keepsBalance && <ChargeLine charge={charge} first={isFirstLeave(draft)} />}
       <AudienceLine {...sharing} audience={form.audience} />
       <Button kind="main" label={common('save')} onPress={form.submit} />
@@ -60,7 +61,6 @@ function EventForm({ serving, event, start }: EventFormProps): ReactNode {
           {event?.seriesId !== undefined && <ScopeField form={form} />}
           <TypeField form={form} />
           <RangePicker form={form} />
-          <ClashNotice form={form} plan={serving.plan} />
         </>
         <>
           <FormText

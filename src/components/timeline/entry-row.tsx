@@ -12,7 +12,7 @@ import { ENTRY_TONES } from '@/constants/schedule-colours';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { type Day, daysBetween } from '@/lib/dates/day';
 import { formatDDay } from '@/lib/dates/format';
-import { entryDates, entryName } from '@/lib/schedule/describe';
+import { entryDays, entryName, timesText } from '@/lib/schedule/describe';
 import { type Entry, isEvent, type Serving } from '@/lib/schedule/entry';
 import { isTentative, isUnderWay } from '@/lib/schedule/event';
 import { lastDay } from '@/lib/schedule/span';
@@ -72,7 +72,7 @@ export function EntryRow({ entry, serving, today, note, ...press }: EntryRowProp
   const away = daysBetween(today, entry.start);
   const now = isEvent(entry) ? isUnderWay(entry, today) : away === 0;
   const past = lastDay(entry) < today;
-  const dates = entryDates(entry, serving, language, today);
+  const times = isEvent(entry) && timesText(t, entry);
   const repeat = isEvent(entry) && entry.repeat && t('everyWeeks', { count: entry.repeat.weeks });
 
   const content = (
@@ -89,8 +89,13 @@ export function EntryRow({ entry, serving, today, note, ...press }: EntryRowProp
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Txt kind="caption" className="max-w-full">
-            {repeat ? `${dates} · ${repeat}` : dates}
+            {entryDays(entry, serving, language, today)}
           </Txt>
+          {times || repeat ? (
+            <Txt kind="caption" tone="text" className="max-w-full">
+              {[times, repeat].filter(Boolean).join(' · ')}
+            </Txt>
+          ) : null}
           {isEvent(entry) && <SharingMark event={entry} />}
         </View>
         {note ? (

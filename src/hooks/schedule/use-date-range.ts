@@ -26,11 +26,12 @@ function nightsOf(typed: TypedDates): number | undefined {
 /** An event's two dates, typed or tapped. Moving the start keeps the length. */
 export function useDateRange(
   typed: TypedDates,
-  set: (edge: Edge, text: string) => void
+  set: (edge: Edge, text: string) => void,
+  firstAim: Edge
 ): DateRange {
   const { start, end } = readDates(typed);
   const [nights, setNights] = useState(() => nightsOf(typed));
-  const [aim, setAim] = useState<Edge>(typed.start && !typed.end ? 'end' : 'start');
+  const [aim, setAim] = useState(firstAim);
   const picking = isOneDay(typed.type) || !start ? 'start' : aim;
 
   function setStart(text: string, length = nights): void {

@@ -74,7 +74,11 @@ export function useEventForm(serving: Serving, event?: Occurrence, start?: Day):
     }
   }
 
-  const range = useDateRange(draft, (edge, text) => change({ [edge]: text }));
+  const range = useDateRange(
+    draft,
+    (edge, text) => change({ [edge]: text }),
+    start ? 'end' : 'start'
+  );
   const audience = draft.audience ?? (event ? 'self' : usual(draft.type));
   const span = readSpan(draft);
   const clashes = (span ? clashesOf({ ...span, type: draft.type }, events) : []).filter(

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit/function/memoize';
+
 import { useLanguage } from '@/hooks/use-words';
 import { type Day, dayParts, monthEnd } from '@/lib/dates/day';
 import { entryName } from '@/lib/schedule/describe';
@@ -27,11 +29,16 @@ export function useMonth(serving: Serving, first: Day): Month {
   const events = useEvents(serving).filter((event) => touches(event, first, last));
   const holidays = holidaysOf(dayParts(first).year, language);
   const milestones = milestonesBetween(serving, first, last);
+  // Each day that an item covers asks for its words, and many events share theirs.
+  const labelsOf = memoize(
+    (item: CalendarItem) =>
+      item.type === 'holiday' ? item.labels : entryLabels(item, serving, language),
+    { getCacheKey: (item) => ('title' in item ? `${item.type}:${item.title}` : item) }
+  );
   return {
     days: layOutMonth([...(holidays ?? []), ...milestones, ...events].sort(byStart), first),
     holidays: !holidays ? 'unknown' : holidays[0]?.expected ? 'expected' : 'published',
-    nameOf: (item) => (item.type === 'holiday' ? item.name : entryName(item, serving, language)),
-    labelsOf: (item) =>
-      item.type === 'holiday' ? item.labels : entryLabels(item, serving, language),
+    nameOf: (item) => labelsOf(item)[0]!,
+    labelsOf,
   };
 }

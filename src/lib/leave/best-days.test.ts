@@ -116,14 +116,18 @@ describe('the final leave', () => {
       start: '2027-08-15',
       end: '2027-09-07',
       days: 24,
+      lost: 0,
       draws: { regular: 24 },
     });
   });
 
   test('counts a grant only if the leave can start by its date', () => {
-    const startWith = (expires) =>
-      finalLeave(outlookOf({ grants: [REGULAR, aGrant('reward', 5, { expires })] })).start;
-    expect(['2027-08-10', '2027-08-09'].map(startWith)).toEqual(['2027-08-10', '2027-08-15']);
+    const withGrantUntil = (expires) =>
+      finalLeave(outlookOf({ grants: [REGULAR, aGrant('reward', 5, { expires })] }));
+    expect(['2027-08-10', '2027-08-09'].map(withGrantUntil)).toMatchObject([
+      { start: '2027-08-10', lost: 0 },
+      { start: '2027-08-15', lost: 5 },
+    ]);
   });
 
   test('joins up with leave that is already planned for the end', () => {

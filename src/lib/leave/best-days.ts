@@ -133,6 +133,8 @@ export function bestDays(outlook: Outlook, length: number, avoid: readonly Span[
 export interface FinalLeave extends Trip {
   /** The days that it spends. Fewer than it lasts, where it takes in leave that is already planned. */
   days: number;
+  /** The days that expire before it starts. */
+  lost: number;
 }
 
 /** 말년 휴가: all that is left and still good by then, ending the day before discharge. */
@@ -142,7 +144,7 @@ export function finalLeave(outlook: Outlook): FinalLeave | undefined {
   const purses = pursesLeft(outlook, from);
   const leaves = outlook.events.filter(({ type }) => type === 'leave');
   const planned = covered(leaves, from, end);
-  let longest: FinalLeave | undefined;
+  let longest: Omit<FinalLeave, 'lost'> | undefined;
   let days = 0;
   for (let start = end; start >= from; start = plusDays(start, -1)) {
     const run = planned.at(-1);
@@ -152,5 +154,7 @@ export function finalLeave(outlook: Outlook): FinalLeave | undefined {
     const draws = days > 0 && drawsOf(takings(purses, start, days), days);
     if (draws) longest = { start, end, draws, days };
   }
-  return longest;
+  if (!longest) return undefined;
+  const { start } = longest;
+  return { ...longest, lost: sum(purses.map(({ expires, rest }) => (expires < start ? rest : 0))) };
 }

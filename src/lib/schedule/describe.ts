@@ -55,7 +55,7 @@ export function timesText(t: ScheduleTranslate, { type, startTime, endTime }: Sh
 }
 
 /** `1월 22일 (금) – 26일 (화) · 4박 5일` or `5월 27일 (토) · 음력 4월 8일` */
-export function entryDates(
+export function entryDays(
   entry: Entry,
   { soldier }: Serving,
   language: Language,
@@ -66,5 +66,12 @@ export function entryDates(
   const born = (entry.type === 'birthday' || entry.type === 'partnerBirthday') && entry.type;
   const lunar = born && soldier[`${born}Calendar`] === 'lunar' && soldier[born];
   const more = lunar ? t('lunar', dayParts(lunar)) : stayText(t, entry);
-  return [range, more, isEvent(entry) && timesText(t, entry)].filter(Boolean).join(' · ');
+  return more ? `${range} · ${more}` : range;
+}
+
+/** Its days, and then its times if it has any. */
+export function entryDates(entry: Entry, serving: Serving, language: Language, today: Day): string {
+  const days = entryDays(entry, serving, language, today);
+  const times = isEvent(entry) && timesText(translator(scheduleWords, language), entry);
+  return times ? `${days} · ${times}` : days;
 }
