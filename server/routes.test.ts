@@ -30,7 +30,9 @@ function expectRefusal({ status, body }, expected) {
 }
 
 describe.each(routes)('$name', ({ name, method, path, access, bodySchema }) => {
-  const plainPath = path.replace(':uid', randomUUID()).replace(/:\w+/g, '999');
+  const plainPath = path
+    .replace(/:uid|(?<=(spaces|conversations)\/):id/g, randomUUID())
+    .replace(/:\w+/g, '999');
   const call = (client, body?, at = plainPath) => client.call(method.toUpperCase(), at, body);
 
   test('is described in docs/api.md with its level of access', () => {
@@ -56,7 +58,7 @@ describe.each(routes)('$name', ({ name, method, path, access, bodySchema }) => {
         expectRefusal(await call(operator, body), /malformed|invalid|badImage/);
       }
       const json = path.startsWith('/sync') ? SYNC_MAX_BYTES : JSON_MAX_BYTES;
-      const limit = path === '/images' ? IMAGE_MAX_BYTES : json;
+      const limit = ['/images', '/letter-photos'].includes(path) ? IMAGE_MAX_BYTES : json;
       // Another caller, since the refusals above use up the tightest rate limit.
       const caller = await server.member({ operator: true });
       expectRefusal(await call(caller, Buffer.alloc(limit + 1, ' ')), 'tooLarge');

@@ -8,6 +8,7 @@ import { dealRoutes } from './deals/routes';
 import { familyRoutes } from './family/routes';
 import { type Route, route } from './http/route';
 import { imageRoutes } from './images/routes';
+import { letterRoutes } from './letters/routes';
 import { moderationRoutes } from './moderation/routes';
 import { noticeRoutes } from './notices/routes';
 import { partnerRoutes } from './partner/routes';
@@ -32,6 +33,7 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...partnerRoutes,
   ...cheerRoutes,
+  ...letterRoutes,
   ...spaceRoutes,
   ...familyRoutes,
   ...pushRoutes,

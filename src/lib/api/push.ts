@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { requiredText } from '../text/fields';
 import type { Cheer } from './cheers';
+import type { LetterAlert } from './letters';
 import type { NoticeAlert } from './notices';
 
 export const PUSH_PATH = '/push';
@@ -20,6 +21,9 @@ export type PushMessage =
   /** Listening from now on: fetch whatever may have been missed. */
   | { type: 'ready' }
   | { type: 'cheer'; cheer: Cheer }
+  | { type: 'letter'; letter: LetterAlert }
+  /** A letter or a cheer was sent, read, changed or deleted. */
+  | { type: 'conversation' }
   | { type: 'notice'; notice: NoticeAlert }
   /** A suspension began or ended. */
   | { type: 'account' }

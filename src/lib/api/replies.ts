@@ -4,6 +4,7 @@ import type { CheerReplies } from './cheers';
 import type { DealReplies } from './deals';
 import type { FamilyReplies } from './family';
 import type { ImageReplies } from './images';
+import type { LetterReplies } from './letters';
 import type { ModerationReplies } from './moderation';
 import type { NoticeReplies } from './notices';
 import type { PartnerReplies } from './partner';
@@ -22,6 +23,7 @@ export interface Replies
     DealReplies,
     FamilyReplies,
     ImageReplies,
+    LetterReplies,
     ModerationReplies,
     NoticeReplies,
     PartnerReplies,

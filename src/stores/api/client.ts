@@ -26,7 +26,7 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, Failure> = async (
 
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Me', 'Points', 'Posts', 'Partner', 'Cheers', 'Blocks'],
+  tagTypes: ['Me', 'Points', 'Posts', 'Partner', 'Cheers', 'Conversations', 'Blocks'],
   // By default one slow call would hold back every refresh after a write.
   invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: FRESH_SECONDS,
