@@ -4,12 +4,14 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { sameData } from '@/lib/saved/same-data';
 import type { EventType } from '@/lib/schedule/event';
 import { usualAudience } from '@/lib/space/habits';
-import { kindOf } from '@/lib/space/records';
-import { contentsOf } from '@/lib/space/rows';
+import { editedFields, withFields } from '@/lib/space/merge';
+import { type Contents, kindOf } from '@/lib/space/records';
+import { contentsOf, type SoldierRows } from '@/lib/space/rows';
 import type { OutboxEntry, Space } from '@/lib/space/state';
 
 import { SLICE_TABLE } from '../slice-table';
 import { editsQueued } from '../slices/spaces';
+import { openedOn } from '../storage/edits';
 import { WriteRefused } from '../storage/entries';
 import { replaceable, slicesReplaced } from '../storage/status';
 import {
@@ -42,6 +44,26 @@ function habitsFrom(space: Space, changes: OutboxEntry[]): OutboxEntry[] {
   return changesBetween({}, { habits: { [type as EventType]: audience } }, space.seq);
 }
 
+/** His rows as the user was looking at them. */
+function asOpened(rows: SoldierRows, actions: UnknownAction[]): SoldierRows {
+  const opened = actions.find(openedOn.match)?.payload;
+  const seen = <Row extends { id: string }>(row: Row): Row =>
+    row.id === opened?.id ? (opened as Row & typeof opened) : row;
+  const { soldier, events, grants } = rows;
+  return { ...rows, soldier: seen(soldier), events: events.map(seen), grants: grants.map(seen) };
+}
+
+function basedOn(seen: Contents, change: OutboxEntry): OutboxEntry {
+  const { key, from, to } = change;
+  const base = seen[key];
+  if (!from || !to) return change;
+  return {
+    ...change,
+    from: base ?? null,
+    to: base ? withFields(base, to, editedFields(from, to)) : to,
+  };
+}
+
 export function queueEdits(actions: UnknownAction[], latest: Latest): UnknownAction[] {
   const unread = latest.storage.problems.spaces;
   if (!latest.spaces.list.length && !unread) return actions;
@@ -65,11 +87,10 @@ export function queueEdits(actions: UnknownAction[], latest: Latest): UnknownAct
       const isMember = (latest.account.me?.uid ?? space.uid) === space.uid;
       return withoutSpace(held, space, isMember ? { reason: 'left', told: false } : undefined);
     }
-    const { linkOnly } = space.roster;
-    const changes = changesBetween(
-      contentsOf(old, linkOnly),
-      contentsOf(next, linkOnly),
-      space.seq
+    const contents = (rows: SoldierRows): Contents => contentsOf(rows, space.roster.linkOnly);
+    const seen = contents(asOpened(old, actions));
+    const changes = changesBetween(contents(old), contents(next), space.seq).map((change) =>
+      basedOn(seen, change)
     );
     return withSpace(held, withQueued(space, [...changes, ...habitsFrom(space, changes)]));
   }, edited);
