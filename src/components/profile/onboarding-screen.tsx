@@ -26,7 +26,7 @@ function OtherWaysIn(): ReactNode {
   const t = useWords(profileWords);
   const column = textColumn(116);
   return (
-    <View className="-mx-4 -mb-4 flex-row flex-wrap items-center">
+    <View className="-mx-4 -mb-2 flex-row flex-wrap items-center">
       <View style={column}>
         <Button kind="quiet" label={t('follow')} onPress={() => router.push('/join')} />
       </View>
