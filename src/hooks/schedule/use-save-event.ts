@@ -16,7 +16,7 @@ import { eventName, scheduleWords } from '@/lib/schedule/words';
 import { commonWords } from '@/locales/common';
 import { eventWords } from '@/locales/event';
 import { eventRemoved, eventSaved } from '@/stores/slices/events';
-import { withEdits } from '@/stores/storage/edits';
+import { openedOn, withEdits } from '@/stores/storage/edits';
 import type { AppState } from '@/stores/store';
 
 type SaveEvent = (
@@ -54,6 +54,7 @@ export function useSaveEvent({ soldier, plan }: Serving, opened?: Occurrence): S
 
   return async (details, scope, replaced) => {
     const { ok } = await save(
+      openedOn(opened?.seriesId ? undefined : opened),
       (latest) => toStore(latest, allowed(details), scope).map((event) => eventSaved(event)),
       ...replaced.map(({ id }) => eventRemoved(id))
     );
