@@ -1,6 +1,6 @@
 /** What is drawn under a day's number. A band is drawn whole by its first day, over those after it. */
 import type { ReactNode } from 'react';
-import { Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { useReadingSize, useTextStyle } from '@/components/ui/txt';
@@ -40,6 +40,13 @@ const ROOMY = 64;
 const EDGES = 4;
 const GAP = 2;
 
+/** A browser turns these into classes once, where it would set an inline style on every band. */
+const styles = StyleSheet.create({
+  band: { position: 'absolute', left: GAP / 2, borderWidth: 1, overflow: 'hidden' },
+  label: { textAlign: 'center' },
+  icon: { alignItems: 'center', justifyContent: 'center' },
+});
+
 interface DayBandsProps {
   layout: DayLayout<CalendarItem>;
   labelsOf: (item: CalendarItem) => string[];
@@ -50,14 +57,14 @@ interface DayBandsProps {
 
 export function DayBands({ layout, labelsOf, dayWidth, today }: DayBandsProps): ReactNode {
   const palette = usePalette();
-  const face = useTextStyle('tiny', 'faint');
+  const { fontFamily } = useTextStyle('tiny', 'faint');
   const roomy = dayWidth >= ROOMY;
   // Lanes must line up from day to day, so the system's text size leaves them alone.
   const fontSize = useReadingSize(roomy ? 12 : 10);
   const height = fontSize + 7;
   const pitch = height + GAP;
   const lanes = Math.max(layout.bands.length + Number(layout.hidden > 0), roomy ? LANES : 1);
-  const text = { ...face, fontSize, lineHeight: height - 2, textAlign: 'center' } as const;
+  const text = { fontFamily, fontSize, lineHeight: height - 2 };
 
   // A full month has about a hundred bands, so each is one plain element.
   function band({ item, days }: Band<CalendarItem>, lane: number): ReactNode {
@@ -67,26 +74,22 @@ export function DayBands({ layout, labelsOf, dayWidth, today }: DayBandsProps): 
     const ink = hollow ? tone : 'card';
     const label = fittingLabel(labelsOf(item), (days * dayWidth - EDGES) / fontSize);
     const box = {
-      position: 'absolute',
       top: lane * pitch,
-      left: GAP / 2,
       width: days * dayWidth - GAP,
       height,
-      borderWidth: 1,
       borderColor: holiday ? 'transparent' : palette[tone],
       backgroundColor: hollow ? undefined : palette[tone],
-      overflow: 'hidden',
-    } as const;
+    };
     return label ? (
       <Text
         key={lane}
         testID="band"
         allowFontScaling={false}
-        style={{ ...text, ...box, color: palette[ink] }}>
+        style={[styles.band, styles.label, { ...text, ...box, color: palette[ink] }]}>
         {label}
       </Text>
     ) : (
-      <View key={lane} testID="band" className="items-center justify-center" style={box}>
+      <View key={lane} testID="band" style={[styles.band, styles.icon, box]}>
         <Icon name={ICONS[item.type]} size={fontSize} tone={ink} />
       </View>
     );
@@ -96,7 +99,9 @@ export function DayBands({ layout, labelsOf, dayWidth, today }: DayBandsProps): 
     <View aria-hidden style={{ pointerEvents: 'none', height: lanes * pitch - GAP }}>
       {dayWidth > 0 && layout.bands.map((each, lane) => each && band(each, lane))}
       {dayWidth > 0 && layout.hidden > 0 && (
-        <Text allowFontScaling={false} style={{ ...text, marginTop: LANES * pitch }}>
+        <Text
+          allowFontScaling={false}
+          style={[styles.label, { ...text, color: palette.faint, marginTop: LANES * pitch }]}>
           +{layout.hidden}
         </Text>
       )}
