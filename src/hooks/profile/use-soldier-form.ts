@@ -13,7 +13,7 @@ import { editedPromotions, outdatedOverrides, withoutOverrides } from '@/lib/ser
 import type { TypedOverrides } from '@/lib/service/overrides';
 import type { Soldier } from '@/lib/service/soldier';
 import { soldierSaved } from '@/stores/slices/soldiers';
-import { withEdits } from '@/stores/storage/edits';
+import { openedOn, withEdits } from '@/stores/storage/edits';
 
 import { soldierChanged } from './soldier-changed';
 
@@ -77,7 +77,10 @@ export function useSoldierForm(start: Soldier | Partial<Profile> = {}): SoldierF
     },
     submit: (onSaved, along = []) =>
       handleSubmit(async (profile) => {
-        if ((await save(saved(profile), ...along)).ok) onSaved?.();
+        if (
+          (await save(openedOn('id' in opened ? opened : undefined), saved(profile), ...along)).ok
+        )
+          onSaved?.();
       })(),
   };
 }
