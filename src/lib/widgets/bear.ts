@@ -53,7 +53,9 @@ function head(): Shape[] {
     ...both((side) => oval(CREAM, side * 25, -29, 8)),
     ...both((side) => oval('#F0907C', side * 19.5, 0, 9, 6)),
     oval(CREAM, 0, 1, 19, 15),
-    oval(PINK, 0, 3.6, 6.5, 5.5),
+    // Each half of the smile is what shows of one disc from under another.
+    ...both((side) => oval(INK, side * 2.7, 1.4, 6.2)),
+    ...both((side) => oval(CREAM, side * 3, 0, 6.4)),
     oval(INK, 0, -2.4, 5.6, 3.8),
     ...both((side) => oval(INK, side * 12.5, -8, 5.2, 6)),
     ...both((side) => oval('#FFFFFF', side * 12.5 + 0.8, -9.1, 1.8)),
