@@ -1,1 +1,3 @@
-export { NotFoundScreen as default } from '@/components/shell/not-found-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('NotFoundScreen');

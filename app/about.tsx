@@ -1,1 +1,3 @@
-export { AboutScreen as default } from '@/components/about/about-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('AboutScreen');

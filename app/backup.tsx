@@ -1,1 +1,3 @@
-export { BackupScreen as default } from '@/components/backup/backup-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('BackupScreen');

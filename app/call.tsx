@@ -1,1 +1,3 @@
-export { CallScreen as default } from '@/components/calls/call-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('CallScreen');

@@ -1,1 +1,3 @@
-export { ChecklistScreen as default } from '@/components/checklist/checklist-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('ChecklistScreen');

@@ -1,1 +1,3 @@
-export { CheersScreen as default } from '@/components/cheers/cheers-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('CheersScreen');

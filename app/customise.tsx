@@ -1,1 +1,3 @@
-export { CustomiseScreen as default } from '@/components/customise/customise-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('CustomiseScreen');

@@ -1,1 +1,3 @@
-export { CycleScreen as default } from '@/components/cycle/cycle-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('CycleScreen');

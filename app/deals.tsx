@@ -1,1 +1,3 @@
-export { DealsScreen as default } from '@/components/deals/deals-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('DealsScreen');

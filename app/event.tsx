@@ -1,1 +1,3 @@
-export { EventScreen as default } from '@/components/schedule/event-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('EventScreen');

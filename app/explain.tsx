@@ -1,1 +1,3 @@
-export { ExplainScreen as default } from '@/components/explain/explain-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('ExplainScreen');

@@ -1,1 +1,3 @@
-export { FiguresScreen as default } from '@/components/home/figures-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('FiguresScreen');

@@ -1,1 +1,3 @@
-export { GrantScreen as default } from '@/components/leave/grant-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('GrantScreen');

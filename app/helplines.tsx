@@ -1,1 +1,3 @@
-export { HelplinesScreen as default } from '@/components/more/helplines-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('HelplinesScreen');

@@ -1,1 +1,3 @@
-export { LeaveScreen as default } from '@/components/leave/leave-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('LeaveScreen');

@@ -1,1 +1,3 @@
-export { LicencesScreen as default } from '@/components/licences/licences-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('LicencesScreen');

@@ -1,1 +1,3 @@
-export { LogoScreen as default } from '@/components/messenger/logo-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('LogoScreen');

@@ -1,1 +1,3 @@
-export { MapScreen as default } from '@/components/map/map-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('MapScreen');

@@ -1,1 +1,3 @@
-export { DealScreen as default } from '@/components/operator/deal-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('DealScreen');

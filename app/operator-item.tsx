@@ -1,1 +1,3 @@
-export { ItemScreen as default } from '@/components/operator/item-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('ItemScreen');

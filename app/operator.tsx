@@ -1,1 +1,3 @@
-export { OperatorScreen as default } from '@/components/operator/operator-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('OperatorScreen');

@@ -1,1 +1,3 @@
-export { PayScreen as default } from '@/components/pay/pay-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('PayScreen');

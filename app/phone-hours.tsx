@@ -1,1 +1,3 @@
-export { PhoneHoursScreen as default } from '@/components/profile/phone-hours-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('PhoneHoursScreen');

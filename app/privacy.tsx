@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '@/components/about/privacy-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('PrivacyScreen');

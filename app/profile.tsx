@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/components/profile/profile-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('ProfileScreen');

@@ -1,1 +1,3 @@
-export { RecoveryScreen as default } from '@/components/storage/recovery-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('RecoveryScreen');

@@ -1,1 +1,3 @@
-export { RemindersScreen as default } from '@/components/reminders/reminders-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('RemindersScreen');

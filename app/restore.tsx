@@ -1,1 +1,3 @@
-export { RestoreScreen as default } from '@/components/backup/restore-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('RestoreScreen');

@@ -1,1 +1,3 @@
-export { ShopScreen as default } from '@/components/shop/shop-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('ShopScreen');

@@ -1,1 +1,3 @@
-export { SignInScreen as default } from '@/components/account/sign-in-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('SignInScreen');

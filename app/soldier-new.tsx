@@ -1,1 +1,3 @@
-export { NewSoldierScreen as default } from '@/components/profile/new-soldier-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('NewSoldierScreen');

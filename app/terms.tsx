@@ -1,1 +1,3 @@
-export { TermsScreen as default } from '@/components/about/terms-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('TermsScreen');

@@ -1,1 +1,3 @@
-export { WriteScreen as default } from '@/components/community/write-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('WriteScreen');

@@ -1,1 +1,3 @@
-export { FeedScreen as default } from '@/components/community/feed-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('FeedScreen');

@@ -1,1 +1,3 @@
-export { MoreScreen as default } from '@/components/more/more-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('MoreScreen');

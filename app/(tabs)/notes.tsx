@@ -1,1 +1,3 @@
-export { NotesScreen as default } from '@/components/notes/notes-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('NotesScreen');

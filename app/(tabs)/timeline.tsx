@@ -1,1 +1,3 @@
-export { TimelineScreen as default } from '@/components/timeline/timeline-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('TimelineScreen');

@@ -1,1 +1,3 @@
-export { MergeScreen as default } from '@/components/games/merge-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('MergeScreen');

@@ -1,1 +1,3 @@
-export { DigScreen as default } from '@/components/games/dig-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('DigScreen');

@@ -1,1 +1,3 @@
-export { GamesScreen as default } from '@/components/games/games-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('GamesScreen');

@@ -1,1 +1,3 @@
-export { PostScreen as default } from '@/components/community/post-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('PostScreen');

@@ -5,7 +5,6 @@ import path from 'node:path';
 import { buildSync } from 'esbuild';
 
 import { PALETTES } from '../../src/constants/tokens';
-import { filesUnder } from '../bundles';
 
 const SCRIPT = /<script src="([^"]+)" defer><\/script>/g;
 const STYLE_PRELOAD = /<link rel="preload" href="[^"]+" as="style">/g;
@@ -20,9 +19,6 @@ export function finishPage(dist: string): void {
   const { outputFiles } = buildSync({
     entryPoints: ['src/web/start.ts'],
     define: { SCRIPTS: JSON.stringify(scripts) },
-    banner: {
-      js: `routeFiles=${JSON.stringify(filesUnder('app').map((file) => file.replace('app', '.')))};`,
-    },
     bundle: true,
     minify: true,
     charset: 'utf8',

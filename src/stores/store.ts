@@ -6,7 +6,6 @@ import {
   type Middleware,
   type Reducer,
   type ReducersMapObject,
-  type Store,
 } from '@reduxjs/toolkit';
 import { type PersistedState, persistReducer, persistStore } from 'redux-persist';
 
@@ -23,22 +22,9 @@ const savedReducers = Object.fromEntries(
   Object.entries(SLICE_TABLE).map(([name, slice]) => [name, replaceable(name, slice)])
 ) as ReducersMapObject<SavedState>;
 
-const rootReducer = combineSlices({ ...savedReducers, storage: storageStatus.reducer });
-const lateMiddleware = createDynamicMiddleware();
-let running: Pick<Store, 'dispatch'> | undefined;
-
-/** Adds a part that the first screen does without, whether or not the store has been built yet. */
-export function joinStore(
-  part: { reducerPath: string; reducer: Reducer },
-  ...middleware: Middleware[]
-): void {
-  rootReducer.inject(part);
-  lateMiddleware.addMiddleware(...middleware);
-  // A reducer has no state until it has seen an action.
-  running?.dispatch({ type: 'store/joined' });
-}
-
 export function createAppStore(device: Device) {
+  const rootReducer = combineSlices({ ...savedReducers, storage: storageStatus.reducer });
+  const lateMiddleware = createDynamicMiddleware();
   const keeper: Keeper = createKeeper(
     device,
     SLICE_TABLE,
@@ -74,9 +60,20 @@ export function createAppStore(device: Device) {
         serializableCheck: false,
       }).concat(lateMiddleware.middleware),
   });
-  running = store;
+
+  function addPart(
+    part: { reducerPath: string; reducer: Reducer },
+    ...middleware: Middleware[]
+  ): void {
+    if (part.reducerPath in store.getState()) return;
+    rootReducer.inject(part);
+    lateMiddleware.addMiddleware(...middleware);
+    // A reducer has no state until it has seen an action.
+    store.dispatch({ type: 'store/partAdded' });
+  }
+
   persistStore(store, null, keeper.start);
-  return Object.assign(store, { keeper });
+  return Object.assign(store, { keeper, addPart });
 }
 
 const stores = new WeakMap<Device, AppStore>();

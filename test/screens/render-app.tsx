@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/shell/app-providers';
+import { connectApi } from '@/hooks/shell/connect-api';
 import { slicesReplaced } from '@/stores/storage/status';
 import { storeOf } from '@/stores/store';
 
@@ -35,6 +36,7 @@ export async function renderApp(
   jest.useFakeTimers({ now: new Date(now) });
   const device = fakeDevice(own);
   const store = storeOf(device);
+  connectApi(store);
   const { problem } = await store.keeper.save([slicesReplaced(saved)]);
   if (problem) throw new Error(`The state given to renderApp does not fit its schemas: ${problem}`);
   await jest.advanceTimersByTimeAsync(100);
@@ -51,5 +53,7 @@ export async function renderApp(
     }
   );
   await settle();
+  // The rest of the app is asked for once the first screen is up.
+  await settle(0);
   return { view, device, store };
 }

@@ -5,8 +5,6 @@ import { ROUTES } from '../e2e/routes';
 import { APP } from './app-routes';
 import { renderApp, settle } from './render-app';
 
-jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView' }));
-
 test('every route opens', async () => {
   await renderApp(APP);
   for (const route of ROUTES) {

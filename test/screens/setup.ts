@@ -23,3 +23,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(56),
   };
 });
+
+jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView' }));

@@ -1,11 +1,65 @@
 /**
- * All that the first screen can do without. It is one chunk because Metro moves whatever two lazy
- * chunks share into the first load. A route's code still runs only when the route is opened.
+ * All that Home and onboarding can do without. It is one chunk because Metro moves whatever two lazy
+ * chunks share into the first load. A screen's code still runs only when the screen is opened.
  */
+export { AboutScreen } from '@/components/about/about-screen';
+export { PrivacyScreen } from '@/components/about/privacy-screen';
+export { TermsScreen } from '@/components/about/terms-screen';
+export { AccountScreen } from '@/components/account/account-screen';
+export { SignInScreen } from '@/components/account/sign-in-screen';
+export { BackupScreen } from '@/components/backup/backup-screen';
+export { RestoreScreen } from '@/components/backup/restore-screen';
+export { CallScreen } from '@/components/calls/call-screen';
+export { CardScreen } from '@/components/cards/card-screen';
+export { ChecklistScreen } from '@/components/checklist/checklist-screen';
+export { CheersScreen } from '@/components/cheers/cheers-screen';
+export { ActivityScreen } from '@/components/community/activity-screen';
+export { EditScreen } from '@/components/community/edit-screen';
+export { FeedScreen } from '@/components/community/feed-screen';
+export { PostScreen } from '@/components/community/post-screen';
+export { WriteScreen } from '@/components/community/write-screen';
+export { CropScreen } from '@/components/crop/crop-screen';
+export { CustomiseScreen } from '@/components/customise/customise-screen';
+export { CycleScreen } from '@/components/cycle/cycle-screen';
+export { DealsScreen } from '@/components/deals/deals-screen';
+export { ExplainScreen } from '@/components/explain/explain-screen';
+export { DigScreen } from '@/components/games/dig-screen';
+export { GamesScreen } from '@/components/games/games-screen';
+export { MergeScreen } from '@/components/games/merge-screen';
+export { FiguresScreen } from '@/components/home/figures-screen';
+export { BestDaysScreen } from '@/components/leave/best-days-screen';
+export { GrantScreen } from '@/components/leave/grant-screen';
+export { LeaveScreen } from '@/components/leave/leave-screen';
+export { LicencesScreen } from '@/components/licences/licences-screen';
+export { MapScreen } from '@/components/map/map-screen';
+export { LogoScreen } from '@/components/messenger/logo-screen';
+export { HelplinesScreen } from '@/components/more/helplines-screen';
+export { MoreScreen } from '@/components/more/more-screen';
+export { SettingsScreen } from '@/components/more/settings-screen';
+export { NotesScreen } from '@/components/notes/notes-screen';
+export { DealScreen } from '@/components/operator/deal-screen';
+export { ItemScreen } from '@/components/operator/item-screen';
+export { OperatorScreen } from '@/components/operator/operator-screen';
+export { PayScreen } from '@/components/pay/pay-screen';
+export { NewSoldierScreen } from '@/components/profile/new-soldier-screen';
+export { PhoneHoursScreen } from '@/components/profile/phone-hours-screen';
+export { ProfileScreen } from '@/components/profile/profile-screen';
+export { RemindersScreen } from '@/components/reminders/reminders-screen';
+export { EventScreen } from '@/components/schedule/event-screen';
+export { NotFoundScreen } from '@/components/shell/not-found-screen';
+export { ShopScreen } from '@/components/shop/shop-screen';
+export { RecoveryScreen } from '@/components/storage/recovery-screen';
 export { TimelinePane } from '@/components/timeline/timeline-pane';
+export { TimelineScreen } from '@/components/timeline/timeline-screen';
+export { ChangesScreen } from '@/components/together/changes-screen';
+export { InviteScreen } from '@/components/together/invite-screen';
+export { JoinScreen } from '@/components/together/join-screen';
+export { KeepScreen } from '@/components/together/keep-screen';
+export { LinkScreen } from '@/components/together/link-screen';
+export { MatchScreen } from '@/components/together/match-screen';
+export { ReturningScreen } from '@/components/together/returning-screen';
+export { TogetherScreen } from '@/components/together/together-screen';
+export { WidgetsScreen } from '@/components/widgets/widgets-screen';
+export { connectApi } from '@/hooks/shell/connect-api';
 
 export { BackgroundWork } from './background-work';
-
-export function routeModule(file: string): unknown {
-  return require.context('../../../app', true, /\.tsx$/)(file);
-}

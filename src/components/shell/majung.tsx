@@ -8,7 +8,8 @@ import { storeOf } from '@/stores/store';
 
 import '../../../global.css';
 import { AppProviders } from './app-providers';
-import { routes } from './routes';
+
+const routes = require.context('../../../app', true, /\.tsx$/);
 
 void preventAutoHideAsync();
 

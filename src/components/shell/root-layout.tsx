@@ -11,7 +11,7 @@ import { useIsDesktop } from '@/hooks/use-look';
 
 import { sceneLayout } from './scene';
 import { SideNav } from './side-nav';
-import { useLater } from './use-later';
+import { LaterContext, useFetchLater } from './use-later';
 
 /** The router falls back on the first route that is open, so these stand before the rest. */
 const STARTS = ['(tabs)', 'recovery', 'onboarding'];
@@ -26,7 +26,8 @@ function useRouteNames(): string[] {
 export function RootLayout(): ReactNode {
   const saved = useSavedData();
   const desktop = useIsDesktop();
-  const { later } = useLater();
+  const arrival = useFetchLater();
+  const { later } = arrival;
   const names = useRouteNames();
 
   useEffect(hideSplash, []);
@@ -35,13 +36,15 @@ export function RootLayout(): ReactNode {
     <View className="flex-1 flex-row">
       {desktop && saved === 'soldier' && <SideNav />}
       <View role="main" className="flex-1">
-        <Stack screenLayout={sceneLayout} screenOptions={{ headerShown: false }}>
-          {names.map((name) => (
-            <Stack.Protected key={name} guard={isOpen(name, saved)}>
-              <Stack.Screen name={name} />
-            </Stack.Protected>
-          ))}
-        </Stack>
+        <LaterContext value={arrival}>
+          <Stack screenLayout={sceneLayout} screenOptions={{ headerShown: false }}>
+            {names.map((name) => (
+              <Stack.Protected key={name} guard={isOpen(name, saved)}>
+                <Stack.Screen name={name} />
+              </Stack.Protected>
+            ))}
+          </Stack>
+        </LaterContext>
         <UnsavedBanner />
       </View>
       {/* Half-read state must not reach widgets, reminders or a family link. */}

@@ -1,23 +1,35 @@
-import { useEffect, useState } from 'react';
-
-type Later = typeof import('./later');
-
-let arrived: Later | undefined;
-
 /** The rest of the app, which is asked for once the first screen has been drawn. */
-export function useLater(): { later?: Later; failed?: boolean } {
-  const [state, setState] = useState<ReturnType<typeof useLater>>({ later: arrived });
+import { createContext, use, useEffect, useState } from 'react';
+
+import { useAppStore } from '@/hooks/use-store';
+
+export type Later = typeof import('./later');
+
+interface Arrival {
+  later?: Later;
+  failed?: boolean;
+}
+
+const RETRY_MS = 5000;
+const fetchLater = (): Promise<Later> => import('./later');
+
+export const LaterContext = createContext<Arrival>({});
+export const useLater = (): Arrival => use(LaterContext);
+
+export function useFetchLater(): Arrival {
+  const store = useAppStore();
+  const [arrival, setArrival] = useState<Arrival>({});
 
   useEffect(() => {
-    if (state.later) return;
-    const ask = (): Promise<void> =>
-      import('./later').then(
-        (later) => setState({ later: (arrived = later) }),
-        () => setState({ failed: true })
-      );
-    const timer = setTimeout(ask, state.failed ? 5000 : 0);
+    if (arrival.later) return;
+    const arrive = (later: Later): void => {
+      later.connectApi(store);
+      setArrival({ later });
+    };
+    const ask = (): Promise<void> => fetchLater().then(arrive, () => setArrival({ failed: true }));
+    const timer = setTimeout(ask, arrival.failed ? RETRY_MS : 0);
     return () => clearTimeout(timer);
-  }, [state]);
+  }, [arrival, store]);
 
-  return state;
+  return arrival;
 }

@@ -7,7 +7,6 @@ import type { Page } from '@/lib/api/common';
 import type { Failure } from '@/lib/api/failure';
 
 import { selectUid, signedOut } from '../slices/account';
-import { joinStore } from '../store';
 import { type ApiRequest, callApi, type ApiServices } from './call';
 
 const FRESH_SECONDS = 30;
@@ -53,7 +52,7 @@ export function listAt(url: string): {
 }
 
 /** Whatever was fetched belongs to one account, however that changes: another window can do it too. */
-const forgetOnAccountChange: Middleware<object, { account: AccountState }> =
+export const forgetOnAccountChange: Middleware<object, { account: AccountState }> =
   ({ getState, dispatch }) =>
   (next) =>
   (action) => {
@@ -62,5 +61,3 @@ const forgetOnAccountChange: Middleware<object, { account: AccountState }> =
     if (selectUid(getState()) !== before) dispatch(api.util.resetApiState());
     return result;
   };
-
-joinStore(api, api.middleware, forgetOnAccountChange);
