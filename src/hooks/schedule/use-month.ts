@@ -2,7 +2,6 @@ import { memoize } from 'es-toolkit/function/memoize';
 
 import { useLanguage } from '@/hooks/use-words';
 import { type Day, dayParts, monthEnd } from '@/lib/dates/day';
-import { entryName } from '@/lib/schedule/describe';
 import type { Entry, Serving } from '@/lib/schedule/entry';
 import { type Holiday, holidaysOf } from '@/lib/schedule/holidays';
 import { entryLabels } from '@/lib/schedule/labels';
