@@ -1,1 +1,3 @@
-export { CardScreen as default } from '@/components/cards/card-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('CardScreen');

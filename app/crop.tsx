@@ -1,1 +1,3 @@
-export { CropScreen as default } from '@/components/crop/crop-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('CropScreen');
