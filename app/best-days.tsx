@@ -1,1 +1,3 @@
-export { BestDaysScreen as default } from '@/components/leave/best-days-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('BestDaysScreen');
