@@ -18,7 +18,7 @@ export const disclosureWords = defineWords('disclosure', {
 
     'picks.couple': '‘우리 둘’이 볼 내 일정',
     'picks.family': '가족도 볼 내 일정',
-    'picks.hint': '고르지 않은 일정은 지금 그대로예요. 나중에 일정마다 바꿀 수 있어요.',
+    'picks.hint': '고른 일정만 보여 줘요. 나중에 일정마다 바꿀 수 있어요.',
     pickAll: '모두 고르기',
     pickNone: '모두 빼기',
     moreEvents: '일정 {{count}}개 더 보기',
@@ -45,7 +45,7 @@ export const disclosureWords = defineWords('disclosure', {
 
     'picks.couple': 'Your events for the two of you',
     'picks.family': 'Your events for the family too',
-    'picks.hint': 'Those you do not pick stay as they are. You can change each one later.',
+    'picks.hint': 'They see only those you pick. You can change each one later.',
     pickAll: 'Pick all',
     pickNone: 'Pick none',
     moreEvents: 'Show {{count}} more',

@@ -12,7 +12,7 @@ export const inviteWords = defineWords('invite', {
     code: '초대 코드',
     until: '{{day}}까지 한 사람이 쓸 수 있어요.',
     sentToPartner: '상대의 앱으로 초대를 보냈어요',
-    message: '마중에서 {{name}}의 일정을 함께 봐요.\n{{url}}\n초대 코드: {{code}}',
+    message: '마중에서 {{name, called}} 일정을 함께 봐요.\n{{url}}\n초대 코드: {{code}}',
     withdraw: '초대 취소',
     'keep.how': '아무도 초대하지 않으면 나만 봐요. 다른 기기에서 로그인하면 그대로 이어져요.',
     'keep.withLink': '가족 링크는 지금 그대로예요. 나머지는 누군가를 초대하기 전까지 나만 봐요.',

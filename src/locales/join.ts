@@ -14,7 +14,7 @@ export const joinWords = defineWords('join', {
     unknownLink: '닫혔거나 없는 링크예요. 보내 준 분께 새 링크를 부탁해 보세요.',
     joinedBefore: '이미 이 초대로 참여했나요?',
 
-    invites: '{{inviter}} 님이 {{name}}의 일정에 초대했어요',
+    invites: '{{inviter}} 님이 {{name, called}} 일정에 초대했어요',
     'as.soldier': '본인으로 참여해요. 들어가면 이곳의 관리를 맡아요.',
     'as.partner': '연인으로 참여해요. 복무 정보와 일정을 함께 고칠 수 있어요.',
     'as.family': '가족으로 참여해요. 남은 날과 가족 일정을 보고, 면회 날도 적을 수 있어요.',

@@ -20,7 +20,7 @@ export const restoreWords = defineWords('restore', {
     setsAside:
       '읽지 못한 기록({{parts}})은 지우지 않고 따로 보관해요. 설정에서 다시 열어 볼 수 있어요.',
     twins: '같은 사람인가요?',
-    twin: '파일의 {{theirs, 와}} 이 기기의 {{ours, 을}} 한 사람으로 합쳐요',
+    twin: '한 사람으로 합치기: 파일의 ‘{{theirs}}’, 이 기기의 ‘{{ours}}’',
     'twin.dates': '복무 시작일: 파일 {{theirs}} · 이 기기 {{ours}}',
     meetsSpace:
       '함께 보는 일정은 지금 그대로 두고, 아무것도 새로 공유하지 않아요. 파일에만 있는 일정은 복원한 뒤에 되살릴지 여쭤볼게요.',

@@ -89,7 +89,7 @@ export const togetherWords = defineWords('together', {
     'upgrade.link.detail':
       '지금은 링크에 담긴 내용만 서버에 있어요. 함께 보기를 켜면 사람을 초대하고 어느 기기에서나 고칠 수 있어요.',
     'upgrade.link.action': '무엇이 달라지는지 보기',
-    'upgrade.pair': '{{name}} 님과 연결되어 있어요',
+    'upgrade.pair': '{{name}} 님과 일정도 함께 볼까요?',
     'upgrade.pair.detail': '지금은 응원만 주고받아요. 두 사람이 모두 동의하면 일정도 함께 봐요.',
     'upgrade.pair.detail_parent':
       '지금은 커플 자리로 연결되어 있어요. 가족으로 바꾸면 일정을 함께 보고, 커플 자리는 비워져요. 응원은 더 보낼 수 없어요.',
@@ -189,7 +189,7 @@ export const togetherWords = defineWords('together', {
     'upgrade.link.detail':
       'The server holds only what the link shows. Turn on shared dates to invite people and to edit on any device.',
     'upgrade.link.action': 'See what would change',
-    'upgrade.pair': 'You are linked with {{name}}',
+    'upgrade.pair': 'Share dates with {{name}}?',
     'upgrade.pair.detail': 'So far you only send cheers. Once you both agree, you share dates too.',
     'upgrade.pair.detail_parent':
       'You hold the partner’s place. As family you share his dates and the place is free, but you send no more cheers.',

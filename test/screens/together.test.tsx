@@ -92,6 +92,24 @@ describe('when both already have a space', () => {
     expect(network.sent(MERGE)).toMatchObject([{ data: { into: THEIRS, keepLink } }]);
     expect(store.getState().soldiers.list).toMatchObject([{ id: 'a', spaceId: THEIRS }]);
   });
+
+  test('what her family saw reaches the new members only if she picks it', async () => {
+    const visit = { type: 'visit', start: '2025-05-10', title: 'Open day', audience: 'family' };
+    const day = { ...visit, start: '2025-05-17', title: 'Picnic' };
+    const records = { ...aSpace().records, 'event:v': visit, 'event:d': day };
+    const events = [
+      { ...visit, id: 'v', soldierId: 'a' },
+      { ...day, id: 'd', soldierId: 'a' },
+    ];
+    const saved = holding([aSpace({ records }), theirs()], { events });
+    const { space } = await open('/match', saved, { [MERGE]: null });
+    await press(/Open day/, 'checkbox');
+    await press('Start sharing');
+    expect(currentContents(space())).toMatchObject({
+      'event:v': { audience: 'family' },
+      'event:d': { audience: 'self' },
+    });
+  });
 });
 
 describe('after the upgrade', () => {

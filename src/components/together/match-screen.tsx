@@ -18,6 +18,7 @@ import type { ScheduleEvent } from '@/lib/schedule/event';
 import { lastDay } from '@/lib/schedule/span';
 import { eventName, scheduleWords } from '@/lib/schedule/words';
 import { serviceWords, startDateName } from '@/lib/service/words';
+import { AUDIENCES } from '@/lib/space/audience';
 import { isOwner } from '@/lib/space/roster';
 import type { Space } from '@/lib/space/state';
 import { commonWords } from '@/locales/common';
@@ -117,12 +118,15 @@ function MatchForm({ space }: { space: Space }): ReactNode {
           <FormerSpace {...match} />
           <DifferingDates own={chosen} shared={him} />
           <LookAlikes {...match} />
-          <EventPicks
-            events={match.own}
-            audience={match.audience}
-            picks={match.picks}
-            onChange={match.setPicks}
-          />
+          {AUDIENCES.map((audience) => (
+            <EventPicks
+              key={audience}
+              events={match.own.filter((event) => event.audience === audience)}
+              audience={audience}
+              picks={match.picks}
+              onChange={match.setPicks}
+            />
+          ))}
           <Disclosure role={match.role} />
         </>
       )}

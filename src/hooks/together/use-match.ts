@@ -34,9 +34,8 @@ export interface Match {
   chosen?: Soldier;
   lookAlikes: (Pair<ScheduleEvent> & { same: boolean })[];
   setSame(eventId: string, same: boolean): void;
-  /** The user's other events, which stay private unless picked for `audience`. */
+  /** The user's other events, each with the audience that picking it gives. Otherwise it is private. */
   own: ScheduleEvent[];
-  audience: Audience;
   role: Role;
   picks: string[];
   setPicks(ids: string[]): void;
@@ -79,13 +78,14 @@ export function useMatch(space: Space): Match {
   const same = Object.fromEntries(
     lookAlikes.filter((pair) => pair.same).map((pair) => [pair.ours.id, pair.theirs.id])
   );
-  // What another member wrote in the former space is not the user's to show to new people.
-  const own = typed.filter(({ id, authorUid = space.uid }) => !same[id] && authorUid === space.uid);
   const role = memberOf(space)?.role ?? 'family';
-  const audience: Audience = role === 'family' ? 'family' : 'couple';
-  const picked = own
-    .filter(({ id }) => picks.includes(id))
-    .map((event) => ({ ...event, audience }));
+  const audienceOf = (event: ScheduleEvent): Audience =>
+    role === 'family' || event.audience === 'family' ? 'family' : 'couple';
+  // What another member wrote in the former space is not the user's to show to new people.
+  const own = typed
+    .filter(({ id, authorUid = space.uid }) => !same[id] && authorUid === space.uid)
+    .map((event) => ({ ...event, audience: audienceOf(event) }));
+  const picked = own.filter(({ id }) => picks.includes(id));
   const ending = former && isOwner(former) ? former : undefined;
   const linkPreview =
     chosen && ending?.link.open && !space.link.open
@@ -96,7 +96,7 @@ export function useMatch(space: Space): Match {
       : undefined;
 
   return {
-    ...{ him, candidates, choice, choose, chosen, lookAlikes, own, audience, picks, setPicks },
+    ...{ him, candidates, choice, choose, chosen, lookAlikes, own, picks, setPicks },
     ...{ role, former, linkPreview, keepLink, setKeepLink },
     setSame: (id, isSame) =>
       setApart(isSame ? apart.filter((each) => each !== id) : [...apart, id]),
@@ -104,7 +104,7 @@ export function useMatch(space: Space): Match {
     async submit() {
       const carried = Boolean(linkPreview) && keepLink;
       if (ending && !(await send(calls.merge(ending.id, space.id, carried)))) return;
-      const audiences = Object.fromEntries(picked.map(({ id }) => [id, audience]));
+      const audiences = Object.fromEntries(picked.map(({ id, audience }) => [id, audience]));
       const { ok } = await save(spacePlaced(space.id, { soldierId: chosen?.id, audiences, same }));
       if (ok) router.dismissTo('/');
     },
