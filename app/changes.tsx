@@ -1,1 +1,3 @@
-export { ChangesScreen as default } from '@/components/together/changes-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('ChangesScreen');

@@ -1,1 +1,3 @@
-export { JoinScreen as default } from '@/components/together/join-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('JoinScreen');

@@ -1,1 +1,3 @@
-export { InviteScreen as default } from '@/components/together/invite-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('InviteScreen');

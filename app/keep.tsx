@@ -1,1 +1,3 @@
-export { KeepScreen as default } from '@/components/together/keep-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('KeepScreen');

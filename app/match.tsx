@@ -1,1 +1,3 @@
-export { MatchScreen as default } from '@/components/together/match-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('MatchScreen');

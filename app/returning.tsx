@@ -1,1 +1,3 @@
-export { ReturningScreen as default } from '@/components/together/returning-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('ReturningScreen');

@@ -1,1 +1,3 @@
-export { TogetherScreen as default } from '@/components/together/together-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('TogetherScreen');
