@@ -1,1 +1,3 @@
-export { ActivityScreen as default } from '@/components/community/activity-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('ActivityScreen');

@@ -1,1 +1,3 @@
-export { EditScreen as default } from '@/components/community/edit-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('EditScreen');
