@@ -31,6 +31,9 @@ const ORDER = {
   status: 'pending',
   createdAt,
   displayName: 'Jiwoo',
+  joinedAt: createdAt,
+  postCount: 4,
+  commentCount: 0,
 };
 const aDeal = (id, lastDay, url = 'https://www.example.com/bus') => ({
   id,

@@ -64,7 +64,7 @@ function CommentForm({ uid, postId, onPosted, ref }: CommentBoxProps & { uid: st
         ref={input}
         label={t('comment')}
         badge={
-          <View className="-my-3 -mr-2 shrink">
+          <View className="-my-3 -mr-2 flex-1">
             <SignatureMarks form={form} />
           </View>
         }

@@ -24,7 +24,7 @@ export function Mark({ icon, label, tone = 'faint' }: MarkProps): ReactNode {
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon name={icon} size={15} tone={tone} />
-      <Txt kind="caption" tone={tone}>
+      <Txt kind="caption" tone={tone} className="shrink">
         {label}
       </Txt>
     </View>
@@ -46,7 +46,7 @@ export function MarkButton({ on, onPress, ...mark }: MarkButtonProps): ReactNode
       aria-label={mark.label}
       disabled={!online}
       onPress={() => onPress()}
-      className={`min-h-11 min-w-11 justify-center px-2 ${online ? '' : 'opacity-40'}`}>
+      className={`min-h-11 min-w-11 max-w-full justify-center px-2 ${online ? '' : 'opacity-40'}`}>
       <Mark {...mark} />
     </Tap>
   );
