@@ -2,6 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { screen } from 'expo-router/testing-library';
 
+import { ProfileScreen } from '@/components/profile/profile-screen';
+import { ChangesScreen } from '@/components/together/changes-screen';
+import { InviteScreen } from '@/components/together/invite-screen';
+import { JoinScreen } from '@/components/together/join-screen';
+import { KeepScreen } from '@/components/together/keep-screen';
+import { LinkScreen } from '@/components/together/link-screen';
+import { MatchScreen } from '@/components/together/match-screen';
+import { ReturningScreen } from '@/components/together/returning-screen';
+import { TogetherScreen } from '@/components/together/together-screen';
 import { currentContents } from '@/lib/space/outbox';
 import { SAVED_SLICES } from '@/stores/saved-slices';
 import { newSpace } from '@/stores/spaces/placing';
@@ -11,13 +20,19 @@ import { refused } from '../fakes/network';
 import { aCountdown, LEAVE } from '../helpers/family';
 import { aMember, signedIn } from '../helpers/online';
 import { withSoldier } from '../helpers/soldiers';
-import { APP } from './app-routes';
 import { press, renderApp, sees, settle, type } from './render-app';
 
-const NAMES = ['together', 'invite', 'family', 'keep', 'join', 'match', 'changes', 'returning'];
 const ROUTES = {
   index: () => null,
-  ...Object.fromEntries([...NAMES, 'profile'].map((name) => [name, APP[name]])),
+  profile: ProfileScreen,
+  changes: ChangesScreen,
+  invite: InviteScreen,
+  join: JoinScreen,
+  keep: KeepScreen,
+  family: LinkScreen,
+  match: MatchScreen,
+  returning: ReturningScreen,
+  together: TogetherScreen,
 };
 
 const [OURS, THEIRS] = [randomUUID(), randomUUID()];
