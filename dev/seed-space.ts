@@ -10,7 +10,7 @@ import { koreanDay, plusDays } from '../src/lib/dates/day';
 import type { Content } from '../src/lib/space/records';
 import { type Role, ROLES } from '../src/lib/space/roster';
 
-export async function seedSpace(turn: Turn, uids: Record<Role, string>): Promise<void> {
+export async function seedSpace(turn: Turn, uids: Record<Role, string>): Promise<string> {
   const day = (offset: number): string => plusDays(koreanDay(turn.now), offset);
   const records: Record<Role, Record<string, Content>> = {
     soldier: {
@@ -55,4 +55,5 @@ export async function seedSpace(turn: Turn, uids: Record<Role, string>): Promise
       }
     });
   }
+  return id;
 }

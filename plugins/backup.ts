@@ -2,9 +2,9 @@
  * Lets the phone's own backup carry the saved state to a new phone.
  *
  * Android's rules name all that goes, so secure-store's data, which no other phone could decrypt,
- * stays out. Its cloud backup stops altogether past 25 MB, so photos and recordings go only in a
- * transfer from phone to phone. The vault's key goes in a transfer, and in a backup that is encrypted
- * end to end.
+ * stays out. Its cloud backup stops altogether past 25 MB, so photos, recordings and letters go
+ * only in a transfer from phone to phone. The vault's key goes in a transfer, and in a backup that
+ * is encrypted end to end.
  */
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -36,10 +36,11 @@ const RULE_FILES = {
   ${include(ANDROID_KEY_FILE, 'clientSideEncryption')}
   ${include(ANDROID_KEY_FILE, 'deviceToDeviceTransfer')}
   ${include('media', 'deviceToDeviceTransfer')}
+  ${include('letters', 'deviceToDeviceTransfer')}
 </full-backup-content>`,
   'xml/data_extraction_rules.xml': `<data-extraction-rules>
   <cloud-backup>${STATE}${KEY}</cloud-backup>
-  <device-transfer>${STATE}${KEY}${include('media')}</device-transfer>
+  <device-transfer>${STATE}${KEY}${include('media')}${include('letters')}</device-transfer>
 </data-extraction-rules>`,
 };
 

@@ -2,10 +2,10 @@
 import { createHash } from 'node:crypto';
 
 import { type Palette, PALETTES } from '../../src/lib/colour/palettes';
+import { Html, html } from '../../src/lib/text/html';
 import type { Language } from '../../src/lib/words/define';
 import { translator } from '../../src/lib/words/translate';
 import { Content } from '../http/route';
-import { Html, html } from './html';
 import { pageWords } from './words';
 
 export const UNLISTED = { 'X-Robots-Tag': 'noindex, nofollow' };

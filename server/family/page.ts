@@ -30,11 +30,11 @@ import {
   startDateName,
   startKey,
 } from '../../src/lib/service/words';
+import { type Html, html } from '../../src/lib/text/html';
 import type { Language } from '../../src/lib/words/define';
 import { translator } from '../../src/lib/words/translate';
 import type { Content } from '../http/route';
 import { framePage } from './frame';
-import { type Html, html } from './html';
 import { pageWords } from './words';
 
 /** Keeps the page under 20 kB whatever the titles hold. */

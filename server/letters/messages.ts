@@ -1,12 +1,10 @@
 /** SQL that reads letters and cheers. Every read starts from the caller's own, and no other's. */
 import type { Page } from '../../src/lib/api/common';
-import type { Filter, Letter, Message } from '../../src/lib/api/letters';
+import { EXCERPT_LENGTH, type Letter, type Message } from '../../src/lib/api/letters';
 import { koreanDay } from '../../src/lib/dates/day';
 import { below, PAGE_LIMIT, toPage } from '../db/paging';
 import { ApiError } from '../http/errors';
 import type { Turn } from '../spaces/space';
-
-const EXCERPT_LENGTH = 90;
 
 /** The messages of the user in `$1`, as they stand on the Korean day in `$2`. */
 export const MESSAGES = `
@@ -57,14 +55,19 @@ export async function listMessages(
   { db, now }: Turn,
   uid: string,
   withIds: string[],
-  { cursor, filter, whole }: { cursor?: string; filter: Filter; whole?: 'true' }
+  { cursor, whole }: { cursor?: string; whole?: 'true' }
 ): Promise<Page<Message>> {
-  const rows = await db.rows<Row>(
-    described(`with_id = ANY ($4) AND id < $5 AND CASE $6
-      WHEN 'unread' THEN NOT mine AND NOT read AND state <> 'sealed'
-      WHEN 'sealed' THEN state = 'sealed' ELSE true END`),
-    [uid, koreanDay(now), whole ? null : EXCERPT_LENGTH, withIds, below(cursor), filter]
-  );
+  const rows = await db.rows<Row>(described('with_id = ANY ($4) AND id < $5'), [
+    uid,
+    koreanDay(now),
+    whole ? null : EXCERPT_LENGTH,
+    withIds,
+    below(cursor),
+  ]);
+  // An empty page would have a device drop its copy of a deleted account's letters.
+  await db.one('SELECT FROM users WHERE id = $1 UNION ALL SELECT FROM spaces WHERE id = $1', [
+    withIds[0],
+  ]);
   return toPage(rows.map(toMessage));
 }
 

@@ -1,8 +1,10 @@
-/** Looks in the inbox while the app is closed, and raises the cheers and comments that are new. */
+/** Looks in the inbox while the app is closed, and raises the cheers, letters and comments that are new. */
 import type { Device } from '@/device';
 import type { Inbox } from '@/lib/api/cheers';
+import type { Replies } from '@/lib/api/replies';
 import { callApi } from '@/stores/api/call';
 import { raiseNewCheers } from '@/stores/jobs/cheer-alerts';
+import { raiseNewLetters } from '@/stores/jobs/letter-alerts';
 import { raiseNewNotice } from '@/stores/jobs/notice-alerts';
 
 import { storedLanguage } from './stored-language';
@@ -13,6 +15,9 @@ async function checkInbox(device: Device): Promise<boolean> {
   if (error) return false;
   const language = await storedLanguage(device);
   await raiseNewCheers(device, (data as Inbox).items, language);
+  const listed = (await callApi(device, { url: '/conversations' })).data;
+  if (listed)
+    await raiseNewLetters(device, (listed as Replies['GET /conversations']).items, language);
   await raiseNewNotice(device, language);
   return true;
 }

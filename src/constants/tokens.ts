@@ -15,6 +15,7 @@ const kinds = {
   title: { face: 'prose', size: 26, line: 34, maxScale: 1.4 },
   heading: { face: 'prose', size: 20, line: 28, maxScale: 1.6 },
   prose: { face: 'prose', size: 17, line: 25 },
+  letter: { face: 'prose', size: 17, line: 32 },
   body: { face: 'plain', size: 15, line: 22 },
   strong: { face: 'strong', size: 15, line: 22 },
   label: { face: 'strong', size: 13, line: 18 },

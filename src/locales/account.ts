@@ -24,10 +24,12 @@ export const accountWords = defineWords('account', {
     'signOut.title': '로그아웃할까요?',
     'signOut.message': '날짜와 노트는 이 기기에 그대로 남아요. 쓰다 만 글과 댓글은 지워져요.',
     signedOut: '로그아웃했어요',
+    lettersLeft:
+      '로그아웃했지만 이 기기의 편지를 다 지우지 못했어요. 설정에서 기기의 기록을 지워 주세요.',
     delete: '계정 삭제',
     'delete.title': '계정을 삭제할까요?',
     'delete.message':
-      '이메일, 포인트와 교환권, 응원, 연결, 가족 링크, 올린 점수와 사진이 지워지고 되돌릴 수 없어요. 글과 댓글은 이름 없이 남아요.',
+      '이메일, 포인트와 교환권, 편지와 응원, 연결, 가족 링크, 올린 점수와 사진이 지워지고 되돌릴 수 없어요. 글과 댓글은 이름 없이 남아요.',
     'delete.posts': '내 글과 댓글도 삭제',
     'delete.wipe': '이 기기의 기록도 모두 지우기',
     'delete.wipe.detail': '복무 정보, 일정, 노트, 녹음, 사진',
@@ -40,7 +42,7 @@ export const accountWords = defineWords('account', {
   en: {
     title: 'Account',
     signIn:
-      'An account is for cheers, posting and the family link. The countdown and notes work without one.',
+      'An account is for letters, cheers, posting and the family link. The countdown and notes work without one.',
     howToDelete:
       'To delete an account, sign in to it first. You can then delete it on this screen.',
     me: 'You',
@@ -60,11 +62,12 @@ export const accountWords = defineWords('account', {
     'signOut.title': 'Sign out?',
     'signOut.message':
       'Your dates and notes stay on this device. Unsent posts and comments are discarded.',
+    lettersLeft: 'Signed out, but some letters could not be erased. Erase this device in Settings.',
     signedOut: 'Signed out',
     delete: 'Delete account',
     'delete.title': 'Delete your account?',
     'delete.message':
-      'Your email, points, vouchers, cheers, partner link, family link, posted scores and photos are erased for good. Posts and comments stay without your name.',
+      'Your email, points, vouchers, letters, cheers, partner link, family link, posted scores and photos are erased for good. Posts and comments stay without your name.',
     'delete.posts': 'Delete my posts and comments too',
     'delete.wipe': 'Erase everything on this device too',
     'delete.wipe.detail': 'Soldiers, events, notes, recordings and photos',

@@ -1,10 +1,25 @@
-/** The wording that cheers need outside their own screen: on Home and in notifications. */
+/** The wording that letters and cheers need outside their screens: on Home and in notifications. */
 import { defineWords } from '@/lib/words/define';
 
 export const pushWords = defineWords('push', {
   ko: {
-    channel: '응원',
-    send: '응원 보내기',
+    channel: '편지와 응원',
+    send: '편지·응원 보내기',
+    write: '편지 쓰기',
+    unreadLetters: '새 편지 {{count}}통 읽기',
+    unreadBoth: '새 편지·응원 {{count}}개',
+    gathered: '그동안 온 소식',
+    'gathered.letters': '새 편지 {{count}}통',
+    'gathered.cheers': '새 응원 {{count}}개',
+    'gathered.dates': '바뀐 일정 {{count}}개',
+    bookOffer: '주고받은 편지를 한 권의 책으로 남겨 보세요.',
+    bookBeforeDeleting: '편지는 서버에서도, 이 기기에서도 지워져요. 먼저 책으로 남겨 두세요.',
+    bookAtSignOut: '이 기기에만 남은 편지가 있어요. 로그아웃하면 지워지니 먼저 책으로 남겨 두세요.',
+    lettersAtSignOut:
+      '이 기기의 편지와 쓰다 만 편지는 지워져요. 주고받은 편지는 다시 로그인하면 볼 수 있어요.',
+    makeBook: '책 만들기',
+    letterCame: '{{name}} 님의 편지가 도착했어요',
+    tapToSee: '눌러서 확인해 보세요.',
     unread: '새 응원 {{count}}개 보기',
     cheer: '{{name}} 님이 응원을 보냈어요',
     asks: '{{name}} 님이 연결을 요청했어요',
@@ -20,8 +35,29 @@ export const pushWords = defineWords('push', {
     clover: '오늘도 무사히',
   },
   en: {
-    channel: 'Cheers',
+    channel: 'Letters and cheers',
     send: 'Send a cheer',
+    write: 'Write a letter',
+    unreadLetters_one: 'Read your new letter',
+    unreadLetters_other: 'Read {{count}} new letters',
+    unreadBoth: 'Read {{count}} new messages',
+    gathered: 'Since you last looked',
+    'gathered.letters_one': '1 new letter',
+    'gathered.letters_other': '{{count}} new letters',
+    'gathered.cheers_one': '1 new cheer',
+    'gathered.cheers_other': '{{count}} new cheers',
+    'gathered.dates_one': '1 change',
+    'gathered.dates_other': '{{count}} changes',
+    bookOffer: 'Keep the letters that you wrote each other as a book.',
+    bookBeforeDeleting:
+      'Your letters go from the server and from this device. Save them as a book first.',
+    bookAtSignOut:
+      'Some letters are on this device alone, and signing out erases them. Save them as a book first.',
+    lettersAtSignOut:
+      'Letters and their drafts are erased from this device. Sent and received ones return when you sign in.',
+    makeBook: 'Make the book',
+    letterCame: 'A letter from {{name}} has come',
+    tapToSee: 'Tap to see it.',
     unread_one: 'Read your new cheer',
     unread_other: 'Read {{count}} new cheers',
     cheer: '{{name}} sent you a cheer',

@@ -40,7 +40,7 @@ test('check 9: two people link by code, and a cheer arrives as a push and waits 
     await press(hers, 'Ask to link');
     await expect(shown(his, 'Seoyeon asks to link with you')).toBeVisible();
     await press(his, 'Accept');
-    await shown(hers, 'Linked with Minjun').click();
+    await shown(hers, /^Linked with Minjun/).click();
     await press(his, 'Back');
   });
 
@@ -50,7 +50,7 @@ test('check 9: two people link by code, and a cheer arrives as a push and waits 
   });
 
   await press(hers, 'Eat well', 'radio');
-  await field(hers, 'A few words').fill('Two more sleeps');
+  await field(hers, 'A quick cheer').fill('Two more sleeps');
   await press(hers, 'Send');
   await expect.poll(() => notified).toEqual(['Seoyeon sent you a cheer: Two more sleeps']);
   await press(his, 'Read your new cheer');

@@ -3,8 +3,8 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { AccountScreen } from '@/components/account/account-screen';
 import { SignInScreen } from '@/components/account/sign-in-screen';
-import { CheerButton } from '@/components/cheers/cheer-button';
 import { FeedScreen } from '@/components/community/feed-screen';
+import { ConversationButton } from '@/components/letters/conversation-button';
 import { useOnlineSync } from '@/hooks/account/use-online-sync';
 
 import { fakeMedia } from '../fakes/media';
@@ -20,7 +20,7 @@ function Layout() {
 
 const ROUTES = {
   _layout: Layout,
-  index: CheerButton,
+  index: ConversationButton,
   community: FeedScreen,
   account: AccountScreen,
   'sign-in': SignInScreen,

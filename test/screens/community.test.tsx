@@ -2,12 +2,12 @@ import { router, Stack } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { SignInScreen } from '@/components/account/sign-in-screen';
-import { CheerButton } from '@/components/cheers/cheer-button';
 import { ActivityScreen } from '@/components/community/activity-screen';
 import { EditScreen } from '@/components/community/edit-screen';
 import { FeedScreen } from '@/components/community/feed-screen';
 import { PostScreen } from '@/components/community/post-screen';
 import { WriteScreen } from '@/components/community/write-screen';
+import { ConversationButton } from '@/components/letters/conversation-button';
 import { useOnlineSync } from '@/hooks/account/use-online-sync';
 import { useNoticeAlerts } from '@/hooks/community/use-notice-alerts';
 import { accountRead } from '@/stores/slices/account';
@@ -24,7 +24,7 @@ function Layout() {
 
 const ROUTES = {
   _layout: Layout,
-  index: CheerButton,
+  index: ConversationButton,
   community: FeedScreen,
   'post/[id]': PostScreen,
   'post/edit': EditScreen,

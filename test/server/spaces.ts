@@ -20,8 +20,15 @@ export async function phoneOf(server, account, entries = {}) {
   const store = createAppStore(device);
   const traffic = [];
   let losing: RegExp | undefined;
-  device.network.send = async ({ method, url, data, headers }) => {
-    const { status, body } = await apiClient(server.url).call(method, url, data, headers);
+  device.network.send = async ({ method, url, params = {}, data, headers }) => {
+    const query = new URLSearchParams(Object.entries(params).filter(([, value]) => value));
+    const sent = data instanceof ArrayBuffer ? Buffer.from(data) : data;
+    const { status, body } = await apiClient(server.url).call(
+      method,
+      `${url}?${query}`,
+      sent,
+      headers
+    );
     traffic.push({ url, sent: JSON.stringify(data), status, reply: body });
     if (losing?.test(url)) return { problem: 'timeout' };
     return { status, data: body };

@@ -5,7 +5,7 @@ import { privacyWords } from '@/locales/privacy';
 
 import { LegalScreen } from './legal-screen';
 
-const TOPICS = ['device', 'account', 'shown', 'others', 'erase', 'rights'] as const;
+const TOPICS = ['device', 'account', 'shown', 'letters', 'others', 'erase', 'rights'] as const;
 
 export function PrivacyScreen(): ReactNode {
   return <LegalScreen t={useWords(privacyWords)} topics={TOPICS} />;

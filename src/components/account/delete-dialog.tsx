@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { BookOffer } from '@/components/letters/book-offer';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { CheckRow } from '@/components/ui/row';
@@ -26,6 +27,7 @@ export function DeleteDialog({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Dialog title={t('delete.title')} onClose={onClose}>
       <Txt>{t('delete.message')}</Txt>
+      <BookOffer why="bookBeforeDeleting" onTaken={onClose} />
       <View className="-mx-4 -my-2">
         <CheckRow title={t('delete.posts')} value={deletePosts} onChange={setDeletePosts} />
         <CheckRow

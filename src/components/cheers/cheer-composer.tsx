@@ -1,12 +1,10 @@
 /** Picks a sticker, takes a few words, and sends them to the linked partner. */
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Card, Section } from '@/components/ui/card';
 import { FormText } from '@/components/ui/form';
 import { Tap } from '@/components/ui/tap';
-import { Txt } from '@/components/ui/txt';
 import { useCheerForm } from '@/hooks/cheers/use-cheer-form';
 import { useStickerName } from '@/hooks/cheers/use-sticker-name';
 import { useOnline } from '@/hooks/use-online';
@@ -25,56 +23,55 @@ interface PickerProps {
 function StickerPicker({ value, onChange }: PickerProps): ReactNode {
   const t = useWords(cheerWords);
   const names = useStickerName();
-  const size = Math.min(Math.floor(useWindowDimensions().width / 4) - 26, 84);
   return (
-    <View role="radiogroup" aria-label={t('sticker')} className="-m-1.5 mb-0 flex-row flex-wrap">
-      {STICKER_IDS.map((id) => (
-        <Tap
-          key={id}
-          role="radio"
-          aria-checked={id === value}
-          onPress={() => onChange(id)}
-          className={`w-1/4 items-center gap-1 border-2 py-1.5 ${id === value ? 'border-accent bg-page' : 'border-card'}`}>
-          <Sticker id={id} size={size} />
-          <Txt kind="tiny" tone={id === value ? 'accent' : 'faint'} className="text-center">
-            {names(id)}
-          </Txt>
-        </Tap>
-      ))}
-    </View>
+    <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+      <View role="radiogroup" aria-label={t('sticker')} className="grow flex-row justify-between">
+        {STICKER_IDS.map((id) => (
+          <Tap
+            key={id}
+            role="radio"
+            aria-label={names(id)}
+            aria-checked={id === value}
+            onPress={() => onChange(id)}
+            className={`border-2 ${id === value ? 'border-accent bg-accent' : 'border-page bg-page'}`}>
+            <Sticker id={id} size={40} />
+          </Tap>
+        ))}
+      </View>
+    </ScrollView>
   );
 }
 
-export function CheerComposer({ partner }: { partner: Person }): ReactNode {
+/** `main` where no letter can be written, which leaves this the screen's main action. */
+export function CheerComposer({ partner, main }: { partner: Person; main: boolean }): ReactNode {
   const t = useWords(cheerWords);
   const names = useStickerName();
   const online = useOnline();
   const { control, stickerId, isSubmitting, pick, submit } = useCheerForm(partner);
 
   return (
-    <Section title={t('to', { name: partner.displayName })}>
-      <Card>
-        <StickerPicker value={stickerId} onChange={pick} />
-        <FormText
-          control={control}
-          name="text"
-          optional
-          label={t('text')}
-          placeholder={names(stickerId)}
-          limit={CHEER_MAX}
-          readOnly={isSubmitting}
-          returnKeyType="send"
-          onSubmitEditing={() => void (isSubmitting || submit())}
-        />
-        <Button
-          kind="main"
-          icon="paper-plane-outline"
-          label={t('send')}
-          busy={isSubmitting}
-          disabled={!online}
-          onPress={submit}
-        />
-      </Card>
-    </Section>
+    <View className="gap-2 border-b border-rule pb-4">
+      <FormText
+        control={control}
+        name="text"
+        label={t('text')}
+        placeholder={names(stickerId)}
+        limit={CHEER_MAX}
+        readOnly={isSubmitting}
+        returnKeyType="send"
+        onSubmitEditing={() => void (isSubmitting || submit())}
+        trailing={
+          <Button
+            kind={main ? 'main' : 'quiet'}
+            icon="paper-plane-outline"
+            label={t('send')}
+            busy={isSubmitting}
+            disabled={!online}
+            onPress={submit}
+          />
+        }
+      />
+      <StickerPicker value={stickerId} onChange={pick} />
+    </View>
   );
 }

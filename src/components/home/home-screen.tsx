@@ -4,8 +4,10 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { CardButton } from '@/components/cards/card-button';
-import { CheerButton } from '@/components/cheers/cheer-button';
 import { DidHeGo } from '@/components/leave/did-he-go';
+import { BookOffer } from '@/components/letters/book-offer';
+import { ConversationButton } from '@/components/letters/conversation-button';
+import { Gathered } from '@/components/letters/gathered';
 import { useLater } from '@/components/shell/use-later';
 import { HomeScene, useSky } from '@/components/themes/home-scene';
 import { Portrait } from '@/components/themes/portrait';
@@ -31,7 +33,7 @@ function Timeline(): ReactNode {
 }
 
 function Buttons({ day }: { day: HomeDay }): ReactNode {
-  if (day.serving.soldier.version === 'parent') return <CheerButton />;
+  if (day.serving.soldier.version === 'parent') return <ConversationButton />;
   return (
     <View testID="home-buttons" className="flex-row flex-wrap gap-2">
       <View className="justify-center border border-rule bg-card">
@@ -41,7 +43,7 @@ function Buttons({ day }: { day: HomeDay }): ReactNode {
         <CardButton />
       </View>
       <View style={{ ...textColumn(120), flexGrow: 99 }}>
-        <CheerButton />
+        <ConversationButton />
       </View>
     </View>
   );
@@ -63,8 +65,11 @@ export function HomeScreen(): ReactNode {
       <View
         style={{ gap, marginBottom: noticesHeight ? 0 : -gap }}
         onLayout={({ nativeEvent }) => setNoticesHeight(nativeEvent.layout.height)}>
-        <TogetherNotice />
+        <Gathered>
+          <TogetherNotice />
+        </Gathered>
         <DidHeGo />
+        {day.lastDay && <BookOffer />}
       </View>
       {soldier.version === 'parent' ? (
         <ParentSummary day={day} />

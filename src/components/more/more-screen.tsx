@@ -14,7 +14,7 @@ import { type Place, PlaceRow, PlaceTiles } from './places';
 
 const GROUPS = {
   service: ['leave', 'pay', 'reminders', 'helplines'],
-  together: ['together', 'cheers', 'map'],
+  together: ['together', 'letters', 'map'],
   look: ['customise', 'widgets', 'card'],
   fun: ['games', 'shop', 'deals'],
   app: ['soldier-new', 'account', 'backup', 'settings', 'about'],

@@ -16,7 +16,7 @@ const ICONS = {
   reminders: 'notifications-outline',
   helplines: 'call-outline',
   together: 'people-outline',
-  cheers: 'heart-outline',
+  letters: 'mail-outline',
   map: 'map-outline',
   customise: 'color-palette-outline',
   widgets: 'apps-outline',

@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { LettersAtSignOut } from '@/components/letters/book-offer';
 import { Button } from '@/components/ui/button';
 import { Choices } from '@/components/ui/choices';
 import { Dialog } from '@/components/ui/dialog';
@@ -34,6 +35,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Dialog title={account('signOut.title')} onClose={onClose}>
       {!hasDates && <Txt>{account('signOut.message')}</Txt>}
+      <LettersAtSignOut onTaken={onClose} />
       {names.length > 0 && (
         <Notice
           kind="warning"

@@ -14,6 +14,8 @@ export interface RuledListProps<Item> {
   empty?: ReactNode;
   /** Sets the items apart as cards of their own, so many to a line. */
   cardsAcross?: 1 | 2;
+  /** The rows draw their own cards. */
+  bare?: boolean;
   /** The key of a row to scroll to when it arrives. */
   reveal?: string;
   refreshing?: boolean;
@@ -24,12 +26,13 @@ export interface RuledListProps<Item> {
 
 const GUTTERS = { 1: [''], 2: ['mr-2', 'ml-2'] };
 
-interface ListCellProps extends Pick<RuledListProps<never>, 'cardsAcross'> {
+interface ListCellProps extends Pick<RuledListProps<never>, 'cardsAcross' | 'bare'> {
   index: number;
   children: ReactNode;
 }
 
-export function ListCell({ index, cardsAcross, children }: ListCellProps): ReactNode {
+export function ListCell({ index, cardsAcross, bare, children }: ListCellProps): ReactNode {
+  if (bare) return children;
   return cardsAcross ? (
     <View
       className={`mb-4 grow border border-rule bg-card ${GUTTERS[cardsAcross][index % cardsAcross]}`}>

@@ -77,7 +77,9 @@ export function RuledList<Item>(props: RuledListProps<Item>): ReactNode {
             tabIndex={-1}
             onFocus={() => noteFocus(index)}
             className={cardsAcross === 2 ? 'w-1/2' : 'w-full'}>
-            <ListCell {...{ index, cardsAcross }}>{renderRow(item)}</ListCell>
+            <ListCell {...{ index, cardsAcross }} bare={props.bare}>
+              {renderRow(item)}
+            </ListCell>
           </View>
         ))}
       </View>

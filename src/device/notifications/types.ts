@@ -11,7 +11,7 @@ export interface Channel {
 
 /** Where a tap leads. */
 export type Destination = {
-  path: '/timeline' | '/cheers' | '/changes' | `/post/${string}`;
+  path: '/timeline' | '/cheers' | '/changes' | `/post/${string}` | `/letters?${string}`;
   soldierId?: string;
 };
 

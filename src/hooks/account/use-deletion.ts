@@ -13,6 +13,7 @@ import { DAY_MS } from '@/lib/dates/day';
 import { accountWords } from '@/locales/account';
 import { callApi } from '@/stores/api/call';
 import { eraseDevice } from '@/stores/jobs/erase-device';
+import { forgetLetters } from '@/stores/letters/forget';
 import { deletionAwaited, selectUid, signedOut } from '@/stores/slices/account';
 import { draftsDiscarded } from '@/stores/slices/draft';
 import { copiesKept } from '@/stores/spaces/parting';
@@ -66,6 +67,7 @@ export function useFinishDeletion(): void {
     store.dispatch(deletionAwaited(undefined));
     if (!deletion || deletion.until < Date.now()) return;
     store.dispatch(draftsDiscarded());
+    await forgetLetters(store, device);
     if (deletion.uid) await store.keeper.save([copiesKept(deletion.uid)]);
     const erased = !deletion.wipeDevice || (await eraseDevice(store, device, language));
     if (!deletion.sure) notifyError(t('delete.unsure'));

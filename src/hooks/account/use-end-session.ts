@@ -1,9 +1,10 @@
-import { notify } from '@/hooks/notify';
+import { notify, notifyError } from '@/hooks/notify';
 import { useDevice } from '@/hooks/use-device';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useAppStore } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import { accountWords } from '@/locales/account';
 import { callApi } from '@/stores/api/call';
+import { forgetLetters } from '@/stores/letters/forget';
 import { deletionAwaited, signedOut } from '@/stores/slices/account';
 import { draftsDiscarded } from '@/stores/slices/draft';
 
@@ -11,7 +12,8 @@ import { draftsDiscarded } from '@/stores/slices/draft';
 export function useEndSession(): { signOut(): Promise<void> } {
   const t = useWords(accountWords);
   const device = useDevice();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const { dispatch } = store;
 
   return {
     async signOut() {
@@ -22,7 +24,8 @@ export function useEndSession(): { signOut(): Promise<void> } {
       await device.session.clear();
       dispatch(signedOut());
       dispatch(draftsDiscarded());
-      notify(t('signedOut'));
+      if (await forgetLetters(store, device)) notify(t('signedOut'));
+      else notifyError(t('lettersLeft'));
     },
   };
 }

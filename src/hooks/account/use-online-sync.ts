@@ -3,6 +3,7 @@ import { setupListeners } from '@reduxjs/toolkit/query/react';
 import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
+import { useLetterSync } from '@/hooks/letters/use-letter-sync';
 import { useDevice } from '@/hooks/use-device';
 import { useOnline } from '@/hooks/use-online';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -72,4 +73,5 @@ export function useOnlineSync(): void {
   useMailLanguage(uid);
   useFinishDeletion();
   usePush(uid);
+  useLetterSync();
 }

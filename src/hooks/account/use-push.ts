@@ -40,12 +40,11 @@ export function usePush(uid: string | undefined): void {
   }
 
   const hear = useEffectEvent((event: PushEvent): void => {
-    if (event.type === 'space') return;
+    if (event.type === 'space' || event.type === 'letter') return;
     if (event.type === 'cheer') void tellOf(event.cheer);
+    const aboutCheers = event.type === 'cheer' || event.type === 'conversation';
     // After `signedOut` these calls are refused, which ends the session in the usual way.
-    dispatch(
-      api.util.invalidateTags(event.type === 'cheer' ? ['Cheers'] : ['Cheers', 'Partner', 'Me'])
-    );
+    dispatch(api.util.invalidateTags(aboutCheers ? ['Cheers'] : ['Cheers', 'Partner', 'Me']));
   });
 
   useEffect(() => {

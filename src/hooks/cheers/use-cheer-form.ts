@@ -1,6 +1,7 @@
 import { type Control, useController, useFormState } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { usePostbox } from '@/hooks/letters/use-postbox';
 import { notify } from '@/hooks/notify';
 import { useDiscardGuard, useZodForm } from '@/hooks/use-form';
 import { useSend } from '@/hooks/use-online';
@@ -21,6 +22,7 @@ interface CheerForm {
 export function useCheerForm(partner: Person): CheerForm {
   const t = useWords(cheerWords);
   const send = useSend();
+  const postbox = usePostbox();
   const [sendCheer] = useSendCheerMutation();
   const { control, handleSubmit, reset } = useZodForm(newCheerSchema, {
     stickerId: 'heart',
@@ -32,6 +34,7 @@ export function useCheerForm(partner: Person): CheerForm {
 
   const submit = handleSubmit(async (cheer) => {
     if (!(await send(sendCheer({ ...cheer, toUid: partner.uid })))) return;
+    void postbox.refresh();
     reset({ stickerId: cheer.stickerId, text: '' });
     notify(t('sent', { name: partner.displayName }));
   });

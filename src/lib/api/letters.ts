@@ -8,6 +8,7 @@ import type { StickerId } from './cheers';
 import { idSchema, type Instant, type Page, pageQuerySchema } from './common';
 
 export const LETTER_MAX = 5000;
+export const EXCERPT_LENGTH = 90;
 export const MAX_PHOTOS = 3;
 export const LETTERS_A_DAY = 100;
 export const PHOTOS_A_DAY = 100;
@@ -40,12 +41,8 @@ export const newLetterSchema = z.object({
 });
 export type NewLetter = z.infer<typeof newLetterSchema>;
 
-export const FILTERS = ['all', 'unread', 'sealed'] as const;
-export type Filter = (typeof FILTERS)[number];
-
 /** Without `whole`, a letter's text is cut to its first lines. */
 export const messagesQuerySchema = pageQuerySchema.extend({
-  filter: z.enum(FILTERS).default('all'),
   whole: z.literal('true').optional(),
 });
 

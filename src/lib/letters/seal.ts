@@ -1,7 +1,10 @@
 /** The days of a service until which a letter can be sealed. */
-import type { Seal } from '../api/letters';
+import type { Message, Seal } from '../api/letters';
 import type { Day } from '../dates/day';
 import { nextPromotion, type ServicePlan } from '../service';
+
+export const isSealed = (message: Message): boolean =>
+  message.kind === 'letter' && message.state === 'sealed';
 
 /** Every milestone that a seal can follow, with the day on which it now stands. */
 export function milestonesOf({ training, promotions, dischargeDate }: ServicePlan): Seal[] {

@@ -14,11 +14,7 @@ const cheersApi = api.injectEndpoints({
       query: (data) => ({ method: 'POST', url: '/cheers', data }),
       invalidatesTags: (_, error) => (error?.code === 'notLinked' ? ['Partner', 'Me'] : []),
     }),
-    readCheers: build.mutation<Replies['POST /cheers/read'], string>({
-      query: (upTo) => ({ method: 'POST', url: '/cheers/read', data: { upTo } }),
-      invalidatesTags: (_, error) => (error ? [] : ['Cheers']),
-    }),
   }),
 });
 
-export const { useInboxInfiniteQuery, useSendCheerMutation, useReadCheersMutation } = cheersApi;
+export const { useInboxInfiniteQuery, useSendCheerMutation } = cheersApi;

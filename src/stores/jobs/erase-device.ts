@@ -4,6 +4,7 @@ import { sliceOfKey } from '@/lib/saved/keys';
 import type { Language } from '@/lib/words/define';
 
 import { callApi } from '../api/call';
+import { erasePostbox } from '../letters/postbox';
 import { signedOut } from '../slices/account';
 import type { AppStore } from '../store';
 
@@ -40,6 +41,7 @@ export async function eraseDevice(
   const rest = await Promise.allSettled([
     eraseOtherEntries(device),
     eraseFiles(device),
+    erasePostbox(device),
     device.vault.forgetKey(),
     device.notifications.clear(),
     device.homeWidgets?.clear(language),

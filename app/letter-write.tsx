@@ -1,0 +1,3 @@
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('WriteLetterScreen');
