@@ -6,6 +6,7 @@ import { linkIfFree } from '../server/partner/linking';
 import { saveScore } from '../server/scores/queries';
 import type { KeyedHash } from '../server/secrets';
 import { seedCommunity } from './seed-community';
+import { seedLetters } from './seed-letters';
 import { seedShop } from './seed-shop';
 import { seedSpace } from './seed-space';
 
@@ -34,7 +35,8 @@ export async function seed(db: Db, now: Date, hash: KeyedHash): Promise<void> {
   await seedShop(db, uids.operator, now);
   const { partner, soldier } = uids;
   await linkIfFree(db, [partner, soldier], now);
-  await seedSpace({ db, now }, { soldier, partner, family: uids.parent });
+  const members = { soldier, partner, family: uids.parent };
+  await seedLetters({ db, now }, await seedSpace({ db, now }, members), members);
   await insertCheer(db, partner, soldier, { stickerId: 'heart', text: '오늘도 고생했어!' }, now);
   await insertCheer(db, soldier, partner, { stickerId: 'salute', text: '저녁에 전화할게.' }, now);
   await saveScore(db, soldier, { game: 'dig', score: 1840 }, now);

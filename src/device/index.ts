@@ -7,12 +7,14 @@ import { documents } from './documents';
 import { gallery } from './gallery';
 import { homeWidgets } from './home-widgets';
 import { languages } from './languages';
+import { letterFiles } from './letter-files';
 import { links } from './links';
 import { location } from './location';
 import { media } from './media';
 import { network } from './network';
 import { notifications } from './notifications';
 import { pictures } from './pictures';
+import { printer } from './printer';
 import { push } from './push';
 import { session } from './session';
 import { storage } from './storage';
@@ -29,12 +31,14 @@ export const device = {
   gallery,
   homeWidgets,
   languages,
+  letterFiles,
   links,
   location,
   media,
   network,
   notifications,
   pictures,
+  printer,
   push,
   session,
   storage,

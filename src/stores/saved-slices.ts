@@ -10,6 +10,7 @@ import { savedEvents } from './slices/events';
 import { savedFamily } from './slices/family';
 import { savedGames } from './slices/games';
 import { savedLeave } from './slices/leave';
+import { savedLetters } from './slices/letters';
 import { savedPlacedWidgets } from './slices/placed-widgets';
 import { savedPlaces } from './slices/places';
 import { savedRedeeming } from './slices/redeeming';
@@ -32,6 +33,7 @@ export const SAVED_SLICES = {
   family: savedFamily,
   games: savedGames,
   leave: savedLeave,
+  letters: savedLetters,
   placedWidgets: savedPlacedWidgets,
   places: savedPlaces,
   redeeming: savedRedeeming,

@@ -5,6 +5,7 @@ import { fakeDesktop } from './desktop';
 import { fakeDocuments } from './documents';
 import { fakeGallery } from './gallery';
 import { fakeHomeWidgets } from './home-widgets';
+import { fakeLetterFiles, fakePrinter } from './letters';
 import { fakeLinks } from './links';
 import { fakeLocation } from './location';
 import { fakeMedia } from './media';
@@ -28,12 +29,14 @@ export function fakeDevice(own = {}) {
     gallery: fakeGallery(),
     homeWidgets: fakeHomeWidgets(),
     languages: { tags: () => ['en-US'] },
+    letterFiles: fakeLetterFiles(),
     links: fakeLinks(),
     location: fakeLocation(),
     media: fakeMedia(),
     network: fakeNetwork(),
     notifications: fakeNotifications(),
     pictures: fakePictures(),
+    printer: fakePrinter(),
     push: fakePush(),
     session: fakeSession(),
     storage: fakeStorage(),

@@ -5,7 +5,7 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { ListCell, ListFooter, ListHeader, revealedIndex, type RuledListProps } from './list-parts';
 
 export function RuledList<Item>(props: RuledListProps<Item>): ReactNode {
-  const { renderRow, header, footer, empty, cardsAcross, reveal: _, ...list } = props;
+  const { renderRow, header, footer, empty, cardsAcross, bare, reveal: _, ...list } = props;
   const scroller = useRef<FlashListRef<Item>>(null);
   const revealed = revealedIndex(props);
 
@@ -31,7 +31,7 @@ export function RuledList<Item>(props: RuledListProps<Item>): ReactNode {
       ListEmptyComponent={<>{empty}</>}
       numColumns={cardsAcross}
       renderItem={({ item, index }) => (
-        <ListCell {...{ index, cardsAcross }}>{renderRow(item)}</ListCell>
+        <ListCell {...{ index, cardsAcross, bare }}>{renderRow(item)}</ListCell>
       )}
       {...list}
     />

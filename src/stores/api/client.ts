@@ -25,7 +25,7 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, Failure> = async (
 
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Me', 'Points', 'Posts', 'Partner', 'Cheers', 'Conversations', 'Blocks'],
+  tagTypes: ['Me', 'Points', 'Posts', 'Partner', 'Cheers', 'Blocks'],
   // By default one slow call would hold back every refresh after a write.
   invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: FRESH_SECONDS,
