@@ -51,3 +51,16 @@ CREATE INDEX ON letter_photos (letter_id);
 CREATE INDEX ON letter_photos (expires_at) WHERE expires_at IS NOT NULL;
 
 ALTER TABLE cheers ADD deleted_by uuid;
+
+-- Tells a letter that was erased from one that a restored database never had, which devices keep.
+CREATE TABLE erased_letters (
+  id bigint PRIMARY KEY,
+  created_at timestamptz NOT NULL
+);
+CREATE FUNCTION note_erased_letter() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO erased_letters VALUES (OLD.id, OLD.created_at);
+  RETURN NULL;
+END $$;
+CREATE TRIGGER note_erased_letter AFTER DELETE ON letters
+  FOR EACH ROW EXECUTE FUNCTION note_erased_letter();

@@ -2,6 +2,7 @@
 import type { Page } from '../../src/lib/api/common';
 import { EXCERPT_LENGTH, type Letter, type Message } from '../../src/lib/api/letters';
 import { koreanDay } from '../../src/lib/dates/day';
+import type { Db } from '../db/database';
 import { below, PAGE_LIMIT, toPage } from '../db/paging';
 import { ApiError } from '../http/errors';
 import type { Turn } from '../spaces/space';
@@ -69,6 +70,20 @@ export async function listMessages(
     withIds[0],
   ]);
   return toPage(rows.map(toMessage));
+}
+
+/** The ids of those that this database has never had, as after a restore from a dump. */
+export async function listLost(
+  db: Db,
+  held: Pick<Letter, 'id' | 'createdAt'>[]
+): Promise<string[]> {
+  const rows = await db.rows<Letter>(
+    `SELECT id, created_at AS "createdAt" FROM letters WHERE id = ANY ($1)
+     UNION ALL SELECT id, created_at FROM erased_letters WHERE id = ANY ($1)`,
+    [held.map(({ id }) => id)]
+  );
+  const known = new Map(rows.map(({ id, createdAt }) => [id, createdAt]));
+  return held.filter(({ id, createdAt }) => known.get(id) !== createdAt).map(({ id }) => id);
 }
 
 export async function readLetter({ db, now }: Turn, uid: string, id: string): Promise<Letter> {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { idParamsSchema } from '../../src/lib/api/common';
 import {
   earlierDaySchema,
+  heldLettersSchema,
   LETTERS_A_DAY,
   messagesQuerySchema,
   newLetterSchema,
@@ -18,7 +19,7 @@ import type { Picture } from '../images/queries';
 import { readPicture } from '../images/upload';
 import { findWithIds, listConversations } from './conversations';
 import { deliverWaiting } from './delivery';
-import { listMessages } from './messages';
+import { listLost, listMessages } from './messages';
 import { readPhoto, savePhoto } from './photos';
 import { deleteMessage, markMessagesRead, openLetter } from './reading';
 import { reportMessage } from './reporting';
@@ -58,6 +59,12 @@ export const letterRoutes = [
 
   route('POST /letters/:id/open', { ...BY_ID, transaction: false }, (call) =>
     openLetter(call, call.user.uid, call.params.id)
+  ),
+
+  route(
+    'POST /letters/lost',
+    { access: 'account', body: heldLettersSchema, transaction: false },
+    async ({ db, body }) => ({ ids: await listLost(db, body.letters) })
   ),
 
   route('DELETE /letters/:id', BY_ID, ({ db, user, params }) =>

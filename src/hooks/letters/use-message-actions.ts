@@ -15,6 +15,7 @@ import { communityWords } from '@/locales/community';
 import { letterWords } from '@/locales/letters';
 import { api } from '@/stores/api/client';
 import { useSetBlockedMutation } from '@/stores/api/moderation';
+import { isLost } from '@/stores/letters/lost';
 import { isWithdrawable, openLetter, removeMessage } from '@/stores/letters/reading';
 import { letterDraftKept, selectLetterDrafts } from '@/stores/slices/letters';
 
@@ -30,7 +31,7 @@ interface MessageActions {
 }
 
 export function useMessageActions(
-  { id: withId, name, spaceId, gone }: Listed,
+  { id: withId, name, spaceId, gone: allGone }: Listed,
   message: Message,
   onGone?: () => void
 ): MessageActions {
@@ -43,7 +44,8 @@ export function useMessageActions(
   const send = useSend();
   const [setBlocked] = useSetBlockedMutation();
   const { id, mine, text } = message;
-  const unopened = !gone && isWithdrawable(message);
+  const gone = allGone || isLost(message);
+  const unopened = !allGone && isWithdrawable(message);
   const withdraws = unopened && message.state !== 'returned';
 
   async function edit(): Promise<void> {

@@ -47,6 +47,11 @@ export const messagesQuerySchema = pageQuerySchema.extend({
 });
 
 export const readMessagesSchema = z.object({ ids: z.array(idSchema).max(100) });
+export const MOST_ASKED = 1000;
+export const heldLettersSchema = z.object({
+  letters: z.array(z.object({ id: idSchema, createdAt: z.string() })).max(MOST_ASKED),
+});
+
 export const earlierDaySchema = z.object({ day: daySchema });
 
 export interface LetterPhoto {
@@ -127,6 +132,7 @@ export interface LetterReplies {
   'POST /conversations/:id/earlier': null;
   'POST /letters': Letter;
   'POST /letters/:id/open': Letter;
+  'POST /letters/lost': { ids: string[] };
   'DELETE /letters/:id': null;
   'POST /letter-photos': { id: string };
   /** As a `data:` address, since a page's `<img>` can't send a token. */

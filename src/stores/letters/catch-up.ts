@@ -2,15 +2,11 @@
 import type { Page } from '@/lib/api/common';
 import type { Failure } from '@/lib/api/failure';
 import type { Message } from '@/lib/api/letters';
-import type { Replies } from '@/lib/api/replies';
 import { sum } from '@/lib/numbers';
 
-import type { ApiRequest, Outcome } from '../api/call';
-import { type Copy, isReadable } from './copy';
-
-export type Call = <Name extends keyof Replies>(
-  request: ApiRequest
-) => Promise<Outcome<Replies[Name]>>;
+import type { Outcome } from '../api/call';
+import { type Call, type Copy, isReadable } from './copy';
+import { findLost, isLost } from './lost';
 
 /** From the copy, or else from the server into the copy. */
 export async function photoOf(copy: Copy, call: Call, id: string): Promise<string | null> {
@@ -24,6 +20,19 @@ export async function photoOf(copy: Copy, call: Call, id: string): Promise<strin
 function changedIn({ items }: Page<Message>, held: Message[]): Message[] {
   const marks = new Map(held.map(({ id, mark }) => [id, mark]));
   return items.filter(({ id, mark }) => marks.get(id) !== mark);
+}
+
+/** Puts `fresh` into the copy, and drops what has vanished unless the server lost it. */
+export async function takeIn(
+  copy: Copy,
+  call: Call,
+  fresh: Message[],
+  hasVanished: (message: Message) => boolean
+): Promise<Failure | undefined> {
+  const vanished = (await copy.list()).filter((each) => !isLost(each) && hasVanished(each));
+  const { data: lost, error } = await findLost(copy, call, vanished);
+  if (lost) await copy.put([...fresh, ...lost], (each) => vanished.includes(each));
+  return error;
 }
 
 /** Reads pages from the newest on, until the marks of what is held add up to `mark`. */
@@ -52,11 +61,17 @@ export async function catchUp(
 
     const { items, nextCursor } = page.data;
     const isOnPage = (at: number): boolean => at < top && at >= Number(nextCursor);
-    await copy.put(
-      changedIn(page.data, held),
-      (each) => isOnPage(Number(each.id)) && !items.some((item) => item.id === each.id)
+    const changed = changedIn(page.data, held);
+    const error = await takeIn(
+      copy,
+      call,
+      changed,
+      (each) =>
+        isOnPage(Number(each.id)) &&
+        !items.some((item) => item.id === each.id && item.createdAt === each.createdAt)
     );
-    newest ??= changedIn(page.data, held);
+    if (error) return error;
+    newest ??= changed;
     if (!(cursor = nextCursor)) break;
   }
 

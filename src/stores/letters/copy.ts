@@ -2,8 +2,15 @@
 import type { LetterFiles } from '@/device/letter-files/types';
 import type { Failure } from '@/lib/api/failure';
 import { EXCERPT_LENGTH, type Letter, type Message } from '@/lib/api/letters';
+import type { Replies } from '@/lib/api/replies';
 
+import type { ApiRequest, Outcome } from '../api/call';
 import { type Watched, watched } from './watched';
+
+/** A call to the server that the copy is of. */
+export type Call = <Name extends keyof Replies>(
+  request: ApiRequest
+) => Promise<Outcome<Replies[Name]>>;
 
 export interface Held {
   /** The newest first, with each letter's first lines only. Undefined until the list is read. */

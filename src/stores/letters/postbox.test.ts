@@ -147,6 +147,26 @@ test('a deleted account’s letters stay on their reader’s device, and make a 
   expect(printout.html).not.toMatch(/<i>|<u>/);
 });
 
+test('letters that a restored database lacks stay, even where their ids are issued again', async () => {
+  const { him, her, id } = await correspondents(server.member);
+  const opened = (await write(him, id, her, { text: '열어 본 편지' })).body;
+  await her.post(`/letters/${opened.id}/open`);
+  await write(her, id, him, { text: '못 간 편지' });
+  const hers = await deviceOf(her, him);
+  await hers.settle();
+
+  await server.db.run(`DELETE FROM letters WHERE id >= ${opened.id}; DELETE FROM erased_letters;
+    SELECT setval('cheers_id_seq', ${opened.id}, false)`);
+  await write(her, id, him, { text: '새 편지' });
+  await hers.settle();
+  const held = await hers.copy.list();
+  expect(await Promise.all(held.map((each) => hers.copy.letter(each.id)))).toMatchObject([
+    { text: '못 간 편지', state: 'returned' },
+    { text: '열어 본 편지', state: 'opened' },
+    { text: '새 편지', id: opened.id },
+  ]);
+});
+
 test('a device with no room still shows the conversation, and says that it is not kept', async () => {
   const { him, her, id } = await correspondents(server.member);
   const letter = (await write(her, id, him)).body;

@@ -15,8 +15,8 @@ import {
   selectLetterDrafts,
 } from '../slices/letters';
 import type { AppStore } from '../store';
-import { type Call, catchUp } from './catch-up';
-import { type Copy, openCopy } from './copy';
+import { catchUp, takeIn } from './catch-up';
+import { type Call, type Copy, openCopy } from './copy';
 import { type Watched, watched } from './watched';
 
 type Store = Pick<AppStore, 'dispatch' | 'getState'>;
@@ -102,7 +102,7 @@ function openPostbox({ dispatch, getState }: Store, device: Device, uid: string)
       const before = listed();
       dispatch(conversationsRead({ uid, items: data.items }));
       for (const { id } of before) {
-        if (!listed().some((each) => each.id === id)) void copyOf(id).put([], () => true);
+        if (!listed().some((each) => each.id === id)) void takeIn(copyOf(id), call, [], () => true);
       }
       for (const { id } of data.items) void catchUpOf(id)();
     }
