@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 
-import { test as base, expect, field, openApp, press } from './app';
+import { test as base, expect, field, openApp, press, storedText } from './app';
 import { API_URL } from './stack';
 
 /** The server at an address of the test's own, which can go away or publish a new release. */
@@ -76,7 +76,7 @@ test('desktop: two windows that save at once keep both notes', async ({ page, co
   }
   await Promise.all(windows.map((window) => press(window, 'Save')));
 
-  const saved = (window) => window.getByText(/From the \w+ window/);
+  const saved = (window) => window.getByTestId('entry').getByText(/From the \w+ window/);
   for (const window of windows) await expect(saved(window)).toHaveCount(2);
   await page.reload();
   await expect(saved(page)).toHaveCount(2);
@@ -96,4 +96,26 @@ test('desktop: Home stands beside the timeline, and the keyboard reaches the men
   await expect(notes).toHaveCSS('outline-style', 'solid');
   await page.keyboard.press('Enter');
   await expect(page).toHaveURL('/notes');
+});
+
+test('desktop: keys reach only the screen in view, and Enter saves a form', async ({ page }) => {
+  await openApp(page);
+  await press(page, 'Timeline');
+  await press(page, 'Add an event');
+  await field(page, 'Start date').fill('2025-05-10');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('button', { name: 'Add an event' })).toBeFocused();
+  const stored = await storedText(page, 'events');
+  expect(stored).toContain('2025-05-10');
+
+  await press(page, 'More');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('More');
+  const screenInFocus = () =>
+    document.activeElement.closest('[data-scene]')?.querySelector('h1').textContent ?? 'More';
+  for (let step = 0; step < 30; step++) {
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Delete');
+    expect(await page.evaluate(screenInFocus)).toBe('More');
+  }
+  expect(await storedText(page, 'events')).toBe(stored);
 });

@@ -17,11 +17,13 @@ function Scene({ children }: { children: ReactNode }): ReactNode {
   const lastFocused = useRef<HTMLElement>(null);
 
   useEffect(() => {
+    // A page that has just loaded starts at its top, where the menu is.
+    if (!inView || !navigator.userActivation?.hasBeenActive) return;
     const isLost = (): boolean =>
       document.activeElement?.matches('body, [inert], [inert] *') ?? true;
     // Focus goes back to the control that led away, or to the screen's start if that has gone.
     for (const place of [lastFocused.current, scene.current]) {
-      if (inView && isLost()) place?.focus({ preventScroll: true });
+      if (isLost()) place?.focus({ preventScroll: true });
     }
   }, [inView]);
 
