@@ -75,6 +75,7 @@ test('a voice memo plays after a restart, and is removed with its call', async (
   await expect(page.getByText(/^0:(0[2-9]|[1-5]\d)$/)).toBeVisible();
   await press(page, 'Save');
   await expect(page.getByText('2 calls · 1h 5m')).toBeVisible();
+  await expect(page).toHaveURL(/notes/);
 
   await page.reload();
   await press(page, 'Listen to the recording of Tue, May 6');
