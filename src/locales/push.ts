@@ -17,6 +17,7 @@ export const pushWords = defineWords('push', {
     bookAtSignOut: '이 기기에만 남은 편지가 있어요. 로그아웃하면 지워지니 먼저 책으로 남겨 두세요.',
     lettersAtSignOut:
       '이 기기의 편지와 쓰다 만 편지는 지워져요. 주고받은 편지는 다시 로그인하면 볼 수 있어요.',
+    accountGone: '{{name}} 님이 계정을 삭제해서 편지가 이 기기에만 남았어요',
     makeBook: '책 만들기',
     letterCame: '{{name}} 님의 편지가 도착했어요',
     tapToSee: '눌러서 확인해 보세요.',
@@ -55,6 +56,7 @@ export const pushWords = defineWords('push', {
       'Some letters are on this device alone, and signing out erases them. Save them as a book first.',
     lettersAtSignOut:
       'Letters and their drafts are erased from this device. Sent and received ones return when you sign in.',
+    accountGone: '{{name}} deleted their account. Their letters are now on this device alone',
     makeBook: 'Make the book',
     letterCame: 'A letter from {{name}} has come',
     tapToSee: 'Tap to see it.',

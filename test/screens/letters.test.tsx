@@ -3,6 +3,12 @@ import { act, screen } from 'expo-router/testing-library';
 import { View } from 'react-native';
 
 import { checkInboxWhileClosed } from '@/background/inbox';
+import { AccountScreen } from '@/components/account/account-screen';
+import { HomeScreen } from '@/components/home/home-screen';
+import { BookScreen } from '@/components/letters/book-screen';
+import { ConversationScreen } from '@/components/letters/conversation-screen';
+import { LetterScreen } from '@/components/letters/letter-screen';
+import { WriteLetterScreen } from '@/components/letters/write-screen';
 import { useOnlineSync } from '@/hooks/account/use-online-sync';
 import { BLANK_CONVERSATION } from '@/lib/letters/conversations';
 
@@ -10,7 +16,6 @@ import { fakeDevice } from '../fakes/device';
 import { refused } from '../fakes/network';
 import { fakeNotifications } from '../fakes/notifications';
 import { aPage, signedIn } from '../helpers/online';
-import { APP } from './app-routes';
 import { press, renderApp, sees, settle, type } from './render-app';
 
 function Layout() {
@@ -46,13 +51,18 @@ function holding(messages, own = {}) {
   });
 }
 
+const ROUTES = {
+  _layout: Layout,
+  index: HomeScreen,
+  account: AccountScreen,
+  book: BookScreen,
+  letter: LetterScreen,
+  letters: ConversationScreen,
+  'letter-write': WriteLetterScreen,
+};
+
 async function open(url, options) {
-  const { letters, letter, book, account } = APP;
-  const routes = { letters, letter, book, account, 'letter-write': APP['letter-write'] };
-  const app = await renderApp(
-    { _layout: Layout, index: APP['(tabs)/index'], ...routes },
-    { url, ...options }
-  );
+  const app = await renderApp(ROUTES, { url, ...options });
   await settle();
   return { ...app.device, ...app.device.network };
 }
@@ -134,6 +144,15 @@ test.each([
   const { printer } = await open(url, { ...holding([LETTER]), now: '2025-09-03T09:00:00+09:00' });
   for (const name of [...way, 'Make the book', 'Save as PDF']) await press(name);
   expect(printer.shared).toMatchObject([{ html: expect.stringMatching(/Our letters.*잘 지내/s) }]);
+});
+
+test('when a writer deletes their account, the reader is offered a book of the device’s copy', async () => {
+  const { routes, push, printer } = await open('/', holding([LETTER]));
+  routes['GET /conversations'] = { items: [] };
+  act(() => push.emit({ type: 'conversation' }));
+  await settle();
+  for (const name of ['Make the book', 'Save as PDF']) await press(name);
+  expect(printer.shared[0].html).toContain('잘 지내?');
 });
 
 test('the background check tells once of a letter, by its writer’s name alone', async () => {

@@ -1,6 +1,6 @@
 /** Keeps the device's letters current while the app is open, and tells of new ones. */
 import { router, usePathname } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import { notify } from '@/hooks/notify';
@@ -11,6 +11,7 @@ import { useAppSelector, useAppStore } from '@/hooks/use-store';
 import { useToday } from '@/hooks/use-today';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import type { Conversation, LetterAlert } from '@/lib/api/letters';
+import type { Listed } from '@/lib/letters/state';
 import { pushWords } from '@/locales/push';
 import {
   alertsOf,
@@ -25,6 +26,20 @@ import { selectConversations } from '@/stores/slices/letters';
 /** Seals open by the server's clock, which may reach midnight after the device's. */
 const CLOCK_SLACK_MS = 60_000;
 
+/** Offers the book when someone's letters turn out to have left the server with their account. */
+function useBookWhenGone(conversations: Listed[]): void {
+  const t = useWords(pushWords);
+  const before = useRef(conversations);
+  useEffect(() => {
+    for (const { id, name, gone } of conversations) {
+      if (!gone || !before.current.some((each) => each.id === id && !each.gone)) continue;
+      const onPress = (): void => router.navigate(`/book?with=${id}`);
+      notify(t('accountGone', { name }), { label: t('makeBook'), onPress });
+    }
+    before.current = conversations;
+  }, [conversations, t]);
+}
+
 export function useLetterSync(): void {
   const t = useWords(pushWords);
   const language = useLanguage();
@@ -35,6 +50,7 @@ export function useLetterSync(): void {
   const today = useToday();
   const uid = useAppSelector(selectUid);
   const conversations = useAppSelector(selectConversations);
+  useBookWhenGone(conversations);
 
   const tellOf = useEffectEvent(async (alert: LetterAlert): Promise<void> => {
     await markLetterKnown(device, alert);

@@ -6,8 +6,10 @@ import { selectConversations } from '@/stores/slices/letters';
 
 export function useUnread(): { letters: number; cheers: number } {
   const conversations = useAppSelector(selectConversations);
+  const inInbox = useUnreadCheers();
   return {
     letters: sum(conversations.map((each) => each.unreadLetters)),
-    cheers: useUnreadCheers(),
+    // Until the conversations are first read, as after an update, only the inbox knows.
+    cheers: conversations.length ? sum(conversations.map((each) => each.unreadCheers)) : inInbox,
   };
 }
