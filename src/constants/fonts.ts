@@ -13,7 +13,7 @@ const throughout = (plain: Family, strong = plain): Record<Face, Family> => ({
   strongDigits: strong,
 });
 
-/** Any family given to digits must have them all of one width: see docs/customise.md. */
+/** Any family given to digits must have them all of one width: see docs/development.md. */
 export const FONTS: Record<FontId, Record<Face, Family>> = {
   notebook: {
     plain: 'Pretendard-Regular',

@@ -1,4 +1,4 @@
-/** A backup's first 100 bytes, which are enough to refuse most files. docs/backup.md has the layout. */
+/** A backup's first 100 bytes, which are enough to refuse most files: see docs/stored-formats.md. */
 import { equalBytes } from '@noble/ciphers/utils.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 

@@ -1,6 +1,6 @@
 /**
  * The length of service by entry date, from 1990. A change in the rules is one more row at the end
- * of its schedule. Sources and reasons are in docs/service-rules.md.
+ * of its schedule. Sources and reasons are in docs/countdown.md.
  */
 import type { Day } from '../dates/day';
 import type { Source } from './sources';
