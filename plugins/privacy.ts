@@ -15,12 +15,21 @@ const API_REASONS = Object.entries({
 
 /** What the server keeps for an account, as the privacy policy lists it. */
 const COLLECTED = [
+  'Name',
   'EmailAddress',
   'UserID',
   'EmailsOrTextMessages',
   'PhotosorVideos',
   'GameplayContent',
   'OtherUserContent',
+  // Who is linked to whom. The address book is never read.
+  'Contacts',
+  // Savings choices.
+  'OtherFinancialInfo',
+  // Likes, saved posts and what has been read.
+  'ProductInteraction',
+  // Service details and birthdays.
+  'OtherDataTypes',
 ];
 
 const withAppManifest: ConfigPlugin = (config) => ({

@@ -21,7 +21,13 @@ export function LegalScreen<Topic extends string>({
       <Aside>{t('lead')}</Aside>
       {topics.map((topic) => (
         <Section key={topic} title={t(topic)}>
-          <Txt selectable>{t(`${topic}.text`)}</Txt>
+          {t(`${topic}.text`)
+            .split('\n')
+            .map((paragraph) => (
+              <Txt key={paragraph} selectable>
+                {paragraph}
+              </Txt>
+            ))}
         </Section>
       ))}
       <OperatorSection />

@@ -5,7 +5,17 @@ import { privacyWords } from '@/locales/privacy';
 
 import { LegalScreen } from './legal-screen';
 
-const TOPICS = ['device', 'account', 'shown', 'letters', 'others', 'erase', 'rights'] as const;
+const TOPICS = [
+  'device',
+  'account',
+  'sharing',
+  'letters',
+  'community',
+  'others',
+  'kept',
+  'erase',
+  'rights',
+] as const;
 
 export function PrivacyScreen(): ReactNode {
   return <LegalScreen t={useWords(privacyWords)} topics={TOPICS} />;
