@@ -3,6 +3,7 @@
  * locally. `--lan` opens it to phones on the same network, and `--fresh` starts the data anew.
  */
 import cors from 'cors';
+import * as v from 'valibot';
 
 import { runCommand, stopSignal } from '../server/command';
 import { migrate } from '../server/db/migrate';
@@ -33,7 +34,7 @@ runCommand(async () => {
   const publicUrl = `http://${hosts[0]}:${DEV_API_PORT}`;
   const parts = connectParts(
     {
-      ...readSettings(settingsSchema.pick({ WEATHER_URL: true, TRUST_PROXY: true }), process.env),
+      ...readSettings(v.pick(settingsSchema, ['WEATHER_URL', 'TRUST_PROXY']), process.env),
       DATABASE_URL: databaseUrl,
       SMTP_URL: mail.url,
       MAIL_FROM: 'Majung <no-reply@majung.example>',

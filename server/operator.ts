@@ -1,5 +1,5 @@
 /** Gives an account the operator role, or takes it away: `npm run operator -- grant ADDRESS`. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { emailSchema } from '../src/lib/api/account';
 import { setOperator } from './account/queries';
@@ -8,13 +8,13 @@ import { openDatabase } from './db/database';
 import { createLog } from './log';
 import { readSettings, settingsSchema } from './settings';
 
-const argumentsSchema = z.tuple([z.enum(['grant', 'revoke']), emailSchema]);
+const argumentsSchema = v.strictTuple([v.picklist(['grant', 'revoke']), emailSchema]);
 
 runCommand(async () => {
-  const given = argumentsSchema.safeParse(process.argv.slice(2));
+  const given = v.safeParse(argumentsSchema, process.argv.slice(2));
   if (!given.success) throw new Error('Usage: npm run operator -- grant|revoke ADDRESS');
-  const [action, email] = given.data;
-  const { DATABASE_URL } = readSettings(settingsSchema.pick({ DATABASE_URL: true }), process.env);
+  const [action, email] = given.output;
+  const { DATABASE_URL } = readSettings(v.pick(settingsSchema, ['DATABASE_URL']), process.env);
 
   const db = openDatabase(DATABASE_URL, createLog());
   const found = await setOperator(db, email, action === 'grant').finally(db.close);

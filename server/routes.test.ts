@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
+import * as v from 'valibot';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { errorBodySchema } from '../src/lib/api/errors';
@@ -25,7 +26,7 @@ const ODD_VALUES = [null, true, -1, 1e99, 0.5, '', '\0', '9'.repeat(30), [[]], {
 const ODD_TEXTS = ['%00', '%E0%A4%A', '-1', '9'.repeat(30), `'`];
 
 function expectRefusal({ status, body }, expected) {
-  expect(errorBodySchema.parse(body).error.code).toMatch(expected);
+  expect(v.parse(errorBodySchema, body).error.code).toMatch(expected);
   expect(Math.floor(status / 100)).toBe(4);
 }
 
@@ -66,7 +67,7 @@ describe.each(routes)('$name', ({ name, method, path, access, bodySchema }) => {
 
     test('never fails on fields of the wrong kind', async () => {
       const caller = await server.member({ operator: true });
-      const fields = Object.keys(bodySchema.shape ?? {});
+      const fields = Object.keys(bodySchema.entries ?? {});
       for (const value of ODD_VALUES) {
         const { status } = await call(
           caller,

@@ -1,10 +1,20 @@
 /** The server's settings, read from the environment. docs/server.md explains each. */
 import express from 'express';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { appLinkSettings } from './app-links/settings';
 
-const WEB_PROTOCOL = /^https?$/;
+/** An address that begins with `scheme`. Readers differ on a backslash before the path. */
+function addressSchema(scheme: RegExp, rule: string): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.check(
+      (text) => scheme.test(text) && URL.canParse(text) && !/^\w+:[/\s]*[^/?#]*\\/.test(text),
+      rule
+    ),
+    v.transform((text) => text.replace(/[\t\n\r]/g, ''))
+  );
+}
 
 function isPublicOrigin(address: string): boolean {
   const url = URL.parse(address);
@@ -27,40 +37,51 @@ function isProxyList(list: string): boolean {
 
 const PORT_RULE = 'must be a number from 0 to 65535';
 
-export const settingsSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgresql:// address'),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
-  MAIL_FROM: z
-    .string()
-    .regex(/^([^<>\n]*<[^\s@]+@[^\s@]+>|[^\s@<]+@[^\s@>]+)$/, 'must be a mail address'),
-  AUTH_SECRET: z.string().min(32, 'must be at least 32 characters (openssl rand -hex 32)'),
-  PUBLIC_URL: z
-    .string()
-    .refine(isPublicOrigin, 'must be an https:// address with no path')
-    .transform((address) => new URL(address).origin),
-  PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE),
-  HOST: z.string().default('127.0.0.1'),
-  TRUST_PROXY: z
-    .string()
-    .refine(isProxyList, 'must list addresses or subnets, such as 10.0.0.0/8')
-    .default('loopback'),
-  WEATHER_URL: z.url({ protocol: WEB_PROTOCOL, error: 'must be an http(s):// address' }).optional(),
+export const settingsSchema = v.object({
+  DATABASE_URL: v.pipe(
+    v.string(),
+    v.regex(/^postgres(ql)?:\/\//, 'must be a postgresql:// address')
+  ),
+  SMTP_URL: addressSchema(/^smtps?:/i, 'must be an smtp:// or smtps:// address'),
+  MAIL_FROM: v.pipe(
+    v.string(),
+    v.regex(/^([^<>\n]*<[^\s@]+@[^\s@]+>|[^\s@<]+@[^\s@>]+)$/, 'must be a mail address')
+  ),
+  AUTH_SECRET: v.pipe(
+    v.string(),
+    v.minCodePoints(32, 'must be at least 32 characters (openssl rand -hex 32)')
+  ),
+  PUBLIC_URL: v.pipe(
+    v.string(),
+    v.check(isPublicOrigin, 'must be an https:// address with no path'),
+    v.transform((address) => new URL(address).origin)
+  ),
+  PORT: v.message(
+    v.pipe(v.string(), v.toNumber(), v.integer(), v.minValue(0), v.maxValue(65535)),
+    PORT_RULE
+  ),
+  HOST: v.optional(v.string(), '127.0.0.1'),
+  TRUST_PROXY: v.optional(
+    v.pipe(v.string(), v.check(isProxyList, 'must list addresses or subnets, such as 10.0.0.0/8')),
+    'loopback'
+  ),
+  WEATHER_URL: v.optional(addressSchema(/^https?:\/\//i, 'must be an http(s):// address')),
   ...appLinkSettings,
 });
-export type Settings = z.infer<typeof settingsSchema>;
+export type Settings = v.InferOutput<typeof settingsSchema>;
 
 /** Throws one error that names every setting that is missing or wrong, and none of their values. */
 export function readSettings<Read>(
-  schema: z.ZodType<Read>,
+  schema: v.GenericSchema<unknown, Read>,
   environment: Record<string, string | undefined>
 ): Read {
   const given = Object.fromEntries(
     Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined])
   );
-  const result = schema.safeParse(given);
-  if (result.success) return result.data;
-  const problems = result.error.issues.map(({ path, message }) => {
-    const name = String(path[0]);
+  const result = v.safeParse(schema, given, { abortPipeEarly: true });
+  if (result.success) return result.output;
+  const problems = result.issues.map(({ path, message }) => {
+    const name = String(path?.[0].key);
     return `${name} ${given[name] ? message : 'is missing'}`;
   });
   throw new Error(problems.join('\n'));

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 
 import { newCheerSchema } from '../../src/lib/api/cheers';
@@ -79,10 +80,10 @@ test('fault: app and server count a cheer that ends in a family emoji alike', as
   const family = '👨‍👩‍👧‍👦';
   const [fits, over] = ['가'.repeat(53) + family, '가'.repeat(59) + family];
 
-  expect(newCheerSchema.safeParse({ stickerId: 'heart', text: fits }).success).toBe(true);
+  expect(v.safeParse(newCheerSchema, { stickerId: 'heart', text: fits }).success).toBe(true);
   expect((await cheer(sender, fits)).body.text).toBe(fits);
 
-  expect(newCheerSchema.safeParse({ stickerId: 'heart', text: over }).error.issues).toMatchObject([
+  expect(v.safeParse(newCheerSchema, { stickerId: 'heart', text: over }).issues).toMatchObject([
     { message: 'tooLong:60' },
   ]);
   expect(await cheer(sender, over)).toMatchObject({

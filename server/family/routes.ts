@@ -1,6 +1,6 @@
 /** The three ways to read a family link: as data, as a page and as a calendar. */
 import type { Request } from 'express';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { type Language, LANGUAGES } from '../../src/lib/words/define';
 import { ApiError } from '../http/errors';
@@ -9,7 +9,7 @@ import { calendarOf } from './calendar';
 import { countdownPage, endedPage } from './page';
 import { findPublished, linkUrl } from './queries';
 
-const READER = { access: 'public', params: z.object({ token: z.string() }) } as const;
+const READER = { access: 'public', params: v.object({ token: v.string() }) } as const;
 
 function languageOf(request: Request): Language {
   const wanted = [request.query.lang, request.acceptsLanguages(...LANGUAGES)];

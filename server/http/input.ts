@@ -1,6 +1,7 @@
 /** Reads and checks what a request carries. */
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 import express, { type Request, type Response } from 'express';
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import { ApiError } from './errors';
 
@@ -28,14 +29,29 @@ export function bodyReader(parser: 'json' | 'raw', limit: number): BodyReader {
 
 export const readJson = bodyReader('json', JSON_MAX_BYTES);
 
+const WORDING: v.Config<v.GenericIssue> = {
+  message: ({ input }) => (input === undefined ? 'required' : 'invalid'),
+};
+
+/** An issue's field and code. A list given for an object is itself at fault, not its fields. */
+function problemOf({ path, message }: v.GenericIssue, whole: string): [string, string] {
+  const steps: v.IssuePathItem[] = path ?? [];
+  const sound = takeWhile(steps, ({ type, input }) => type !== 'object' || !Array.isArray(input));
+  const field = sound.map(({ key }) => key).join('.') || whole;
+  return [field, sound.length < steps.length ? 'invalid' : message];
+}
+
 /** Throws `invalid` with the first problem of each field, as the codes that forms use. */
-export function check<Value>(schema: z.ZodType<Value>, input: unknown, whole: string): Value {
-  const result = schema.safeParse(input, {
-    error: (issue) => (issue.input === undefined ? 'required' : 'invalid'),
-  });
-  if (result.success) return result.data;
-  const problems = result.error.issues
+export function check<Value>(
+  schema: v.GenericSchema<unknown, Value>,
+  input: unknown,
+  whole: string
+): Value {
+  if (Array.isArray(input)) throw new ApiError('invalid', { fields: { [whole]: 'invalid' } });
+  const result = v.safeParse(schema, input, WORDING);
+  if (result.success) return result.output;
+  const problems = result.issues
     .slice(0, MOST_FIELDS_NAMED)
-    .map(({ path, message }) => [path.join('.') || whole, message]);
+    .map((issue) => problemOf(issue, whole));
   throw new ApiError('invalid', { fields: Object.fromEntries(problems.reverse()) });
 }

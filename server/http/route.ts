@@ -4,7 +4,7 @@
  * caller's row locked and its idempotency key honoured.
  */
 import type { Request, RequestHandler, Response } from 'express';
-import type { z } from 'zod';
+import type * as v from 'valibot';
 
 import { IDEMPOTENCY_HEADER, idempotencyKeySchema } from '../../src/lib/api/common';
 import type { Replies } from '../../src/lib/api/replies';
@@ -22,9 +22,9 @@ type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 interface Rules<Level extends Access, Body, Query, Params> {
   access: Level;
-  body?: z.ZodType<Body>;
-  query?: z.ZodType<Query>;
-  params?: z.ZodType<Params>;
+  body?: v.GenericSchema<unknown, Body>;
+  query?: v.GenericSchema<unknown, Query>;
+  params?: v.GenericSchema<unknown, Params>;
   /** For each user, or each network when signed out. Refused calls count too. */
   limit?: Limit;
   /** The default is 200, or 204 when the handler returns nothing. */
@@ -54,7 +54,7 @@ export interface Route {
   method: Lowercase<Method>;
   path: string;
   access: Access;
-  bodySchema?: z.ZodType;
+  bodySchema?: v.GenericSchema;
   handler(parts: Parts): RequestHandler;
 }
 

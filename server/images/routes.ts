@@ -1,5 +1,5 @@
 /** Uploading an image, and fetching one by its unguessable address. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { imageIdSchema } from '../../src/lib/api/images';
 import { perDay } from '../http/limits';
@@ -7,7 +7,7 @@ import { Content, route } from '../http/route';
 import { type Picture, readImage, readUpload, saveUpload } from './queries';
 import { readPicture } from './upload';
 
-const READING = { access: 'optional', params: z.object({ id: imageIdSchema }) } as const;
+const READING = { access: 'optional', params: v.object({ id: imageIdSchema }) } as const;
 
 // An image never changes, but its post can be hidden or deleted at any time.
 const CACHED_BRIEFLY = 'private, max-age=300';
@@ -18,7 +18,7 @@ export const imageRoutes = [
     {
       access: 'member',
       readBody: readPicture,
-      body: z.custom<Picture>(),
+      body: v.custom<Picture>(() => true),
       limit: perDay(100),
       status: 201,
       repeat: ({ db }, { id }) => readUpload(db, id),

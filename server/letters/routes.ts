@@ -1,5 +1,5 @@
 /** Conversations and letters. A suspension concerns the community, so an account is enough. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { idParamsSchema } from '../../src/lib/api/common';
 import {
@@ -76,7 +76,7 @@ export const letterRoutes = [
     {
       access: 'account',
       readBody: readPicture,
-      body: z.custom<Picture>(),
+      body: v.custom<Picture>(() => true),
       limit: perDay(PHOTOS_A_DAY),
       status: 201,
       repeat: (_, { id }) => ({ id }),
@@ -97,7 +97,7 @@ export const letterRoutes = [
 
   route(
     'POST /messages/:id/report',
-    { ...BY_ID, body: z.object({ reason: reasonSchema }), limit: perDay(50) },
+    { ...BY_ID, body: v.object({ reason: reasonSchema }), limit: perDay(50) },
     (call) => reportMessage(call, call.user.uid, call.params.id, call.body.reason)
   ),
 

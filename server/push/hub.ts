@@ -1,6 +1,7 @@
 /** This process's push connections: who is on each, and which notices go to it. */
 import type { Server } from 'node:http';
 
+import * as v from 'valibot';
 import { type RawData, type WebSocket, WebSocketServer } from 'ws';
 
 import {
@@ -24,7 +25,7 @@ const READY = JSON.stringify({ type: 'ready' } satisfies PushMessage);
 
 function tokenIn(hello: RawData): string | undefined {
   try {
-    return pushHelloSchema.parse(JSON.parse(String(hello))).token;
+    return v.parse(pushHelloSchema, JSON.parse(String(hello))).token;
   } catch {
     return undefined;
   }

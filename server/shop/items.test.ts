@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 
 import { itemChange, itemDraft, itemFormSchema } from '../../src/lib/shop/forms';
@@ -15,7 +16,7 @@ test('fault: restocking from a form opened earlier keeps a colleague’s new pri
   const save = (operator, typed) =>
     operator.patch(
       `/operator/items/${opened.id}`,
-      itemChange(opened, itemFormSchema.parse({ ...itemDraft(opened), ...typed }))
+      itemChange(opened, v.parse(itemFormSchema, { ...itemDraft(opened), ...typed }))
     );
 
   await save(second, { costPoints: '30', active: false });

@@ -1,10 +1,11 @@
 /** Checks a record by the schema of the row that it becomes, and drops any field that it lacks. */
 import { pick } from 'es-toolkit/object/pick';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { grantSchema } from '../../src/lib/leave/grant';
 import { savingsSchema } from '../../src/lib/pay/schema';
 import { EVENT_TYPES, eventSchema, MAX_EVENT_MEMO } from '../../src/lib/schedule/event';
+import { recordOf } from '../../src/lib/schemas';
 import { MAX_NICKNAME, type Soldier, soldierSchema } from '../../src/lib/service/soldier';
 import { AUDIENCES } from '../../src/lib/space/audience';
 import { fieldsWith, GRANT_FIELDS } from '../../src/lib/space/fields';
@@ -28,30 +29,31 @@ const ANY_SOLDIER: Soldier = {
 type Reader = (content: Content) => Content | undefined;
 
 /** `rest` is what the row needs beside the record. */
-function partOf(schema: z.ZodType, rest: object, fields: readonly string[]): Reader {
+function partOf(schema: v.GenericSchema, rest: object, fields: readonly string[]): Reader {
   return (content) => {
-    const row = schema.safeParse({ ...rest, ...pick(content, fields) }).data as Content | undefined;
-    return row && pick(row, fields);
+    const row = v.safeParse(schema, { ...rest, ...pick(content, fields) }, { abortEarly: true });
+    return row.success ? pick(row.output as Content, fields) : undefined;
   };
 }
 
-const nameSchema = z.object({ name: storedText(MAX_NICKNAME).optional() });
+const nameSchema = v.object({ name: v.optional(storedText(MAX_NICKNAME)) });
+const choiceSchema = v.omit(savingsSchema.item, ['soldierId']);
 
 function readers(linkOnly: boolean): Record<Kind, Reader> {
   const fields = syncedFields(linkOnly);
   return {
     soldier(content) {
       const facts = partOf(soldierSchema, OWN_PART, fields.soldier)(content);
-      const name = nameSchema.safeParse(content).data;
+      const name = partOf(nameSchema, {}, ['name'])(content);
       return facts && name && { ...facts, ...name };
     },
     couple: partOf(soldierSchema, ANY_SOLDIER, fields.couple),
     own: partOf(soldierSchema, { ...ANY_SOLDIER, nickname: null, version: null }, fields.own),
     event: partOf(eventSchema, IDS, fields.event),
-    memo: partOf(z.object({ memo: optionalText(MAX_EVENT_MEMO) }), {}, ['memo']),
+    memo: partOf(v.object({ memo: optionalText(MAX_EVENT_MEMO) }), {}, ['memo']),
     grant: partOf(grantSchema, IDS, fieldsWith(GRANT_FIELDS, 'couple')),
-    savings: (content) => savingsSchema.element.omit({ soldierId: true }).safeParse(content).data,
-    habits: partOf(z.partialRecord(z.enum(EVENT_TYPES), z.enum(AUDIENCES)), {}, EVENT_TYPES),
+    savings: partOf(choiceSchema, {}, Object.keys(choiceSchema.entries)),
+    habits: partOf(recordOf(v.picklist(EVENT_TYPES), v.picklist(AUDIENCES)), {}, EVENT_TYPES),
   };
 }
 

@@ -1,4 +1,5 @@
 /** The database is restored from an older dump. */
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 
 import { spaceCopySchema } from '@/lib/api/spaces';
@@ -116,7 +117,7 @@ test('a copy that was altered, is someone else’s or is merely old changes noth
   const { him, her, mum, id, settle } = await aFamily(server);
   await him.add('leave', 'family');
   await settle();
-  const copy = spaceCopySchema.parse(mum.space());
+  const copy = v.parse(spaceCopySchema, mum.space());
   await him.remove(id, mum.uid);
   const { seq } = him.space();
   for (const [phone, sent] of [

@@ -1,4 +1,6 @@
 /** Spaces. A suspension concerns the community, so every call here needs only an account. */
+import * as v from 'valibot';
+
 import {
   invitationRefSchema,
   inviteSchema,
@@ -38,7 +40,8 @@ export const spaceRoutes = [
 
   route(
     'POST /sync/recover',
-    { ...SYNC, body: spaceCopySchema, limit: perHour(60) },
+    // A copy's lists have no limit, so naming every fault in them would be slow.
+    { ...SYNC, body: v.config(spaceCopySchema, { abortEarly: true }), limit: perHour(60) },
     async (call) => allOf([await inTransaction(call, (visit) => recover(visit, call.body))])
   ),
 

@@ -1,8 +1,9 @@
 /** Reads the current weather from a source that speaks Open-Meteo's protocol. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { type Condition, CONDITIONS, type Weather } from '../../src/lib/api/weather';
 import type { Point } from '../../src/lib/map/point';
+import { finiteSchema } from '../../src/lib/schemas';
 import { ApiError } from '../http/errors';
 
 export type Reading = Omit<Weather, 'fetchedAt'>;
@@ -22,10 +23,10 @@ const WMO_CODES: Record<Condition, number[]> = {
   thunder: [95, 96, 97, 98, 99],
 };
 
-const answerSchema = z.object({
-  current: z.object({
-    temperature_2m: z.number().min(-100).max(100).nullable(),
-    weather_code: z.number().nullable(),
+const answerSchema = v.object({
+  current: v.object({
+    temperature_2m: v.nullable(v.pipe(v.number(), v.minValue(-100), v.maxValue(100))),
+    weather_code: v.nullable(finiteSchema),
   }),
 });
 
@@ -33,7 +34,7 @@ const TIMEOUT_MS = 5_000;
 const PAUSE_SECONDS = { usual: 60, most: 3_600 };
 
 function toReading(answer: unknown): Reading {
-  const { temperature_2m: tempC, weather_code: code } = answerSchema.parse(answer).current;
+  const { temperature_2m: tempC, weather_code: code } = v.parse(answerSchema, answer).current;
   const condition = CONDITIONS.find((each) => code !== null && WMO_CODES[each].includes(code));
   if (tempC === null && !condition) throw new Error('The weather source has no values');
   return { tempC, condition: condition ?? null };

@@ -1,11 +1,11 @@
-/** Forms: react-hook-form over the same zod rules that storage and the server apply. */
-import { zodResolver } from '@hookform/resolvers/zod';
+/** Forms: react-hook-form over the same schemas that storage and the server apply. */
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import { Platform } from 'react-native';
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import { commonWords } from '@/locales/common';
 
@@ -14,12 +14,13 @@ import { useGoBack } from './use-go-back';
 import { useWords } from './use-words';
 
 /** Read values with `useWatch` and state with `useFormState`: React Compiler cannot see `watch`. */
-export function useZodForm<Typed extends FieldValues, Clean extends FieldValues>(
-  schema: z.ZodType<Clean, Typed>,
+export function useSchemaForm<Typed extends FieldValues, Clean extends FieldValues>(
+  schema: v.GenericSchema<Typed, Clean>,
   defaultValues: NoInfer<Typed>
 ): UseFormReturn<Typed, unknown, Clean> {
   return useForm<Typed, unknown, Clean>({
-    resolver: zodResolver(schema),
+    // Left to itself, the resolver skips a rule across fields while any other field is wrong.
+    resolver: valibotResolver(v.config(schema, { abortPipeEarly: false })),
     defaultValues: defaultValues as DefaultValues<Typed>,
   });
 }

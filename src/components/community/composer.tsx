@@ -2,6 +2,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Image, View } from 'react-native';
+import * as v from 'valibot';
 
 import { NameDialog } from '@/components/account/name-dialog';
 import { RequestNotice } from '@/components/online/request-state';
@@ -120,8 +121,8 @@ export function Composer({ author }: { author: Person }): ReactNode {
   const t = useWords(writingWords);
   const online = useOnline();
   const { usualBoard } = useWriter();
-  const asked = boardSchema.safeParse(useLocalSearchParams().board).data;
-  const form = usePostDraft(author.uid, asked ?? usualBoard);
+  const asked = useLocalSearchParams().board;
+  const form = usePostDraft(author.uid, v.is(boardSchema, asked) ? asked : usualBoard);
   const { draft, change, sending } = form;
   const warning = usePostingCheck().warningFor(draft.text);
 

@@ -1,6 +1,7 @@
 /** The line above the feed: the boards, or the search field in their place. */
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import * as v from 'valibot';
 
 import { IconButton } from '@/components/ui/button';
 import { Choices } from '@/components/ui/choices';
@@ -39,9 +40,9 @@ export function SearchField({ onSearch }: { onSearch: (sought: string) => void }
   const [problem, setProblem] = useState<string>();
 
   function search(): void {
-    const { data, error } = searchSchema.safeParse(typed);
-    setProblem(error?.issues[0]?.message);
-    if (data) onSearch(data);
+    const read = v.safeParse(searchSchema, typed);
+    setProblem(read.issues?.[0].message);
+    if (read.success) onSearch(read.output);
   }
 
   return (

@@ -44,7 +44,7 @@ export function SettingsScreen(): ReactNode {
         <Choices
           fill
           label={t('language')}
-          options={settingsSchema.shape.language.options.map((value) => ({
+          options={settingsSchema.entries.language.options.map((value) => ({
             value,
             label: t(`choice.${value}`),
           }))}
@@ -56,7 +56,7 @@ export function SettingsScreen(): ReactNode {
         <Choices
           fill
           label={t('scheme')}
-          options={settingsSchema.shape.scheme.options.map((value) => ({
+          options={settingsSchema.entries.scheme.options.map((value) => ({
             value,
             label: t(`choice.${value}`),
           }))}

@@ -1,15 +1,18 @@
 import type { Control } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 
-import { useZodForm } from '@/hooks/use-form';
+import { useSchemaForm } from '@/hooks/use-form';
 import { useFailureText } from '@/hooks/use-online';
 import { isGivenName } from '@/lib/account/names';
 import { displayNameSchema } from '@/lib/api/account';
 import { fieldProblem } from '@/lib/api/failure';
 import { useChangeMeMutation } from '@/stores/api/account';
 
-const nameSchema = z.object({
-  displayName: displayNameSchema.refine((name) => !isGivenName(name), 'givenName'),
+const nameSchema = v.object({
+  displayName: v.pipe(
+    displayNameSchema,
+    v.check((name) => !isGivenName(name), 'givenName')
+  ),
 });
 
 interface NameForm {
@@ -22,7 +25,7 @@ interface NameForm {
 export function useNameForm(name: string, onSaved?: () => void): NameForm {
   const failureText = useFailureText();
   const [changeMe, { error, isLoading }] = useChangeMeMutation();
-  const { control, handleSubmit, setError } = useZodForm(nameSchema, { displayName: name });
+  const { control, handleSubmit, setError } = useSchemaForm(nameSchema, { displayName: name });
 
   const submit = handleSubmit(async (change) => {
     const answer = await changeMe(change);

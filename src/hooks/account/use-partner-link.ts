@@ -1,7 +1,7 @@
 /** The steps of linking with a partner. */
 import { type Control, useFormState } from 'react-hook-form';
 
-import { useZodForm } from '@/hooks/use-form';
+import { useSchemaForm } from '@/hooks/use-form';
 import { useFailureText, useSend } from '@/hooks/use-online';
 import { linkSchema } from '@/lib/api/partner';
 import { type PartnerStep, useChangePartnerMutation } from '@/stores/api/partner';
@@ -22,7 +22,7 @@ interface LinkRequest {
 export function useLinkRequest(): LinkRequest {
   const failureText = useFailureText();
   const [change, { error }] = useChangePartnerMutation();
-  const { control, handleSubmit } = useZodForm(linkSchema, { code: '' });
+  const { control, handleSubmit } = useSchemaForm(linkSchema, { code: '' });
   const { isSubmitting } = useFormState({ control });
   const submit = handleSubmit(({ code }) => change({ step: 'link', code }));
   return { control, isSubmitting, failure: error && failureText(error), submit };

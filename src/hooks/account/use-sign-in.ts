@@ -1,9 +1,10 @@
 /** The two forms of signing in by a mailed code. */
 import { useEffect, useEffectEvent } from 'react';
 import { type Control, useFormState, useWatch } from 'react-hook-form';
+import * as v from 'valibot';
 
 import { notify } from '@/hooks/notify';
-import { useZodForm } from '@/hooks/use-form';
+import { useSchemaForm } from '@/hooks/use-form';
 import { useSend } from '@/hooks/use-online';
 import { useAppSelector } from '@/hooks/use-store';
 import { useLanguage, useWords } from '@/hooks/use-words';
@@ -12,8 +13,8 @@ import { fieldProblem } from '@/lib/api/failure';
 import { signInWords } from '@/locales/sign-in';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '@/stores/api/account';
 
-const emailStep = verifySchema.pick({ email: true });
-const codeStep = verifySchema.pick({ code: true });
+const emailStep = v.pick(verifySchema, ['email']);
+const codeStep = v.pick(verifySchema, ['code']);
 
 interface Step<Fields extends object> {
   control: Control<Fields>;
@@ -28,7 +29,7 @@ export function useEmailStep(
   const language = useLanguage();
   const send = useSend();
   const [requestCode] = useRequestCodeMutation();
-  const { control, handleSubmit, setError } = useZodForm(emailStep, { email });
+  const { control, handleSubmit, setError } = useSchemaForm(emailStep, { email });
   const { isSubmitting } = useFormState({ control });
 
   const submit = handleSubmit(async (typed) => {
@@ -51,7 +52,7 @@ export function useCodeStep(
   const attempt = useAppSelector((state) => state.account.awaitedCode?.attempt);
   const [requestCode] = useRequestCodeMutation();
   const [verifyCode] = useVerifyCodeMutation();
-  const { control, handleSubmit, setError, reset } = useZodForm(codeStep, { code: '' });
+  const { control, handleSubmit, setError, reset } = useSchemaForm(codeStep, { code: '' });
   const { isSubmitting } = useFormState({ control });
 
   const submit = handleSubmit(async ({ code }) => {
@@ -61,7 +62,8 @@ export function useCodeStep(
   });
 
   // A code that is complete goes by itself, whether typed, pasted or filled in by the system.
-  const complete = codeStep.safeParse({ code: useWatch({ control, name: 'code' }) }).data?.code;
+  const typed = v.safeParse(codeStep, { code: useWatch({ control, name: 'code' }) });
+  const complete = typed.success ? typed.output.code : undefined;
   const submitOnce = useEffectEvent(() => void (isSubmitting || submit()));
   useEffect(() => {
     if (complete) submitOnce();

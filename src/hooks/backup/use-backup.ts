@@ -6,7 +6,7 @@ import { shallowEqual } from 'react-redux';
 
 import { useCycleLock } from '@/hooks/cycle/use-cycle-lock';
 import { useDevice } from '@/hooks/use-device';
-import { useZodForm } from '@/hooks/use-form';
+import { useSchemaForm } from '@/hooks/use-form';
 import { useAppSelector, useAppStore } from '@/hooks/use-store';
 import type { MediaFile } from '@/lib/backup/file';
 import { type BackupChoices, type BackupDraft, backupFormSchema } from '@/lib/backup/form';
@@ -35,7 +35,7 @@ export function useBackup(): BackupForm {
   const job = useBackupJob();
   const cycleLock = useCycleLock();
   const states = useAppSelector((state) => statesToKeep({ ...state }, true), shallowEqual);
-  const { control, handleSubmit } = useZodForm(backupFormSchema, {
+  const { control, handleSubmit } = useSchemaForm(backupFormSchema, {
     // Only a locked file can hold the sealed slices, and a backup is whole unless the user says otherwise.
     locked: Object.keys(states).some((name) => SLICE_TABLE[name]!.keeping === 'sealed'),
     passphrase: '',

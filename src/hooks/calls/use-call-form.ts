@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { type Control, useController, useFormState, useWatch } from 'react-hook-form';
 
 import { useDelete } from '@/hooks/use-delete';
-import { useDiscardGuard, useZodForm } from '@/hooks/use-form';
+import { useDiscardGuard, useSchemaForm } from '@/hooks/use-form';
 import { useSave } from '@/hooks/use-save';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useLocalToday } from '@/hooks/use-today';
@@ -46,7 +46,7 @@ export function useCallForm(call: Call | undefined): CallForm {
   const [opened] = useState(call);
   const bearing: Bearing = { today: useLocalToday(), direction: 'last' };
   const schema = callFormSchema(() => new Date(), bearing, opened?.at);
-  const { control, handleSubmit, setValue, clearErrors } = useZodForm(schema, draft);
+  const { control, handleSubmit, setValue, clearErrors } = useSchemaForm(schema, draft);
   const [hours, minutes, seconds] = useWatch({ control, name: LENGTH_FIELDS });
   const { value, onChange } = useController({ control, name: 'audioName' }).field;
   const voice = useVoiceMemo(onChange);

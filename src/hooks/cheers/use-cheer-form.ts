@@ -1,9 +1,9 @@
 import { type Control, useController, useFormState } from 'react-hook-form';
-import type { z } from 'zod';
+import type * as v from 'valibot';
 
 import { usePostbox } from '@/hooks/letters/use-postbox';
 import { notify } from '@/hooks/notify';
-import { useDiscardGuard, useZodForm } from '@/hooks/use-form';
+import { useDiscardGuard, useSchemaForm } from '@/hooks/use-form';
 import { useSend } from '@/hooks/use-online';
 import { useWords } from '@/hooks/use-words';
 import { type NewCheer, newCheerSchema, type StickerId } from '@/lib/api/cheers';
@@ -12,7 +12,7 @@ import { cheerWords } from '@/locales/cheers';
 import { useSendCheerMutation } from '@/stores/api/cheers';
 
 interface CheerForm {
-  control: Control<z.input<typeof newCheerSchema>, unknown, NewCheer>;
+  control: Control<v.InferInput<typeof newCheerSchema>, unknown, NewCheer>;
   stickerId: StickerId;
   isSubmitting: boolean;
   pick(id: StickerId): void;
@@ -24,7 +24,7 @@ export function useCheerForm(partner: Person): CheerForm {
   const send = useSend();
   const postbox = usePostbox();
   const [sendCheer] = useSendCheerMutation();
-  const { control, handleSubmit, reset } = useZodForm(newCheerSchema, {
+  const { control, handleSubmit, reset } = useSchemaForm(newCheerSchema, {
     stickerId: 'heart',
     text: '',
   });

@@ -1,6 +1,7 @@
 /** One form's draft: kept as it is typed, and sent so that no failure loses it and no retry doubles it. */
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
+import * as v from 'valibot';
 
 import { useAppSelector, useAppStore } from '@/hooks/use-store';
 import { useProblemText } from '@/hooks/use-words';
@@ -87,7 +88,10 @@ export function useDraft(
   const { draft, others, change } = kept;
   const [sending, setSending] = useState(false);
   const [refused, setRefused] = useState(false);
-  const typed = (blank.postId ? newCommentSchema : newPostSchema).shape.text.safeParse(draft.text);
+  const typed = v.safeParse(
+    (blank.postId ? newCommentSchema : newPostSchema).entries.text,
+    draft.text
+  );
 
   const stored = useOwnWritingInfiniteQuery(blank.postId ? 'comment' : 'post', {
     skip: !draft.key || sending,
@@ -97,7 +101,7 @@ export function useDraft(
 
   async function sendBy<Item>(deliver: Deliver<Item>): Promise<Item | undefined> {
     setRefused(!typed.success);
-    if (!typed.success || !(await mayPost(typed.data))) return undefined;
+    if (!typed.success || !(await mayPost(typed.output))) return undefined;
 
     // A new text, written over one that is known to be posted, must not replace it.
     const earlierKey =
@@ -108,7 +112,7 @@ export function useDraft(
     setSending(true);
     const tried = change({ key });
     await keeper.flush();
-    const posted = await deliver({ ...tried, key, text: typed.data }).finally(() =>
+    const posted = await deliver({ ...tried, key, text: typed.output }).finally(() =>
       setSending(false)
     );
     if (!posted) return undefined;
@@ -120,7 +124,7 @@ export function useDraft(
   return {
     ...kept,
     sending,
-    problem: refused ? problemText(typed.error?.issues[0]?.message) : undefined,
+    problem: refused ? problemText(typed.issues?.[0].message) : undefined,
     arrived,
     clear: () => void dispatch(draftSent(draft)),
     sendBy,

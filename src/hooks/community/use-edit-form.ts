@@ -1,11 +1,11 @@
 /** Editing one's own post or comment. Only what the form changed is sent. */
 import { useState } from 'react';
 import { type Control, useFormState, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { notify } from '@/hooks/notify';
 import { useCloseWhenDone } from '@/hooks/use-close-when-done';
-import { useDiscardGuard, useZodForm } from '@/hooks/use-form';
+import { useDiscardGuard, useSchemaForm } from '@/hooks/use-form';
 import { useSend } from '@/hooks/use-online';
 import { useWords } from '@/hooks/use-words';
 import { type Comment, COMMENT_MAX, type Post, POST_MAX } from '@/lib/api/posts';
@@ -42,8 +42,8 @@ export function useEditForm(writing: Post | Comment): EditForm {
     board: isPost(writing) ? writing.board : null,
     dropPhoto: false,
   });
-  const { control, handleSubmit } = useZodForm(
-    z.object({ text: requiredText(limit), board: boardSchema.nullable(), dropPhoto: z.boolean() }),
+  const { control, handleSubmit } = useSchemaForm(
+    v.object({ text: requiredText(limit), board: v.nullable(boardSchema), dropPhoto: v.boolean() }),
     opened
   );
   const close = useDiscardGuard(useFormState({ control }).isDirty);

@@ -1,6 +1,7 @@
 /** Lists of posts, and one post with its comments. */
 import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
+import * as v from 'valibot';
 
 import { type Pages, usePages } from '@/hooks/use-remote';
 import { useAppSelector } from '@/hooks/use-store';
@@ -73,7 +74,7 @@ interface OpenThread {
 
 /** With a `commentId`, it fetches pages until that comment is among them. */
 export function useThread(id: string, commentId?: string): OpenThread {
-  const skip = !idSchema.safeParse(id).success;
+  const skip = !v.is(idSchema, id);
   const query = useThreadInfiniteQuery(id, { skip, ...AFRESH });
   const comments = usePages(query, `post/${id}`);
   const post = useAppSelector(

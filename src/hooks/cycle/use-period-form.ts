@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { type Control, useFormState } from 'react-hook-form';
 
 import { useDelete } from '@/hooks/use-delete';
-import { useDiscardGuard, useZodForm } from '@/hooks/use-form';
+import { useDiscardGuard, useSchemaForm } from '@/hooks/use-form';
 import { useSave } from '@/hooks/use-save';
 import { useAppSelector } from '@/hooks/use-store';
 import { useLocalToday } from '@/hooks/use-today';
@@ -38,7 +38,7 @@ export function usePeriodForm(id?: string): PeriodForm {
   const gap = gapsOf([...entries].sort(byStart)).find((each) => each.entry.id === id);
   const [missedAtFirst] = useState(gap?.missed);
   const bearing: Bearing = { today: useLocalToday(), direction: 'last' };
-  const { control, handleSubmit } = useZodForm(periodFormSchema(others, bearing), {
+  const { control, handleSubmit } = useSchemaForm(periodFormSchema(others, bearing), {
     start: formatDotted(entry?.start ?? ''),
     end: formatDotted(entry?.end ?? ''),
     missed: missedAtFirst,

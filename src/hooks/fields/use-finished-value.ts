@@ -1,6 +1,6 @@
 /** A field with no Save button. On the way to 600000 it reads 60000, which nobody meant. */
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import { useProblemText } from '@/hooks/use-words';
 import type { Words } from '@/lib/words/define';
@@ -8,7 +8,7 @@ import type { Words } from '@/lib/words/define';
 interface FinishedValueOptions<Value> {
   /** The saved value, as text. */
   value: string;
-  rule: z.ZodType<Value, string>;
+  rule: v.GenericSchema<string, Value>;
   /** Wording for the codes of the feature's own rule. */
   problems?: Words<string>;
   onFinish: (value: Value) => unknown;
@@ -41,10 +41,10 @@ export function useFinishedValue<Value>({
   const [typing, setTyping] = useState<{ text: string; over: string }>();
   // A newly saved value, from this field or any other control, replaces what was typed.
   if (typing && typing.over !== value) setTyping(undefined);
-  const read = typing && rule.safeParse(typing.text);
+  const read = typing && v.safeParse(rule, typing.text);
 
   function finish(): void {
-    if (read?.success) onFinish(read.data);
+    if (read?.success) onFinish(read.output);
   }
 
   // Going back with the keyboard open closes a screen without blurring its field.
@@ -54,11 +54,11 @@ export function useFinishedValue<Value>({
   return {
     field: {
       value: typing?.text ?? value,
-      error: problemText(read?.error?.issues[0]?.message),
+      error: problemText(read?.issues?.[0].message),
       onChange: (text) => setTyping({ text, over: value }),
       onBlur: finish,
       onSubmitEditing: finish,
     },
-    typed: read?.data,
+    typed: read?.success ? read.output : undefined,
   };
 }

@@ -4,7 +4,7 @@ import { type Control, useFormState } from 'react-hook-form';
 
 import { notify } from '@/hooks/notify';
 import { useDelete } from '@/hooks/use-delete';
-import { useDiscardGuard, useZodForm } from '@/hooks/use-form';
+import { useDiscardGuard, useSchemaForm } from '@/hooks/use-form';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
@@ -40,7 +40,10 @@ export function useGrantForm({ soldier, plan }: Serving, grant?: Grant): GrantFo
   const save = useSave();
   const erase = useDelete();
   const [id] = useState(() => grant?.id ?? randomUUID());
-  const { control, handleSubmit } = useZodForm(grantDraftSchema(today), grantDraftOf(grant, today));
+  const { control, handleSubmit } = useSchemaForm(
+    grantDraftSchema(today),
+    grantDraftOf(grant, today)
+  );
   const close = useDiscardGuard(useFormState({ control }).isDirty);
   const usual = id === usualGrantId(soldier.id) ? usualRegularDays(plan) : undefined;
 

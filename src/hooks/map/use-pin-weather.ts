@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useEffect } from 'react';
+import * as v from 'valibot';
 
 import { type Remote, useRemote } from '@/hooks/use-remote';
 import { useAppDispatch } from '@/hooks/use-store';
@@ -19,8 +20,8 @@ export function usePinWeather(pin: Point | undefined): Remote<unknown> {
 
   useEffect(() => {
     // An answer of another shape must not make the stored pins unreadable.
-    const weather = weatherSchema.safeParse(currentData).data;
-    if (at && weather) dispatch(weatherRead({ at, weather }));
+    const read = v.safeParse(weatherSchema, currentData);
+    if (at && read.success) dispatch(weatherRead({ at, weather: read.output }));
   }, [dispatch, at, currentData]);
 
   return useRemote({ ...query, currentData: undefined });

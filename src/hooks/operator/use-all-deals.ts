@@ -4,7 +4,7 @@ import type { UseFormReturn } from 'react-hook-form';
 
 import { notify } from '@/hooks/notify';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useZodForm } from '@/hooks/use-form';
+import { useSchemaForm } from '@/hooks/use-form';
 import { useSend } from '@/hooks/use-online';
 import { type Pages, type Remote, usePages, useRemote } from '@/hooks/use-remote';
 import { useToday } from '@/hooks/use-today';
@@ -48,7 +48,7 @@ export function useDealForm(deal?: Deal): DealForm {
   const [addDeal] = useAddDealMutation();
   const [changeDeal] = useChangeDealMutation();
   const [opened] = useState(deal);
-  const form = useZodForm(dealFormSchema(useToday(), opened), dealDraft(opened));
+  const form = useSchemaForm(dealFormSchema(useToday(), opened), dealDraft(opened));
   const save = (edited: EditedDeal): Promise<object | undefined> =>
     send(
       opened

@@ -1,9 +1,9 @@
 /** The shop's items as an operator lists and edits them. */
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
+import type * as v from 'valibot';
 
-import { useZodForm } from '@/hooks/use-form';
+import { useSchemaForm } from '@/hooks/use-form';
 import { useSend } from '@/hooks/use-online';
 import { type Pages, type Remote, usePages, useRemote } from '@/hooks/use-remote';
 import type { Page } from '@/lib/api/common';
@@ -28,7 +28,11 @@ export function useItem(id: string): Remote<ShopItem> {
 
 interface ItemForm {
   opened?: ShopItem;
-  form: UseFormReturn<z.input<typeof itemFormSchema>, unknown, z.output<typeof itemFormSchema>>;
+  form: UseFormReturn<
+    v.InferInput<typeof itemFormSchema>,
+    unknown,
+    v.InferOutput<typeof itemFormSchema>
+  >;
   save(item: NewItem): Promise<object | undefined>;
 }
 
@@ -38,7 +42,7 @@ export function useItemForm(item?: ShopItem): ItemForm {
   const [changeItem] = useChangeItemMutation();
   // Changes are counted from what the operator saw, not from a later answer.
   const [opened] = useState(item);
-  const form = useZodForm(itemFormSchema, itemDraft(opened));
+  const form = useSchemaForm(itemFormSchema, itemDraft(opened));
 
   const save = (edited: NewItem): Promise<object | undefined> =>
     send(opened ? changeItem({ id: opened.id, ...itemChange(opened, edited) }) : addItem(edited));

@@ -3,7 +3,7 @@ import type { Control } from 'react-hook-form';
 
 import { notify } from '@/hooks/notify';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useZodForm } from '@/hooks/use-form';
+import { useSchemaForm } from '@/hooks/use-form';
 import { useFailureText, useSend } from '@/hooks/use-online';
 import { type Pages, usePages } from '@/hooks/use-remote';
 import { useWords } from '@/hooks/use-words';
@@ -52,7 +52,7 @@ export function useVoucherForm(order: Order, onSent: () => void): VoucherForm {
   const t = useWords(operatorWords);
   const failureText = useFailureText();
   const [sendVoucher, { error, isLoading }] = useSendVoucherMutation();
-  const { control, handleSubmit } = useZodForm(voucherSchema, { voucher: '' });
+  const { control, handleSubmit } = useSchemaForm(voucherSchema, { voucher: '' });
 
   const submit = handleSubmit(async ({ voucher }) => {
     if ((await sendVoucher({ id: order.id, voucher })).error) return;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { type Control, useFormState } from 'react-hook-form';
 
 import { useCanEdit } from '@/hooks/space/use-space';
-import { useDiscardGuard, useZodForm } from '@/hooks/use-form';
+import { useDiscardGuard, useSchemaForm } from '@/hooks/use-form';
 import { useSave } from '@/hooks/use-save';
 import { useSoldier } from '@/hooks/use-soldier';
 import type { PhoneHours } from '@/lib/service/soldier';
@@ -25,7 +25,7 @@ export function usePhoneHoursForm(): PhoneHoursForm {
   const save = useSave();
   const canEdit = useCanEdit(soldier);
   const opened: PhoneHours = soldier.phoneHours ?? USUAL_PHONE_HOURS;
-  const { control, handleSubmit } = useZodForm(phoneHoursForm, typedPhoneHours(opened));
+  const { control, handleSubmit } = useSchemaForm(phoneHoursForm, typedPhoneHours(opened));
   const close = useDiscardGuard(useFormState({ control }).isDirty);
 
   async function store(hours?: PhoneHours): Promise<void> {

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 
-import { useZodForm } from '@/hooks/use-form';
+import { useSchemaForm } from '@/hooks/use-form';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import type { ServiceTerms } from '@/lib/service';
@@ -40,7 +40,7 @@ export function useSoldierForm(start: Soldier | Partial<Profile> = {}): SoldierF
   const openedDraft = draftOf(opened);
   const settle = (typed: Draft): Draft =>
     kept ? typed : withoutOverrides(typed, outdatedOverrides(openedDraft, typed));
-  const { control, handleSubmit, setValue, trigger } = useZodForm(
+  const { control, handleSubmit, setValue, trigger } = useSchemaForm(
     draftSchema(today, settle),
     openedDraft
   );

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { type Control, useFormState, useWatch } from 'react-hook-form';
 
 import { useAudiences, useCanEdit } from '@/hooks/space/use-space';
-import { useDiscardGuard, useZodForm } from '@/hooks/use-form';
+import { useDiscardGuard, useSchemaForm } from '@/hooks/use-form';
 import { useToday } from '@/hooks/use-today';
 import type { Day } from '@/lib/dates/day';
 import { changedDates, type Scope } from '@/lib/schedule/changes';
@@ -52,7 +52,7 @@ export function useEventForm(serving: Serving, event?: Occurrence, start?: Day):
   const { choices, usual } = useAudiences(serving.soldier.id, event);
   const events = useEvents(serving);
   const offersFirst = Boolean(event?.draws?.first) || !events.some(({ draws }) => draws?.first);
-  const { control, handleSubmit, setValue, trigger } = useZodForm(eventDraftSchema, {
+  const { control, handleSubmit, setValue, trigger } = useSchemaForm(eventDraftSchema, {
     ...eventDraftOf(event ?? { start }, today),
     ...(!offersFirst && { first: false }),
   });

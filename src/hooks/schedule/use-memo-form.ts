@@ -1,7 +1,7 @@
 import { type Control, useFormState } from 'react-hook-form';
 
 import { notify } from '@/hooks/notify';
-import { useDiscardGuard, useZodForm } from '@/hooks/use-form';
+import { useDiscardGuard, useSchemaForm } from '@/hooks/use-form';
 import { useSave } from '@/hooks/use-save';
 import { useWords } from '@/hooks/use-words';
 import { memoDraftSchema } from '@/lib/schedule/draft';
@@ -19,7 +19,7 @@ interface MemoForm {
 export function useMemoForm(event: Occurrence): MemoForm {
   const common = useWords(commonWords);
   const save = useSave();
-  const { control, handleSubmit } = useZodForm(memoDraftSchema, { memo: event.memo ?? '' });
+  const { control, handleSubmit } = useSchemaForm(memoDraftSchema, { memo: event.memo ?? '' });
   const close = useDiscardGuard(useFormState({ control }).isDirty);
 
   const submit = handleSubmit(async ({ memo }) => {

@@ -1,5 +1,6 @@
 /** What the user decides before anyone is let in. Nothing leaves the device until it is submitted. */
 import { useState } from 'react';
+import * as v from 'valibot';
 
 import { useSpace } from '@/hooks/space/use-space';
 import { useSave } from '@/hooks/use-save';
@@ -32,8 +33,9 @@ export interface NameInput {
 export function useSharedName(first: string): [NameInput, string | undefined] {
   const problemText = useProblemText();
   const [value, onChange] = useState(first);
-  const { data, error } = requiredText(MAX_NICKNAME).safeParse(value);
-  return [{ value, onChange, error: problemText(error?.issues[0]?.message) }, data];
+  const read = v.safeParse(requiredText(MAX_NICKNAME), value);
+  const error = problemText(read.issues?.[0].message);
+  return [{ value, onChange, error }, read.success ? read.output : undefined];
 }
 
 export interface ShareForm {

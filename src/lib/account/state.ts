@@ -1,45 +1,48 @@
 /** What the device remembers of the signed-in account. The token is never part of it. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Me } from '../api/account';
+import { finiteSchema } from '../schemas';
 
-const meSchema = z.object({
-  uid: z.string(),
-  displayName: z.string(),
-  email: z.string(),
-  points: z.number(),
-  partnerUid: z.string().nullable(),
-  linkCode: z.string(),
-  termsAccepted: z.boolean(),
-  operator: z.boolean(),
-  suspended: z.boolean(),
-}) satisfies z.ZodType<Me>;
+const meSchema = v.object({
+  uid: v.string(),
+  displayName: v.string(),
+  email: v.string(),
+  points: finiteSchema,
+  partnerUid: v.nullable(v.string()),
+  linkCode: v.string(),
+  termsAccepted: v.boolean(),
+  operator: v.boolean(),
+  suspended: v.boolean(),
+}) satisfies v.GenericSchema<unknown, Me>;
 
 /** Why sign-in was opened. */
-const errandSchema = z.object({
+const errandSchema = v.object({
   /** The address to return to. */
-  from: z.string(),
+  from: v.string(),
   /** The action that goes on afterwards. */
-  asked: z.object({ name: z.string(), details: z.array(z.string()) }).optional(),
+  asked: v.optional(v.object({ name: v.string(), details: v.array(v.string()) })),
   /** Sign-in has ended well. */
-  due: z.boolean(),
-  until: z.number(),
+  due: v.boolean(),
+  until: finiteSchema,
 });
-export type Errand = z.infer<typeof errandSchema>;
+export type Errand = v.InferOutput<typeof errandSchema>;
 
-export const accountSchema = z.object({
-  me: meSchema.nullable(),
+export const accountSchema = v.object({
+  me: v.nullable(meSchema),
   /** Where a code was last sent: the app may be closed or reloaded while the mail is fetched. */
-  awaitedCode: z.object({ email: z.string(), attempt: z.string(), until: z.number() }).optional(),
-  errand: errandSchema.optional(),
+  awaitedCode: v.optional(
+    v.object({ email: v.string(), attempt: v.string(), until: finiteSchema })
+  ),
+  errand: v.optional(errandSchema),
   /** A deletion that was sent. With `sure`, the session's end means that it went through. */
-  deletion: z
-    .object({
-      uid: z.string().optional(),
-      wipeDevice: z.boolean(),
-      sure: z.boolean(),
-      until: z.number(),
+  deletion: v.optional(
+    v.object({
+      uid: v.optional(v.string()),
+      wipeDevice: v.boolean(),
+      sure: v.boolean(),
+      until: finiteSchema,
     })
-    .optional(),
+  ),
 });
-export type AccountState = z.infer<typeof accountSchema>;
+export type AccountState = v.InferOutput<typeof accountSchema>;

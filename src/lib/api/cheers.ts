@@ -1,5 +1,5 @@
 /** Cheers between linked partners. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { optionalText } from '../text/fields';
 import { idSchema, type Instant, type Page, personRefSchema } from './common';
@@ -18,16 +18,16 @@ export type StickerId = (typeof STICKER_IDS)[number];
 
 export const CHEER_MAX = 60;
 
-export const newCheerSchema = z.object({
-  stickerId: z.enum(STICKER_IDS),
-  text: optionalText(CHEER_MAX).default(''),
+export const newCheerSchema = v.object({
+  stickerId: v.picklist(STICKER_IDS),
+  text: v.optional(optionalText(CHEER_MAX), ''),
   /** Whom it is meant for, so that the same cheer to a new partner is a new write. */
-  toUid: personRefSchema.shape.uid.optional(),
+  toUid: v.optional(personRefSchema.entries.uid),
 });
-export type NewCheer = z.infer<typeof newCheerSchema>;
+export type NewCheer = v.InferOutput<typeof newCheerSchema>;
 
 /** Names the newest cheer that was seen, so one that arrives meanwhile stays unread. */
-export const readCheersSchema = z.object({ upTo: idSchema });
+export const readCheersSchema = v.object({ upTo: idSchema });
 
 export interface Cheer extends NewCheer {
   id: string;

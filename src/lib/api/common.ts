@@ -1,12 +1,12 @@
 /** What the API's subjects share: ids, people, pages and idempotency keys. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 /** A row's number, as text because it may outgrow a JavaScript number. */
-export const idSchema = z.string().regex(/^[1-9]\d{0,17}$/);
-export const idParamsSchema = z.object({ id: idSchema });
+export const idSchema = v.pipe(v.string(), v.regex(/^[1-9]\d{0,17}$/));
+export const idParamsSchema = v.object({ id: idSchema });
 
-const uidSchema = z.uuid().toLowerCase();
-export const personRefSchema = z.object({ uid: uidSchema });
+const uidSchema = v.pipe(v.string(), v.uuid(), v.toLowerCase());
+export const personRefSchema = v.object({ uid: uidSchema });
 
 /** All that one user may know of another. */
 export interface Person {
@@ -18,7 +18,7 @@ export interface Person {
 export type Instant = string;
 
 export const PAGE_SIZE = 20;
-export const pageQuerySchema = z.object({ cursor: idSchema.optional() });
+export const pageQuerySchema = v.object({ cursor: v.optional(idSchema) });
 
 export interface Page<Item> {
   items: Item[];
@@ -27,4 +27,4 @@ export interface Page<Item> {
 }
 
 export const IDEMPOTENCY_HEADER = 'Idempotency-Key';
-export const idempotencyKeySchema = z.string().regex(/^[\w.:-]{8,128}$/);
+export const idempotencyKeySchema = v.pipe(v.string(), v.regex(/^[\w.:-]{8,128}$/));

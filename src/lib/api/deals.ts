@@ -1,5 +1,5 @@
 /** Discounts on other people's sites. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { type Day, daysBetween, koreanDay, koreanMidnight, plusDays } from '../dates/day';
 import { daySchema } from '../dates/schema';
@@ -31,22 +31,27 @@ export const siteOf = ({ url }: Deal): string =>
   /^https?:\/\/(?:www\.)?([^/?#]+)/i.exec(url)?.[1] ?? '';
 
 /** `example.com/sale` is taken as https. A name before an `@` would disguise the site. */
-const dealAddressSchema = requiredText(ADDRESS_MAX)
-  .overwrite((text) => (/^[a-z][a-z\d+-]*:/i.test(text) ? text : `https://${text}`))
-  .regex(/^https?:\/\/[^\s/\\?#@]+([/?#]\S*)?$/i, 'badAddress')
-  .pipe(z.url({ hostname: /\../, normalize: true, error: 'badAddress' }));
+const dealAddressSchema = v.pipe(
+  requiredText(ADDRESS_MAX),
+  v.transform((text) => (/^[a-z][a-z\d+-]*:/i.test(text) ? text : `https://${text}`)),
+  v.regex(/^https?:\/\/[^\s/\\?#@]+([/?#]\S*)?$/i, 'badAddress'),
+  v.url('badAddress'),
+  v.transform((text) => new URL(text)),
+  v.check(({ hostname }) => /\../.test(hostname), 'badAddress'),
+  v.transform(({ href }) => href)
+);
 
-export const newDealSchema = z.object({
+export const newDealSchema = v.object({
   title: requiredText(DEAL_TITLE_MAX),
   url: dealAddressSchema,
   lastDay: daySchema,
   imageId: imageIdSchema,
 });
-export type NewDeal = z.infer<typeof newDealSchema>;
+export type NewDeal = v.InferOutput<typeof newDealSchema>;
 
 /** What is left out stays. */
-export const dealChangeSchema = newDealSchema.partial();
-export type DealChange = z.infer<typeof dealChangeSchema>;
+export const dealChangeSchema = v.partial(newDealSchema);
+export type DealChange = v.InferOutput<typeof dealChangeSchema>;
 
 export interface DealReplies {
   'GET /deals': Page<Deal>;

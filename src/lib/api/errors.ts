@@ -1,5 +1,7 @@
 /** The one shape in which the API refuses a call. The app puts each code into the user's words. */
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { finiteSchema, recordOf } from '../schemas';
 
 /** Each code's HTTP status, and the English message that is sent with it. */
 export const API_ERRORS = {
@@ -43,14 +45,14 @@ export const API_ERRORS = {
 export type ErrorCode = keyof typeof API_ERRORS;
 const ERROR_CODES = Object.keys(API_ERRORS) as ErrorCode[];
 
-export const errorBodySchema = z.object({
-  error: z.object({
-    code: z.enum(ERROR_CODES),
-    message: z.string(),
+export const errorBodySchema = v.object({
+  error: v.object({
+    code: v.picklist(ERROR_CODES),
+    message: v.string(),
     /** With `invalid`: each field's problem, such as `{ text: 'tooLong:1000' }`. */
-    fields: z.record(z.string(), z.string()).optional(),
+    fields: v.optional(recordOf(v.string(), v.string())),
     /** With `rateLimited`: seconds until the call is allowed again. */
-    retryAfter: z.number().optional(),
+    retryAfter: v.optional(finiteSchema),
   }),
 });
-export type ErrorBody = z.infer<typeof errorBodySchema>;
+export type ErrorBody = v.InferOutput<typeof errorBodySchema>;

@@ -1,4 +1,6 @@
 /** Why a call came to nothing: the server's refusal, or the reason that no answer arrived. */
+import * as v from 'valibot';
+
 import { type ErrorBody, errorBodySchema, type ErrorCode } from './errors';
 
 /** `unreachable` is said only while the device is online; `noServer` is a build with no address. */
@@ -16,9 +18,8 @@ const BY_STATUS: Record<number, ErrorCode> = {
 };
 
 export function refusal(status: number, body: unknown): Failure {
-  return (
-    errorBodySchema.safeParse(body).data?.error ?? { code: BY_STATUS[status] ?? 'serverFault' }
-  );
+  const read = v.safeParse(errorBodySchema, body);
+  return read.success ? read.output.error : { code: BY_STATUS[status] ?? 'serverFault' };
 }
 
 /** The code with which the server refused one field of a form, if it did. */

@@ -1,20 +1,27 @@
 /** The family link. Its schemas name every field that may be shared, and drop any other. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { sharedEventSchema } from '../schedule/event';
-import { MAX_NICKNAME, serviceTermsSchema } from '../service/soldier';
+import { endsInService, MAX_NICKNAME, serviceTermsSchema } from '../service/soldier';
 import { storedText } from '../text/fields';
 import type { Instant } from './common';
 
-const sharedSoldierSchema = serviceTermsSchema.safeExtend({
-  nickname: storedText(MAX_NICKNAME),
-});
+const sharedSoldierSchema = v.pipe(
+  v.object({
+    ...serviceTermsSchema.entries,
+    nickname: storedText(MAX_NICKNAME),
+  }),
+  v.forward(
+    v.check((soldier) => endsInService(soldier), 'outsideService'),
+    ['dischargeOverride']
+  )
+);
 
-export const countdownSchema = z.object({
+export const countdownSchema = v.object({
   soldier: sharedSoldierSchema,
-  events: z.array(sharedEventSchema),
+  events: v.array(sharedEventSchema),
 });
-export type Countdown = z.infer<typeof countdownSchema>;
+export type Countdown = v.InferOutput<typeof countdownSchema>;
 
 /** A link as anyone who holds it sees it. */
 export interface Published {

@@ -1,5 +1,5 @@
 /** Uploaded images. The body of an upload is the file's own bytes. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { clamp } from '../numbers';
 import type { Size } from '../pictures/size';
@@ -24,7 +24,7 @@ export function storedSide({ width, height }: Size): number {
   return Math.min(Math.round(Math.sqrt(pixels * ratio)), IMAGE_MAX_SIDE);
 }
 
-export const imageIdSchema = z.uuid();
+export const imageIdSchema = v.pipe(v.string(), v.uuid());
 
 export interface UploadedImage {
   id: string;

@@ -1,7 +1,8 @@
 /** Letters, and the conversations that hold them with a couple's cheers. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { daySchema } from '../dates/schema';
+import { boundedList, finiteSchema, integerSchema } from '../schemas';
 import { RANKS } from '../service/terms';
 import { requiredText } from '../text/fields';
 import type { StickerId } from './cheers';
@@ -18,41 +19,45 @@ export const MAX_LETTERS = 5000;
 export const PAPER_IDS = ['sprig', 'airmail', 'blossom', 'ridge', 'moon'] as const;
 export type PaperId = (typeof PAPER_IDS)[number];
 
-const uuid = z.uuid().toLowerCase();
-export const uuidParamsSchema = z.object({ id: uuid });
+const uuid = v.pipe(v.string(), v.uuid(), v.toLowerCase());
+export const uuidParamsSchema = v.object({ id: uuid });
 
 /** `day` is the day that the writer was shown. A rank stands for the promotion to it. */
-export const sealSchema = z.object({
-  until: z.enum(['date', 'graduation', 'discharge', ...RANKS]),
-  day: daySchema.refine((day) => day < '2100', 'noSuchYear'),
+export const sealSchema = v.object({
+  until: v.picklist(['date', 'graduation', 'discharge', ...RANKS]),
+  day: v.pipe(
+    daySchema,
+    v.check((day) => day < '2100', 'noSuchYear')
+  ),
 });
-export type Seal = z.infer<typeof sealSchema>;
+export type Seal = v.InferOutput<typeof sealSchema>;
 
-export const newLetterSchema = z.object({
+export const newLetterSchema = v.object({
   /** Sending under the same one again changes that letter, and never makes a second. */
   draftId: uuid,
   spaceId: uuid,
   /** Null for a soldier who has not joined. */
-  toUid: uuid.nullable(),
+  toUid: v.nullable(uuid),
   text: requiredText(LETTER_MAX),
-  paper: z.enum(PAPER_IDS),
-  photoIds: z.array(uuid).max(MAX_PHOTOS, `tooManyPhotos:${MAX_PHOTOS}`).default([]),
-  seal: sealSchema.nullable().default(null),
+  paper: v.picklist(PAPER_IDS),
+  photoIds: v.optional(boundedList(uuid, MAX_PHOTOS, `tooManyPhotos:${MAX_PHOTOS}`), []),
+  seal: v.nullish(sealSchema, null),
 });
-export type NewLetter = z.infer<typeof newLetterSchema>;
+export type NewLetter = v.InferOutput<typeof newLetterSchema>;
 
 /** Without `whole`, a letter's text is cut to its first lines. */
-export const messagesQuerySchema = pageQuerySchema.extend({
-  whole: z.literal('true').optional(),
+export const messagesQuerySchema = v.object({
+  ...pageQuerySchema.entries,
+  whole: v.optional(v.literal('true')),
 });
 
-export const readMessagesSchema = z.object({ ids: z.array(idSchema).max(100) });
+export const readMessagesSchema = v.object({ ids: boundedList(idSchema, 100) });
 export const MOST_ASKED = 1000;
-export const heldLettersSchema = z.object({
-  letters: z.array(z.object({ id: idSchema, createdAt: z.string() })).max(MOST_ASKED),
+export const heldLettersSchema = v.object({
+  letters: boundedList(v.object({ id: idSchema, createdAt: v.string() }), MOST_ASKED),
 });
 
-export const earlierDaySchema = z.object({ day: daySchema });
+export const earlierDaySchema = v.object({ day: daySchema });
 
 export interface LetterPhoto {
   id: string;
@@ -92,31 +97,31 @@ export interface SentCheer extends Sent {
 
 export type Message = Letter | SentCheer;
 
-export const conversationSchema = z.object({
+export const conversationSchema = v.object({
   /** The other's uid, or the space's id while there is no such account. */
-  id: z.string(),
-  hasAccount: z.boolean(),
-  name: z.string(),
+  id: v.string(),
+  hasAccount: v.boolean(),
+  name: v.string(),
   /** Null where letters cannot be written. */
-  spaceId: z.string().nullable(),
-  toSoldier: z.boolean(),
+  spaceId: v.nullable(v.string()),
+  toSoldier: v.boolean(),
   /** Whether the other is in that space. */
-  joined: z.boolean(),
+  joined: v.boolean(),
   /** The sum of its messages' marks, by which a device knows that its copy is whole. */
-  mark: z.number(),
-  messages: z.int(),
-  letters: z.int(),
-  nextNumber: z.int(),
-  unreadLetters: z.int(),
-  unreadCheers: z.int(),
-  sealed: z.int(),
-  waiting: z.int(),
+  mark: finiteSchema,
+  messages: integerSchema,
+  letters: integerSchema,
+  nextNumber: integerSchema,
+  unreadLetters: integerSchema,
+  unreadCheers: integerSchema,
+  sealed: integerSchema,
+  waiting: integerSchema,
   /** When a letter that is still unread last came or was unsealed. */
-  arrivedAt: z.string().nullable(),
+  arrivedAt: v.nullable(v.string()),
   /** A milestone that the caller's seals follow has moved forward to this day. */
-  earlierDay: z.string().nullable(),
+  earlierDay: v.nullable(v.string()),
 });
-export type Conversation = z.infer<typeof conversationSchema>;
+export type Conversation = v.InferOutput<typeof conversationSchema>;
 
 /** All that a notification or the socket says of a letter. */
 export interface LetterAlert {

@@ -1,5 +1,5 @@
 /** Reports and blocks by members, and reviews and suspensions by operators. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   idParamsSchema,
@@ -12,40 +12,45 @@ import {
 
 export const REPORT_REASONS = ['spam', 'abuse', 'sexual', 'security', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
-export const reasonSchema = z.enum(REPORT_REASONS);
+export const reasonSchema = v.picklist(REPORT_REASONS);
 
 /** Reports from this many mailboxes hide a post or comment until an operator has reviewed it. */
 export const REPORTS_TO_HIDE = 3;
 /** A report from a younger account reaches the operator, but hides nothing. */
 export const REPORTER_MIN_DAYS = 3;
 
-const targetSchema = z.object({ kind: z.enum(['post', 'comment']), targetId: idSchema });
+const targetSchema = v.object({ kind: v.picklist(['post', 'comment']), targetId: idSchema });
 /** A post or comment: what anyone can read, and so what can be hidden. */
-export type Target = z.infer<typeof targetSchema>;
+export type Target = v.InferOutput<typeof targetSchema>;
 
 /** Whatever a case can be about. */
-const subjectSchema = targetSchema.extend({ kind: z.enum(['post', 'comment', 'cheer', 'letter']) });
-export type CaseSubject = z.infer<typeof subjectSchema>;
+const subjectSchema = v.object({
+  ...targetSchema.entries,
+  kind: v.picklist(['post', 'comment', 'cheer', 'letter']),
+});
+export type CaseSubject = v.InferOutput<typeof subjectSchema>;
 
 export const isPublic = (subject: CaseSubject): subject is Target =>
-  targetSchema.shape.kind.safeParse(subject.kind).success;
+  v.is(targetSchema.entries.kind, subject.kind);
 
-export const reportSchema = targetSchema.extend({ reason: reasonSchema });
-export type Report = z.infer<typeof reportSchema>;
+export const reportSchema = v.object({ ...targetSchema.entries, reason: reasonSchema });
+export type Report = v.InferOutput<typeof reportSchema>;
 
 /** `open` awaits review; `hidden` was hidden by an operator and can be restored. */
-export const casesQuerySchema = pageQuerySchema.extend({
-  state: z.enum(['open', 'hidden']).default('open'),
+export const casesQuerySchema = v.object({
+  ...pageQuerySchema.entries,
+  state: v.optional(v.picklist(['open', 'hidden']), 'open'),
 });
 
-export const reviewSchema = subjectSchema.extend({
-  hidden: z.boolean(),
+export const reviewSchema = v.object({
+  ...subjectSchema.entries,
+  hidden: v.boolean(),
   /** Shown to the author in place of the reporters' reasons. */
-  reason: reasonSchema.optional(),
+  reason: v.optional(reasonSchema),
   /** Takes a decision back: the case awaits review again. */
-  open: z.boolean().optional(),
+  open: v.optional(v.boolean()),
 });
-export type Review = z.infer<typeof reviewSchema>;
+export type Review = v.InferOutput<typeof reviewSchema>;
 
 /** Why something is hidden, as its author is told. */
 export interface Hiding {
@@ -90,11 +95,12 @@ export interface ListedPerson extends Person {
   createdAt: Instant;
 }
 
-export const aliasParamsSchema = idParamsSchema
-  .extend({ alias: z.string().regex(/^\d{1,9}$/) })
-  .transform(({ id, alias }) => ({ postId: id, alias: Number(alias) }));
+export const aliasParamsSchema = v.pipe(
+  v.object({ ...idParamsSchema.entries, alias: v.pipe(v.string(), v.regex(/^\d{1,9}$/)) }),
+  v.transform(({ id, alias }) => ({ postId: id, alias: Number(alias) }))
+);
 /** An anonymous author, who is known in one thread alone. */
-export type ThreadAlias = z.infer<typeof aliasParamsSchema>;
+export type ThreadAlias = v.InferOutput<typeof aliasParamsSchema>;
 
 export interface BlockedAlias extends ThreadAlias {
   id: string;

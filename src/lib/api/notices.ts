@@ -1,5 +1,5 @@
 /** Notices of a comment on one's post, or of a reply to one's comment. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { idSchema, type Instant, type Page } from './common';
 import type { Signature } from './posts';
@@ -29,10 +29,10 @@ export interface NoticeList extends Page<CommentNotice> {
 }
 
 /** That notice and the older ones: all of them, or those of one thread. */
-export const noticesReadSchema = z.object({ upTo: idSchema, postId: idSchema.optional() });
-export type NoticesRead = z.infer<typeof noticesReadSchema>;
+export const noticesReadSchema = v.object({ upTo: idSchema, postId: v.optional(idSchema) });
+export type NoticesRead = v.InferOutput<typeof noticesReadSchema>;
 
-export const noticeSettingsSchema = z.object({ wanted: z.boolean() });
+export const noticeSettingsSchema = v.object({ wanted: v.boolean() });
 
 export interface NoticeReplies {
   'GET /notices': NoticeList;

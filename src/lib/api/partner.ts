@@ -1,5 +1,5 @@
 /** Linking two accounts: one enters the other's code, and the other confirms. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { compact } from './account';
 import { type Instant, type Person, personRefSchema } from './common';
@@ -8,16 +8,17 @@ export const LINK_CODE_LENGTH = 6;
 /** How long a code, and a request made with it, last. A recruit has his phone only at weekends. */
 export const LINK_DAYS = 7;
 
-export const linkSchema = z.object({
-  code: z
-    .string()
-    .overwrite((text) => compact(text).replace('-', '').toUpperCase())
-    .min(1, 'required')
-    .regex(new RegExp(`^[A-Z0-9]{${LINK_CODE_LENGTH}}$`), 'badLinkCode'),
+export const linkSchema = v.object({
+  code: v.pipe(
+    v.string(),
+    v.transform((text) => compact(text).replace('-', '').toUpperCase()),
+    v.nonEmpty('required'),
+    v.regex(new RegExp(`^[A-Z0-9]{${LINK_CODE_LENGTH}}$`), 'badLinkCode')
+  ),
 });
 
 /** `uid` may be left out while exactly one request is waiting. */
-export const confirmLinkSchema = personRefSchema.partial();
+export const confirmLinkSchema = v.partial(personRefSchema);
 
 export interface PartnerStatus {
   partner: Person | null;

@@ -1,5 +1,5 @@
 /** The community's posts and comments. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { type Badge, badgeSchema } from '../community/badges';
 import { type Board, boardSchema } from '../community/boards';
@@ -16,54 +16,54 @@ export const POPULAR_DAYS = 7;
 /** The alias of an anonymous post's author, 글쓴이. */
 export const AUTHOR_ALIAS = 0;
 
-const signatureSchema = z.object({
-  anonymous: z.boolean().optional(),
-  badge: badgeSchema.nullish(),
+const signatureSchema = v.object({
+  anonymous: v.optional(v.boolean()),
+  badge: v.nullish(badgeSchema),
   /** Sent again, it mends what its first try stored instead of adding to it. */
-  draftId: z.uuid().optional(),
+  draftId: v.optional(v.pipe(v.string(), v.uuid())),
 });
 
-export const newPostSchema = signatureSchema.extend({
+export const newPostSchema = v.object({
+  ...signatureSchema.entries,
   text: requiredText(POST_MAX),
-  imageId: imageIdSchema.nullish(),
-  board: boardSchema.nullish(),
+  imageId: v.nullish(imageIdSchema),
+  board: v.nullish(boardSchema),
 });
-export type NewPost = z.infer<typeof newPostSchema>;
+export type NewPost = v.InferOutput<typeof newPostSchema>;
 
-export const newCommentSchema = signatureSchema.extend({
+export const newCommentSchema = v.object({
+  ...signatureSchema.entries,
   text: requiredText(COMMENT_MAX),
   /** The comment that is answered. An answer to a reply stands under the same parent. */
-  parentId: idSchema.nullish(),
+  parentId: v.nullish(idSchema),
 });
-export type NewComment = z.infer<typeof newCommentSchema>;
+export type NewComment = v.InferOutput<typeof newCommentSchema>;
 
 /** What is left out stays. A photo can be taken off, but not exchanged. */
-export const postChangeSchema = newPostSchema
-  .pick({ text: true, board: true })
-  .extend({ imageId: z.null() })
-  .partial();
-export type PostChange = z.infer<typeof postChangeSchema>;
+export const postChangeSchema = v.partial(
+  v.object({ ...v.pick(newPostSchema, ['text', 'board']).entries, imageId: v.null() })
+);
+export type PostChange = v.InferOutput<typeof postChangeSchema>;
 
-export const commentChangeSchema = newCommentSchema.pick({ text: true });
+export const commentChangeSchema = v.pick(newCommentSchema, ['text']);
 
 /** In a list that is ordered by another number before the id, the cursor holds both: `12-3456`. */
-export const threadQuerySchema = z.object({
-  cursor: z
-    .string()
-    .regex(/^(\d{1,18}-)?\d{1,18}$/)
-    .optional(),
+export const threadQuerySchema = v.object({
+  cursor: v.optional(v.pipe(v.string(), v.regex(/^(\d{1,18}-)?\d{1,18}$/))),
 });
 
 export const searchSchema = requiredText(SEARCH_MAX);
 
-export const postsQuerySchema = threadQuerySchema
-  .extend({
-    board: boardSchema.optional(),
-    view: z.enum(['popular', 'pinned']).optional(),
-    q: searchSchema.optional(),
-  })
-  .refine(({ board, view, q }) => [board, view, q].filter(Boolean).length <= 1, 'invalid');
-export type PostsFilter = Omit<z.infer<typeof postsQuerySchema>, 'cursor'>;
+export const postsQuerySchema = v.pipe(
+  v.object({
+    ...threadQuerySchema.entries,
+    board: v.optional(boardSchema),
+    view: v.optional(v.picklist(['popular', 'pinned'])),
+    q: v.optional(searchSchema),
+  }),
+  v.check(({ board, view, q }) => [board, view, q].filter(Boolean).length <= 1, 'invalid')
+);
+export type PostsFilter = Omit<v.InferOutput<typeof postsQuerySchema>, 'cursor'>;
 
 /** All that a reader is told of who wrote something. */
 export interface Signature {

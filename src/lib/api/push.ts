@@ -1,5 +1,5 @@
 /** The push channel: a WebSocket on which the app sends one message, `pushHelloSchema`. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { requiredText } from '../text/fields';
 import type { Cheer } from './cheers';
@@ -12,10 +12,10 @@ export const PUSH_PATH = '/push';
 export const PUSH_SIGNED_OUT = 4401;
 
 /** Carries the session token, which would be logged by proxies if it were in the address. */
-export const pushHelloSchema = z.object({ token: z.string() });
+export const pushHelloSchema = v.object({ token: v.string() });
 
 /** Carries the device's push token, which is kept until the session ends. */
-export const pushRegistrationSchema = z.object({ token: requiredText(512) });
+export const pushRegistrationSchema = v.object({ token: requiredText(512) });
 
 export type PushMessage =
   /** Listening from now on: fetch whatever may have been missed. */

@@ -1,12 +1,12 @@
 /** The games' leaderboards. A score is posted with the moves that earned it. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { GAME_IDS, runSchema } from '../games/schema';
 
-export const gameParamsSchema = z.object({ game: z.enum(GAME_IDS) });
+export const gameParamsSchema = v.object({ game: v.picklist(GAME_IDS) });
 
-export const newScoreSchema = runSchema.extend(gameParamsSchema.shape);
-export type NewScore = z.infer<typeof newScoreSchema>;
+export const newScoreSchema = v.object({ ...runSchema.entries, ...gameParamsSchema.entries });
+export type NewScore = v.InferOutput<typeof newScoreSchema>;
 
 /** Equal scores share a place. */
 export interface Placing {

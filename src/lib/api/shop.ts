@@ -1,6 +1,7 @@
 /** The reward shop: items, redemptions, and what operators do with both. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { integerSchema } from '../schemas';
 import { requiredText } from '../text/fields';
 import { idSchema, type Instant, pageQuerySchema, type Person, type Page } from './common';
 import { imageIdSchema } from './images';
@@ -19,31 +20,33 @@ export interface ShopItem {
   imageUrl: string | null;
 }
 
-const itemSchema = z.object({
+const itemSchema = v.object({
   name: requiredText(ITEM_NAME_MAX),
-  costPoints: z.int().min(1).max(COST_MAX),
+  costPoints: v.pipe(integerSchema, v.minValue(1), v.maxValue(COST_MAX)),
   /** In a change, null removes the picture and leaving it out keeps it. */
-  imageId: imageIdSchema.nullish(),
+  imageId: v.nullish(imageIdSchema),
 });
 
-export const newItemSchema = itemSchema.extend({
-  stock: z.int().min(0).max(STOCK_MAX),
-  active: z.boolean().default(true),
+export const newItemSchema = v.object({
+  ...itemSchema.entries,
+  stock: v.pipe(integerSchema, v.minValue(0), v.maxValue(STOCK_MAX)),
+  active: v.optional(v.boolean(), true),
 });
-export type NewItem = z.infer<typeof newItemSchema>;
+export type NewItem = v.InferOutput<typeof newItemSchema>;
 
 /** What is left out stays. Stock changes by a difference, so that what was redeemed stays gone. */
-export const itemChangeSchema = itemSchema
-  .extend({
-    stockChange: z.int().min(-STOCK_MAX).max(STOCK_MAX),
-    active: z.boolean(),
+export const itemChangeSchema = v.partial(
+  v.object({
+    ...itemSchema.entries,
+    stockChange: v.pipe(integerSchema, v.minValue(-STOCK_MAX), v.maxValue(STOCK_MAX)),
+    active: v.boolean(),
   })
-  .partial();
-export type ItemChange = z.infer<typeof itemChangeSchema>;
+);
+export type ItemChange = v.InferOutput<typeof itemChangeSchema>;
 
 /** `cost` is the price that the user agreed to. Any other price is refused. */
-export const redeemSchema = z.object({ itemId: idSchema, cost: z.int().optional() });
-export type Redeem = z.infer<typeof redeemSchema>;
+export const redeemSchema = v.object({ itemId: idSchema, cost: v.optional(integerSchema) });
+export type Redeem = v.InferOutput<typeof redeemSchema>;
 
 export const REDEMPTION_STATUSES = ['pending', 'sent', 'cancelled'] as const;
 export type RedemptionStatus = (typeof REDEMPTION_STATUSES)[number];
@@ -73,11 +76,12 @@ export interface Order extends Redemption, Person {
   commentCount: number;
 }
 
-export const ordersQuerySchema = pageQuerySchema.extend({
-  status: z.enum(REDEMPTION_STATUSES).default('pending'),
+export const ordersQuerySchema = v.object({
+  ...pageQuerySchema.entries,
+  status: v.optional(v.picklist(REDEMPTION_STATUSES), 'pending'),
 });
 
-export const voucherSchema = z.object({ voucher: requiredText(VOUCHER_MAX) });
+export const voucherSchema = v.object({ voucher: requiredText(VOUCHER_MAX) });
 
 export interface ShopReplies {
   'GET /shop/items': Page<ShopItem>;

@@ -1,6 +1,7 @@
 /** Spaces: syncing their records, and the calls that change who is in one. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { boundedList, integerSchema } from '../schemas';
 import { contentSchema, contentsSchema } from '../space/records';
 import { applicantSchema, ROLES, rosterSchema } from '../space/roster';
 import { compact } from './account';
@@ -11,161 +12,168 @@ export const MAX_CHANGES_PER_CALL = 100;
 export const SYNC_MAX_BYTES = 1024 * 1024;
 export const MAX_LISTED = 20;
 
-const uuid = z.uuid().toLowerCase();
-const role = z.enum(ROLES);
+const uuid = v.pipe(v.string(), v.uuid(), v.toLowerCase());
+const role = v.picklist(ROLES);
 /** Rises with every change to a space. */
-const seq = z.int().min(0);
+const seq = v.pipe(integerSchema, v.minValue(0));
 
-export const spaceRefSchema = z.object({ id: uuid });
-export const memberRefSchema = spaceRefSchema.extend({ uid: uuid });
+export const spaceRefSchema = v.object({ id: uuid });
+export const memberRefSchema = v.object({ ...spaceRefSchema.entries, uid: uuid });
 
 /** One edit, as the record before and after it. Only the fields that differ are applied. */
-export const changeSchema = z.object({
+export const changeSchema = v.object({
   /** Made by the device, so that a change that is sent twice counts once. */
-  id: z.string().regex(/^[\w-]{8,64}$/),
-  key: z.string().max(300),
-  from: contentSchema.nullable(),
-  to: contentSchema.nullable(),
+  id: v.pipe(v.string(), v.regex(/^[\w-]{8,64}$/)),
+  key: v.pipe(v.string(), v.maxCodePoints(300)),
+  from: v.nullable(contentSchema),
+  to: v.nullable(contentSchema),
   /** The `seq` that the device had seen when the edit was made. */
   seen: seq,
 });
-export type RecordChange = z.infer<typeof changeSchema>;
+export type RecordChange = v.InferOutput<typeof changeSchema>;
 
 export const CONFLICTS = ['changed', 'gone'] as const;
 export const REFUSALS = ['forbidden', 'invalid', 'full'] as const;
 
 /** Why a change was not applied in full. `taken`: its id cannot be used in this space. */
-const setbackSchema = z.object({
-  id: z.string(),
-  reason: z.enum([...CONFLICTS, ...REFUSALS, 'taken']),
+const setbackSchema = v.object({
+  id: v.string(),
+  reason: v.picklist([...CONFLICTS, ...REFUSALS, 'taken']),
   /** With `changed`: the fields that were not applied. */
-  fields: z.array(z.string()).optional(),
+  fields: v.optional(v.array(v.string())),
 });
-export type Setback = z.infer<typeof setbackSchema>;
+export type Setback = v.InferOutput<typeof setbackSchema>;
 
 export const ENDINGS = ['left', 'removed', 'unlinked', 'merged', 'tooMany'] as const;
 export type Ending = (typeof ENDINGS)[number];
 
-const spaceSyncSchema = spaceRefSchema.extend({
+const spaceSyncSchema = v.object({
+  ...spaceRefSchema.entries,
   seq,
   /** Makes the space, or turns a link from release 1.0 into one, with the caller in this role. */
-  startAs: role.optional(),
-  changes: z.array(changeSchema).max(MAX_CHANGES_PER_CALL).default([]),
+  startAs: v.optional(role),
+  changes: v.optional(boundedList(changeSchema, MAX_CHANGES_PER_CALL), []),
 });
-export type SpaceSync = z.infer<typeof spaceSyncSchema>;
+export type SpaceSync = v.InferOutput<typeof spaceSyncSchema>;
 
 /** Ends the membership that began at `since` or earlier; with null, whichever there is. */
-export const partingSchema = spaceRefSchema.extend({
-  since: seq.nullable(),
-  reason: z.enum(ENDINGS),
+export const partingSchema = v.object({
+  ...spaceRefSchema.entries,
+  since: v.nullable(seq),
+  reason: v.picklist(ENDINGS),
 });
 
-export const syncSchema = z.object({
+export const syncSchema = v.object({
   /** Whose data this is. The call is refused under any other account. */
   uid: uuid,
-  spaces: z.array(spaceSyncSchema).max(MAX_LISTED),
-  partings: z.array(partingSchema).max(MAX_LISTED).default([]),
+  spaces: boundedList(spaceSyncSchema, MAX_LISTED),
+  partings: v.optional(boundedList(partingSchema, MAX_LISTED), []),
   /** Partner links that the device has seen end, in case a restored database has them back. */
-  unlinked: z.array(uuid).max(MAX_LISTED).default([]),
+  unlinked: v.optional(boundedList(uuid, MAX_LISTED), []),
 });
-export type SyncRequest = z.infer<typeof syncSchema>;
+export type SyncRequest = v.InferOutput<typeof syncSchema>;
 
 /** A space as one member saw it at `seq`. The seal lets a restored database trust it. */
-export const spaceCopySchema = spaceRefSchema.extend({
+export const spaceCopySchema = v.object({
+  ...spaceRefSchema.entries,
   seq,
   roster: rosterSchema,
   /** Only the owner is given the link's `token`. `seq` is when it was last made or revoked. */
-  link: z.object({ open: z.boolean(), token: z.string().nullable(), seq }),
+  link: v.object({ open: v.boolean(), token: v.nullable(v.string()), seq }),
   records: contentsSchema,
   /** The keys of records that were lately deleted. */
-  deleted: z.array(z.string()),
-  seal: z.string(),
+  deleted: v.array(v.string()),
+  seal: v.string(),
 });
-export type SpaceCopy = z.infer<typeof spaceCopySchema>;
+export type SpaceCopy = v.InferOutput<typeof spaceCopySchema>;
 
-const invitationSchema = z.object({
-  code: z.string(),
-  url: z.string(),
+const invitationSchema = v.object({
+  code: v.string(),
+  url: v.string(),
   role,
-  toPartner: z.boolean(),
-  expiresAt: z.string(),
+  toPartner: v.boolean(),
+  expiresAt: v.string(),
 });
-export type Invitation = z.infer<typeof invitationSchema>;
+export type Invitation = v.InferOutput<typeof invitationSchema>;
 
-const recentChangeSchema = z.object({
-  id: z.string(),
-  key: z.string(),
-  at: z.string(),
+const recentChangeSchema = v.object({
+  id: v.string(),
+  key: v.string(),
+  at: v.string(),
   /** Null once that person has gone. */
-  by: applicantSchema.omit({ role: true }).nullable(),
-  before: contentSchema.nullable(),
-  after: contentSchema.nullable(),
+  by: v.nullable(v.omit(applicantSchema, ['role'])),
+  before: v.nullable(contentSchema),
+  after: v.nullable(contentSchema),
 });
-export type RecentChange = z.infer<typeof recentChangeSchema>;
+export type RecentChange = v.InferOutput<typeof recentChangeSchema>;
 
-export const spaceViewSchema = spaceCopySchema.extend({
+export const spaceViewSchema = v.object({
+  ...spaceCopySchema.entries,
   /** For the owner. */
-  linkUrl: z.string().nullable(),
+  linkUrl: v.nullable(v.string()),
   /** For the owner. */
-  requests: z.array(applicantSchema),
+  requests: v.array(applicantSchema),
   /** Unused ones: all of them for the owner, and otherwise one's own. */
-  invitations: z.array(invitationSchema),
+  invitations: v.array(invitationSchema),
   /** Other people's changes, the newest first. */
-  news: z.array(recentChangeSchema),
+  news: v.array(recentChangeSchema),
 });
 
 /** `records` and `news` hold only what is newer than the device's; `keys` names all that it may see. */
-const spaceUpdateSchema = spaceViewSchema.extend({
-  keys: z.array(z.string()),
-  setbacks: z.array(setbackSchema),
+const spaceUpdateSchema = v.object({
+  ...spaceViewSchema.entries,
+  keys: v.array(v.string()),
+  setbacks: v.array(setbackSchema),
 });
-export type SpaceUpdate = z.infer<typeof spaceUpdateSchema>;
+export type SpaceUpdate = v.InferOutput<typeof spaceUpdateSchema>;
 
-const previewSchema = z.object({
-  code: z.string(),
+const previewSchema = v.object({
+  code: v.string(),
   role,
-  inviterName: z.string(),
-  soldierName: z.string(),
+  inviterName: v.string(),
+  soldierName: v.string(),
 });
-export type InvitationPreview = z.infer<typeof previewSchema>;
+export type InvitationPreview = v.InferOutput<typeof previewSchema>;
 
 /** What concerns the account outside its spaces. */
-export const doorstepSchema = z.object({
+export const doorstepSchema = v.object({
   /** An invitation that the linked partner addressed to this account. */
-  offer: previewSchema.nullable(),
+  offer: v.nullable(previewSchema),
   /** The account's requests that wait for an owner. */
-  waiting: z.array(spaceRefSchema.extend({ role })),
+  waiting: v.array(v.object({ ...spaceRefSchema.entries, role })),
 });
 
-export const spaceAnswersSchema = z.object({
-  updates: z.array(spaceUpdateSchema),
+export const spaceAnswersSchema = v.object({
+  updates: v.array(spaceUpdateSchema),
   /** The caller is not in these. With no reason, there is nothing to tell the user. */
-  ended: z.array(spaceRefSchema.extend({ reason: z.enum(ENDINGS).nullable() })),
+  ended: v.array(v.object({ ...spaceRefSchema.entries, reason: v.nullable(v.picklist(ENDINGS)) })),
   /** The database is older than the device's copy of these, which is wanted back. */
-  lost: z.array(z.string()),
+  lost: v.array(v.string()),
 });
-export type SpaceAnswers = z.infer<typeof spaceAnswersSchema>;
+export type SpaceAnswers = v.InferOutput<typeof spaceAnswersSchema>;
 
-export const syncReplySchema = spaceAnswersSchema.extend({
-  ...doorstepSchema.shape,
+export const syncReplySchema = v.object({
+  ...spaceAnswersSchema.entries,
+  ...doorstepSchema.entries,
   /** The account's last partner link to have ended. */
-  unlinked: z.string().nullable(),
+  unlinked: v.nullable(v.string()),
 });
-export type SyncReply = z.infer<typeof syncReplySchema>;
+export type SyncReply = v.InferOutput<typeof syncReplySchema>;
 
 /** With `toPartner`, only the linked partner can use it, and finds it as an `offer`. */
-export const inviteSchema = z.object({ role, toPartner: z.boolean().default(false) });
+export const inviteSchema = v.object({ role, toPartner: v.optional(v.boolean(), false) });
 
-export const invitationRefSchema = z.object({
-  code: z
-    .string()
-    .overwrite((text) => compact(text).replaceAll('-', '').toUpperCase())
-    .min(1, 'required')
-    .regex(new RegExp(`^[A-Z0-9]{${INVITATION_CODE_LENGTH}}$`), 'invalid'),
+export const invitationRefSchema = v.object({
+  code: v.pipe(
+    v.string(),
+    v.transform((text) => compact(text).replaceAll('-', '').toUpperCase()),
+    v.nonEmpty('required'),
+    v.regex(new RegExp(`^[A-Z0-9]{${INVITATION_CODE_LENGTH}}$`), 'invalid')
+  ),
 });
 
 /** Ends the caller's own space in favour of the one named by `into`. */
-export const mergeSchema = z.object({ into: uuid, keepLink: z.boolean() });
+export const mergeSchema = v.object({ into: uuid, keepLink: v.boolean() });
 
 export interface Joining {
   id: string;

@@ -1,7 +1,9 @@
 /** The weather at a point. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { instantSchema } from '../dates/schema';
 import { coarsen } from '../map/point';
+import { finiteSchema } from '../schemas';
 
 export const CONDITIONS = ['clear', 'cloud', 'fog', 'drizzle', 'rain', 'snow', 'thunder'] as const;
 export type Condition = (typeof CONDITIONS)[number];
@@ -9,24 +11,26 @@ export type Condition = (typeof CONDITIONS)[number];
 /** How long a reading counts as current. */
 export const WEATHER_MINUTES = 15;
 
-const degrees = (limit: number): z.ZodType<number, string> =>
-  z
-    .string()
-    .regex(/^-?\d{1,3}(\.\d{1,20})?$/)
-    .transform(Number)
-    .pipe(z.number().min(-limit).max(limit));
+const degrees = (limit: number): v.GenericSchema<string, number> =>
+  v.pipe(
+    v.string(),
+    v.regex(/^-?\d{1,3}(\.\d{1,20})?$/),
+    v.transform(Number),
+    v.pipe(v.number(), v.minValue(-limit), v.maxValue(limit))
+  );
 
-export const weatherQuerySchema = z
-  .object({ lat: degrees(90), lng: degrees(180) })
-  .transform(coarsen);
+export const weatherQuerySchema = v.pipe(
+  v.object({ lat: degrees(90), lng: degrees(180) }),
+  v.transform(coarsen)
+);
 
 /** The source may lack either value, but never both. */
-export const weatherSchema = z.object({
-  tempC: z.number().nullable(),
-  condition: z.enum(CONDITIONS).nullable(),
-  fetchedAt: z.iso.datetime(),
+export const weatherSchema = v.object({
+  tempC: v.nullable(finiteSchema),
+  condition: v.nullable(v.picklist(CONDITIONS)),
+  fetchedAt: instantSchema,
 });
-export type Weather = z.infer<typeof weatherSchema>;
+export type Weather = v.InferOutput<typeof weatherSchema>;
 
 export interface WeatherReplies {
   'GET /weather': Weather;

@@ -1,5 +1,5 @@
 /** What the user has made their own: theme, font, pictures and messenger. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { mediaNameSchema } from '../files/media-name';
 import { MESSENGER_IDS } from '../links/apps';
@@ -32,18 +32,18 @@ export const PHOTO_BANDS = ['top', 'middle', 'bottom'] as const;
 export type PhotoBand = (typeof PHOTO_BANDS)[number];
 
 /** What stands by a soldier's name on Home: his picture or, where there is none, the logo. */
-const portraitSchema = z.object({ soldierId: z.string(), photo: mediaNameSchema.optional() });
-export type Portrait = z.infer<typeof portraitSchema>;
+const portraitSchema = v.object({ soldierId: v.string(), photo: v.optional(mediaNameSchema) });
+export type Portrait = v.InferOutput<typeof portraitSchema>;
 
-export const appearanceSchema = z.object({
-  themeId: z.enum(THEME_IDS),
-  fontId: z.enum(FONT_IDS),
-  backgroundName: mediaNameSchema.optional(),
-  backgroundBand: z.enum(PHOTO_BANDS).optional(),
-  portraits: z.array(portraitSchema).optional(),
-  logoName: mediaNameSchema.optional(),
+export const appearanceSchema = v.object({
+  themeId: v.picklist(THEME_IDS),
+  fontId: v.picklist(FONT_IDS),
+  backgroundName: v.optional(mediaNameSchema),
+  backgroundBand: v.optional(v.picklist(PHOTO_BANDS)),
+  portraits: v.optional(v.array(portraitSchema)),
+  logoName: v.optional(mediaNameSchema),
   /** Left out until the user chooses, so that it follows the version. */
-  messengerId: z.enum(MESSENGER_IDS).optional(),
+  messengerId: v.optional(v.picklist(MESSENGER_IDS)),
 });
 
-export type Appearance = z.infer<typeof appearanceSchema>;
+export type Appearance = v.InferOutput<typeof appearanceSchema>;

@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
 import fc from 'fast-check';
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 
 import { fakeCipher } from '../../../test/fakes/cipher';
@@ -105,8 +106,8 @@ test.each([
   ['long enough', 'long enough ', undefined],
 ])('the passphrase %j, repeated as %j, gives %s', (passphrase, repeated, message) => {
   const form = { locked: true, recordings: true, passphrase, repeated };
-  expect(backupFormSchema.safeParse(form).error?.issues[0].message).toBe(message);
-  expect(backupFormSchema.parse({ ...form, locked: false }).passphrase).toBeUndefined();
+  expect(v.safeParse(backupFormSchema, form).issues?.[0].message).toBe(message);
+  expect(v.parse(backupFormSchema, { ...form, locked: false }).passphrase).toBeUndefined();
 });
 
 test('a file is named after the device’s clock', () => {

@@ -1,10 +1,12 @@
 /** A backup file: a header, an index, then every slice and every media file that the index lists. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { localDay } from '../dates/day';
+import { instantSchema } from '../dates/schema';
 import { type Bytes, type ByteSource, type Fill, MB } from '../files/bytes';
 import { mediaNameSchema } from '../files/media-name';
 import { sum } from '../numbers';
+import { boundedList, integerSchema } from '../schemas';
 import { blocksUnder, type Extent, sealedSize } from './blocks';
 import type { Cipher } from './cipher';
 import { HEADER_BYTES, headerBytes, MAX_BACKUP_BYTES, readHeader } from './header';
@@ -14,11 +16,12 @@ import { refuse } from './problem';
 /** The index and each slice are read whole. No slice that storage can hold is larger than this. */
 const MAX_JSON_BYTES = 2 * MB;
 
-const listed = (name: z.ZodString) => z.array(z.object({ name, size: z.int().min(0) }));
-const indexSchema = z.object({
-  madeAt: z.iso.datetime(),
-  slices: listed(z.string()).max(100),
-  media: listed(mediaNameSchema),
+const listed = (name: v.GenericSchema<string>) =>
+  v.object({ name, size: v.pipe(integerSchema, v.minValue(0)) });
+const indexSchema = v.object({
+  madeAt: instantSchema,
+  slices: boundedList(listed(v.string()), 100),
+  media: v.array(listed(mediaNameSchema)),
 });
 
 export interface MediaFile {
@@ -59,7 +62,7 @@ export async function sealBackup(
 ): Promise<{ size: number; fill: Fill }> {
   const texts = Object.entries(slices).map(([name, value]) => ({ name, ...jsonSource(value) }));
   const index = jsonSource(
-    indexSchema.parse({ madeAt: madeAt.toISOString(), slices: texts, media })
+    v.parse(indexSchema, { madeAt: madeAt.toISOString(), slices: texts, media })
   );
   const parts = [index, ...texts, ...media];
   const fileSize = HEADER_BYTES + sum(parts.map(({ size }) => sealedSize(size)));
@@ -118,8 +121,10 @@ export async function openBackup(
     }
   }
 
-  const index =
-    indexSchema.safeParse(await readJson(nextPart(header.indexSize))).data ?? refuse('damaged');
+  const found = v.safeParse(indexSchema, await readJson(nextPart(header.indexSize)), {
+    abortEarly: true,
+  });
+  const index = found.success ? found.output : refuse('damaged');
   const slices = index.slices.map(({ name, size }) => {
     const part = nextPart(size);
     return { name, read: () => readJson(part) };

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
 
 import { aCall } from '../../../test/helpers/backups';
@@ -40,7 +41,10 @@ describe('a time of day', () => {
 describe('the call form', () => {
   const now = new Date(MID_SERVICE);
   const parse = (typed) =>
-    callFormSchema(() => now).safeParse({ ...callDraft(undefined, now), minutes: '5', ...typed });
+    v.safeParse(
+      callFormSchema(() => now),
+      { ...callDraft(undefined, now), minutes: '5', ...typed }
+    );
 
   test.each([
     [{ minutes: '' }, 'noLength'],
@@ -52,22 +56,25 @@ describe('the call form', () => {
     [{ day: '2025.05.07' }, 'notYet'],
     [{ memo: '가'.repeat(1001) }, 'tooLong:1000'],
   ])('refuses case %#', (typed, message) => {
-    expect(parse(typed).error.issues[0].message).toBe(message);
+    expect(parse(typed).issues[0].message).toBe(message);
   });
 
   test('takes 90 minutes as an hour and a half', () => {
-    expect(formatDuration(parse({ minutes: '90분' }).data.durationSec, 'ko')).toBe('1시간 30분');
+    expect(formatDuration(parse({ minutes: '90분' }).output.durationSec, 'ko')).toBe('1시간 30분');
   });
 
   inEveryZone(() => {
     test('refuses a time later today, unless the call was saved with it', () => {
       const noon = new Date(2027, 0, 8, 12);
       const problem = (time, storedAt) =>
-        callFormSchema(() => noon, undefined, storedAt).safeParse({
-          ...callDraft(undefined, noon),
-          minutes: '5',
-          time,
-        }).error?.issues[0].message;
+        v.safeParse(
+          callFormSchema(() => noon, undefined, storedAt),
+          {
+            ...callDraft(undefined, noon),
+            minutes: '5',
+            time,
+          }
+        ).issues?.[0].message;
       expect(problem('12:00')).toBeUndefined();
       expect(problem('12:01')).toBe('timeNotYet');
       expect(problem('12:01', '2027-01-08T12:01')).toBeUndefined();
@@ -76,9 +83,9 @@ describe('the call form', () => {
     test('saves an untouched call unchanged, in a form that storage accepts', () => {
       const schema = callFormSchema(() => new Date('2040-01-01'));
       const unchanged = (call) => {
-        const saved = schema.parse(callDraft(call, now));
+        const saved = v.parse(schema, callDraft(call, now));
         expect(saved).toEqual(call);
-        callSchema.parse(aCall(saved));
+        v.parse(callSchema, aCall(saved));
       };
       fc.assert(fc.property(anyCall, unchanged), { seed: 3, numRuns: 30 });
     });

@@ -1,10 +1,11 @@
 /** The call form: its typed text, and the rules that turn it into a call. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Bearing } from '../dates/bearing';
 import { type Day, koreanDay, localDay } from '../dates/day';
 import { typedDayFrom } from '../dates/fields';
 import { formatDotted } from '../dates/format';
+import { problemAt } from '../schemas';
 import { optionalText, typedInteger } from '../text/fields';
 import { type Call, callDay, callTime, MAX_CALL_SECONDS } from './call';
 import { joinSeconds, localTime, parseTime, splitSeconds } from './time';
@@ -15,11 +16,12 @@ export const MAX_CALL_MEMO = 1000;
 /** The lengths that one tap enters, in seconds. */
 export const USUAL_LENGTHS = [600, 1800, 3600];
 
-const count = (max: number): z.ZodType<number, string> =>
-  z
-    .string()
-    .transform((text) => text.trim() || '0')
-    .pipe(typedInteger(0, max));
+const count = (max: number): v.GenericSchema<string, number> =>
+  v.pipe(
+    v.string(),
+    v.transform((text) => text.trim() || '0'),
+    typedInteger(0, max)
+  );
 
 export interface CallDraft {
   day: string;
@@ -47,27 +49,34 @@ export function callFormSchema(
   clock: () => Date,
   bearing?: Bearing,
   storedAt?: string
-): z.ZodType<CallDetails, CallDraft> {
-  return z
-    .object({
-      day: typedDayFrom(bearing).refine((day) => hasCome(day, clock()), 'notYet'),
-      time: z.string().refine((text) => !text.trim() || parseTime(text), 'notATime'),
+): v.GenericSchema<CallDraft, CallDetails> {
+  return v.pipe(
+    v.object({
+      day: v.pipe(
+        typedDayFrom(bearing),
+        v.check((day) => hasCome(day, clock()), 'notYet')
+      ),
+      time: v.pipe(
+        v.string(),
+        v.check((text) => !text.trim() || Boolean(parseTime(text)), 'notATime')
+      ),
       hours: count(24),
       minutes: count(24 * 60),
       seconds: count(59),
       memo: optionalText(MAX_CALL_MEMO),
-      audioName: z.string(),
-    })
-    .transform(({ day, time, hours, minutes, seconds, memo, audioName }, context) => {
+      audioName: v.string(),
+    }),
+    v.rawTransform(({ dataset, addIssue }) => {
+      const { day, time, hours, minutes, seconds, memo, audioName } = dataset.value;
       const durationSec = joinSeconds(hours, minutes, seconds);
       if (durationSec === 0 || durationSec > MAX_CALL_SECONDS) {
         const message = durationSec ? 'overADay' : 'noLength';
-        context.addIssue({ code: 'custom', path: ['minutes'], message });
+        addIssue(problemAt('minutes', message));
       }
       const read = parseTime(time);
       const at = read ? `${day}T${read}` : day;
       if (read && at !== storedAt && isLaterToday(day, read, clock())) {
-        context.addIssue({ code: 'custom', path: ['time'], message: 'timeNotYet' });
+        addIssue(problemAt('time', 'timeNotYet'));
       }
       return {
         at,
@@ -75,7 +84,8 @@ export function callFormSchema(
         memo: memo || undefined,
         audioName: audioName || undefined,
       };
-    });
+    })
+  );
 }
 
 export const LENGTH_FIELDS = ['hours', 'minutes', 'seconds'] as const;

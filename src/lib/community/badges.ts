@@ -1,5 +1,5 @@
 /** What a writer may say of herself, such as 상병 곰신. Very many people share each badge. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Day } from '../dates/day';
 import { LADDERS, rankOn, type ServicePlan } from '../service';
@@ -8,8 +8,10 @@ import { type Version, VERSIONS } from '../words/define';
 const STAGES = ['before', ...LADDERS.soldier, 'serving', 'after'] as const;
 type Stage = (typeof STAGES)[number];
 
-export const badgeSchema = z.templateLiteral([z.enum(VERSIONS), '.', z.enum(STAGES)]);
-export type Badge = z.infer<typeof badgeSchema>;
+export const badgeSchema = v.picklist(
+  VERSIONS.flatMap((version) => STAGES.map((stage) => `${version}.${stage}` as const))
+);
+export type Badge = v.InferOutput<typeof badgeSchema>;
 
 /** `partner.corporal`. A rarer rank, which could single someone out, is only `serving`. */
 export function badgeOf(version: Version, plan: ServicePlan, today: Day): Badge {

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 
 import { CATEGORIES, planService } from '../service';
@@ -13,7 +14,7 @@ const termsOf = (category, branch?) => ({
 
 test('every soldier has an intake, by branch and month alone', () => {
   for (const category of CATEGORIES)
-    expect(boardSchema.safeParse(intakeOf(termsOf(category))).success).toBe(true);
+    expect(v.safeParse(boardSchema, intakeOf(termsOf(category))).success).toBe(true);
   expect(
     [termsOf('katusa'), termsOf('military_police', 'navy'), termsOf('social')].map(intakeOf)
   ).toEqual(['army-2026-03', 'navy-2026-03', 'social-2026-03']);

@@ -1,5 +1,5 @@
 /** Where a post can stand. No board is by unit: the finest is a branch and a month of enlistment. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { type Day, makeDay } from '../dates/day';
 import { branchOf } from '../service/categories';
@@ -19,15 +19,13 @@ const INTAKE_BRANCHES = [...BRANCHES, 'social', 'other'] as const;
 type IntakeBranch = (typeof INTAKE_BRANCHES)[number];
 
 /** 입대 동기, such as `army-2026-03`. */
-const intakeSchema = z.templateLiteral([
-  z.enum(INTAKE_BRANCHES),
-  '-',
-  z.string().regex(/^(?:199|20\d)\d-(?:0[1-9]|1[0-2])$/),
-]);
-export type Intake = z.infer<typeof intakeSchema>;
+export type Intake = `${IntakeBranch}-${string}`;
 
-export const boardSchema = z.union([z.enum(OPEN_BOARDS), intakeSchema]);
-export type Board = z.infer<typeof boardSchema>;
+const INTAKE = new RegExp(`^(${INTAKE_BRANCHES.join('|')})-(199|20\\d)\\d-(0[1-9]|1[0-2])$`);
+const intakeSchema = v.custom<Intake>((input) => typeof input === 'string' && INTAKE.test(input));
+
+export const boardSchema = v.union([v.picklist(OPEN_BOARDS), intakeSchema]);
+export type Board = v.InferOutput<typeof boardSchema>;
 
 export const isIntake = (board: string): board is Intake => board.includes('-');
 

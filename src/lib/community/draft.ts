@@ -1,5 +1,5 @@
 /** What is being written for the community, as it is kept on the device until the server has it. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { tidyText } from '../text/fields';
 import { badgeSchema } from './badges';
@@ -10,33 +10,33 @@ export const MAX_DRAFTS = 20;
 /** Text over a field's limit is kept for the user to shorten, up to here. */
 export const MAX_DRAFT_CHARACTERS = 10_000;
 
-const photoSchema = z.object({ name: z.string(), uploadedId: z.string().optional() }).nullable();
+const photoSchema = v.nullable(v.object({ name: v.string(), uploadedId: v.optional(v.string()) }));
 
-const draftSchema = z.object({
+const draftSchema = v.object({
   /** Each form writes under an id of its own, so that none replaces another's text. */
-  id: z.string(),
+  id: v.string(),
   /** The post that a comment is for. */
-  postId: z.string().nullable(),
+  postId: v.nullable(v.string()),
   /** What the server knows it by, from the first try at sending until one is known to have worked. */
-  key: z.string().nullable(),
-  text: z.string(),
-  anonymous: z.boolean(),
-  badge: badgeSchema.nullable(),
-  board: boardSchema.nullable(),
+  key: v.nullable(v.string()),
+  text: v.string(),
+  anonymous: v.boolean(),
+  badge: v.nullable(badgeSchema),
+  board: v.nullable(boardSchema),
   photo: photoSchema,
-  answering: z.object({ id: z.string(), name: z.string() }).nullable(),
+  answering: v.nullable(v.object({ id: v.string(), name: v.string() })),
 });
-export type Draft = z.infer<typeof draftSchema>;
+export type Draft = v.InferOutput<typeof draftSchema>;
 
-export const draftsSchema = z.object({
+export const draftsSchema = v.object({
   /** The account that they belong to. */
-  uid: z.string().nullable(),
+  uid: v.nullable(v.string()),
   /** Newest first. */
-  unsent: z.array(draftSchema),
+  unsent: v.array(draftSchema),
   /** The ids of the last ones sent, so that a form which still shows one lets it go. */
-  sent: z.array(z.string()),
+  sent: v.array(v.string()),
 });
-export type Drafts = z.infer<typeof draftsSchema>;
+export type Drafts = v.InferOutput<typeof draftsSchema>;
 
 export const BLANK_DRAFT: Draft = {
   id: '',
@@ -77,16 +77,16 @@ export function isMending(before: string, after: string): boolean {
   return shared * 2 >= Math.min(old.size, now.size);
 }
 
-const firstFormat = z.object({
-  text: z.string(),
+const firstFormat = v.object({
+  text: v.string(),
   photo: photoSchema,
-  tried: z.object({ key: z.string() }).nullable(),
-  comments: z.array(z.object({ postId: z.string(), text: z.string() })),
+  tried: v.nullable(v.object({ key: v.string() })),
+  comments: v.array(v.object({ postId: v.string(), text: v.string() })),
 });
 
 /** Version 1 held one post and named no account. The next account that is read takes it. */
 export function fromFirstFormat(data: unknown): Drafts {
-  const { text, photo, tried, comments } = firstFormat.parse(data);
+  const { text, photo, tried, comments } = v.parse(firstFormat, data);
   const unsent = [{ text, photo, key: tried?.key ?? null }, ...comments]
     .map((each, index) => ({ ...BLANK_DRAFT, ...each, id: String(index) }))
     .filter(hasContent);

@@ -1,20 +1,22 @@
 /** The period note as it is stored and backed up. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { daySchema } from '../dates/schema';
+import { integerSchema } from '../schemas';
 
-const cycleEntrySchema = z
-  .object({
-    id: z.string().min(1),
+const cycleEntrySchema = v.pipe(
+  v.object({
+    id: v.pipe(v.string(), v.nonEmpty()),
     start: daySchema,
-    end: daySchema.optional(),
+    end: v.optional(daySchema),
     /** The user's answer about the gap before this start. It counts while the gap is that long. */
-    gap: z.object({ days: z.int(), missed: z.boolean() }).optional(),
-  })
-  .refine(({ start, end = start }) => end >= start);
+    gap: v.optional(v.object({ days: integerSchema, missed: v.boolean() })),
+  }),
+  v.check(({ start, end = start }) => end >= start)
+);
 
-export type CycleEntry = z.infer<typeof cycleEntrySchema>;
+export type CycleEntry = v.InferOutput<typeof cycleEntrySchema>;
 
-export const cycleSchema = z.object({ entries: z.array(cycleEntrySchema), locked: z.boolean() });
+export const cycleSchema = v.object({ entries: v.array(cycleEntrySchema), locked: v.boolean() });
 
-export type CycleState = z.infer<typeof cycleSchema>;
+export type CycleState = v.InferOutput<typeof cycleSchema>;

@@ -1,11 +1,12 @@
 /** What a period's dates must satisfy, whether typed or tapped on the calendar. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Bearing } from '../dates/bearing';
 import { type Day, plusDays } from '../dates/day';
 import { optionalTypedDayFrom, typedDayFrom } from '../dates/fields';
 import { formatDotted } from '../dates/format';
 import { lastDay, type Span, spanDays, touches } from '../schedule/span';
+import { problemAt } from '../schemas';
 import { MIN_GAP_DAYS } from './gaps';
 
 const MAX_PERIOD_DAYS = 60;
@@ -47,17 +48,17 @@ export type PeriodDetails = Span & Pick<PeriodDraft, 'missed'>;
 export function periodFormSchema(
   others: readonly Span[],
   bearing: Bearing
-): z.ZodType<PeriodDetails, PeriodDraft> {
-  return z
-    .object({
+): v.GenericSchema<PeriodDraft, PeriodDetails> {
+  return v.pipe(
+    v.object({
       start: typedDayFrom(bearing),
       end: optionalTypedDayFrom(bearing),
-      missed: z.boolean().optional(),
-    })
-    .transform((period, context) => {
+      missed: v.optional(v.boolean()),
+    }),
+    v.rawTransform(({ dataset: { value: period }, addIssue }) => {
       const problem = periodProblem(period, others, bearing.today);
-      if (problem)
-        context.addIssue({ code: 'custom', path: [problem.field], message: problem.code });
+      if (problem) addIssue(problemAt(problem.field, problem.code));
       return period;
-    });
+    })
+  );
 }

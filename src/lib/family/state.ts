@@ -1,24 +1,26 @@
 /** What a device remembers of family links. */
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { recordOf } from '../schemas';
 
 /** The link that release 1.0 wrote from this device. */
-const publicationSchema = z.object({
-  uid: z.string(),
-  writerId: z.string(),
+const publicationSchema = v.object({
+  uid: v.string(),
+  writerId: v.string(),
   /** Null if he was deleted before the server could be told to end the link. */
-  soldierId: z.string().nullable(),
+  soldierId: v.nullable(v.string()),
   /** The name on the link. Empty for his nickname. */
-  name: z.string(),
-  picks: z.record(z.string(), z.boolean()),
+  name: v.string(),
+  picks: recordOf(v.string(), v.boolean()),
   /** Whether the link has the leave, visits and passes that `picks` does not name. */
-  newMeetings: z.boolean(),
+  newMeetings: v.boolean(),
 });
-export type Publication = z.infer<typeof publicationSchema>;
+export type Publication = v.InferOutput<typeof publicationSchema>;
 
-export const familySchema = z.object({
+export const familySchema = v.object({
   /** Null once it has been turned into a space. */
-  publication: publicationSchema.nullable(),
+  publication: v.nullable(publicationSchema),
   /** The followed links that have ended. */
-  endedTokens: z.array(z.string()),
+  endedTokens: v.array(v.string()),
 });
-export type FamilyState = z.infer<typeof familySchema>;
+export type FamilyState = v.InferOutput<typeof familySchema>;

@@ -1,5 +1,5 @@
 /** Names of kept photos and recordings. A name is never a path, and never reused for other bytes. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 const MEDIA_TYPES = {
   jpg: 'image/jpeg',
@@ -18,9 +18,10 @@ const MEDIA_TYPES = {
 
 export type MediaExtension = keyof typeof MEDIA_TYPES;
 
-export const mediaNameSchema = z
-  .string()
-  .regex(new RegExp(`^[\\w-]{1,64}\\.(${Object.keys(MEDIA_TYPES).join('|')})$`));
+export const mediaNameSchema = v.pipe(
+  v.string(),
+  v.regex(new RegExp(`^[\\w-]{1,64}\\.(${Object.keys(MEDIA_TYPES).join('|')})$`))
+);
 
 export function mediaType(name: string): string {
   return MEDIA_TYPES[name.slice(name.lastIndexOf('.') + 1) as MediaExtension];

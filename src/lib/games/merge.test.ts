@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 
 import { mergeToTheEnd } from '../../../test/helpers/games';
@@ -80,7 +81,7 @@ test('any game ends, can be stored, and replays from its seed, but not with a mo
   holds(fc.nat(2 ** 32 - 1), anyMove, (seed, move) => {
     const game = mergeToTheEnd(seed);
     expect(mergeStatus(game)).toBe('over');
-    expect(gamesSchema.parse({ playing: { 2048: game }, best: {} }).playing[2048]).toEqual(game);
+    expect(v.parse(gamesSchema, { playing: { 2048: game }, best: {} }).playing[2048]).toEqual(game);
     expect(REPLAYS[2048](game)).toEqual(game);
     expect(REPLAYS[2048]({ ...game, moves: game.moves + move })).toBeUndefined();
   });

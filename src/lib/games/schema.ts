@@ -1,5 +1,8 @@
 /** Games as they are stored and posted. A seed and the moves made give the whole game again. */
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { instantSchema } from '../dates/schema';
+import { integerSchema, keyedSchema, recordOf } from '../schemas';
 
 export const GAME_IDS = ['dig', '2048'] as const;
 export type GameId = (typeof GAME_IDS)[number];
@@ -11,30 +14,31 @@ export type Move = (typeof MOVES)[number];
 /** A game ends here. Reaching the 2048 tile takes about a thousand moves. */
 export const MAX_MOVES = 50_000;
 
-export const runSchema = z.object({
-  seed: z.uint32(),
-  moves: z
-    .string()
-    .max(MAX_MOVES)
-    .regex(/^[UDLR]*$/),
-  score: z.int32().min(0),
+export const runSchema = v.object({
+  seed: v.pipe(integerSchema, v.minValue(0), v.ltValue(2 ** 32)),
+  moves: v.pipe(v.string(), v.maxLength(MAX_MOVES), v.regex(/^[UDLR]*$/)),
+  score: v.pipe(integerSchema, v.minValue(0), v.ltValue(2 ** 31)),
 });
-export type Run = z.infer<typeof runSchema>;
+export type Run = v.InferOutput<typeof runSchema>;
 
 /** The board is kept beside its moves, so that a long game opens as fast as a short one. */
-const mergeGameSchema = runSchema.extend({
+const mergeGameSchema = v.object({
+  ...runSchema.entries,
   /** Row by row: 0 for an empty cell, n for the tile worth 2ⁿ. */
-  cells: z.array(z.int().min(0).max(17)).length(16),
+  cells: v.pipe(v.array(v.pipe(integerSchema, v.minValue(0), v.maxValue(17))), v.length(16)),
   /** The player has won and chosen to play on. */
-  continued: z.boolean(),
+  continued: v.boolean(),
 });
-export type MergeGame = z.infer<typeof mergeGameSchema>;
+export type MergeGame = v.InferOutput<typeof mergeGameSchema>;
 
-const bestSchema = runSchema.extend({ postedAt: z.iso.datetime().optional() });
-export type Best = z.infer<typeof bestSchema>;
+const bestSchema = v.object({ ...runSchema.entries, postedAt: v.optional(instantSchema) });
+export type Best = v.InferOutput<typeof bestSchema>;
 
-export const gamesSchema = z.object({
-  playing: z.object({ dig: runSchema.optional(), '2048': mergeGameSchema.optional() }),
-  best: z.partialRecord(z.enum(GAME_IDS), bestSchema),
+export const gamesSchema = v.object({
+  playing: v.pipe(
+    keyedSchema,
+    v.object({ dig: v.optional(runSchema), '2048': v.optional(mergeGameSchema) })
+  ),
+  best: recordOf(v.picklist(GAME_IDS), bestSchema),
 });
-export type Games = z.infer<typeof gamesSchema>;
+export type Games = v.InferOutput<typeof gamesSchema>;

@@ -1,5 +1,5 @@
 /** A grant as it is typed into its form. */
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Bearing } from '../dates/bearing';
 import type { Day } from '../dates/day';
@@ -17,19 +17,24 @@ export function grantBearings(today: Day): Record<'received' | 'expires', Bearin
   return { received: { today, direction: 'last' }, expires: { today, direction: 'next' } };
 }
 
-export function grantDraftSchema(today: Day): z.ZodType<GrantDetails, GrantDraft> {
+export function grantDraftSchema(today: Day): v.GenericSchema<GrantDraft, GrantDetails> {
   const bearings = grantBearings(today);
-  return grantSchema
-    .pick({ kind: true, title: true, audience: true })
-    .extend({
+  return v.pipe(
+    v.object({
+      ...v.pick(grantSchema, ['kind', 'title', 'audience']).entries,
       days: typedInteger(0, MAX_GRANT_DAYS),
       received: optionalTypedDayFrom(bearings.received),
       expires: optionalTypedDayFrom(bearings.expires),
-    })
-    .refine(({ received, expires }) => !received || !expires || received <= expires, {
-      path: ['expires'],
-      error: 'expiresBeforeReceived',
-    });
+    }),
+    v.forward(
+      v.partialCheck(
+        [['received'], ['expires']],
+        ({ received, expires }) => !received || !expires || received <= expires,
+        'expiresBeforeReceived'
+      ),
+      ['expires']
+    )
+  );
 }
 
 /** A new grant is received `today`. */

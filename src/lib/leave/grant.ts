@@ -1,7 +1,8 @@
 /** Days of leave given to a soldier, as they are stored. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { daySchema } from '../dates/schema';
+import { integerSchema } from '../schemas';
 import { authorshipSchema } from '../space/audience';
 import { optionalText } from '../text/fields';
 
@@ -14,17 +15,17 @@ export const FIRST_LEAVE_DAYS = 4;
 export const MAX_GRANT_DAYS = 999;
 export const MAX_GRANT_TITLE = 40;
 
-export const grantSchema = z.object({
-  id: z.string().min(1),
-  soldierId: z.string().min(1),
-  ...authorshipSchema.shape,
-  kind: z.enum(GRANT_KINDS),
-  days: z.int().min(0).max(MAX_GRANT_DAYS),
+export const grantSchema = v.object({
+  id: v.pipe(v.string(), v.nonEmpty()),
+  soldierId: v.pipe(v.string(), v.nonEmpty()),
+  ...authorshipSchema.entries,
+  kind: v.picklist(GRANT_KINDS),
+  days: v.pipe(integerSchema, v.minValue(0), v.maxValue(MAX_GRANT_DAYS)),
   title: optionalText(MAX_GRANT_TITLE),
   /** No leave that ended before this day draws on it. Left out, any leave may. */
-  received: daySchema.optional(),
+  received: v.optional(daySchema),
   /** The last day on which a leave that draws on it may start. */
-  expires: daySchema.optional(),
+  expires: v.optional(daySchema),
 });
 
-export type Grant = z.infer<typeof grantSchema>;
+export type Grant = v.InferOutput<typeof grantSchema>;

@@ -1,4 +1,6 @@
 /** From a sent letter to a draft, and from a draft to what is sent. */
+import * as v from 'valibot';
+
 import { type Letter, type NewLetter, newLetterSchema, sealSchema } from '../api/letters';
 import type { Day } from '../dates/day';
 import { typedDayFrom } from '../dates/fields';
@@ -22,18 +24,19 @@ interface Checked {
 }
 
 export function checkDraft({ text, paper, seal }: LetterDraft, today: Day): Checked {
-  const written = newLetterSchema.shape.text.safeParse(text);
-  const sealed =
-    seal &&
-    typedDayFrom({ today, direction: 'next' })
-      .pipe(sealSchema.shape.day.refine((day) => day > today, 'sealPassed'))
-      .safeParse(seal.day);
-  const day = sealed?.data;
+  const written = v.safeParse(newLetterSchema.entries.text, text);
+  const coming = v.pipe(
+    typedDayFrom({ today, direction: 'next' }),
+    sealSchema.entries.day,
+    v.check((day) => day > today, 'sealPassed')
+  );
+  const sealed = seal && v.safeParse(coming, seal.day);
+  const day = sealed?.success ? sealed.output : undefined;
   const problems = {
-    text: written.error?.issues[0]?.message,
-    day: sealed?.error?.issues[0]?.message,
+    text: written.issues?.[0].message,
+    day: sealed?.issues?.[0].message,
   };
   if (!written.success || problems.day) return { day, problems };
-  const content = { text: written.data, paper, seal: seal && { until: seal.until, day: day! } };
+  const content = { text: written.output, paper, seal: seal && { until: seal.until, day: day! } };
   return { content, day, problems };
 }

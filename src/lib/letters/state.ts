@@ -1,40 +1,41 @@
 /** What saved state holds of letters: the list of conversations, and the letters being written. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { type Conversation, conversationSchema, PAPER_IDS, sealSchema } from '../api/letters';
 import { mediaNameSchema } from '../files/media-name';
+import { integerSchema } from '../schemas';
 
 /** A photo has a `name` if it was picked on this device, and an `id` once the server has it. */
-const photoSchema = z.object({ name: mediaNameSchema.optional(), id: z.string().optional() });
-export type DraftPhoto = z.infer<typeof photoSchema>;
+const photoSchema = v.object({ name: v.optional(mediaNameSchema), id: v.optional(v.string()) });
+export type DraftPhoto = v.InferOutput<typeof photoSchema>;
 
-const draftSchema = z.object({
-  id: z.string(),
-  conversationId: z.string(),
-  text: z.string(),
-  paper: z.enum(PAPER_IDS),
-  photos: z.array(photoSchema),
+const draftSchema = v.object({
+  id: v.string(),
+  conversationId: v.string(),
+  text: v.string(),
+  paper: v.picklist(PAPER_IDS),
+  photos: v.array(photoSchema),
   /** Its `day` is as typed. */
-  seal: z.object({ until: sealSchema.shape.until, day: z.string() }).nullable(),
+  seal: v.nullable(v.object({ until: sealSchema.entries.until, day: v.string() })),
   /** What the server knows it by, from the first try at sending. */
-  draftId: z.string().optional(),
+  draftId: v.optional(v.string()),
   /** The number of the sent letter that it changes. */
-  edits: z.int().optional(),
+  edits: v.optional(integerSchema),
   /** The text of a try that may have arrived, and whether anything was changed after it. */
-  tried: z.object({ text: z.string(), changed: z.boolean() }).optional(),
+  tried: v.optional(v.object({ text: v.string(), changed: v.boolean() })),
 });
-export type LetterDraft = z.infer<typeof draftSchema>;
+export type LetterDraft = v.InferOutput<typeof draftSchema>;
 
 /** `gone`: the other's account was deleted, and this device's copy is all that is left. */
-const listedSchema = conversationSchema.extend({ gone: z.boolean().optional() });
-export type Listed = z.infer<typeof listedSchema>;
+const listedSchema = v.object({ ...conversationSchema.entries, gone: v.optional(v.boolean()) });
+export type Listed = v.InferOutput<typeof listedSchema>;
 
-export const lettersSchema = z.object({
-  uid: z.string().nullable(),
-  conversations: z.array(listedSchema),
-  drafts: z.array(draftSchema),
+export const lettersSchema = v.object({
+  uid: v.nullable(v.string()),
+  conversations: v.array(listedSchema),
+  drafts: v.array(draftSchema),
 });
-export type LettersState = z.infer<typeof lettersSchema>;
+export type LettersState = v.InferOutput<typeof lettersSchema>;
 
 /** The server's list, and after it those whose letters it no longer has. */
 export function withGone(fresh: Conversation[], before: Listed[]): Listed[] {

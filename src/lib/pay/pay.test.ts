@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 
 import { planService } from '../service';
@@ -107,7 +108,7 @@ describe('savings', () => {
 
   it('names a minus sign as the problem', () => {
     for (const rule of [typedDeposit, typedRate])
-      expect(rule.safeParse('-5').error.issues[0].message).toBe('negative');
+      expect(v.safeParse(rule, '-5').issues[0].message).toBe('negative');
   });
 
   it('has nothing before the scheme, and nothing from the state before October 2021', () => {
@@ -117,9 +118,9 @@ describe('savings', () => {
 
   it('reads amounts and rates as people type them', () => {
     for (const text of ['550000', '550,000원', '₩550,000', '55만', '55만 원', '５５만원'])
-      expect(typedDeposit.parse(text)).toBe(550_000);
-    for (const text of ['5.5', '5,5', '연 5.50 %']) expect(typedRate.parse(text)).toBe(5.5);
-    const problem = (schema, text) => schema.safeParse(text).error.issues[0].message;
+      expect(v.parse(typedDeposit, text)).toBe(550_000);
+    for (const text of ['5.5', '5,5', '연 5.50 %']) expect(v.parse(typedRate, text)).toBe(5.5);
+    const problem = (schema, text) => v.safeParse(schema, text).issues[0].message;
     expect([
       problem(typedDeposit, '56만'),
       problem(typedRate, '5.125'),

@@ -1,21 +1,23 @@
 /** What the user wants to be reminded of, and when. */
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { boundedList, integerSchema } from '../schemas';
 
 export const TOPICS = ['leave', 'visit', 'custom', 'promotion', 'special', 'service'] as const;
 export type Topic = (typeof TOPICS)[number];
 
 export const LEAD_DAYS = [0, 1, 3, 7] as const;
 
-export const reminderChoicesSchema = z.object({
-  enabled: z.boolean(),
-  topics: z.array(z.enum(TOPICS)).max(TOPICS.length),
+export const reminderChoicesSchema = v.object({
+  enabled: v.boolean(),
+  topics: boundedList(v.picklist(TOPICS), TOPICS.length),
   /** How many days ahead; 0 is the day itself. */
-  leadDays: z.array(z.literal(LEAD_DAYS)).max(LEAD_DAYS.length),
+  leadDays: boundedList(v.picklist(LEAD_DAYS), LEAD_DAYS.length),
   /** On the phone's own clock. */
-  hour: z.int().min(0).max(23),
+  hour: v.pipe(integerSchema, v.minValue(0), v.maxValue(23)),
 });
 
-export type ReminderChoices = z.infer<typeof reminderChoicesSchema>;
+export type ReminderChoices = v.InferOutput<typeof reminderChoicesSchema>;
 
 /** In the evening, when a conscript has his phone. */
 export const USUAL_REMINDERS: ReminderChoices = {

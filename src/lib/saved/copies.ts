@@ -1,20 +1,22 @@
 /** Copies of the server's answers for reading offline, within a fixed room. */
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { finiteSchema } from '../schemas';
 
 export const MAX_COPIES = 30;
 /** At three bytes each, under a third of what Android can read back in one entry. */
 export const MAX_COPY_CHARACTERS = 200_000;
 
-const copySchema = z.object({
-  name: z.string(),
+const copySchema = v.object({
+  name: v.string(),
   /** When it was fetched, in milliseconds. */
-  at: z.number(),
-  data: z.unknown(),
+  at: finiteSchema,
+  data: v.unknown(),
 });
-export type Copy = z.infer<typeof copySchema>;
+export type Copy = v.InferOutput<typeof copySchema>;
 
 /** Newest first. */
-export const copiesSchema = z.array(copySchema);
+export const copiesSchema = v.array(copySchema);
 
 /** Puts `copy` first and drops the oldest that no longer fit. Names with a slash go before others. */
 export function withCopy(copies: readonly Copy[], copy: Copy): Copy[] {

@@ -1,8 +1,8 @@
 /** How one slice is stored: `{ version, data }`, migrated forward and validated on every read. */
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 export interface SavedFormat<State> {
-  schema: z.ZodType<State>;
+  schema: v.GenericSchema<unknown, State>;
   /** `migrations[0]` turns version 1 into version 2, and so on. Released steps never change. */
   migrations?: readonly ((data: unknown) => unknown)[];
 }
@@ -27,7 +27,7 @@ export function unwrap<State>(format: SavedFormat<State>, envelope: unknown): Un
   if (version > steps.length + 1) return { problem: 'newer' };
   try {
     const current = steps.slice(version - 1).reduce((older, step) => step(older), data);
-    return { state: format.schema.parse(current) };
+    return { state: v.parse(format.schema, current, { abortEarly: true }) };
   } catch {
     return { problem: 'damaged' };
   }

@@ -1,12 +1,12 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { LANGUAGES } from '../words/define';
 
-export const settingsSchema = z.object({
-  language: z.enum(['device', ...LANGUAGES]),
-  scheme: z.enum(['device', 'day', 'night']),
+export const settingsSchema = v.object({
+  language: v.picklist(['device', ...LANGUAGES]),
+  scheme: v.picklist(['device', 'day', 'night']),
   /** Shows the period tab in the soldier version while the note is empty. */
-  periodNote: z.boolean().optional(),
+  periodNote: v.optional(v.boolean()),
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
+export type Settings = v.InferOutput<typeof settingsSchema>;

@@ -1,4 +1,6 @@
 /** What saving a form does to a stored event, and to a pass of which it shows one time. */
+import * as v from 'valibot';
+
 import { type Day, plusDays } from '../dates/day';
 import { sameData } from '../saved/same-data';
 import { type EventDetails, eventDraftOf, eventDraftSchema } from './draft';
@@ -14,7 +16,8 @@ type Dates = Pick<EventDetails, 'type' | 'start' | 'end' | 'draws'>;
 /** The fields that the form shows, as it would save them untouched. */
 export function shownOf(event: ScheduleEvent): EventDetails {
   const { type, start, end, title, went, draws } = event;
-  const filled = eventDraftSchema.safeParse(eventDraftOf(event)).data;
+  const read = v.safeParse(eventDraftSchema, eventDraftOf(event));
+  const filled = read.success ? read.output : {};
   return { ...filled, type, start, title, went, ...(end && { end }), ...(draws && { draws }) };
 }
 

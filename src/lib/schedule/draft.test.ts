@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 
 import { anEvent } from '../../../test/helpers/schedule';
@@ -9,7 +10,7 @@ import { eventDraftOf, eventDraftSchema } from './draft';
 import { eventSchema, sharedEventSchema } from './event';
 
 const BLANK = eventDraftOf({ start: '2025-05-22' });
-const read = (typed) => eventDraftSchema.safeParse({ ...BLANK, ...typed });
+const read = (typed) => v.safeParse(eventDraftSchema, { ...BLANK, ...typed });
 const shares = (own) => ({ ...BLANK.shares, ...own });
 
 test.each([
@@ -24,29 +25,32 @@ test.each([
   ['title: tooLong:40', { title: '휴'.repeat(41) }],
   ['memo: tooLong:2000', { memo: 'a'.repeat(2001) }],
 ])('a draft is refused with %s', (problem, typed) => {
-  const issues = read(typed).error.issues.map(({ path, message }) => `${path}: ${message}`);
+  const issues = read(typed).issues.map((issue) => `${v.getDotPath(issue)}: ${issue.message}`);
   expect(issues).toEqual([problem]);
 });
 
 test('the days not given to another kind are regular leave', () => {
-  const { data } = read({ end: '250528', shares: shares({ reward: 2, comfort: 1, free: 1 }) });
-  expect(data.draws).toEqual({ regular: 3, reward: 2, comfort: 1 });
+  const { output } = read({ end: '250528', shares: shares({ reward: 2, comfort: 1, free: 1 }) });
+  expect(output.draws).toEqual({ regular: 3, reward: 2, comfort: 1 });
 });
 
 test('an overnight pass with no end lasts a night, and draws on no leave', () => {
-  const { data } = read({ type: 'overnight', confirmed: true, shares: shares({ reward: 9 }) });
-  expect(data).toEqual({ type: 'overnight', start: '2025-05-22', end: '2025-05-23', title: '' });
+  const { output } = read({ type: 'overnight', confirmed: true, shares: shares({ reward: 9 }) });
+  expect(output).toEqual({ type: 'overnight', start: '2025-05-22', end: '2025-05-23', title: '' });
 });
 
 test('a leave that is turned into a day pass is one day', () => {
-  const { data } = read({ type: 'daypass', end: '2025.05.25', endTime: '저녁 9시' });
-  expect(data).toEqual({ type: 'daypass', start: '2025-05-22', title: '', endTime: '21:00' });
+  const { output } = read({ type: 'daypass', end: '2025.05.25', endTime: '저녁 9시' });
+  expect(output).toEqual({ type: 'daypass', start: '2025-05-22', title: '', endTime: '21:00' });
 });
 
 test('dates without a year are the next such start, and the end that is nearest to it', () => {
   const typed = (start, end) => read({ ...eventDraftOf({}, '2027-01-08'), start, end });
-  expect(typed('12.30', '1월 2일').data).toMatchObject({ start: '2027-12-30', end: '2028-01-02' });
-  expect(typed('3/9', '3/8').error.issues).toMatchObject([{ message: 'endBeforeStart' }]);
+  expect(typed('12.30', '1월 2일').output).toMatchObject({
+    start: '2027-12-30',
+    end: '2028-01-02',
+  });
+  expect(typed('3/9', '3/8').issues).toMatchObject([{ message: 'endBeforeStart' }]);
 });
 
 test.each([
@@ -57,14 +61,14 @@ test.each([
   ],
   [{ title: '신병 위로 휴가', first: false }, { regular: 5 }],
 ])('the first leave takes the place of regular days: %j', (typed, draws) => {
-  expect(read({ end: '2025.05.26', ...typed }).data.draws).toEqual(draws);
+  expect(read({ end: '2025.05.26', ...typed }).output.draws).toEqual(draws);
 });
 
 test('a leave entered after it began was taken, and one moved to a later day is open again', () => {
-  expect(read(eventDraftOf({ start: '2025-05-01' }, '2025-05-06')).data.went).toBe(true);
+  expect(read(eventDraftOf({ start: '2025-05-01' }, '2025-05-06')).output.went).toBe(true);
   const missed = eventDraftOf(anEvent('leave', '2025-05-01', { went: false }), '2025-05-06');
-  expect(read(missed).data.went).toBe(false);
-  expect(read({ ...missed, start: '5.20' }).data).not.toHaveProperty('went');
+  expect(read(missed).output.went).toBe(false);
+  expect(read({ ...missed, start: '5.20' }).output).not.toHaveProperty('went');
 });
 
 test('any leave that the form accepts can be stored, and opens as it was typed', () => {
@@ -83,7 +87,7 @@ test('any leave that the form accepts can be stored, and opens as it was typed',
       ...eventDraftOf({ type: 'leave', start, end: plusDays(start, length - 1) }),
       shares: own,
     };
-    const stored = eventSchema.parse({ ...read(draft).data, id: '1', soldierId: 'a' });
+    const stored = v.parse(eventSchema, { ...read(draft).output, id: '1', soldierId: 'a' });
     expect(eventDraftOf(stored)).toEqual(draft);
   });
   fc.assert(roundTrip, { seed: 1 });
@@ -91,5 +95,5 @@ test('any leave that the form accepts can be stored, and opens as it was typed',
 
 test('a shared event carries neither memo nor draws', () => {
   const event = anEvent('leave', '2025-05-22', { memo: 'private', draws: { reward: 1 } });
-  expect(Object.keys(sharedEventSchema.parse(event))).toEqual(['id', 'type', 'start', 'title']);
+  expect(Object.keys(v.parse(sharedEventSchema, event))).toEqual(['id', 'type', 'start', 'title']);
 });

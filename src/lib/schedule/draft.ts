@@ -1,5 +1,5 @@
 /** An event as it is typed into its form, and the way from there to the stored one. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { parseTime } from '../calls/time';
 import type { Bearing } from '../dates/bearing';
@@ -7,6 +7,7 @@ import { type Day, plusDays } from '../dates/day';
 import { formatDotted } from '../dates/format';
 import { parseDay } from '../dates/parse-day';
 import { drawsFor, namesFirstLeave, regularDays, SHARES, sharesOf } from '../leave/shares';
+import { integerSchema, problemAt, recordOf } from '../schemas';
 import { AUDIENCES } from '../space/audience';
 import { optionalText } from '../text/fields';
 import {
@@ -22,35 +23,36 @@ import { type Span, spanDays } from './span';
 
 export type EventDetails = Omit<ScheduleEvent, 'id' | 'soldierId'>;
 
-const typedTime = z
-  .string()
-  .refine((text) => !text.trim() || parseTime(text), 'notATime')
-  .transform(parseTime);
+const typedTime = v.pipe(
+  v.string(),
+  v.check((text) => !text.trim() || Boolean(parseTime(text)), 'notATime'),
+  v.transform(parseTime)
+);
 
-const fieldsSchema = z.object({
-  type: z.enum(EVENT_TYPES),
-  start: z.string(),
-  end: z.string(),
+const fieldsSchema = v.object({
+  type: v.picklist(EVENT_TYPES),
+  start: v.string(),
+  end: v.string(),
   /** Fixed when the form opens, so that `내일` is saved as the day that the field showed. */
-  bearing: z.custom<Bearing>().optional(),
+  bearing: v.optional(v.custom<Bearing>(() => true)),
   startTime: typedTime,
   endTime: typedTime,
   title: optionalText(MAX_EVENT_TITLE),
   memo: optionalText(MAX_EVENT_MEMO),
   /** Null until one is chosen. */
-  audience: z.enum(AUDIENCES).nullable(),
-  repeat: z.custom<ScheduleEvent['repeat'] | null>(),
-  confirmed: z.boolean(),
+  audience: v.nullable(v.picklist(AUDIENCES)),
+  repeat: v.custom<ScheduleEvent['repeat'] | null>(() => true),
+  confirmed: v.boolean(),
   /** Null while nobody has said. */
-  went: z.boolean().nullable(),
+  went: v.nullable(v.boolean()),
   /** Whether it is the first leave. Null until the user says, and the title decides meanwhile. */
-  first: z.boolean().nullable(),
-  shares: z.partialRecord(z.enum(SHARES), z.int().min(0)),
+  first: v.nullable(v.boolean()),
+  shares: recordOf(v.picklist(SHARES), v.pipe(integerSchema, v.minValue(0))),
 });
 
-export const memoDraftSchema = fieldsSchema.pick({ memo: true });
+export const memoDraftSchema = v.pick(fieldsSchema, ['memo']);
 
-export type EventDraft = z.input<typeof fieldsSchema>;
+export type EventDraft = v.InferInput<typeof fieldsSchema>;
 export type TypedDates = Pick<EventDraft, 'type' | 'start' | 'end' | 'bearing'>;
 
 interface ReadDates extends Partial<Span> {
@@ -100,35 +102,38 @@ export function leaveFields(
   };
 }
 
-export const eventDraftSchema = fieldsSchema.transform((draft, context): EventDetails => {
-  function refuse(field: keyof EventDraft, message: string): never {
-    context.addIssue({ code: 'custom', path: [field], message });
-    return z.NEVER;
-  }
-  const { type, title, memo, audience, startTime, endTime, shares } = draft;
-  const { problem } = readDates(draft);
-  if (problem) return refuse(problem.field, problem.code);
-  const span = readSpan(draft)!;
-  const days = spanDays(span);
-  const repeat = isPass(type) && draft.repeat;
-  const regular = type === 'leave' ? regularDays(span, shares) : 0;
-  if (regular < 0) return refuse('end', `overShared:${days - regular}`);
-  if (repeat && days > repeat.weeks * 7) return refuse('end', `outlastsRepeat:${repeat.weeks}`);
-  if (days === 1 && startTime && endTime && endTime < startTime) {
-    return refuse('endTime', 'endTimeBeforeStart');
-  }
-  return {
-    type,
-    ...span,
-    title,
-    ...(startTime && { startTime }),
-    ...(endTime && { endTime }),
-    ...(repeat && { repeat }),
-    ...(memo && { memo }),
-    ...(audience && { audience }),
-    ...(type === 'leave' && leaveFields(draft, span)),
-  };
-});
+export const eventDraftSchema = v.pipe(
+  fieldsSchema,
+  v.rawTransform(({ dataset: { value: draft }, addIssue, NEVER }): EventDetails => {
+    function refuse(field: keyof EventDraft, message: string): never {
+      addIssue(problemAt(field, message));
+      return NEVER;
+    }
+    const { type, title, memo, audience, startTime, endTime, shares } = draft;
+    const { problem } = readDates(draft);
+    if (problem) return refuse(problem.field, problem.code);
+    const span = readSpan(draft)!;
+    const days = spanDays(span);
+    const repeat = isPass(type) && draft.repeat;
+    const regular = type === 'leave' ? regularDays(span, shares) : 0;
+    if (regular < 0) return refuse('end', `overShared:${days - regular}`);
+    if (repeat && days > repeat.weeks * 7) return refuse('end', `outlastsRepeat:${repeat.weeks}`);
+    if (days === 1 && startTime && endTime && endTime < startTime) {
+      return refuse('endTime', 'endTimeBeforeStart');
+    }
+    return {
+      type,
+      ...span,
+      title,
+      ...(startTime && { startTime }),
+      ...(endTime && { endTime }),
+      ...(repeat && { repeat }),
+      ...(memo && { memo }),
+      ...(audience && { audience }),
+      ...(type === 'leave' && leaveFields(draft, span)),
+    };
+  })
+);
 
 /** `3.9` is the next such day, or the nearest to where it was on an event that is past. */
 function bearingOf(today: Day, start = today): Bearing {

@@ -1,9 +1,10 @@
 /** A leave, visit, pass, training period or event of the user's own, as it is stored and shared. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Day } from '../dates/day';
 import { daySchema, timeSchema } from '../dates/schema';
 import { LEAVE_KINDS } from '../leave/grant';
+import { boundedList, integerSchema, recordOf } from '../schemas';
 import { authorshipSchema } from '../space/audience';
 import { optionalText } from '../text/fields';
 import { lastDay, type Span, spanDays, touches } from './span';
@@ -29,45 +30,61 @@ export function spanProblem(span: Span): string | undefined {
   return span.end && spanDays(span) > MAX_EVENT_DAYS ? `tooManyDays:${MAX_EVENT_DAYS}` : undefined;
 }
 
-const repeatSchema = z.object({
-  weeks: z.int().min(1).max(MAX_REPEAT_WEEKS),
+const repeatSchema = v.object({
+  weeks: v.pipe(integerSchema, v.minValue(1), v.maxValue(MAX_REPEAT_WEEKS)),
   /** The last day on which it may start again. Left out, it goes on until discharge. */
-  until: daySchema.optional(),
+  until: v.optional(daySchema),
   /** The first days of the times that were deleted or moved. */
-  skipped: z.array(daySchema).max(MAX_SKIPPED).optional(),
+  skipped: v.optional(boundedList(daySchema, MAX_SKIPPED)),
 });
 
 /** What a family link may carry: parsing a whole event with it drops the memo and the draws. */
-export const sharedEventSchema = z
-  .object({
-    id: z.string().min(1).max(200),
-    type: z.enum(EVENT_TYPES),
+export const sharedEventSchema = v.pipe(
+  v.object({
+    id: v.pipe(v.string(), v.nonEmpty(), v.maxCodePoints(200)),
+    type: v.picklist(EVENT_TYPES),
     start: daySchema,
-    end: daySchema.optional(),
+    end: v.optional(daySchema),
     /** In Korea, on the first and on the last day. */
-    startTime: timeSchema.optional(),
-    endTime: timeSchema.optional(),
+    startTime: v.optional(timeSchema),
+    endTime: v.optional(timeSchema),
     /** On a pass. `occurrences` gives each time that it comes round. */
-    repeat: repeatSchema.optional(),
+    repeat: v.optional(repeatSchema),
     /** May be empty: the event then goes by the name of its type. */
     title: optionalText(MAX_EVENT_TITLE),
     /** On a leave that the unit has approved. Any other leave is only planned. */
-    confirmed: z.boolean().optional(),
+    confirmed: v.optional(v.boolean()),
     /** On a leave whose first day has come: the answer to "did he go?". */
-    went: z.boolean().optional(),
-  })
-  .refine((event) => !spanProblem(event), { path: ['end'], error: 'invalid' });
+    went: v.optional(v.boolean()),
+  }),
+  v.forward(
+    v.check((event) => !spanProblem(event), 'invalid'),
+    ['end']
+  )
+);
 
-export const eventSchema = sharedEventSchema.safeExtend({
-  soldierId: z.string().min(1),
-  ...authorshipSchema.shape,
-  memo: optionalText(MAX_EVENT_MEMO).optional(),
-  /** The days that a leave takes from each kind. Left out, all its days are regular leave. */
-  draws: z.partialRecord(z.enum(LEAVE_KINDS), z.int().min(1).max(MAX_EVENT_DAYS)).optional(),
-});
+export const eventSchema = v.pipe(
+  v.object({
+    ...sharedEventSchema.entries,
+    soldierId: v.pipe(v.string(), v.nonEmpty()),
+    ...authorshipSchema.entries,
+    memo: v.optional(optionalText(MAX_EVENT_MEMO)),
+    /** The days that a leave takes from each kind. Left out, all its days are regular leave. */
+    draws: v.optional(
+      recordOf(
+        v.picklist(LEAVE_KINDS),
+        v.pipe(integerSchema, v.minValue(1), v.maxValue(MAX_EVENT_DAYS))
+      )
+    ),
+  }),
+  v.forward(
+    v.check((event) => !spanProblem(event), 'invalid'),
+    ['end']
+  )
+);
 
-export type SharedEvent = z.infer<typeof sharedEventSchema>;
-export type ScheduleEvent = z.infer<typeof eventSchema>;
+export type SharedEvent = v.InferOutput<typeof sharedEventSchema>;
+export type ScheduleEvent = v.InferOutput<typeof eventSchema>;
 
 type Standing = Pick<SharedEvent, 'start' | 'confirmed' | 'went'>;
 export type LeaveStatus = 'planned' | 'confirmed' | 'unanswered' | 'taken' | 'missed';

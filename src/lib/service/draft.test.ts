@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 
 import { aSoldier } from '../../../test/helpers/soldiers';
@@ -8,11 +9,9 @@ import { soldierSchema } from './soldier';
 
 const { id, ...PROFILE } = aSoldier();
 const read = (typed, from = PROFILE) =>
-  draftSchema('2025-05-06').safeParse({ ...draftOf(from), ...typed });
+  v.safeParse(draftSchema('2025-05-06'), { ...draftOf(from), ...typed });
 const problems = (typed) =>
-  Object.fromEntries(
-    read(typed).error.issues.map(({ path, message }) => [path.join('.'), message])
-  );
+  Object.fromEntries(read(typed).issues.map((issue) => [v.getDotPath(issue), issue.message]));
 
 describe('a typed profile', () => {
   it('keeps everything else when only the nickname changes', () => {
@@ -25,8 +24,8 @@ describe('a typed profile', () => {
       birthdayCalendar: 'lunar',
       anniversary: '2023-05-05',
     };
-    const { data } = read({ nickname: ' 지호 ' }, sailor);
-    expect(soldierSchema.parse({ ...data, id })).toEqual({ ...sailor, nickname: '지호', id });
+    const { output } = read({ nickname: ' 지호 ' }, sailor);
+    expect(v.parse(soldierSchema, { ...output, id })).toEqual({ ...sailor, nickname: '지호', id });
   });
 
   it('keeps what another version or category hides', () => {
@@ -36,12 +35,12 @@ describe('a typed profile', () => {
       promotionOverrides: { corporal: '2024-11-01' },
     };
     const changes = { version: 'parent', category: 'researcher' };
-    expect(read(changes, from).data).toEqual({ ...from, ...changes });
+    expect(read(changes, from).output).toEqual({ ...from, ...changes });
   });
 
   it('takes a blank or unchanged date as no override', () => {
-    const { data } = read({ overrides: { discharge: '2025.9.3', corporal: '' } });
-    expect([data.dischargeOverride, data.promotionOverrides]).toEqual([undefined, {}]);
+    const { output } = read({ overrides: { discharge: '2025.9.3', corporal: '' } });
+    expect([output.dischargeOverride, output.promotionOverrides]).toEqual([undefined, {}]);
   });
 
   it('accepts enlistment from 1990 to a year from today', () => {

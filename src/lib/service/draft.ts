@@ -1,10 +1,11 @@
 /** A soldier's profile as it is typed, and the rules that turn it into a stored one. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { type Day, plusMonths } from '../dates/day';
 import { typedDay } from '../dates/fields';
 import { formatDotted } from '../dates/format';
 import { type Calendar, parseDay } from '../dates/parse-day';
+import { problemAt } from '../schemas';
 import { requiredText, typedInteger } from '../text/fields';
 import { followsBranch } from './categories';
 import { ADJUSTABLE, applyOverrides, overrideOf, type TypedOverrides } from './overrides';
@@ -68,10 +69,11 @@ export function draftOf(profile: Partial<Profile> = {}): Draft {
 type Refuse = (field: string, code: string) => void;
 
 function fieldReader(draft: Draft, refuse: Refuse) {
-  return <Value>(field: keyof Draft, rule: z.ZodType<Value>): Value | undefined => {
-    const { data, error } = rule.safeParse(draft[field]);
-    if (error) refuse(field, error.issues[0]!.message);
-    return data;
+  return <Value>(field: keyof Draft, rule: v.GenericSchema<unknown, Value>): Value | undefined => {
+    const result = v.safeParse(rule, draft[field]);
+    if (result.success) return result.output;
+    refuse(field, result.issues[0].message);
+    return undefined;
   };
 }
 
@@ -86,9 +88,11 @@ export function readTerms(
   const latest = plusMonths(today, 12);
   const enlistmentDate = read(
     'enlistmentDate',
-    typedDay
-      .refine((day) => day >= EARLIEST_ENLISTMENT, 'tooEarly')
-      .refine((day) => day <= latest, `tooFarAhead:${formatDotted(latest)}`)
+    v.pipe(
+      typedDay,
+      v.check((day) => day >= EARLIEST_ENLISTMENT, 'tooEarly'),
+      v.check((day) => day <= latest, `tooFarAhead:${formatDotted(latest)}`)
+    )
   );
   const monthLimit = MONTH_LIMITS[category];
   const months = monthLimit && read('months', typedInteger(1, monthLimit));
@@ -106,41 +110,43 @@ export function readTerms(
 export function draftSchema(
   today: Day,
   settle = (typed: Draft): Draft => typed
-): z.ZodType<Profile, Draft> {
-  return z.custom<Draft>().transform((typed, context) => {
-    const draft = settle(typed);
-    const { version } = draft;
-    const refuse: Refuse = (field, message) =>
-      context.addIssue({ code: 'custom', path: field.split('.'), message });
+): v.GenericSchema<Draft, Profile> {
+  return v.pipe(
+    v.custom<Draft>(() => true),
+    v.rawTransform(({ dataset, addIssue, NEVER }) => {
+      const draft = settle(dataset.value);
+      const { version } = draft;
+      const refuse: Refuse = (field, message) => addIssue(problemAt(field, message));
 
-    function pastDay(
-      field: 'birthday' | 'partnerBirthday' | 'anniversary',
-      calendar?: Calendar
-    ): Day | undefined {
-      const parsed = parseDay(draft[field], calendar);
-      if (parsed.ok && parsed.day <= today) return parsed.day;
-      // The parent version hides the couple's fields, so they cannot block the save.
-      if (version === 'parent' && field !== 'birthday') return parsed.ok ? parsed.day : undefined;
-      if (parsed.ok) refuse(field, field === 'anniversary' ? 'notYet' : 'notBornYet');
-      else if (parsed.problem !== 'empty') refuse(field, `day.${parsed.problem}`);
-      return undefined;
-    }
+      function pastDay(
+        field: 'birthday' | 'partnerBirthday' | 'anniversary',
+        calendar?: Calendar
+      ): Day | undefined {
+        const parsed = parseDay(draft[field], calendar);
+        if (parsed.ok && parsed.day <= today) return parsed.day;
+        // The parent version hides the couple's fields, so they cannot block the save.
+        if (version === 'parent' && field !== 'birthday') return parsed.ok ? parsed.day : undefined;
+        if (parsed.ok) refuse(field, field === 'anniversary' ? 'notYet' : 'notBornYet');
+        else if (parsed.problem !== 'empty') refuse(field, `day.${parsed.problem}`);
+        return undefined;
+      }
 
-    const nickname = fieldReader(draft, refuse)('nickname', requiredText(MAX_NICKNAME));
-    const terms = readTerms(draft, today, refuse);
-    const birthday = pastDay('birthday', draft.birthdayCalendar);
-    const partnerBirthday = pastDay('partnerBirthday', draft.partnerBirthdayCalendar);
-    const anniversary = pastDay('anniversary');
-    if (!nickname || !terms) return z.NEVER;
-    return {
-      ...terms,
-      version,
-      nickname,
-      birthday,
-      birthdayCalendar: birthday ? draft.birthdayCalendar : undefined,
-      partnerBirthday,
-      partnerBirthdayCalendar: partnerBirthday ? draft.partnerBirthdayCalendar : undefined,
-      anniversary,
-    };
-  });
+      const nickname = fieldReader(draft, refuse)('nickname', requiredText(MAX_NICKNAME));
+      const terms = readTerms(draft, today, refuse);
+      const birthday = pastDay('birthday', draft.birthdayCalendar);
+      const partnerBirthday = pastDay('partnerBirthday', draft.partnerBirthdayCalendar);
+      const anniversary = pastDay('anniversary');
+      if (!nickname || !terms) return NEVER;
+      return {
+        ...terms,
+        version,
+        nickname,
+        birthday,
+        birthdayCalendar: birthday ? draft.birthdayCalendar : undefined,
+        partnerBirthday,
+        partnerBirthdayCalendar: partnerBirthday ? draft.partnerBirthdayCalendar : undefined,
+        anniversary,
+      };
+    })
+  );
 }

@@ -1,4 +1,4 @@
-/** The service rules. Nothing here loads zod or i18next: the page's start-up script bundles it. */
+/** The service rules. They load no Valibot or i18next: the page's start-up script bundles it. */
 export { branchOf, endKey, followsBranch, startKey } from './categories';
 export { planService, type ServicePlan, trainingEnd } from './plan';
 export { countedTo, formatPercent, type Progress, progressAt, progressOn } from './progress';

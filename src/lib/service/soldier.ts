@@ -1,8 +1,9 @@
 /** A soldier as he is stored, backed up and shared. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { type Calendar, CALENDARS, isCalendarDay } from '../dates/parse-day';
 import { daySchema, timeSchema } from '../dates/schema';
+import { integerSchema, recordOf } from '../schemas';
 import { storedText } from '../text/fields';
 import { VERSIONS } from '../words/define';
 import { CHECKLIST_ITEMS } from './checklists';
@@ -20,73 +21,83 @@ import {
 export const MAX_NICKNAME = 20;
 export const MAX_SOLDIERS = 200;
 
-/** All that `planService` reads, and nothing personal. Add fields with `safeExtend`. */
-export const serviceTermsSchema = z
-  .object({
-    category: z.enum(CATEGORIES),
-    enlistmentDate: daySchema.refine(
-      (day) => day >= EARLIEST_ENLISTMENT && day < '2100',
-      'noSuchYear'
-    ),
-    ruleSet: z.enum(RULE_SETS),
-    branch: z.enum(BRANCHES).optional(),
-    months: z.int().min(1).max(MAX_TERM_MONTHS).optional(),
-    countFromEnlistment: z.boolean().optional(),
-    dischargeOverride: daySchema.optional(),
-    graduationOverride: daySchema.optional(),
-    promotionOverrides: z.partialRecord(z.enum(RANKS), daySchema).optional(),
-  })
-  .refine(
-    ({ enlistmentDate: start, dischargeOverride: end }) => !end || !overrideProblem(start, end),
-    { path: ['dischargeOverride'], error: 'outsideService' }
-  ) satisfies z.ZodType<ServiceTerms>;
+/** All that `planService` reads, and nothing personal. Check it with `endsInService`. */
+export const serviceTermsSchema = v.object({
+  category: v.picklist(CATEGORIES),
+  enlistmentDate: v.pipe(
+    daySchema,
+    v.check((day) => day >= EARLIEST_ENLISTMENT && day < '2100', 'noSuchYear')
+  ),
+  ruleSet: v.picklist(RULE_SETS),
+  branch: v.optional(v.picklist(BRANCHES)),
+  months: v.optional(v.pipe(integerSchema, v.minValue(1), v.maxValue(MAX_TERM_MONTHS))),
+  countFromEnlistment: v.optional(v.boolean()),
+  dischargeOverride: v.optional(daySchema),
+  graduationOverride: v.optional(daySchema),
+  promotionOverrides: v.optional(recordOf(v.picklist(RANKS), daySchema)),
+}) satisfies v.GenericSchema<ServiceTerms>;
+
+export function endsInService({ enlistmentDate, dischargeOverride }: ServiceTerms): boolean {
+  return !dischargeOverride || !overrideProblem(enlistmentDate, dischargeOverride);
+}
 
 /** Null on days when he has no phone. */
-const hoursSchema = z
-  .object({ from: timeSchema, to: timeSchema })
-  .refine(({ from, to }) => from < to, 'endBeforeStart')
-  .nullable();
+const hoursSchema = v.nullable(
+  v.pipe(
+    v.object({ from: timeSchema, to: timeSchema }),
+    v.check(({ from, to }) => from < to, 'endBeforeStart')
+  )
+);
 
 /** When he may use his phone, as `HH:MM` in Korea. Weekends and holidays are days off. */
-export const phoneHoursSchema = z.object({ workday: hoursSchema, dayOff: hoursSchema });
-export type PhoneHours = z.infer<typeof phoneHoursSchema>;
+export const phoneHoursSchema = v.object({ workday: hoursSchema, dayOff: hoursSchema });
+export type PhoneHours = v.InferOutput<typeof phoneHoursSchema>;
 
 const isBirthday = (day: string | undefined, calendar: Calendar = 'solar'): boolean =>
   day === undefined || isCalendarDay(day, calendar);
 
-export const soldierSchema = serviceTermsSchema
-  .safeExtend({
-    id: z.string().min(1).max(64),
-    version: z.enum(VERSIONS),
+export const soldierSchema = v.pipe(
+  v.object({
+    ...serviceTermsSchema.entries,
+    id: v.pipe(v.string(), v.nonEmpty(), v.maxCodePoints(64)),
+    version: v.picklist(VERSIONS),
     nickname: storedText(MAX_NICKNAME),
     /** In the calendar of `birthdayCalendar`, so a lunar one may read `2004-02-30`. */
-    birthday: z.string().optional(),
-    birthdayCalendar: z.enum(CALENDARS).optional(),
+    birthday: v.optional(v.string()),
+    birthdayCalendar: v.optional(v.picklist(CALENDARS)),
     /** His partner's, written as his is. */
-    partnerBirthday: z.string().optional(),
-    partnerBirthdayCalendar: z.enum(CALENDARS).optional(),
-    anniversary: daySchema.optional(),
+    partnerBirthday: v.optional(v.string()),
+    partnerBirthdayCalendar: v.optional(v.picklist(CALENDARS)),
+    anniversary: v.optional(daySchema),
     /** Left out while he keeps the usual hours. */
-    phoneHours: phoneHoursSchema.optional(),
+    phoneHours: v.optional(phoneHoursSchema),
     /** True for each item that has been ticked. */
-    checklist: z.partialRecord(z.enum(CHECKLIST_ITEMS), z.boolean()).optional(),
+    checklist: v.optional(recordOf(v.picklist(CHECKLIST_ITEMS), v.boolean())),
     /** The space that he is in, by which a restored copy of him is known again. */
-    spaceId: z.string().optional(),
+    spaceId: v.optional(v.string()),
     /** Set on a soldier followed through a family link, who is read-only. */
-    followedToken: z.string().min(1).max(200).optional(),
-  })
-  .refine((soldier) => isBirthday(soldier.birthday, soldier.birthdayCalendar), {
-    path: ['birthday'],
-    error: 'noSuchDay',
-  })
-  .refine((soldier) => isBirthday(soldier.partnerBirthday, soldier.partnerBirthdayCalendar), {
-    path: ['partnerBirthday'],
-    error: 'noSuchDay',
-  });
+    followedToken: v.optional(v.pipe(v.string(), v.nonEmpty(), v.maxCodePoints(200))),
+  }),
+  v.forward(
+    v.check((soldier) => endsInService(soldier), 'outsideService'),
+    ['dischargeOverride']
+  ),
+  v.forward(
+    v.check((soldier) => isBirthday(soldier.birthday, soldier.birthdayCalendar), 'noSuchDay'),
+    ['birthday']
+  ),
+  v.forward(
+    v.check(
+      (soldier) => isBirthday(soldier.partnerBirthday, soldier.partnerBirthdayCalendar),
+      'noSuchDay'
+    ),
+    ['partnerBirthday']
+  )
+);
 
-export type Soldier = z.infer<typeof soldierSchema>;
+export type Soldier = v.InferOutput<typeof soldierSchema>;
 
-export const soldiersSchema = z.object({
-  list: z.array(soldierSchema),
-  activeId: z.string().nullable(),
+export const soldiersSchema = v.object({
+  list: v.array(soldierSchema),
+  activeId: v.nullable(v.string()),
 });

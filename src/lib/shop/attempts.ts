@@ -1,12 +1,14 @@
 /** Redemptions that were sent, and of which it is not yet known whether they went through. */
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { finiteSchema } from '../schemas';
 
 export const MOST_ATTEMPTS = 50;
 
-const attemptSchema = z.object({ itemId: z.string(), cost: z.number(), key: z.string() });
-export type Attempt = z.infer<typeof attemptSchema>;
+const attemptSchema = v.object({ itemId: v.string(), cost: finiteSchema, key: v.string() });
+export type Attempt = v.InferOutput<typeof attemptSchema>;
 
-export const attemptsSchema = z.array(attemptSchema);
+export const attemptsSchema = v.array(attemptSchema);
 
 /** Keys begin with their account, so that no one else on this device repeats or settles a try. */
 export const keyPrefix = (uid: string): string => `${uid}:`;

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 
 import { dealFormSchema, itemDraft, itemFormSchema, restocked } from './forms';
@@ -16,7 +17,7 @@ test.each([
   ['removed', { picture: null }, null],
   ['replaced', { picture: { id: 'b', url: '/images/b' } }, 'b'],
 ])('an item’s picture is %s', (_, change, imageId) => {
-  expect(itemFormSchema.parse({ ...itemDraft(ITEM), ...change })).toEqual({
+  expect(v.parse(itemFormSchema, { ...itemDraft(ITEM), ...change })).toEqual({
     name: 'Coffee',
     costPoints: 300,
     stock: 0,
@@ -42,18 +43,18 @@ test('a deal may end today, and each thing wrong with it is named', () => {
     lastDay: '2027.1.7',
     picture: { id: 'a', url: '/images/a' },
   };
-  expect(schema.parse(typed)).toEqual({
+  expect(v.parse(schema, typed)).toEqual({
     title: 'Bus',
     url: 'https://example.com/',
     lastDay: '2027-01-07',
     imageId: 'a',
   });
 
-  const { error } = schema.safeParse({
+  const { issues } = v.safeParse(schema, {
     ...typed,
     url: 'tel:1234',
     lastDay: '2027.1.6',
     picture: null,
   });
-  expect(error.issues.map(({ message }) => message)).toEqual(['badAddress', 'past', 'noPicture']);
+  expect(issues.map(({ message }) => message)).toEqual(['badAddress', 'past', 'noPicture']);
 });

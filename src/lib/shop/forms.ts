@@ -1,5 +1,5 @@
 /** The operator's forms: the API's own rules, over numbers and dates as they are typed. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { type Deal, lastDayOf, type NewDeal, newDealSchema } from '../api/deals';
 import {
@@ -17,22 +17,23 @@ import { changedFields } from '../saved/changed-fields';
 import { typedInteger } from '../text/fields';
 
 /** A picture on the server. It has an `id` only when this form uploaded it. */
-const pictureSchema = z.object({ id: z.string().optional(), url: z.string() }).nullable();
-export type FormPicture = z.infer<typeof pictureSchema>;
+const pictureSchema = v.nullable(v.object({ id: v.optional(v.string()), url: v.string() }));
+export type FormPicture = v.InferOutput<typeof pictureSchema>;
 
 const typedStock = typedInteger(0, STOCK_MAX);
 
-export const itemFormSchema = newItemSchema
-  .pick({ name: true })
-  .extend({
+export const itemFormSchema = v.pipe(
+  v.object({
+    ...v.pick(newItemSchema, ['name']).entries,
     costPoints: typedInteger(1, COST_MAX),
     stock: typedStock,
-    active: z.boolean(),
+    active: v.boolean(),
     picture: pictureSchema,
-  })
-  .transform(({ picture, ...item }) => ({ ...item, imageId: picture && picture.id }));
+  }),
+  v.transform(({ picture, ...item }) => ({ ...item, imageId: picture && picture.id }))
+);
 
-export function itemDraft(item: ShopItem | undefined): z.input<typeof itemFormSchema> {
+export function itemDraft(item: ShopItem | undefined): v.InferInput<typeof itemFormSchema> {
   return {
     name: item?.name ?? '',
     costPoints: String(item?.costPoints ?? ''),
@@ -52,7 +53,8 @@ export function itemChange(opened: ShopItem, edited: NewItem): ItemChange {
 
 /** The typed stock with `more` added. Text that is no number counts as none. */
 export function restocked(typed: string, more: number): string {
-  return String(Math.min((typedStock.safeParse(typed).data ?? 0) + more, STOCK_MAX));
+  const stock = v.safeParse(typedStock, typed);
+  return String(Math.min((stock.success ? stock.output : 0) + more, STOCK_MAX));
 }
 
 export interface DealDraft extends Record<'title' | 'url' | 'lastDay', string> {
@@ -72,15 +74,19 @@ export function dealDraft(deal: Deal | undefined): DealDraft {
 }
 
 /** A deal that has ended may keep its last day. */
-export function dealFormSchema(today: Day, opened?: Deal): z.ZodType<EditedDeal, DealDraft> {
+export function dealFormSchema(today: Day, opened?: Deal): v.GenericSchema<DealDraft, EditedDeal> {
   const allowed = (day: Day): boolean => day >= today || day === (opened && lastDayOf(opened));
-  return newDealSchema
-    .pick({ title: true, url: true })
-    .extend({
-      lastDay: typedDay.pipe(z.string().refine(allowed, 'past')),
-      picture: pictureSchema.refine(Boolean, 'noPicture'),
-    })
-    .transform(({ picture, ...deal }) => ({ ...deal, imageId: picture?.id }));
+  return v.pipe(
+    v.object({
+      ...v.pick(newDealSchema, ['title', 'url']).entries,
+      lastDay: v.pipe(typedDay, v.check(allowed, 'past')),
+      picture: v.pipe(
+        pictureSchema,
+        v.check((picture) => picture !== null, 'noPicture')
+      ),
+    }),
+    v.transform(({ picture, ...deal }) => ({ ...deal, imageId: picture?.id }))
+  );
 }
 
 export function dealChange(opened: Deal, edited: EditedDeal): Partial<NewDeal> {

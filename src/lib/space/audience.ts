@@ -1,17 +1,17 @@
 /** Who an event or a grant is for, and who wrote it. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 /** From the narrowest to the widest. */
 export const AUDIENCES = ['self', 'couple', 'family'] as const;
 export type Audience = (typeof AUDIENCES)[number];
 
-export const authorshipSchema = z.object({
+export const authorshipSchema = v.object({
   /** Left out, it is the author's alone. */
-  audience: z.enum(AUDIENCES).optional(),
+  audience: v.optional(v.picklist(AUDIENCES)),
   /** Set by the server. Left out on one's own until then, and null once the author has gone. */
-  authorUid: z.string().nullable().optional(),
+  authorUid: v.nullish(v.string()),
 });
-export type Authorship = z.infer<typeof authorshipSchema>;
+export type Authorship = v.InferOutput<typeof authorshipSchema>;
 
 export function narrower(one: Audience, other: Audience): Audience {
   return AUDIENCES.indexOf(one) < AUDIENCES.indexOf(other) ? one : other;

@@ -1,9 +1,10 @@
 /** What a space holds: records, each under a key such as `soldier` or `event:<id>`. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Grant } from '../leave/grant';
 import type { SavingsChoice } from '../pay/savings';
 import type { EventType, ScheduleEvent } from '../schedule/event';
+import { recordOf } from '../schemas';
 import type { Soldier } from '../service/soldier';
 import type { Audience, Authorship } from './audience';
 import type { FieldsWith, Reach, SOLDIER_FIELDS } from './fields';
@@ -34,8 +35,8 @@ export type Compared<Side extends string> = {
 export type Content = Record<string, unknown> & Authorship;
 export type Contents = Record<string, Content>;
 
-export const contentSchema = z.record(z.string(), z.unknown()) as z.ZodType<Content>;
-export const contentsSchema = z.record(z.string(), contentSchema);
+export const contentSchema = recordOf(v.string(), v.unknown()) as v.GenericSchema<Content>;
+export const contentsSchema = recordOf(v.string(), contentSchema);
 
 /** His regular leave, whose id differs from device to device. */
 export const USUAL_GRANT = 'grant:usual';

@@ -1,31 +1,33 @@
 /** Who is in a space, and in which role. */
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { integerSchema } from '../schemas';
 
 export const ROLES = ['soldier', 'partner', 'family'] as const;
 export type Role = (typeof ROLES)[number];
 
 export const PLACES: Record<Role, number> = { soldier: 1, partner: 1, family: 10 };
 
-export const applicantSchema = z.object({
-  uid: z.string(),
-  displayName: z.string(),
-  role: z.enum(ROLES),
+export const applicantSchema = v.object({
+  uid: v.string(),
+  displayName: v.string(),
+  role: v.picklist(ROLES),
 });
-export type Applicant = z.infer<typeof applicantSchema>;
+export type Applicant = v.InferOutput<typeof applicantSchema>;
 
 /** `since` is the space's `seq` when this membership began. */
-const memberSchema = applicantSchema.extend({ since: z.int() });
-export type Member = z.infer<typeof memberSchema>;
+const memberSchema = v.object({ ...applicantSchema.entries, since: integerSchema });
+export type Member = v.InferOutput<typeof memberSchema>;
 
-export const rosterSchema = z.object({
+export const rosterSchema = v.object({
   /** The longest-standing first. */
-  members: z.array(memberSchema),
+  members: v.array(memberSchema),
   /** Names the partner link between its soldier and its partner, while there is one. */
-  coupleId: z.string().nullable(),
+  coupleId: v.nullable(v.string()),
   /** A family link from release 1.0, whose owner has not yet agreed to send anything more. */
-  linkOnly: z.boolean(),
+  linkOnly: v.boolean(),
 });
-export type Roster = z.infer<typeof rosterSchema>;
+export type Roster = v.InferOutput<typeof rosterSchema>;
 
 /** One member's place in a space. */
 export interface Viewer {

@@ -1,5 +1,5 @@
 /** What a device holds of its spaces. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   changeSchema,
@@ -11,46 +11,50 @@ import {
 } from '../api/spaces';
 import { ROLES } from './roster';
 
-const outboxEntrySchema = changeSchema.extend({
+const outboxEntrySchema = v.object({
+  ...changeSchema.entries,
   /** Set once it waits for the user. `missing`: a restored copy has it, and the space does not. */
-  stuck: z.enum([...CONFLICTS, ...REFUSALS, 'missing']).optional(),
+  stuck: v.optional(v.picklist([...CONFLICTS, ...REFUSALS, 'missing'])),
   /** The fields that are in conflict. */
-  fields: z.array(z.string()).optional(),
+  fields: v.optional(v.array(v.string())),
 });
-export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
+export type OutboxEntry = v.InferOutput<typeof outboxEntrySchema>;
 
 /** The server's copy as last seen, and this device's edits on top. `news` is what is still unread. */
-const spaceSchema = spaceViewSchema.extend({
+const spaceSchema = v.object({
+  ...spaceViewSchema.entries,
   /** The account that is its member. It is sent under no other. */
-  uid: z.string(),
+  uid: v.string(),
   /** Null until the user has said which soldier on this device he is. */
-  soldierId: z.string().nullable(),
-  outbox: z.array(outboxEntrySchema),
+  soldierId: v.nullable(v.string()),
+  outbox: v.array(outboxEntrySchema),
   /** Set until the server has heard that the user started it. */
-  startAs: z.enum(ROLES).optional(),
+  startAs: v.optional(v.picklist(ROLES)),
   /** Set on a link from release 1.0 until its first sync: `records` is then this device's copy. */
-  upgraded: z.boolean().optional(),
+  upgraded: v.optional(v.boolean()),
 });
-export type Space = z.infer<typeof spaceSchema>;
+export type Space = v.InferOutput<typeof spaceSchema>;
 
-const keptPartingSchema = partingSchema.extend({
-  uid: z.string(),
+const keptPartingSchema = v.object({
+  ...partingSchema.entries,
+  uid: v.string(),
   /** The private copy that remains, until the user has read the notice about it. */
-  soldierId: z.string().nullable(),
+  soldierId: v.nullable(v.string()),
   /** Whether the server knows. */
-  told: z.boolean(),
+  told: v.boolean(),
 });
-export type Parting = z.infer<typeof keptPartingSchema>;
+export type Parting = v.InferOutput<typeof keptPartingSchema>;
 
-export const spacesSchema = doorstepSchema.extend({
-  list: z.array(spaceSchema),
+export const spacesSchema = v.object({
+  ...doorstepSchema.entries,
+  list: v.array(spaceSchema),
   /** Memberships that have ended, kept so that a restored database cannot renew them. */
-  partings: z.array(keptPartingSchema),
-  unlinked: z.array(z.object({ uid: z.string(), id: z.string() })),
+  partings: v.array(keptPartingSchema),
+  unlinked: v.array(v.object({ uid: v.string(), id: v.string() })),
   /** Whether the last sync failed. */
-  stalled: z.boolean(),
+  stalled: v.boolean(),
 });
-export type SpacesState = z.infer<typeof spacesSchema>;
+export type SpacesState = v.InferOutput<typeof spacesSchema>;
 
 /** A refused change stays on screen for the user to mend. After a conflict, the space's holds. */
 export function isRefused({ stuck }: OutboxEntry): boolean {

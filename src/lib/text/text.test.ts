@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 
 import { defineWords, pickLanguage } from '../words/define';
@@ -6,8 +7,8 @@ import { requiredText, storedText, typedInteger } from './fields';
 import { withParticle } from './particle';
 
 const outcome = (rule, text) => {
-  const { data, error } = rule.safeParse(text);
-  return error ? error.issues[0].message : data;
+  const { output, issues } = v.safeParse(rule, text);
+  return issues ? issues[0].message : output;
 };
 
 test.each([

@@ -1,7 +1,8 @@
 /** His phone hours as they are typed. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { parseTime } from '../calls/time';
+import { problemAt } from '../schemas';
 import type { PhoneHours } from '../service/soldier';
 
 export const KINDS_OF_DAY = ['workday', 'dayOff'] as const;
@@ -14,16 +15,19 @@ export function typedPhoneHours({ workday, dayOff }: PhoneHours): TypedPhoneHour
 }
 
 /** Both left empty mean that he has no phone on such days. */
-const hours = z.object({ from: z.string(), to: z.string() }).transform((typed, context) => {
-  if (!(typed.from + typed.to).trim()) return null;
-  const [from, to] = [parseTime(typed.from), parseTime(typed.to)];
-  if (from && to && from < to) return { from, to };
-  const [field, message] = !from ? ['from', 'notATime'] : ['to', to ? 'endsFirst' : 'notATime'];
-  context.addIssue({ code: 'custom', path: [field], message });
-  return z.NEVER;
-});
+const hours = v.pipe(
+  v.object({ from: v.string(), to: v.string() }),
+  v.rawTransform(({ dataset: { value: typed }, addIssue, NEVER }) => {
+    if (!(typed.from + typed.to).trim()) return null;
+    const [from, to] = [parseTime(typed.from), parseTime(typed.to)];
+    if (from && to && from < to) return { from, to };
+    const [field, message] = !from ? ['from', 'notATime'] : ['to', to ? 'endsFirst' : 'notATime'];
+    addIssue(problemAt(field, message));
+    return NEVER;
+  })
+);
 
-export const phoneHoursForm: z.ZodType<PhoneHours, TypedPhoneHours> = z.object({
+export const phoneHoursForm: v.GenericSchema<TypedPhoneHours, PhoneHours> = v.object({
   workday: hours,
   dayOff: hours,
 });

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { afterEach, expect, it, vi } from 'vitest';
 
 import { anEvent, aServing } from '../../../test/helpers/schedule';
@@ -40,7 +41,7 @@ it('adds the reader’s own clock abroad', () => {
 });
 
 it('follows his own hours, and has none for someone who goes home at night', () => {
-  const phoneHours = phoneHoursForm.parse({
+  const phoneHours = v.parse(phoneHoursForm, {
     workday: { from: '', to: '' },
     dayOff: { from: '오후 1시', to: '2030' },
   });
@@ -49,11 +50,11 @@ it('follows his own hours, and has none for someone who goes home at night', () 
 });
 
 it('names the hour that cannot be right', () => {
-  const { error } = phoneHoursForm.safeParse({
+  const { issues } = v.safeParse(phoneHoursForm, {
     workday: { from: '18:00', to: '9' },
     dayOff: { from: 'soon', to: '21:00' },
   });
-  expect(error.issues.map(({ path, message }) => `${path.join('.')} ${message}`)).toEqual([
+  expect(issues.map((issue) => `${v.getDotPath(issue)} ${issue.message}`)).toEqual([
     'workday.to endsFirst',
     'dayOff.from notATime',
   ]);

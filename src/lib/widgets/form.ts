@@ -1,5 +1,5 @@
 /** A widget's setup as it is being typed. Text that is not yet valid never reaches the setup. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { parseHex } from '../colour';
 import type { Day } from '../dates/day';
@@ -18,10 +18,11 @@ export interface WidgetFields {
 
 export type TypedField = 'colour' | 'day' | 'title';
 
-const typedColour = z
-  .string()
-  .overwrite((text) => parseHex(text) ?? '')
-  .min(1, 'hex.invalid');
+const typedColour = v.pipe(
+  v.string(),
+  v.transform((text) => parseHex(text) ?? ''),
+  v.nonEmpty('hex.invalid')
+);
 
 export function fieldsOf({ colour, photo, target = 'discharge', date }: WidgetSetup): WidgetFields {
   return {
@@ -43,10 +44,11 @@ export interface Edited {
 export function withFields(saved: WidgetSetup, edits: Partial<WidgetFields>, today: Day): Edited {
   const fields = { ...fieldsOf(saved), ...edits };
   const problems: Edited['problems'] = {};
-  function read(name: TypedField, rule: z.ZodType<string, string>): string | undefined {
-    const { data, error } = rule.safeParse(fields[name]);
-    if (error) problems[name] = error.issues[0]!.message;
-    return data;
+  function read(name: TypedField, rule: v.GenericSchema<string>): string | undefined {
+    const result = v.safeParse(rule, fields[name]);
+    if (result.success) return result.output;
+    problems[name] = result.issues[0].message;
+    return undefined;
   }
 
   const colour = read('colour', typedColour) ?? saved.colour;
@@ -54,9 +56,9 @@ export function withFields(saved: WidgetSetup, edits: Partial<WidgetFields>, tod
   const setup = { ...saved, colour, photo: fields.photo, target };
   if (target !== 'date') return { setup, problems };
 
-  const coming = typedDayFrom({ today, direction: 'next' }).refine(
-    (day) => day >= today || day === saved.date?.day,
-    'date.past'
+  const coming = v.pipe(
+    typedDayFrom({ today, direction: 'next' }),
+    v.check((day) => day >= today || day === saved.date?.day, 'date.past')
   );
   const [day, title] = [read('day', coming), read('title', requiredText(MAX_DATE_TITLE))];
   return { setup: day && title ? { ...setup, date: { day, title } } : setup, problems };

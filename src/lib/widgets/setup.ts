@@ -1,5 +1,5 @@
 /** What the user chose for each widget, and what each version starts with. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { daySchema } from '../dates/schema';
 import { mediaNameSchema } from '../files/media-name';
@@ -26,27 +26,27 @@ export type TargetKind = (typeof TARGET_KINDS)[number];
 
 export const MAX_DATE_TITLE = 20;
 
-const setupSchema = z.object({
-  style: z.enum(WIDGET_STYLES),
-  soldierId: z.string(),
-  colour: z.string().regex(/^#[\dA-F]{6}$/),
+const setupSchema = v.object({
+  style: v.picklist(WIDGET_STYLES),
+  soldierId: v.string(),
+  colour: v.pipe(v.string(), v.regex(/^#[\dA-F]{6}$/)),
   /** A square picture's name in the media store. */
-  photo: mediaNameSchema.optional(),
+  photo: v.optional(mediaNameSchema),
   /** Discharge when it is left out. */
-  target: z.enum(TARGET_KINDS).optional(),
-  date: z.object({ day: daySchema, title: storedText(MAX_DATE_TITLE) }).optional(),
+  target: v.optional(v.picklist(TARGET_KINDS)),
+  date: v.optional(v.object({ day: daySchema, title: storedText(MAX_DATE_TITLE) })),
   /** See slots.ts. Left out when others hold every number. */
-  slot: z.literal(SLOTS).optional(),
+  slot: v.optional(v.picklist(SLOTS)),
 });
 
 /** A soldier has at most one setup of each style. */
-export const widgetsSchema = z.array(setupSchema);
+export const widgetsSchema = v.array(setupSchema);
 
-export type WidgetSetup = z.infer<typeof setupSchema>;
+export type WidgetSetup = v.InferOutput<typeof setupSchema>;
 
 /** The soldier chosen for one widget on an Android home screen, by the system's id for it. */
-export const placedWidgetSchema = z.object({ id: z.string(), soldierId: z.string() });
-export type PlacedWidget = z.infer<typeof placedWidgetSchema>;
+export const placedWidgetSchema = v.object({ id: v.string(), soldierId: v.string() });
+export type PlacedWidget = v.InferOutput<typeof placedWidgetSchema>;
 
 const setupKey = ({ style, soldierId }: Pick<WidgetSetup, 'style' | 'soldierId'>): string =>
   `${style}:${soldierId}`;

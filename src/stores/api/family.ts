@@ -1,4 +1,6 @@
 /** Reading a family link. */
+import * as v from 'valibot';
+
 import { type Countdown, countdownSchema, type Published } from '@/lib/api/family';
 
 import { callApi, type ApiServices, type Outcome } from './call';
@@ -12,8 +14,10 @@ export async function fetchCountdown(
   const url = `/family/${encodeURIComponent(token)}`;
   const { data, error } = await callApi(services, { url, anonymous: true });
   if (error) return { error };
-  const read = countdownSchema.safeParse((data as Published | null)?.countdown);
-  return read.success ? { data: read.data } : { error: { code: 'malformed' } };
+  const read = v.safeParse(countdownSchema, (data as Published | null)?.countdown, {
+    abortEarly: true,
+  });
+  return read.success ? { data: read.output } : { error: { code: 'malformed' } };
 }
 
 const familyApi = api.injectEndpoints({

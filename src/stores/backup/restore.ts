@@ -1,4 +1,6 @@
 /** Reads a backup file, and joins it to what this device holds: all of it, or nothing. */
+import * as v from 'valibot';
+
 import type { Media } from '@/device/media/types';
 import type { Cipher } from '@/lib/backup/cipher';
 import { type OpenBackup, openBackup } from '@/lib/backup/file';
@@ -55,10 +57,10 @@ export function replacedBy(
     if (isBlank(name, present[name])) return [name, 0];
     const { join, rows = (state: unknown) => [state] } = joinOf(name);
     // The schema puts fields in one order, so that equal records give equal text.
-    const texts = (state: unknown): string[] =>
-      rows(SLICE_TABLE[name]!.schema.safeParse(state).data ?? state).map((row) =>
-        JSON.stringify(row)
-      );
+    const texts = (state: unknown): string[] => {
+      const read = v.safeParse(SLICE_TABLE[name]!.schema, state, { abortEarly: true });
+      return rows(read.success ? read.output : state).map((row) => JSON.stringify(row));
+    };
     const after = new Set(texts(join(present[name], theirs)));
     return [name, texts(present[name]).filter((text) => !after.has(text)).length];
   });

@@ -1,6 +1,6 @@
 /** Sends the outbox of each of the account's spaces, and takes in what others have changed. */
 import { pick } from 'es-toolkit/object/pick';
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Failure } from '@/lib/api/failure';
 import {
@@ -55,15 +55,16 @@ async function syncOnce(
   async function exchange<Reply extends SpaceAnswers>(
     url: string,
     data: object,
-    schema: z.ZodType<Reply>,
+    schema: v.GenericSchema<unknown, Reply>,
     takeIn: (held: Holdings, reply: Reply) => Holdings
   ): Promise<Outcome<Reply>> {
     const answer = await callApi(services, { method: 'POST', url, data }, () =>
       store.dispatch(signedOut())
     );
     if (answer.error) return answer;
-    const reply = schema.safeParse(answer.data).data;
-    if (!reply) return { error: { code: 'malformed' } };
+    const read = v.safeParse(schema, answer.data, { abortEarly: true });
+    if (!read.success) return { error: { code: 'malformed' } };
+    const reply = read.output;
     const { ok } = await store.keeper.save([
       holdingsChanged((latest) => (selectUid(latest) === uid ? takeIn(latest, reply) : latest)),
     ]);
@@ -88,7 +89,7 @@ async function syncOnce(
   for (const space of spaces.filter(({ id }) => data.lost.includes(id))) {
     if (selectUid(store.getState()) !== uid) break;
     const asked = { uid, spaces: [{ id: space.id, seq: space.seq, changes: [] }] };
-    const copy = spaceCopySchema.parse(space);
+    const copy = v.parse(spaceCopySchema, space);
     const sent = await exchange('/sync/recover', copy, spaceAnswersSchema, (held, answers) =>
       withAnswers(held, asked, answers)
     );

@@ -1,5 +1,6 @@
 /** Every soldier's leave, visits, passes and other events. */
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import { eventSchema, type ScheduleEvent } from '@/lib/schedule/event';
 import { byStart } from '@/lib/schedule/span';
@@ -34,7 +35,7 @@ export const selectLeavesOf = createSelector([selectEventsOf], (events): readonl
 
 export const savedEvents: SavedSlice<ScheduleEvent[]> = {
   reducer: slice.reducer,
-  schema: eventSchema.array(),
+  schema: v.array(eventSchema),
   // 2 added training and optional fields: the audience, author, times, repeat and whether he went.
   migrations: [(events) => events],
   keeping: 'record',

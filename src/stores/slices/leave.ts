@@ -1,5 +1,6 @@
 /** The leave that each soldier has been granted. What he takes is among his events. */
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import { type Grant, grantSchema } from '@/lib/leave/grant';
 
@@ -23,7 +24,7 @@ export const selectGrantsOf = createSelector(
 
 export const savedLeave: SavedSlice<Grant[]> = {
   reducer: slice.reducer,
-  schema: grantSchema.array(),
+  schema: v.array(grantSchema),
   // Version 2 adds the day received and the kind `compensation`.
   migrations: [(grants) => grants],
   keeping: 'record',

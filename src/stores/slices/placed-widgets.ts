@@ -1,5 +1,6 @@
 /** The soldier chosen for each widget on this Android home screen. */
 import { createSlice } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import { type PlacedWidget, placedWidgetSchema } from '@/lib/widgets/setup';
 
@@ -18,6 +19,6 @@ export const { placedWidgetGiven } = slice.actions;
 
 export const savedPlacedWidgets: SavedSlice<PlacedWidget[]> = {
   reducer: slice.reducer,
-  schema: placedWidgetSchema.array(),
+  schema: v.array(placedWidgetSchema),
   keeping: 'local',
 };

@@ -1,6 +1,6 @@
 /** Makes the rows that screens read agree with a space. */
 import { omit } from 'es-toolkit/object/omit';
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import { type Grant, grantSchema } from '@/lib/leave/grant';
 import { usualGrantId } from '@/lib/leave/usual';
@@ -21,8 +21,14 @@ import { changesBetween, type Holdings, isSame, rowsOf, withRows, withSpace } fr
 const VERSION_OF_ROLE = { soldier: 'soldier', partner: 'partner', family: 'parent' } as const;
 
 /** What this release cannot read leaves the row as it was. */
-function checked<Row>(schema: z.ZodType<Row>, next: object, row?: Row): Row | undefined {
-  return sameData(next, row) ? row : (schema.safeParse(next).data ?? row);
+function checked<Row>(
+  schema: v.GenericSchema<unknown, Row>,
+  next: object,
+  row?: Row
+): Row | undefined {
+  if (sameData(next, row)) return row;
+  const read = v.safeParse(schema, next, { abortEarly: true });
+  return read.success ? read.output : row;
 }
 
 function soldierFrom(space: Space, contents: Contents, known?: Soldier): Soldier | undefined {
@@ -56,7 +62,10 @@ function rowsFrom(
     return known.get(key)?.id ?? (usedIds.has(idOf(key)) ? `${soldierId}/${idOf(key)}` : idOf(key));
   }
 
-  function listOf<Row extends ScheduleEvent | Grant>(kind: string, schema: z.ZodType<Row>): Row[] {
+  function listOf<Row extends ScheduleEvent | Grant>(
+    kind: string,
+    schema: v.GenericSchema<unknown, Row>
+  ): Row[] {
     return Object.keys(contents).flatMap((key) => {
       if (kindOf(key) !== kind) return [];
       const row = known.get(key) as Row | undefined;
@@ -73,8 +82,7 @@ function rowsFrom(
     soldier: rows.soldier,
     events: [...rows.events.filter(staysHere), ...listOf('event', eventSchema)],
     grants: linkOnly ? rows.grants : listOf('grant', grantSchema),
-    savings:
-      savingsSchema.element.safeParse({ ...contents.savings, soldierId }).data ?? rows.savings,
+    savings: checked(savingsSchema.item, { ...contents.savings, soldierId }, rows.savings),
   };
 }
 

@@ -1,4 +1,6 @@
 /** Reads and writes the storage entries that hold slices. */
+import * as v from 'valibot';
+
 import type { Storage } from '@/device/storage/types';
 import type { Vault } from '@/device/vault/types';
 import { unwrap, wrap } from '@/lib/saved/format';
@@ -87,7 +89,7 @@ export async function nextEntry<State>(
     throw new WriteRefused('tooLarge');
   }
   // What the next start could not read back must not replace what it can.
-  if (!slice.schema.safeParse(state).success) throw new WriteRefused('invalid');
+  if (!v.is(slice.schema, state)) throw new WriteRefused('invalid');
   return { key: before.key, raw, text, state };
 }
 
