@@ -152,3 +152,19 @@ test('blocking an anonymous author covers that alias in that thread alone', asyn
   for (const alias of [0, 2])
     expect((await blocker.put(`/posts/${own.id}/blocks/${alias}`)).status).toBe(404);
 });
+
+test('a named try at a draft that arrives after the anonymous one does not put the name on it', async () => {
+  const author = await server.member();
+  async function sendTwice(path) {
+    const draft = { text: '물어봐도 될까요', draftId: crypto.randomUUID() };
+    await author.post(path, { ...draft, ...ANONYMOUS });
+    return (await author.post(path, draft)).body;
+  }
+  const { id } = await sendTwice('/posts');
+  await sendTwice(`/posts/${id}/comments`);
+  const nameless = { anonymous: true, authorUid: null };
+  expect((await server.guest.get(`/posts/${id}`)).body).toMatchObject({
+    post: nameless,
+    comments: { items: [nameless] },
+  });
+});

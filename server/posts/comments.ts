@@ -105,7 +105,7 @@ export function changeComment(
   );
 }
 
-/** Makes what an earlier try at this draft stored match this one. Nothing if there was none. */
+/** As `resendPost`, for a comment. */
 export async function resendComment(
   db: Db,
   uid: string,
@@ -120,7 +120,7 @@ export async function resendComment(
   );
   if (!stored) return undefined;
   const alias = anonymous ? await aliasIn(db, uid, postId) : null;
-  await db.run('UPDATE comments SET alias = $2, badge = $3 WHERE id = $1', [
+  await db.run('UPDATE comments SET alias = coalesce(alias, $2), badge = $3 WHERE id = $1', [
     stored.id,
     alias,
     badge,

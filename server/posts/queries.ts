@@ -61,7 +61,10 @@ export async function changePost(
   );
 }
 
-/** Makes what an earlier try at this draft stored match this one. Nothing if there was none. */
+/**
+ * Makes what an earlier try at this draft stored match this one. Nothing if there was none. Tries can
+ * arrive out of order, so what is anonymous stays so.
+ */
 export async function resendPost(
   db: Db,
   uid: string,
@@ -71,7 +74,8 @@ export async function resendPost(
   const { text, board = null, imageId = null, draftId } = post;
   if (!draftId) return undefined;
   const stored = await db.first<{ id: string }>(
-    'UPDATE posts SET alias = $3, badge = $4 WHERE author_id = $1 AND draft_id = $2 RETURNING id',
+    `UPDATE posts SET alias = coalesce(alias, $3), badge = $4
+     WHERE author_id = $1 AND draft_id = $2 RETURNING id`,
     [uid, draftId, aliasOf(post), post.badge]
   );
   return stored && changePost(db, uid, stored.id, { text, board, imageId }, now);
