@@ -1,6 +1,6 @@
 import type { CycleEntry } from '@/lib/cycle/entry';
 import { periodSaved, selectPeriods } from '@/stores/slices/cycle';
-import { withEdits } from '@/stores/storage/edits';
+import { editsSaved } from '@/stores/storage/edits';
 import type { Change } from '@/stores/storage/keeper';
 import type { AppState } from '@/stores/store';
 
@@ -8,6 +8,6 @@ import type { AppState } from '@/stores/store';
 export function periodEdited(opened: CycleEntry | undefined, edited: CycleEntry): Change<AppState> {
   return (latest) => {
     const stored = selectPeriods(latest).find(({ id }) => id === edited.id);
-    return periodSaved(withEdits(stored, opened, edited));
+    return editsSaved(periodSaved, stored, opened, edited);
   };
 }

@@ -1,4 +1,4 @@
-import { soldierChanged } from '@/hooks/profile/soldier-changed';
+import { soldierEdited } from '@/hooks/profile/soldier-edited';
 import { useCanEdit } from '@/hooks/space/use-space';
 import { useSave } from '@/hooks/use-save';
 import { useSoldier } from '@/hooks/use-soldier';
@@ -22,9 +22,8 @@ export function useChecklist(): TickedChecklist {
     editable: canEdit('service'),
     tick: (item, done) =>
       void save(
-        soldierChanged(serving.soldier.id, (latest) => ({
-          ...latest,
-          checklist: { ...latest.checklist, [item]: done },
+        soldierEdited(serving.soldier, ({ checklist }) => ({
+          checklist: { ...checklist, [item]: done },
         }))
       ),
   };

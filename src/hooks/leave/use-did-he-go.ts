@@ -11,7 +11,7 @@ import { leaveStatus, type ScheduleEvent } from '@/lib/schedule/event';
 import { commonWords } from '@/locales/common';
 import { didHeGoWords } from '@/locales/did-he-go';
 import { eventSaved, selectLeavesOf } from '@/stores/slices/events';
-import { withEdits } from '@/stores/storage/edits';
+import { editsSaved } from '@/stores/storage/edits';
 import type { WriteResult } from '@/stores/storage/status';
 
 interface Question {
@@ -35,7 +35,7 @@ export function useDidHeGo(serving: Serving, today: Day): Question | undefined {
   const record = (before: boolean | undefined, went: boolean | undefined): Promise<WriteResult> =>
     save(({ events }) => {
       const latest = events.find((event) => event.id === id);
-      return eventSaved(withEdits(latest, { ...leave, went: before }, { ...leave, went }));
+      return editsSaved(eventSaved, latest, { ...leave, went: before }, { ...leave, went });
     });
 
   return {

@@ -6,18 +6,20 @@ import { useCanEdit } from '@/hooks/space/use-space';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
-import { changedDates, type Scope, shownOf, storedAfterEdit } from '@/lib/schedule/changes';
+import { type Scope, shownOf } from '@/lib/schedule/changes';
 import type { EventDetails } from '@/lib/schedule/draft';
 import type { Serving } from '@/lib/schedule/entry';
 import type { ScheduleEvent } from '@/lib/schedule/event';
-import { type Occurrence, occurrences } from '@/lib/schedule/occurrences';
+import { type Occurrence } from '@/lib/schedule/occurrences';
 import { lastDay } from '@/lib/schedule/span';
 import { eventName, scheduleWords } from '@/lib/schedule/words';
 import { commonWords } from '@/locales/common';
 import { eventWords } from '@/locales/event';
 import { eventRemoved, eventSaved } from '@/stores/slices/events';
-import { openedOn, withEdits } from '@/stores/storage/edits';
+import type { Change } from '@/stores/storage/keeper';
 import type { AppState } from '@/stores/store';
+
+import { eventEdited } from './event-edited';
 
 type SaveEvent = (
   details: EventDetails,
@@ -39,23 +41,14 @@ export function useSaveEvent({ soldier, plan }: Serving, opened?: Occurrence): S
   const allowed = (details: EventDetails): EventDetails =>
     keepsBalance ? details : { ...details, draws: opened?.draws };
 
-  function toStore({ events }: AppState, details: EventDetails, scope: Scope): ScheduleEvent[] {
-    const ids = { id: opened?.id ?? newId, soldierId: soldier.id };
-    if (!opened) return [{ ...details, ...ids }];
-    const stored = events.find(({ id }) => id === (opened.seriesId ?? opened.id));
-    const latest = stored?.repeat
-      ? occurrences([stored], plan).find(({ id }) => id === opened.id)
-      : stored;
-    const shown = allowed(shownOf(opened));
-    const edited = withEdits(latest, { ...shown, ...ids }, { ...details, ...ids });
-    const whole = { ...edited, ...changedDates(shown, details) };
-    return storedAfterEdit(stored!, whole, { from: latest!.start, scope, newId });
+  function saved(details: EventDetails, scope: Scope): Change<AppState> {
+    if (!opened) return eventSaved({ ...details, id: newId, soldierId: soldier.id });
+    return eventEdited(plan, { opened, shown: allowed(shownOf(opened)), details, scope, newId });
   }
 
   return async (details, scope, replaced) => {
     const { ok } = await save(
-      openedOn(opened?.seriesId ? undefined : opened),
-      (latest) => toStore(latest, allowed(details), scope).map((event) => eventSaved(event)),
+      saved(allowed(details), scope),
       ...replaced.map(({ id }) => eventRemoved(id))
     );
     if (!ok) return false;

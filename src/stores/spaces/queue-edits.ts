@@ -1,10 +1,10 @@
 /** Puts each edit to a shared soldier in his space's outbox, in the write that stores the edit. */
-import type { UnknownAction } from '@reduxjs/toolkit';
+import { nanoid, type UnknownAction } from '@reduxjs/toolkit';
 
 import { sameData } from '@/lib/saved/same-data';
 import type { EventType } from '@/lib/schedule/event';
 import { usualAudience } from '@/lib/space/habits';
-import { editedFields, withFields } from '@/lib/space/merge';
+import { clashingFields, editedFields, withFields } from '@/lib/space/merge';
 import { type Contents, kindOf } from '@/lib/space/records';
 import { contentsOf, type SoldierRows } from '@/lib/space/rows';
 import type { OutboxEntry, Space } from '@/lib/space/state';
@@ -34,34 +34,47 @@ function after(held: Holdings, actions: UnknownAction[]): Holdings {
 }
 
 /** Remembers the audience that was just chosen. An event that comes back by undo is no choice. */
-function habitsFrom(space: Space, changes: OutboxEntry[]): OutboxEntry[] {
+function habitsFrom(space: Space, seen: Contents, changes: OutboxEntry[]): OutboxEntry[] {
   const { type, audience } =
     changes.find(
-      ({ key, from, to }) =>
-        kindOf(key) === 'event' && to && (from ? from.audience !== to.audience : !to.authorUid)
+      ({ key, to }) =>
+        kindOf(key) === 'event' &&
+        to &&
+        (seen[key] ? seen[key].audience !== to.audience : !to.authorUid)
     )?.to ?? {};
   if (!audience || audience === usualAudience(space, type as EventType)) return [];
   return changesBetween({}, { habits: { [type as EventType]: audience } }, space.seq);
 }
 
-/** His rows as the user was looking at them. */
-function asOpened(rows: SoldierRows, actions: UnknownAction[]): SoldierRows {
-  const opened = actions.find(openedOn.match)?.payload;
-  const seen = <Row extends { id: string }>(row: Row): Row =>
-    row.id === opened?.id ? (opened as Row & typeof opened) : row;
-  const { soldier, events, grants } = rows;
-  return { ...rows, soldier: seen(soldier), events: events.map(seen), grants: grants.map(seen) };
+/** His rows before a save, with `row` in the place that it has `next`, which may be a new one. */
+function withRow(old: SoldierRows, next: SoldierRows, row: { id: string }): SoldierRows {
+  const put = <Row extends { id: string }>(rows: Row[], places: Row[]): Row[] =>
+    places.some(({ id }) => id === row.id)
+      ? [row as Row, ...rows.filter(({ id }) => id !== row.id)]
+      : rows;
+  return {
+    ...old,
+    soldier: put([old.soldier], [next.soldier])[0]!,
+    events: put(old.events, next.events),
+    grants: put(old.grants, next.grants),
+  };
 }
 
-function basedOn(seen: Contents, change: OutboxEntry): OutboxEntry {
+/** Makes a change start from what the user was looking at, so that the server sees any conflict. */
+function basedOn(seen: Contents, latest: Contents, change: OutboxEntry): OutboxEntry[] {
   const { key, from, to } = change;
-  const base = seen[key];
-  if (!from || !to) return change;
-  return {
-    ...change,
-    from: base ?? null,
-    to: base ? withFields(base, to, editedFields(from, to)) : to,
-  };
+  const [base, theirs] = [seen[key], latest[key]];
+  if (from) {
+    const edited = base && to && withFields(base, to, editedFields(from, to));
+    return [{ ...change, from: base ?? null, to: edited ?? to }];
+  }
+  const clashes = base && theirs && to ? clashingFields(theirs, base, to) : [];
+  if (!clashes.length) return [change];
+  // What is split off a repeating pass is a new record. It starts with the other's values.
+  return [
+    { ...change, to: withFields(to!, theirs!, clashes) },
+    { ...change, id: nanoid(), from: withFields(to!, base!, clashes) },
+  ];
 }
 
 export function queueEdits(actions: UnknownAction[], latest: Latest): UnknownAction[] {
@@ -88,11 +101,15 @@ export function queueEdits(actions: UnknownAction[], latest: Latest): UnknownAct
       return withoutSpace(held, space, isMember ? { reason: 'left', told: false } : undefined);
     }
     const contents = (rows: SoldierRows): Contents => contentsOf(rows, space.roster.linkOnly);
-    const seen = contents(asOpened(old, actions));
-    const changes = changesBetween(contents(old), contents(next), space.seq).map((change) =>
-      basedOn(seen, change)
+    const form = actions.find(openedOn.match)?.payload;
+    const was = contents(old);
+    const [seen = was, stored = was] = [form?.opened, form?.latest].map(
+      (row) => row && contents(withRow(old, next, row))
     );
-    return withSpace(held, withQueued(space, [...changes, ...habitsFrom(space, changes)]));
+    const changes = changesBetween(was, contents(next), space.seq).flatMap((change) =>
+      basedOn(seen, stored, change)
+    );
+    return withSpace(held, withQueued(space, [...changes, ...habitsFrom(space, seen, changes)]));
   }, edited);
   return spaces === edited.spaces ? actions : [...actions, editsQueued(spaces)];
 }

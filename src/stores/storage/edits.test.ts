@@ -7,11 +7,11 @@ import { aSoldier } from '../../../test/helpers/soldiers';
 import { eventRemoved, eventSaved } from '../slices/events';
 import { soldierRemoved, soldierSaved } from '../slices/soldiers';
 import { createAppStore } from '../store';
-import { withEdits } from './edits';
+import { editsSaved } from './edits';
 
 const OPENED = anEvent('visit', '2027-02-06/2027-02-07', { id: 'visit' });
 const edit = (fields) => (latest) =>
-  eventSaved(withEdits(latest.events[0], OPENED, { ...OPENED, ...fields }));
+  editsSaved(eventSaved, latest.events[0], OPENED, { ...OPENED, ...fields });
 
 async function twoWindows() {
   const storage = { ...fakeStorage(), windows: { withLock: (job) => job(), watch() {} } };
