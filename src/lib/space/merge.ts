@@ -1,15 +1,25 @@
-/** Field-by-field changes to a record. An item of a checklist is a field, named `checklist.item`. */
+/**
+ * Field-by-field changes to a record. An item of a checklist is a field, named `checklist.item`, and so
+ * is each time that a repeating pass leaves out, named `skipped.day`.
+ */
 import { sameData } from '../saved/same-data';
+import type { ScheduleEvent } from '../schedule/event';
 import { FIELD_GROUPS, ITEMISED_FIELDS } from './fields';
 import type { Content } from './records';
 
+type Field = [name: string, value: unknown];
+
+function partsOf([field, value]: Field): Field[] {
+  if (field === 'repeat' && value) {
+    const { skipped = [], ...rule } = value as NonNullable<ScheduleEvent['repeat']>;
+    return [[field, rule], ...skipped.map((day): Field => [`skipped.${day}`, true])];
+  }
+  if (!ITEMISED_FIELDS.includes(field)) return [[field, value]];
+  return Object.entries(value ?? {}).map(([item, each]) => [`${field}.${item}`, each]);
+}
+
 function flatten(content: Content): Record<string, unknown> {
-  const entries = Object.entries(content).flatMap(([field, value]): [string, unknown][] =>
-    ITEMISED_FIELDS.includes(field)
-      ? Object.entries(value ?? {}).map(([item, each]) => [`${field}.${item}`, each])
-      : [[field, value]]
-  );
-  return Object.fromEntries(entries);
+  return Object.fromEntries(Object.entries(content).flatMap(partsOf));
 }
 
 function unflatten(flat: Record<string, unknown>): Content {
@@ -19,7 +29,9 @@ function unflatten(flat: Record<string, unknown>): Content {
     const [field, item] = name.split('.') as [string, string?];
     content.set(field, item ? { ...(content.get(field) as object), [item]: value } : value);
   }
-  return Object.fromEntries(content);
+  const { skipped, ...rest } = Object.fromEntries(content);
+  if (!skipped || !rest.repeat) return rest;
+  return { ...rest, repeat: { ...rest.repeat, skipped: Object.keys(skipped).sort() } };
 }
 
 const groupOf = (field: string): readonly string[] =>

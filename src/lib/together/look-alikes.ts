@@ -25,9 +25,11 @@ export function pairRows<Row>(
   return pairs;
 }
 
-/** An event of the user's own kind has nothing but its title to say what it is. */
+/** An event of the user's own kind has only its title to say what it is. One pass is no series. */
 const sameKind: Test<SharedEvent> = (one, other) =>
-  one.type === other.type && (one.type !== 'custom' || one.title === other.title);
+  one.type === other.type &&
+  one.repeat?.weeks === other.repeat?.weeks &&
+  (one.type !== 'custom' || one.title === other.title);
 
 export const onSameDays: Test<SharedEvent> = (one, other) =>
   sameKind(one, other) && one.start === other.start && lastDay(one) === lastDay(other);

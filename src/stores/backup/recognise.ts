@@ -53,6 +53,11 @@ function soldierFilledFrom(soldier: Soldier, twin: Soldier): Soldier {
   return filledFrom(soldier, sameTerm ? twin : omit(twin, fieldsWith(SOLDIER_FIELDS, 'link')));
 }
 
+/** A space holds a memo apart from its event, and asks about one that it lacks. */
+function withMemoOf<Each extends Row>(held: Each, filed: Row): Each {
+  return 'memo' in filed && filed.memo ? filledFrom(held, { memo: filed.memo }) : held;
+}
+
 const sameGrant = (one: Grant, other: Grant): boolean =>
   one.kind === other.kind && one.days === other.days && one.title === other.title;
 
@@ -81,7 +86,7 @@ function recogniseRows<Each extends Row>(
     theirs: theirs.map((row) => {
       const twin = twinOf.get(row);
       const held = copyOf(row) ?? twin;
-      if (held && isShared(row.soldierId)) return held;
+      if (held && isShared(row.soldierId)) return withMemoOf(held, row);
       if (held) return { ...filledFrom(row, twin ?? {}), id: held.id };
       // Someone else on this device may be a private copy of him, with the same ids.
       const id = takenIds.has(row.id) ? `${row.soldierId}/${row.id}` : row.id;
