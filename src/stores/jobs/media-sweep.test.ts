@@ -4,9 +4,10 @@ import { fakeDevice } from '../../../test/fakes/device';
 import { fakeMedia } from '../../../test/fakes/media';
 import { fakeStorage } from '../../../test/fakes/storage';
 import { aCall } from '../../../test/helpers/backups';
+import { aSoldier } from '../../../test/helpers/soldiers';
 import { SLICE_TABLE } from '../slice-table';
 import { callRemoved, callSaved } from '../slices/calls';
-import { soldierRemoved } from '../slices/soldiers';
+import { soldierRemoved, soldierSaved } from '../slices/soldiers';
 import { createAppStore } from '../store';
 import { startMediaSweep, SWEEP_DELAY_MS } from './media-sweep';
 
@@ -49,6 +50,7 @@ test.each([callRemoved(CALL.id), soldierRemoved('a')])(
 test('an undone delete keeps its recording, even if another window opens meanwhile', async () => {
   const device = aDevice({ 'majung:calls': NAMING });
   const save = await start(device);
+  await save(soldierSaved({ ...aSoldier(), id: CALL.soldierId }));
   await save(callRemoved(CALL.id));
   await start(device);
   await pass(8000);
