@@ -132,4 +132,13 @@ export async function deleteCopiesOf(db: Db, uid: string): Promise<void> {
        AND NOT EXISTS (SELECT FROM comments WHERE k.kind = 'comment' AND id = k.target_id)`,
     [uid]
   );
+  await db.run(
+    `WITH rewritten AS (
+       UPDATE report_cases k SET text = CASE kind
+         WHEN 'post' THEN (SELECT text FROM posts WHERE id = k.target_id)
+         ELSE (SELECT text FROM comments WHERE id = k.target_id) END
+       WHERE author_id = $1 RETURNING id)
+     UPDATE reports SET edited_text = NULL WHERE case_id IN (SELECT id FROM rewritten)`,
+    [uid]
+  );
 }

@@ -99,6 +99,8 @@ function create(edit: Edit, to: Content): Outcome {
 /** Draws that the editor cannot see stay for as long as they add up to the leave's length. */
 function withHiddenDraws(edit: Edit, before: Content, after: Content): Content {
   if (!before.draws || maySeeDraws(edit, before)) return after;
+  // Making an event private would uncover them.
+  if (maySeeDraws(edit, after)) return omit(after, ['draws']);
   const days = (content: Content): number => spanDays(content as Content & Span);
   return days(before) === days(after) ? { ...after, draws: before.draws } : after;
 }

@@ -30,7 +30,12 @@ const untitled = (column: string): string =>
      || CASE WHEN ${column} ->> 'authorUid' = $2 THEN '{"authorUid": null}' ELSE '{}' END::jsonb`;
 
 /** Takes a leaver's name off her changes, and the titles off every record that she had a hand in. */
-export async function forgetInLog(db: Db, spaceId: string, uid: string): Promise<void> {
+export async function forgetInLog(
+  db: Db,
+  spaceId: string,
+  uid: string,
+  titled: string[]
+): Promise<void> {
   const sql = `DELETE FROM space_changes WHERE space_id = $1 AND key LIKE '%@' || $2`;
   await db.run(sql, [spaceId, uid]);
   await db.run(
@@ -38,8 +43,16 @@ export async function forgetInLog(db: Db, spaceId: string, uid: string): Promise
                               actor_id = nullif(actor_id, $2::uuid)
      WHERE space_id = $1 AND key IN (
        SELECT key FROM space_changes WHERE space_id = $1
-         AND $2 IN (actor_id::text, before ->> 'authorUid', after ->> 'authorUid'))`,
-    [spaceId, uid]
+         AND $2 IN (actor_id::text, before ->> 'authorUid', after ->> 'authorUid')
+       UNION SELECT unnest($3::text[]))`,
+    [spaceId, uid, titled]
+  );
+}
+
+export async function dropDrawsFromLog(db: Db, spaceId: string): Promise<void> {
+  await db.run(
+    `UPDATE space_changes SET before = before - 'draws', after = after - 'draws' WHERE space_id = $1`,
+    [spaceId]
   );
 }
 

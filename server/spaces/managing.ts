@@ -3,7 +3,7 @@ import { TOKEN_ALPHABET, TOKEN_LENGTH } from '../../src/lib/family/token';
 import { isOwner, memberOf, ownerOf } from '../../src/lib/space/roster';
 import { hasBlocked } from '../blocks/queries';
 import { ApiError } from '../http/errors';
-import { carryLetters } from '../letters/delivery';
+import { carryLetters, returnLettersOf } from '../letters/delivery';
 import { announce } from '../push/notices';
 import { randomCode } from '../secrets';
 import { saveJoinRequest, takeJoinRequest } from './doorstep';
@@ -36,8 +36,10 @@ export function asOwner<Result>(
   });
 }
 
+/** Someone whose space was merged into this one may have letters here, which then go back. */
 export async function dropJoinRequest(turn: Turn, space: OpenSpace, uid: string): Promise<void> {
   if (!(await takeJoinRequest(turn, space.id, uid))) return;
+  await returnLettersOf(turn, space.id, uid);
   space.toTell.add(ownerOf(space.roster)?.uid);
   await announce(turn.db, uid, { type: 'space' });
 }

@@ -1,14 +1,34 @@
 /** What joining, linking and leaving do to a space's roster and records. */
+import { omit } from 'es-toolkit/object/omit';
+
 import type { Ending } from '../../src/lib/api/spaces';
 import { editedFields, withFields } from '../../src/lib/space/merge';
 import { type Content, USUAL_GRANT } from '../../src/lib/space/records';
-import { linkedHalf, type Member, memberOf, otherHalf } from '../../src/lib/space/roster';
+import { coupleIn, linkedHalf, type Member, memberOf, otherHalf } from '../../src/lib/space/roster';
 import { liveContent, type OpenSpace, putRecord, readKey, storedKey } from './space';
 
 export function addMember(space: OpenSpace, member: Member): void {
   const members = [...space.roster.members, member].sort((a, b) => a.since - b.since);
   space.roster = { ...space.roster, members };
   space.moves.push({ type: 'joined', member });
+}
+
+/**
+ * A parent sees the draws of her own leaves once the couple has gone, so those that were set in the
+ * couple's time go with the last of the two. Until then they count as set in the other's time.
+ */
+function withdrawDraws(space: OpenSpace, leaver: Member): void {
+  const { roster } = space;
+  const [other] = coupleIn(roster);
+  for (const [stored, { content, stamps, seq }] of space.records) {
+    const setAt = stamps.draws ?? space.seq;
+    const author = memberOf({ uid: content.authorUid ?? '', roster });
+    const isFamilys = content.audience === 'family' && author?.role === 'family';
+    if (!content.draws || !isFamilys || setAt < leaver.since) continue;
+    if (!other) putRecord(space, stored, { content: omit(content, ['draws']) });
+    else if (setAt < other.since)
+      putRecord(space, stored, { seq, stamps: { ...stamps, draws: other.since } });
+  }
 }
 
 /**
@@ -20,6 +40,9 @@ export function removeMember(space: OpenSpace, uid: string, reason: Ending, eras
   const member = memberOf(viewer);
   if (!member) return;
   const half = linkedHalf(viewer);
+  const titled = [...space.records.keys()].filter(
+    (key) => space.records.get(key)!.titledBy === uid
+  );
 
   for (const [stored, record] of space.records) {
     const { holderUid } = readKey(stored);
@@ -29,21 +52,22 @@ export function removeMember(space: OpenSpace, uid: string, reason: Ending, eras
       space.records.delete(stored);
       continue;
     }
-    const titled = record.titledBy === uid;
-    if (!wasTheirs && authorUid !== uid && !titled) continue;
+    const hasHerTitle = record.titledBy === uid;
+    if (!wasTheirs && authorUid !== uid && !hasHerTitle) continue;
 
     const content: Content = { ...record.content };
     if (authorUid === uid) content.authorUid = null;
     if (wasTheirs) Object.assign(content, { audience: 'self', authorUid: half.uid });
-    if (titled && (erased || !wasTheirs)) content.title = '';
+    if (hasHerTitle && (erased || !wasTheirs)) content.title = '';
     const seq = record.deleted ? record.seq : space.seq;
-    putRecord(space, stored, { content, seq, titledBy: titled ? null : record.titledBy });
+    putRecord(space, stored, { content, seq, titledBy: hasHerTitle ? null : record.titledBy });
   }
 
   const members = space.roster.members.filter((each) => each !== member);
   space.roster = { ...space.roster, members, ...(half && { coupleId: null }) };
   if (half) space.partedSeq = space.seq;
-  space.moves.push({ type: 'departed', member, reason });
+  if (member.role !== 'family') withdrawDraws(space, member);
+  space.moves.push({ type: 'departed', member, reason, titled });
 }
 
 /** After a break-up with someone who was not in the space: what was meant for the two is one's own. */
@@ -68,7 +92,7 @@ export function removeEveryone(space: OpenSpace, reason: Ending): void {
  * longer-standing member's holds. What is left from an earlier partner is not offered.
  */
 export function linkCouple(space: OpenSpace, coupleId: string): void {
-  const pair = space.roster.members.filter(({ role }) => role !== 'family');
+  const pair = coupleIn(space.roster);
   for (const key of ['couple', USUAL_GRANT]) {
     const offers = pair
       .map(({ uid }): Content => liveContent(space, storedKey(key, uid)) ?? {})

@@ -8,7 +8,14 @@ import type { SpaceCopy } from '../../src/lib/api/spaces';
 import { maySeeDraws } from '../../src/lib/space/access';
 import { differingFields, withFields } from '../../src/lib/space/merge';
 import { type Content, isPersonal } from '../../src/lib/space/records';
-import { hasPlace, inCouple, type Member, memberOf, type Roster } from '../../src/lib/space/roster';
+import {
+  coupleIn,
+  hasPlace,
+  inCouple,
+  type Member,
+  memberOf,
+  type Roster,
+} from '../../src/lib/space/roster';
 import { restoreLink } from '../partner/queries';
 import { type Answer, endedBy, endedFor, updateFor, type Visit } from './answers';
 import { readContent } from './content';
@@ -57,9 +64,7 @@ async function recoverRoster(
       continue;
     if (await db.run('SELECT FROM users WHERE id = $1', [uid])) addMember(space, member);
   }
-  const [one, other] = roster.members.filter(
-    (each) => each.role !== 'family' && isIn(space.roster, each)
-  );
+  const [one, other] = coupleIn(roster).filter((each) => isIn(space.roster, each));
   if (roster.coupleId && one && other) await restoreLink(db, [one.uid, other.uid], roster.coupleId);
   await settleCouple(db, space);
   // The dump's may have been used or withdrawn since.

@@ -31,7 +31,8 @@ export interface LoggedChange {
 
 export type Move =
   | { type: 'joined'; member: Member }
-  | { type: 'departed'; member: Member; reason: Ending }
+  /** `titled` are the keys of the records whose titles she typed. */
+  | { type: 'departed'; member: Member; reason: Ending; titled: string[] }
   | { type: 'linked' };
 
 export interface OpenSpace {

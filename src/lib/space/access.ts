@@ -1,6 +1,14 @@
 /** What a member may see and change. The app and the server ask the same functions. */
 import { type Audience, AUDIENCES, type Authorship } from './audience';
-import { inCouple, isOwner, linkedHalf, memberOf, otherHalf, type Viewer } from './roster';
+import {
+  coupleIn,
+  inCouple,
+  isOwner,
+  linkedHalf,
+  memberOf,
+  otherHalf,
+  type Viewer,
+} from './roster';
 
 /** `service` is his name, dates, birthday, phone hours and checklists; `leave` is his grants. */
 export type Subject = 'service' | 'leave' | Authorship;
@@ -14,10 +22,9 @@ export function maySee(viewer: Viewer, { audience, authorUid }: Authorship): boo
   return audience === 'couple' && Boolean(authorUid) && authorUid === linkedHalf(viewer)?.uid;
 }
 
-/** The leave balance is the couple's. A parent who keeps the space has it until one of them joins. */
+/** The leave balance is the couple's. While neither is in, the owner has one from what she typed. */
 function keepsLeave(viewer: Viewer): boolean {
-  const onlyFamily = viewer.roster.members.every(({ role }) => role === 'family');
-  return inCouple(viewer) || (onlyFamily && isOwner(viewer));
+  return inCouple(viewer) || (!coupleIn(viewer.roster).length && isOwner(viewer));
 }
 
 export function maySeeDraws(viewer: Viewer, { audience, authorUid }: Authorship): boolean {
