@@ -19,7 +19,7 @@ import {
 import { joinSeconds } from '@/lib/calls/time';
 import type { Bearing } from '@/lib/dates/bearing';
 import { callRemoved, callSaved, selectCalls } from '@/stores/slices/calls';
-import { withEdits } from '@/stores/storage/edits';
+import { editsSaved } from '@/stores/storage/edits';
 
 import { useVoiceMemo, type VoiceMemo } from './use-voice-memo';
 
@@ -70,7 +70,7 @@ export function useCallForm(call: Call | undefined): CallForm {
       await handleSubmit(async (details) => {
         const { ok } = await save((latest) => {
           const stored = selectCalls(latest).find((each) => each.id === id);
-          return callSaved(withEdits(stored, opened, { id, soldierId, ...details }));
+          return editsSaved(callSaved, stored, opened, { id, soldierId, ...details });
         });
         if (ok) close();
       })();

@@ -21,7 +21,7 @@ import type { Serving } from '@/lib/schedule/entry';
 import { commonWords } from '@/locales/common';
 import { leaveWords } from '@/locales/leave';
 import { grantRemoved, grantSaved } from '@/stores/slices/leave';
-import { openedOn, withEdits } from '@/stores/storage/edits';
+import { editsSaved } from '@/stores/storage/edits';
 
 interface GrantForm {
   control: Control<GrantDraft, unknown, GrantDetails>;
@@ -49,10 +49,10 @@ export function useGrantForm({ soldier, plan }: Serving, grant?: Grant): GrantFo
 
   const submit = handleSubmit(async (details) => {
     const edited = { ...grant, ...details, id, soldierId: soldier.id };
-    const { ok } = await save(openedOn(grant), ({ leave }) => {
+    const { ok } = await save(({ leave }) => {
       // The usual regular leave is not stored until it is first edited.
       const latest = leave.find((each) => each.id === id) ?? (usual ? grant : undefined);
-      return grantSaved(withEdits(latest, grant, edited));
+      return editsSaved(grantSaved, latest, grant, edited);
     });
     if (!ok) return;
     notify(common('saved'));

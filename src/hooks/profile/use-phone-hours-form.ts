@@ -5,12 +5,12 @@ import { useCanEdit } from '@/hooks/space/use-space';
 import { useDiscardGuard, useSchemaForm } from '@/hooks/use-form';
 import { useSave } from '@/hooks/use-save';
 import { useSoldier } from '@/hooks/use-soldier';
+import { changedFields } from '@/lib/saved/changed-fields';
 import type { PhoneHours } from '@/lib/service/soldier';
 import { USUAL_PHONE_HOURS } from '@/lib/today/phone';
 import { phoneHoursForm, type TypedPhoneHours, typedPhoneHours } from '@/lib/today/phone-form';
-import { withEdits } from '@/stores/storage/edits';
 
-import { soldierChanged } from './soldier-changed';
+import { soldierEdited } from './soldier-edited';
 
 interface PhoneHoursForm {
   control: Control<TypedPhoneHours, unknown, PhoneHours>;
@@ -29,9 +29,8 @@ export function usePhoneHoursForm(): PhoneHoursForm {
   const close = useDiscardGuard(useFormState({ control }).isDirty);
 
   async function store(hours?: PhoneHours): Promise<void> {
-    const change = soldierChanged(soldier.id, (latest) => ({
-      ...latest,
-      phoneHours: hours && withEdits(latest.phoneHours ?? USUAL_PHONE_HOURS, opened, hours),
+    const change = soldierEdited(soldier, ({ phoneHours = USUAL_PHONE_HOURS }) => ({
+      phoneHours: hours && { ...phoneHours, ...changedFields(opened, hours) },
     }));
     if ((await save(change)).ok) close();
   }

@@ -13,9 +13,8 @@ import { editedPromotions, outdatedOverrides, withoutOverrides } from '@/lib/ser
 import type { TypedOverrides } from '@/lib/service/overrides';
 import type { Soldier } from '@/lib/service/soldier';
 import { soldierSaved } from '@/stores/slices/soldiers';
-import { openedOn, withEdits } from '@/stores/storage/edits';
 
-import { soldierChanged } from './soldier-changed';
+import { soldierEdited } from './soldier-edited';
 
 export interface SoldierForm extends Pick<UseFormReturn<Draft, unknown, Profile>, 'control'> {
   draft: Draft;
@@ -57,10 +56,11 @@ export function useSoldierForm(start: Soldier | Partial<Profile> = {}): SoldierF
 
   function saved(profile: Profile): Parameters<typeof save>[number] {
     if (!('id' in opened)) return soldierSaved({ ...profile, id: newId });
-    return soldierChanged(opened.id, (latest) => ({
-      ...withEdits(latest, opened, { ...opened, ...profile }),
-      promotionOverrides: editedPromotions(latest, opened, profile),
-    }));
+    return soldierEdited(
+      opened,
+      (latest) => ({ promotionOverrides: editedPromotions(latest, opened, profile) }),
+      profile
+    );
   }
 
   return {
@@ -77,10 +77,7 @@ export function useSoldierForm(start: Soldier | Partial<Profile> = {}): SoldierF
     },
     submit: (onSaved, along = []) =>
       handleSubmit(async (profile) => {
-        if (
-          (await save(openedOn('id' in opened ? opened : undefined), saved(profile), ...along)).ok
-        )
-          onSaved?.();
+        if ((await save(saved(profile), ...along)).ok) onSaved?.();
       })(),
   };
 }

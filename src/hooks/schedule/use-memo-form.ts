@@ -8,7 +8,7 @@ import { memoDraftSchema } from '@/lib/schedule/draft';
 import type { Occurrence } from '@/lib/schedule/occurrences';
 import { commonWords } from '@/locales/common';
 import { eventSaved } from '@/stores/slices/events';
-import { withEdits } from '@/stores/storage/edits';
+import { editsSaved } from '@/stores/storage/edits';
 
 interface MemoForm {
   control: Control<{ memo: string }>;
@@ -25,7 +25,7 @@ export function useMemoForm(event: Occurrence): MemoForm {
   const submit = handleSubmit(async ({ memo }) => {
     const { ok } = await save(({ events }) => {
       const latest = events.find(({ id }) => id === (event.seriesId ?? event.id));
-      return eventSaved(withEdits(latest, event, { ...event, memo: memo || undefined }));
+      return editsSaved(eventSaved, latest, event, { ...event, memo: memo || undefined });
     });
     if (!ok) return;
     notify(common('saved'));
