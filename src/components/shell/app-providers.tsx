@@ -6,7 +6,6 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 
 import { ConfirmProvider } from '@/components/ui/confirm-provider';
-import { GestureRoot } from '@/components/ui/gesture-area';
 import { KeyboardRoot } from '@/components/ui/keyboard';
 import { Toasts } from '@/components/ui/toasts';
 import type { Device } from '@/device';
@@ -46,11 +45,10 @@ export function AppProviders({ device, store, children }: AppProvidersProps): Re
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <WhenRead>
             <LookProvider>
-              <GestureRoot>
-                <KeyboardRoot>
-                  <ConfirmProvider>{children}</ConfirmProvider>
-                </KeyboardRoot>
-              </GestureRoot>
+              <KeyboardRoot>
+                <ConfirmProvider>{children}</ConfirmProvider>
+              </KeyboardRoot>
+
               <Toasts />
             </LookProvider>
           </WhenRead>

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 
+import { GestureRoot } from '@/components/ui/gesture-area';
 import { Loading } from '@/components/ui/states';
 
 import { CrashScreen } from './crash-screen';
@@ -11,6 +12,10 @@ export function laterScreen(name: keyof Later & `${string}Screen`): ComponentTyp
     const { later, failed } = useLater();
     if (!later) return failed ? <CrashScreen /> : <Loading />;
     const Screen = later[name];
-    return <Screen />;
+    return (
+      <GestureRoot>
+        <Screen />
+      </GestureRoot>
+    );
   };
 }

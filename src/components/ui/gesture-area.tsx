@@ -5,7 +5,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 
 import { createTracker, type GestureAreaProps, SLOP } from './gesture';
 
-/** Goes around the app, and inside each modal, which Android gives a window of its own. */
+/** Goes around a screen, and inside each modal, which Android gives a window of its own. */
 export const GestureRoot: ComponentType<{ children: ReactNode }> = GestureHandlerRootView;
 
 export function GestureArea({
