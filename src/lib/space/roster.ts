@@ -43,6 +43,11 @@ export function holderOf({ members }: Roster, role: Role): Member | undefined {
   return members.find((member) => member.role === role);
 }
 
+/** Whoever holds the soldier's and the partner's places, linked or not. */
+export function coupleIn({ members }: Roster): Member[] {
+  return members.filter(({ role }) => role !== 'family');
+}
+
 export function ownerOf(roster: Roster): Member | undefined {
   return holderOf(roster, 'soldier') ?? roster.members[0];
 }
