@@ -12,6 +12,7 @@ import { commonWords } from '@/locales/common';
 
 import { Icon } from './icon';
 import { AboveKeyboard, FieldScroll } from './keyboard';
+import { PlainScroll } from './plain-scroll';
 import { Tap } from './tap';
 import { textColumn, Txt } from './txt';
 
@@ -108,6 +109,8 @@ export function Screen({
   const desktop = useIsDesktop();
   const column = `w-full self-center ${desktop ? 'px-8' : 'px-4'} ${wide && desktop ? 'max-w-6xl' : 'max-w-2xl'}`;
   const bottom = header.tab && !noTabBar ? 0 : insets.bottom;
+  // The tabs have no fields, so Home opens without the animations that follow a keyboard.
+  const Scroll = header.tab && !noTabBar ? PlainScroll : FieldScroll;
   const foot = footer ? (
     <View className="bg-page">
       <Divider bold />
@@ -123,9 +126,9 @@ export function Screen({
         </View>
       </View>
       {scroll ? (
-        <FieldScroll footer={foot} restsAt={bottom}>
+        <Scroll footer={foot} restsAt={bottom}>
           <View className={`${column} gap-5 pb-8 pt-1`}>{children}</View>
-        </FieldScroll>
+        </Scroll>
       ) : (
         <AboveKeyboard style={{ flex: 1 }}>
           <View className={`${column} flex-1 gap-3 pt-1`}>{children}</View>
