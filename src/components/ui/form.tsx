@@ -1,4 +1,4 @@
-/** Fields bound to a `useZodForm`. */
+/** Fields bound to a `useSchemaForm`. */
 import type { ReactNode } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 
