@@ -98,6 +98,18 @@ test('her waiting letters reach him when her space is merged into his', async ()
   expect(await statesWith(him, her.uid)).toEqual(['delivered']);
 });
 
+test('a seal goes back when a merge has made its writer ask to join, and she is declined', async () => {
+  const [him, her, mum] = await server.members(3);
+  const [his, hers] = [await startSpace(him, 'soldier'), await startSpace(her, 'partner')];
+  await admitTo(his, him, mum, 'family');
+  await write(mum, his, him, sealed(9));
+  await admitTo(hers, her, him, 'soldier');
+  await him.post(`/spaces/${his}/merge`, { into: hers, keepLink: false });
+  expect(await statesWith(mum, him.uid)).toEqual(['sealed']);
+  await him.delete(`/spaces/${hers}/members/${mum.uid}`);
+  expect(await statesWith(mum, him.uid)).toEqual(['returned']);
+});
+
 test('letters that waited for a former partner do not reach the next', async () => {
   const [him, her, next] = await server.members(3);
   await linkPartners(her, him);
