@@ -200,6 +200,7 @@ test('fault: deleting a soldier while signed out says that his link is still ope
   sees(/Until then a family link stays open/);
   await press('Delete');
   expect(store.getState().spaces.partings).toMatchObject([{ id: OURS, told: false }]);
+  sees(/Erase now and they never will/);
   expect(screen.getByRole('button', { name: /^Erase/ })).toBeOnTheScreen();
 });
 

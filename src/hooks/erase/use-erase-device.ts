@@ -9,6 +9,7 @@ import { useLanguage, useWords } from '@/hooks/use-words';
 import { eraseWords } from '@/locales/erase';
 import { eraseDevice } from '@/stores/jobs/erase-device';
 import { selectUid } from '@/stores/slices/account';
+import { selectHasUnsent } from '@/stores/slices/spaces';
 
 /** `leftovers`: the last soldier has just been deleted, and the user's own data is still here. */
 type Occasion = 'everything' | 'leftovers';
@@ -33,9 +34,10 @@ export function useEraseDevice(): (occasion: Occasion) => Promise<void> {
 
   return async (occasion) => {
     const account = selectUid(store.getState()) ? ` ${t('account')}` : '';
+    const unsent = selectHasUnsent(store.getState()) ? `\n\n${t('unsent')}` : '';
     const agreed = await confirm({
       title: t(`${occasion}.title`),
-      message: t(`${occasion}.message`) + account,
+      message: t(`${occasion}.message`) + account + unsent,
       confirm: t('confirm'),
       cancel: t('keep'),
       destructive: true,

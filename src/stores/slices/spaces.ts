@@ -40,6 +40,9 @@ const slice = createSlice({
     /** Also while signed out, and when its `uid` is not the account that is signed in. */
     selectSpaceOf: ({ list }, soldierId: string): Space | undefined =>
       list.find((space) => space.soldierId === soldierId),
+    /** Whether any account's edit or leaving is known to this device alone. */
+    selectHasUnsent: ({ list, partings }): boolean =>
+      list.some((space) => sendable(space).length > 0) || partings.some(({ told }) => !told),
     /** Why a soldier became a private copy, until the user has read that. */
     selectPartingOf: ({ partings }, soldierId: string): Parting | undefined =>
       partings.find((parting) => parting.soldierId === soldierId),
@@ -47,7 +50,7 @@ const slice = createSlice({
 });
 
 export const { editsQueued, syncStalled, newsRead, partingRead } = slice.actions;
-export const { selectSpaceOf, selectPartingOf } = slice.selectors;
+export const { selectSpaceOf, selectHasUnsent, selectPartingOf } = slice.selectors;
 
 /** The spaces of the account that is signed in. */
 export const selectOwnSpaces = createSelector(
