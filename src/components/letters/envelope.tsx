@@ -9,7 +9,7 @@ import { useScheme } from '@/hooks/use-look';
 import { useWords } from '@/hooks/use-words';
 import type { Letter } from '@/lib/api/letters';
 import { paperOf } from '@/lib/letters/papers';
-import { paperWords } from '@/lib/letters/words';
+import { letterTitle, paperWords } from '@/lib/letters/words';
 import { letterWords } from '@/locales/letters';
 
 import { OnPaper } from './paper';
@@ -19,7 +19,7 @@ const LOCK = 'M14 19h1.5v-2.5a4.5 4.5 0 0 1 9 0V19H26v8H14ZM17.5 19h5v-2.5a2.5 2
 
 export function Envelope({ letter }: { letter: Letter }): ReactNode {
   const t = useWords(letterWords);
-  const title = useWords(paperWords)('number', { number: letter.number });
+  const title = letterTitle(useWords(paperWords), letter.number);
   const sealText = useSealText();
   const scheme = useScheme();
   const { wax, rule, ground } = paperOf(letter.paper);

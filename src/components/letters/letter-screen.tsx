@@ -18,7 +18,7 @@ import { useCloseWhenDone } from '@/hooks/use-close-when-done';
 import { useWords } from '@/hooks/use-words';
 import type { Letter } from '@/lib/api/letters';
 import type { Listed } from '@/lib/letters/state';
-import { paperWords, postmarkOf } from '@/lib/letters/words';
+import { letterTitle, paperWords, postmarkOf } from '@/lib/letters/words';
 import { letterWords } from '@/locales/letters';
 
 import { Envelope } from './envelope';
@@ -43,7 +43,7 @@ function Unfolded({ conversation, letter }: { conversation: Listed; letter: Lett
 
   return (
     <Screen
-      title={paper('number', { number })}
+      title={letterTitle(paper, number)}
       actions={
         <>
           <IconButton icon="print-outline" label={t('print')} onPress={() => printLetter(letter)} />

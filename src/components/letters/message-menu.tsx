@@ -11,7 +11,7 @@ import { useWords } from '@/hooks/use-words';
 import type { Message } from '@/lib/api/letters';
 import { REPORT_REASONS, type ReportReason } from '@/lib/api/moderation';
 import type { Listed } from '@/lib/letters/state';
-import { paperWords } from '@/lib/letters/words';
+import { letterTitle, paperWords } from '@/lib/letters/words';
 import { commonWords } from '@/locales/common';
 import { communityWords } from '@/locales/community';
 import { letterWords } from '@/locales/letters';
@@ -48,9 +48,7 @@ function Actions({
   }
 
   return (
-    <Dialog
-      title={letter ? paper('number', { number: letter.number }) : t('cheer')}
-      onClose={onClose}>
+    <Dialog title={letter ? letterTitle(paper, letter.number) : t('cheer')} onClose={onClose}>
       {edit && (
         <Button
           icon="create-outline"

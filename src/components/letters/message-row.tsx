@@ -15,7 +15,7 @@ import { useWords } from '@/hooks/use-words';
 import type { Letter, Message, SentCheer } from '@/lib/api/letters';
 import { isSealed } from '@/lib/letters/seal';
 import type { Listed } from '@/lib/letters/state';
-import { paperWords } from '@/lib/letters/words';
+import { letterTitle, paperWords } from '@/lib/letters/words';
 import { letterWords } from '@/locales/letters';
 
 import { Envelope } from './envelope';
@@ -44,7 +44,7 @@ function LetterCard({ letter }: { letter: Letter }): ReactNode {
   const sealText = useSealText();
   const { paper, number, text, photos, seal, state } = letter;
   if (text === null) return <Envelope letter={letter} />;
-  const title = [t('number', { number }), photos.length && t('photos', { count: photos.length })];
+  const title = [letterTitle(t, number), photos.length && t('photos', { count: photos.length })];
   return (
     <OnPaper id={paper}>
       <PaperHeading id={paper} />

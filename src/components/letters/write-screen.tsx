@@ -16,7 +16,7 @@ import { useLanguage, useWords } from '@/hooks/use-words';
 import { LETTER_MAX } from '@/lib/api/letters';
 import { type Day, koreanMidnight } from '@/lib/dates/day';
 import type { Listed } from '@/lib/letters/state';
-import { paperWords } from '@/lib/letters/words';
+import { letterTitle, paperWords } from '@/lib/letters/words';
 import type { Serving } from '@/lib/schedule/entry';
 import { textLength, tidyText } from '@/lib/text/fields';
 import { nextPhoneTime } from '@/lib/today/phone';
@@ -60,7 +60,7 @@ function Composer({ conversation }: { conversation: Listed }): ReactNode {
 
   return (
     <Screen
-      title={paper('number', { number: draft.edits ?? nextNumber })}
+      title={letterTitle(paper, draft.edits ?? nextNumber)}
       actions={
         (draft.text !== '' || draft.photos.length > 0) && (
           <IconButton

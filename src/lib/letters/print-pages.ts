@@ -6,7 +6,7 @@ import type { Language } from '../words/define';
 import { translator } from '../words/translate';
 import { HEADING, paperOf } from './papers';
 import { COUNTED, spanOf, type Volume } from './volumes';
-import { dayWritten, paperWords, postmarkOf } from './words';
+import { dayWritten, letterTitle, paperWords, postmarkOf } from './words';
 
 /** Who prints, and whom the conversation is with. */
 export interface Pair {
@@ -61,7 +61,7 @@ export function letterPages(pair: Pair, letter: Letter, uris: (string | null)[])
   return html`<article>
     ${headingOf(letter.paper)}
     <header>
-      <h2>${t('number', { number: letter.number })}</h2>
+      <h2>${letterTitle(t, letter.number)}</h2>
       <small>${postmarkOf(letter)}</small>
     </header>
     <p>${t('to', { name: to })}</p>

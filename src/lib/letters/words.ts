@@ -2,10 +2,12 @@
 import type { Letter } from '../api/letters';
 import { daysBetween, koreanDay } from '../dates/day';
 import { formatDDay, formatDotted } from '../dates/format';
-import { defineWords } from '../words/define';
+import { defineWords, type WordKey } from '../words/define';
+import type { Translate } from '../words/translate';
 
 export const paperWords = defineWords('letter-paper', {
   ko: {
+    first: '첫 번째 편지',
     number: '{{number}}번째 편지',
     to: '{{name}}에게',
     from: '{{name}} 씀',
@@ -18,6 +20,7 @@ export const paperWords = defineWords('letter-paper', {
     maker: '마중',
   },
   en: {
+    first: 'Letter 1',
     number: 'Letter {{number}}',
     to: 'To {{name}}',
     from: 'From {{name}}',
@@ -33,6 +36,10 @@ export const paperWords = defineWords('letter-paper', {
     maker: 'Majung',
   },
 });
+
+/** `첫 번째 편지`, `37번째 편지` */
+export const letterTitle = (t: Translate<WordKey<typeof paperWords>>, number: number): string =>
+  t(number === 1 ? 'first' : 'number', { number });
 
 export const dayWritten = ({ createdAt }: { createdAt: string }): string =>
   koreanDay(new Date(createdAt));

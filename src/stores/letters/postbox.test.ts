@@ -143,7 +143,7 @@ test('a deleted account’s letters stay on their reader’s device, and make a 
   const { printout, missing } = await setVolume(press, volume, 1, (share) => shares.push(share));
   expect({ missing, shares }).toEqual({ missing: 0, shares: [1] });
   expect(printout.html).toContain('&#60;img src=x onerror=alert(1)&#62; &#38; {{name}}');
-  expect(printout.html).toMatch(/1번째 편지.*D-\d+.*data:image\/jpeg/s);
+  expect(printout.html).toMatch(/첫 번째 편지.*D-\d+.*data:image\/jpeg/s);
   expect(printout.html).not.toMatch(/<i>|<u>/);
 });
 
