@@ -193,7 +193,15 @@ test.each([
   const hers = await deviceOf(her, him);
   await hers.settle();
   await hers.losingReply(/letters/, () => hers.send({ text: '보고 싶어, 또' }));
-  await end(hers, mum);
+  const { media } = hers.device;
+  const photos = [{ name: await media.keep(await plainImage().png().toBuffer(), 'png') }];
+  const { send } = hers.device.network;
+  hers.device.network.send = async (request) => {
+    const answer = await send(request);
+    if (request.url === '/letter-photos') await end(hers, mum);
+    return answer;
+  };
+  await hers.send({ photos });
   await hers.copy.put([letter]);
   expect(hers.kept() + JSON.stringify(hers.state())).not.toContain('보고 싶어');
 });

@@ -23,6 +23,8 @@ type Store = Pick<AppStore, 'dispatch' | 'getState'>;
 
 export interface Postbox {
   uid: string;
+  /** False once its account has signed out, or the device has been erased. */
+  isOpen(): boolean;
   call: Call;
   /** How the last try at reading the list of conversations ended. */
   listing: Watched<{ tried?: boolean; error?: Failure }>;
@@ -109,7 +111,7 @@ function openPostbox({ dispatch, getState }: Store, device: Device, uid: string)
     postbox.listing.change({ tried: true, error });
   });
 
-  const postbox: Postbox = { uid, call, listing: watched({}), copyOf, refresh };
+  const postbox: Postbox = { uid, isOpen, call, listing: watched({}), copyOf, refresh };
   return postbox;
 }
 

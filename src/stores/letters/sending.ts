@@ -54,7 +54,7 @@ export async function sendDraft(
   let draft = written;
   function keep(fields: Partial<LetterDraft>): void {
     draft = { ...draft, ...fields };
-    store.dispatch(letterDraftKept({ uid: postbox.uid, draft }));
+    if (postbox.isOpen()) store.dispatch(letterDraftKept({ uid: postbox.uid, draft }));
   }
 
   async function attempt(isLast: boolean): Promise<Sent> {
