@@ -1,6 +1,6 @@
 /** The frame of every screen: safe areas, title, scrolling, and room for the keyboard. */
 import { useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { useIsDesktop } from '@/hooks/use-look';
 import { useWords } from '@/hooks/use-words';
 import { commonWords } from '@/locales/common';
 
+import { useClaimFooterRoom } from './footer-room';
 import { Icon } from './icon';
 import { AboveKeyboard, FieldScroll } from './keyboard';
 import { PlainScroll } from './plain-scroll';
@@ -82,6 +83,19 @@ function ScreenHeader({
   );
 }
 
+const TAB_BAR_HEIGHT = 58;
+
+function Footer({ overTabs, children }: { overTabs: boolean; children: ReactNode }): ReactNode {
+  const [height, setHeight] = useState(0);
+  useClaimFooterRoom(height + (overTabs ? TAB_BAR_HEIGHT : 0));
+  return (
+    <View className="bg-page" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <Divider bold />
+      {children}
+    </View>
+  );
+}
+
 interface ScreenProps extends HeaderProps {
   /** Off where the child is a list that scrolls by itself. */
   scroll?: boolean;
@@ -108,14 +122,14 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const desktop = useIsDesktop();
   const column = `w-full self-center ${desktop ? 'px-8' : 'px-4'} ${wide && desktop ? 'max-w-6xl' : 'max-w-2xl'}`;
-  const bottom = header.tab && !noTabBar ? 0 : insets.bottom;
+  const inTabs = Boolean(header.tab) && !noTabBar;
+  const bottom = inTabs ? 0 : insets.bottom;
   // The tabs have no fields, so Home opens without the animations that follow a keyboard.
-  const Scroll = header.tab && !noTabBar ? PlainScroll : FieldScroll;
+  const Scroll = inTabs ? PlainScroll : FieldScroll;
   const foot = footer ? (
-    <View className="bg-page">
-      <Divider bold />
+    <Footer overTabs={inTabs && !desktop}>
       <View className={`${column} gap-2 py-3`}>{footer}</View>
-    </View>
+    </Footer>
   ) : null;
 
   return (

@@ -6,11 +6,13 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { dismiss, type Message } from '@/hooks/notify';
 
+import { useFooterRoom } from './footer-room';
 import { useKeyboardHeight } from './keyboard';
 import { Tap } from './tap';
 import { Txt } from './txt';
 
 const ABOVE_TAB_BAR = 76;
+const ABOVE_FOOTER = 8;
 
 function Slip({ message }: { message: Message }): ReactNode {
   const { text, error, action } = message;
@@ -52,12 +54,13 @@ export function Toasts(): ReactNode {
   useEffect(() => () => dismiss(), []);
   // The library keeps clear of the keyboard on iOS only.
   const keyboard = useKeyboardHeight();
+  const clearance = Math.max(useFooterRoom() + ABOVE_FOOTER, ABOVE_TAB_BAR);
   return (
     <Toast
       config={CONFIG}
       position="bottom"
       avoidKeyboard={false}
-      bottomOffset={bottom + keyboard + ABOVE_TAB_BAR}
+      bottomOffset={bottom + keyboard + clearance}
     />
   );
 }
