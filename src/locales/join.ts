@@ -15,7 +15,8 @@ export const joinWords = defineWords('join', {
     joinedBefore: '이미 이 초대로 참여했나요?',
 
     invites: '{{inviter}} 님이 {{name, called}} 일정에 초대했어요',
-    'as.soldier': '본인으로 참여해요. 들어가면 이곳의 관리를 맡아요.',
+    'invites.own': '{{inviter}} 님이 일정을 함께 보자고 해요',
+    'as.soldier': '본인으로 참여해요. 들어가면 관리자가 돼요.',
     'as.partner': '연인으로 참여해요. 복무 정보와 일정을 함께 고칠 수 있어요.',
     'as.family': '가족으로 참여해요. 남은 날과 가족 일정을 보고, 면회 날도 적을 수 있어요.',
     needsAccount: '이메일로 간단히 로그인한 뒤 바로 이어져요.',
@@ -75,6 +76,7 @@ export const joinWords = defineWords('join', {
     joinedBefore: 'Did you join with it already?',
 
     invites: '{{inviter}} invites you to share {{name}}’s dates',
+    'invites.own': '{{inviter}} invites you to share his dates',
     'as.soldier': 'You join as the soldier, and then manage these dates.',
     'as.partner': 'You join as his partner, and can edit his service and events.',
     'as.family':

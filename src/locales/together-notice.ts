@@ -12,7 +12,7 @@ export const noticeWords = defineWords('together-notice', {
     parted: '이제 함께 보지 않아요. 이 기기에 내 사본만 남았어요.',
     linkEnded: '가족 링크가 닫혀서 날짜를 새로 받지 않아요.',
     news: '{{name}} 님이 일정을 바꿨어요.',
-    moreNews: '바뀐 내용이 {{count}}개 있어요.',
+    moreNews: '바뀐 일정이 {{count}}개 있어요.',
     offline: '오프라인이라 고친 복무 정보를 아직 못 보냈어요.',
     unreachable: '서버에 닿지 않아 고친 복무 정보를 아직 못 보냈어요.',
     signedOut: '로그아웃 상태라 수정 {{count}}개를 아직 못 보냈어요.',

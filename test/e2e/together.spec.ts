@@ -69,7 +69,7 @@ test('together: she invites him, he is matched to his own entry, and his mother 
   const mum = await newPage();
   await openApp(mum, link.pathname + link.search, { saved: {}, now: null });
   await mum.evaluate('window.taps = 1; addEventListener("click", () => taps++, true)');
-  await expect(mum.getByText('Minjun invites you to share Minjun’s dates')).toBeVisible();
+  await expect(mum.getByText('Minjun invites you to share his dates')).toBeVisible();
   await press(mum, 'Join');
   await enterMailedCode(mum, freshEmail());
   await field(mum, 'Name').fill('Mum');

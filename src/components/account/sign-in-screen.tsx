@@ -11,9 +11,11 @@ import { Empty, Loading } from '@/components/ui/states';
 import { Txt } from '@/components/ui/txt';
 import { useCodeStep, useEmailStep } from '@/hooks/account/use-sign-in';
 import { useSignInSteps } from '@/hooks/account/use-sign-in-steps';
+import { useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import { CODE_MINUTES } from '@/lib/api/account';
 import { signInWords } from '@/locales/sign-in';
+import { selectSoldiers } from '@/stores/slices/soldiers';
 
 import { NameForm } from './name-form';
 
@@ -82,10 +84,11 @@ function CodeStep({ email, onSent, onBack }: StepProps & { onBack: () => void })
 
 function NameStep(): ReactNode {
   const t = useWords(signInWords);
+  const himself = useAppSelector(selectSoldiers).find(({ version }) => version === 'soldier');
   return (
     <>
       <Txt kind="prose">{t('name.intro')}</Txt>
-      <NameForm name="" action={t('name.save')} />
+      <NameForm name={himself?.nickname ?? ''} action={t('name.save')} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { Txt } from '@/components/ui/txt';
 import { useLanguage } from '@/hooks/use-words';
 import type { Kind } from '@/lib/space/records';
 
-import { type Difference, differences } from './record-lines';
+import { type Difference, differences, recordName } from './record-lines';
 
 interface ComparisonProps {
   heads: [string, string];
@@ -48,7 +48,12 @@ interface ChangeLinesProps {
 
 /** What a change did, a line for each thing. A record that came or went is given whole. */
 export function ChangeLines({ kind, before, after }: ChangeLinesProps): ReactNode {
-  const lines = differences(kind, before, after, useLanguage());
+  const language = useLanguage();
+  // A record that came or went is already headed by its name.
+  const heading = before && after ? undefined : recordName(kind, after ?? before, language);
+  const lines = differences(kind, before, after, language).filter(
+    ({ one, other }) => (one ?? other) !== heading
+  );
   return (
     <View className="gap-0.5">
       {lines.map(({ label, one, other }) => (

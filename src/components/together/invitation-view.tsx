@@ -32,7 +32,9 @@ export function InvitationView({ preview }: { preview: InvitationPreview }): Rea
 
   return (
     <>
-      <AskCard title={t('invites', { inviter, name })} detail={t(`as.${role}`)}>
+      <AskCard
+        title={t(inviter === name ? 'invites.own' : 'invites', { inviter, name })}
+        detail={t(`as.${role}`)}>
         {!me && <Txt kind="caption">{t('needsAccount')}</Txt>}
         {isOffer && role === 'family' && <Txt kind="caption">{t('freesPlace')}</Txt>}
       </AskCard>

@@ -1,5 +1,5 @@
 /** Invites someone as `?role=`. With `?to=partner` it goes to the linked account alone. */
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -20,12 +20,14 @@ import { formatDotted } from '@/lib/dates/format';
 import { sharedName } from '@/lib/space/outbox';
 import { ROLES } from '@/lib/space/roster';
 import { formatCode } from '@/lib/together/pasted';
+import { commonWords } from '@/locales/common';
 import { inviteWords } from '@/locales/invite';
 import { togetherWords } from '@/locales/together';
 
 import { Members } from './members';
 import { ShareGate } from './share-gate';
 import { ShareStep } from './share-step';
+import { WhoInvites } from './ways-in';
 
 function InvitationCard({ invitation, name }: { invitation: Invitation; name: string }): ReactNode {
   const t = useWords(inviteWords);
@@ -65,6 +67,7 @@ function InvitationCard({ invitation, name }: { invitation: Invitation; name: st
 
 export function InviteScreen(): ReactNode {
   const t = useWords(inviteWords);
+  const common = useWords(commonWords);
   const params = useLocalSearchParams<{ role?: string; to?: string }>();
   const role = ROLES.find((each) => each === params.role) ?? 'family';
   const { soldier } = useSoldier();
@@ -84,14 +87,17 @@ export function InviteScreen(): ReactNode {
             <InvitationCard key={each.code} invitation={each} name={sharedName(sent.space)} />
           ))}
           <Members space={sent.space} />
-          {mayInvite && (
+          {mayInvite ? (
             <Button
               icon="person-add-outline"
               label={t(role === 'family' ? 'another' : 'create')}
               disabled={!online}
               onPress={() => invite(sent.space.id)}
             />
+          ) : (
+            role === 'family' && <WhoInvites space={sent.space} />
           )}
+          <Button kind="quiet" label={common('goHome')} onPress={() => router.dismissTo('/')} />
         </Screen>
       ) : (
         <ShareStep form={form} title={title} intro={intro} action={t('create')} onAgreed={invite} />

@@ -4,13 +4,23 @@ import type { ReactNode } from 'react';
 
 import { Card, Section } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
+import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
 import type { Soldier } from '@/lib/service/soldier';
+import { isOwner, ownerOf } from '@/lib/space/roster';
 import type { Space } from '@/lib/space/state';
 import { invitableRoles } from '@/lib/together/offers';
 import { togetherWords } from '@/locales/together';
 
 import { ROLE_ICONS } from './members';
+
+/** Tells a member who cannot invite family whom to ask. */
+export function WhoInvites({ space }: { space: Space }): ReactNode {
+  const t = useWords(togetherWords);
+  const owner = ownerOf(space.roster);
+  if (!owner || isOwner(space)) return null;
+  return <Txt kind="caption">{t('ownerInvites', { name: owner.displayName })}</Txt>;
+}
 
 export function WaysIn({ soldier, space }: { soldier: Soldier; space?: Space }): ReactNode {
   const t = useWords(togetherWords);
@@ -36,6 +46,7 @@ export function WaysIn({ soldier, space }: { soldier: Soldier; space?: Space }):
           onPress={() => router.push('/family')}
         />
       </Card>
+      {space && <WhoInvites space={space} />}
     </Section>
   );
 }

@@ -1,9 +1,12 @@
 import { useState } from 'react';
 
 import { useThemeId } from '@/hooks/use-look';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import type { ThemeId } from '@/lib/appearance/schema';
 import { startingTheme } from '@/lib/appearance/starting-theme';
 import type { Version } from '@/lib/words/define';
+import { appearanceChanged } from '@/stores/slices/appearance';
+import { selectSoldiers } from '@/stores/slices/soldiers';
 
 interface StartingTheme {
   themeFor: (version: Version) => ThemeId;
@@ -17,5 +20,15 @@ export function useStartingTheme(): StartingTheme {
   return {
     themeFor: (version) => chosen ?? (stored === 'notebook' ? startingTheme(version) : stored),
     choose,
+  };
+}
+
+/** Gives onboarding's theme to someone who comes in another way. Whoever has a soldier keeps theirs. */
+export function useThemeForNewcomer(): (version: Version) => void {
+  const dispatch = useAppDispatch();
+  const { themeFor } = useStartingTheme();
+  const isNew = useAppSelector(selectSoldiers).length === 0;
+  return (version) => {
+    if (isNew) dispatch(appearanceChanged({ themeId: themeFor(version) }));
   };
 }

@@ -5,6 +5,7 @@ import { useCallback, useState } from 'react';
 import { useSpaceCalls } from '@/hooks/space/use-space-calls';
 import { useInvitation } from '@/hooks/space/use-space-reads';
 import { useSignInFirst } from '@/hooks/account/use-sign-in-first';
+import { useThemeForNewcomer } from '@/hooks/themes/use-starting-theme';
 import { useSend } from '@/hooks/use-online';
 import type { Remote } from '@/hooks/use-remote';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -26,6 +27,7 @@ export function useJoin(code: string | undefined): Join {
   const calls = useSpaceCalls();
   const dispatch = useAppDispatch();
   const send = useSend();
+  const startThemeAs = useThemeForNewcomer();
   const [busy, setBusy] = useState(false);
   const [accepted, setAccepted] = useState<Joining>();
   const remote = useInvitation(accepted ? undefined : code);
@@ -33,11 +35,14 @@ export function useJoin(code: string | undefined): Join {
     ({ id }) => id === accepted?.id
   )?.soldierId;
 
-  const join = useSignInFirst('join', async (given: string) => {
+  const joinAs = useSignInFirst('join', async (given: string, role: string) => {
     setBusy(true);
-    setAccepted((await send(calls.accept(given)))?.data);
+    const joining = (await send(calls.accept(given)))?.data;
+    if (joining && role === 'partner') startThemeAs('partner');
+    setAccepted(joining);
     setBusy(false);
   });
+  const join = (given: string): unknown => joinAs(given, remote.data?.role ?? '');
 
   // Home is closed until there is a soldier, so it can be opened only after the render that has one.
   useFocusEffect(
