@@ -3,18 +3,16 @@ import { defineWords } from '@/lib/words/define';
 export const accountWords = defineWords('account', {
   ko: {
     title: '계정',
-    signIn:
-      '응원, 글쓰기, 가족 링크에는 계정이 필요해요. 계산기와 노트는 계정 없이도 쓸 수 있어요.',
+    signIn: '함께 보기, 편지, 글쓰기에는 계정이 필요해요. 날짜와 노트는 계정 없이도 쓸 수 있어요.',
     howToDelete:
       '계정을 삭제하려면 먼저 그 계정으로 로그인해 주세요. 이 화면에서 바로 삭제할 수 있어요.',
     me: '내 정보',
     name: '이름',
-    'name.hint': '초대와 응원, 이야기에서 다른 사람에게 보여요.',
+    'name.hint': '함께 보는 사람에게, 그리고 익명이 아닌 글에 보여요.',
     staffName: '운영자로 보일 수 있는 이름은 쓸 수 없어요.',
     givenName: '자동으로 붙는 이름과 같아요. 다른 이름을 써 주세요.',
     rename: '이름 바꾸기',
     points: '포인트',
-    operator: '운영자 화면',
     blocked: '차단한 사람',
     'blocked.none': '차단한 사람이 없어요',
     unblock: '차단 풀기',
@@ -42,17 +40,16 @@ export const accountWords = defineWords('account', {
   en: {
     title: 'Account',
     signIn:
-      'An account is for letters, cheers, posting and the family link. The countdown and notes work without one.',
+      'An account is for shared dates, letters and posting. The countdown and notes work without one.',
     howToDelete:
       'To delete an account, sign in to it first. You can then delete it on this screen.',
     me: 'You',
     name: 'Name',
-    'name.hint': 'Others see it on your invitations, cheers and posts.',
+    'name.hint': 'It shows to the people you share with, and on posts that are not anonymous.',
     staffName: 'That name could be taken for the operator’s. Choose another.',
     givenName: 'That looks like an automatic name. Choose one of your own.',
     rename: 'Change name',
     points: 'Points',
-    operator: 'Operator tools',
     blocked: 'Blocked people',
     'blocked.none': 'You have not blocked anyone',
     unblock: 'Unblock',

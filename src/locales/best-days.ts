@@ -3,6 +3,7 @@ import { defineWords } from '@/lib/words/define';
 export const bestDaysWords = defineWords('bestDays', {
   ko: {
     length: '남은 휴가 {{count}}일 중 며칠을 쓸까요?',
+    seenBy: '계획한 휴가는',
     oneDay: '하루',
     best: '가장 좋아요',
     daysOff: '쉬는 날 {{count}}일',
@@ -31,6 +32,7 @@ export const bestDaysWords = defineWords('bestDays', {
   en: {
     length_one: '{{count}} day is left',
     length_other: 'How many of the {{count}} days left?',
+    seenBy: 'What you plan:',
     oneDay: '1 day',
     best: 'Best',
     daysOff_one: '{{count}} day off',

@@ -24,7 +24,7 @@ export const checklistWords = defineWords('checklist', {
     'haircut.detail': '윗머리 3cm쯤, 옆머리 1cm 이내',
     'group.bring': '챙길 것',
     notice: '입영통지서',
-    'notice.detail': '입영 시각과 장소도 확인해요',
+    'notice.detail': '입영 시간과 장소도 확인해요',
     identity: '신분증',
     'identity.detail': '사진이 있는 것으로',
     card: '나라사랑카드',

@@ -8,7 +8,7 @@ export const mapWords = defineWords('map', {
     zoomIn: '확대',
     zoomOut: '축소',
     showPins: '핀이 보이게 맞추기',
-    locate: '현재 위치로 핀 옮기기',
+    locate: '현재 위치에 내 핀 놓기',
     moved: '핀을 현재 위치로 옮겼어요',
     locating: '위치 찾는 중',
     denied: '위치 권한이 꺼져 있어요. 지도에 직접 핀을 놓아 주세요.',

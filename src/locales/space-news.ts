@@ -9,7 +9,7 @@ export const newsWords = defineWords('spaceNews', {
     added: '{{who}}이 {{what, 을}} 추가했어요',
     changed: '{{who}}이 {{what, 을}} 바꿨어요',
     deleted: '{{who}}이 {{what, 을}} 지웠어요',
-    several: '함께 보는 일정이 {{number}}건 바뀌었어요',
+    several: '함께 보는 일정이 {{number}}개 바뀌었어요',
     event: '‘{{title}}’ 일정',
     soldier: '복무 정보',
     couple: '기념일',

@@ -1,5 +1,6 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { AccessibilityInfo, StyleSheet, Text } from 'react-native';
+import Toast from 'react-native-toast-message';
 
 import { ChecklistScreen } from '@/components/checklist/checklist-screen';
 import { FiguresScreen } from '@/components/home/figures-screen';
@@ -107,4 +108,17 @@ test('a parent’s More is short, and a helpline is a tap from a call', async ()
   await press(/Helplines/);
   await press('Call Defence Help Call on 1303');
   expect(device.links.opened).toEqual(['tel:1303']);
+});
+
+test('in large text only the main button stays at the foot, and toasts keep above it', async () => {
+  await open('2027-01-08');
+  const layOut = (view, height) =>
+    fireEvent(view, 'layout', { nativeEvent: { layout: { height } } });
+  const main = () => screen.getByRole('button', { name: 'Send a cheer' });
+
+  layOut(screen.getByTestId('home-buttons'), 180);
+  expect(within(screen.getByTestId('home-buttons')).getAllByRole('button')).toHaveLength(2);
+
+  layOut(main(), 120);
+  expect(screen.UNSAFE_getByType(Toast).props.bottomOffset).toBeGreaterThan(120 + 56);
 });

@@ -74,13 +74,6 @@ function SignedIn({ me }: { me: Me }): ReactNode {
                 trailing={<Txt kind="number">{formatPoints(me.points)}</Txt>}
                 onPress={() => router.push('/shop')}
               />
-              {me.operator && (
-                <Row
-                  icon="construct-outline"
-                  title={t('operator')}
-                  onPress={() => router.push('/operator')}
-                />
-              )}
             </Card>
           </Section>
           {status.data ? <PartnerSection status={status.data} /> : status.fetching && <Loading />}

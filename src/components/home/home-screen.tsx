@@ -1,7 +1,7 @@
 /** What matters today, how long is left, and when do we next meet? */
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { CardButton } from '@/components/cards/card-button';
 import { DidHeGo } from '@/components/leave/did-he-go';
@@ -26,25 +26,24 @@ import { ParentSummary } from './parent-summary';
 import { SoldierSwitch } from './soldier-switch';
 
 const GAPS = { tight: 8, enough: 10, ample: 16 };
+const TWO_ROWS_OF_BUTTONS = 96;
 
 function Timeline(): ReactNode {
   const { later } = useLater();
   return later && <later.TimelinePane />;
 }
 
-function Buttons({ day }: { day: HomeDay }): ReactNode {
-  if (day.serving.soldier.version === 'parent') return <ConversationButton />;
+/** Capture and cards, beside the main button if that is the child. */
+function Buttons({ day, children, ...view }: { day: HomeDay } & ViewProps): ReactNode {
   return (
-    <View testID="home-buttons" className="flex-row flex-wrap gap-2">
+    <View testID="home-buttons" className="flex-row flex-wrap gap-2" {...view}>
       <View className="justify-center border border-rule bg-card">
         <CaptureDashboard day={day} />
       </View>
       <View className="grow">
         <CardButton />
       </View>
-      <View style={{ ...textColumn(120), flexGrow: 99 }}>
-        <ConversationButton />
-      </View>
+      {children && <View style={{ ...textColumn(120), flexGrow: 99 }}>{children}</View>}
     </View>
   );
 }
@@ -58,6 +57,23 @@ export function HomeScreen(): ReactNode {
   const sky = useSky();
   const day = useHomeDay();
   const { soldier, plan } = day.serving;
+  const parent = soldier.version === 'parent';
+  // Large text wraps the buttons. Only the main one then stays at the foot, and the others scroll.
+  const { width } = useWindowDimensions();
+  const [wrapsAt, setWrapsAt] = useState<number>();
+  const apart = !parent && wrapsAt === width;
+  const buttons =
+    parent || apart ? (
+      <ConversationButton />
+    ) : (
+      <Buttons
+        day={day}
+        onLayout={({ nativeEvent }) =>
+          nativeEvent.layout.height > TWO_ROWS_OF_BUTTONS && setWrapsAt(width)
+        }>
+        <ConversationButton />
+      </Buttons>
+    );
   const column = (
     // It takes back most of the margin under a screen, so as not to scroll.
     <View className="-mb-6" style={{ gap }}>
@@ -71,12 +87,9 @@ export function HomeScreen(): ReactNode {
         <DidHeGo />
         {day.lastDay && <BookOffer />}
       </View>
-      {soldier.version === 'parent' ? (
-        <ParentSummary day={day} />
-      ) : (
-        <Dashboard day={day} compact={room === 'tight'} />
-      )}
-      {desktop && <Buttons day={day} />}
+      {parent ? <ParentSummary day={day} /> : <Dashboard day={day} compact={room === 'tight'} />}
+      {apart && <Buttons day={day} />}
+      {desktop && buttons}
     </View>
   );
 
@@ -99,7 +112,7 @@ export function HomeScreen(): ReactNode {
           />
         </>
       }
-      footer={!desktop && <Buttons day={day} />}>
+      footer={!desktop && buttons}>
       {desktop ? (
         <Panes>
           {column}

@@ -60,7 +60,7 @@ function BestDays(): ReactNode {
             value={best.length}
             onChange={best.setLength}
           />
-          <AudienceLine soldierId={serving.soldier.id} type="leave" />
+          <AudienceLine soldierId={serving.soldier.id} type="leave" lead={t('seenBy')} />
         </Field>
         {suggestions.map((trip, index) => (
           <SuggestionCard key={trip.start} best={index === 0} {...{ trip, serving, today, plan }} />

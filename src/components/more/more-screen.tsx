@@ -1,4 +1,4 @@
-/** The way to everything that is not a tab. */
+/** The way to everything that is neither a tab nor a button on Home. */
 import { type ReactNode, useState } from 'react';
 
 import { MessengerRow } from '@/components/messenger/messenger-row';
@@ -13,11 +13,11 @@ import { moreWords } from '@/locales/more';
 import { type Place, PlaceRow, PlaceTiles } from './places';
 
 const GROUPS = {
-  service: ['leave', 'pay', 'reminders', 'helplines'],
-  together: ['together', 'letters', 'map'],
-  look: ['customise', 'widgets', 'card'],
+  together: ['together', 'map'],
+  service: ['leave', 'pay', 'helplines'],
+  look: ['customise', 'widgets', 'reminders'],
   fun: ['games', 'shop', 'deals'],
-  app: ['soldier-new', 'account', 'backup', 'settings', 'about'],
+  app: ['account', 'settings', 'backup', 'soldier-new', 'about'],
 } satisfies Record<string, Place[]>;
 
 const FOR_PARENTS: Place[] = ['together', 'reminders', 'map', 'helplines', 'settings'];
@@ -74,10 +74,10 @@ export function MoreScreen(): ReactNode {
       ) : (
         <Panes>
           <>
-            <Group name="service" />
             <Group name="together">
               <MessengerRow />
             </Group>
+            <Group name="service" />
             <Group name="look" />
           </>
           <>

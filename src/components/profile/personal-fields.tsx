@@ -36,12 +36,14 @@ export function BirthdayField({
         hint={calendar === 'lunar' ? t('lunarHint') : undefined}
         opensAt={plusMonths(today, -12 * USUAL_AGE)}
       />
-      <Choices
-        label={t('calendar', { birthday: t(name) })}
-        options={CALENDARS.map((value) => ({ value, label: t(value) }))}
-        value={calendar}
-        onChange={(value) => change({ [`${name}Calendar`]: value })}
-      />
+      {(draft[name] !== '' || calendar === 'lunar') && (
+        <Choices
+          label={t('calendar', { birthday: t(name) })}
+          options={CALENDARS.map((value) => ({ value, label: t(value) }))}
+          value={calendar}
+          onChange={(value) => change({ [`${name}Calendar`]: value })}
+        />
+      )}
     </View>
   );
 }

@@ -8,11 +8,14 @@ import { Screen } from '@/components/ui/screen';
 import { Select } from '@/components/ui/select';
 import { Empty, Notice } from '@/components/ui/states';
 import { useReminders } from '@/hooks/reminders/use-reminders';
+import { useSpace } from '@/hooks/space/use-space';
 import { useDevice } from '@/hooks/use-device';
 import { useSettingsAction } from '@/hooks/use-permission';
+import { useSoldier } from '@/hooks/use-soldier';
 import { useWords } from '@/hooks/use-words';
 import { LEAD_DAYS, TOPICS } from '@/lib/reminders/choices';
 import { remindersWords } from '@/locales/reminders';
+import { togetherWords } from '@/locales/together';
 
 import { ReminderPreview } from './reminder-preview';
 
@@ -97,21 +100,25 @@ function ReminderSettings(): ReactNode {
   );
 }
 
+/** The shortest way for these dates to reach a phone, which can remind. */
+function OnThePhone(): ReactNode {
+  const t = useWords(remindersWords);
+  const keep = { label: useWords(togetherWords)('keep'), onPress: () => router.push('/keep') };
+  const { soldier } = useSoldier();
+  const outsideSpace = soldier.followedToken ? 'followed' : 'here';
+  const where = useSpace(soldier.id) ? 'kept' : outsideSpace;
+  return (
+    <Empty
+      icon="phone-portrait-outline"
+      title={t('browser')}
+      message={t(`browser.${where}`)}
+      action={where === 'here' ? keep : undefined}
+    />
+  );
+}
+
 export function RemindersScreen(): ReactNode {
   const t = useWords(remindersWords);
   const { canSchedule } = useDevice().notifications;
-  return (
-    <Screen title={t('title')}>
-      {canSchedule ? (
-        <ReminderSettings />
-      ) : (
-        <Empty
-          icon="notifications-off-outline"
-          title={t('browser')}
-          message={t('browserDetail')}
-          action={{ label: t('backup'), onPress: () => router.push('/backup') }}
-        />
-      )}
-    </Screen>
-  );
+  return <Screen title={t('title')}>{canSchedule ? <ReminderSettings /> : <OnThePhone />}</Screen>;
 }

@@ -16,13 +16,16 @@ interface AudienceLineProps {
   type: EventType;
   /** Left out, it is the one that a new event of this type starts with. */
   audience?: Audience;
+  /** Says what is seen, where no form stands above. */
+  lead?: string;
 }
 
-export function AudienceLine({ soldierId, type, ...given }: AudienceLineProps): ReactNode {
+export function AudienceLine({ soldierId, type, lead, ...given }: AudienceLineProps): ReactNode {
   const t = useWords(eventWords);
   const { choices, usual, hasLink } = useAudiences(soldierId);
   const { audience = usual(type) } = given;
   if (!choices.length) return null;
   const widest = hasLink && isOnLink({ type, audience }) ? 'link' : audience;
-  return <SaveNote icon={AUDIENCE_ICONS[audience]} text={t(`seenBy.${widest}`)} />;
+  const seenBy = t(`seenBy.${widest}`);
+  return <SaveNote icon={AUDIENCE_ICONS[audience]} text={lead ? `${lead} ${seenBy}` : seenBy} />;
 }

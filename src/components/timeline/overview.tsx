@@ -27,7 +27,8 @@ interface OverviewProps {
 
 function LeaveLinks({ serving, today }: OverviewProps): ReactNode {
   const t = useWords(leaveWords);
-  const left = useBalance(serving, today)?.total.left;
+  const balance = useBalance(serving, today);
+  const left = today < serving.plan.dischargeDate ? balance?.total.left : undefined;
   return (
     <View className="flex-row flex-wrap gap-px border border-t-0 border-rule bg-rule">
       <Tap onPress={() => router.push('/leave')} className={LINE} style={textColumn(172)}>
@@ -42,7 +43,7 @@ function LeaveLinks({ serving, today }: OverviewProps): ReactNode {
         )}
         <Icon name="chevron-forward" size={16} tone="faint" />
       </Tap>
-      {left !== undefined && left > 0 && today < serving.plan.dischargeDate && (
+      {left !== undefined && left > 0 && (
         <Tap onPress={() => router.push('/best-days')} className={`grow ${LINE}`}>
           <Txt kind="label" className="grow">
             {t('bestDaysBrief')}

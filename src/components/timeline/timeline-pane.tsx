@@ -5,12 +5,10 @@ import { View } from 'react-native';
 
 import { Card, Section } from '@/components/ui/card';
 import { useEntries } from '@/hooks/schedule/use-entries';
-import { useEvents } from '@/hooks/schedule/use-events';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
-import type { Entry } from '@/lib/schedule/entry';
-import { nextMeetings, splitAtToday } from '@/lib/schedule/timeline';
+import { splitAtToday } from '@/lib/schedule/timeline';
 import { commonWords } from '@/locales/common';
 import { timelineWords } from '@/locales/timeline';
 
@@ -24,9 +22,7 @@ export function TimelinePane(): ReactNode {
   const common = useWords(commonWords);
   const today = useToday();
   const serving = useSoldier();
-  const onHome: Entry[] = nextMeetings(useEvents(serving), today);
-  const others = useEntries(serving, today).filter((entry) => !onHome.includes(entry));
-  const { coming } = splitAtToday(others, today);
+  const { coming } = splitAtToday(useEntries(serving, today), today);
   return (
     <View className="gap-3.5">
       <ServiceGrid serving={serving} today={today} />
