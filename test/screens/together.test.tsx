@@ -227,3 +227,23 @@ test('an account that holds no dates says how to bring them', async () => {
   await open('/returning', {});
   sees('This account holds no dates');
 });
+
+test.each([
+  ['a partner with no soldier starts on a warm theme', 'partner', {}, 'blossom'],
+  ['a partner who has used the app keeps her theme', 'partner', withSoldier(), 'notebook'],
+  ['family starts on the plain theme', 'family', {}, 'notebook'],
+])('on joining, %s', async (_, role, saved, themeId) => {
+  const code = 'K7M2QX9PRT';
+  const { store } = await open(`/join?code=${code}`, saved, {
+    [`GET /invitations/${code}`]: { code, role, inviterName: 'Dad', soldierName: 'Minjun' },
+    [`POST /invitations/${code}/accept`]: { id: THEIRS, admitted: false },
+  });
+  sees('Dad invites you to share Minjun’s dates');
+  await press('Join');
+  expect(store.getState().appearance.themeId).toBe(themeId);
+});
+
+test('a member who cannot invite family is told whom to ask', async () => {
+  await open('/together', holding([aSpace({}, { others: [HIM] })]));
+  sees('Ask Minjun, the owner, to invite family.');
+});
