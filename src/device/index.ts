@@ -22,29 +22,31 @@ import { textSharing } from './text-sharing';
 import { unlock } from './unlock';
 import { vault } from './vault';
 
+// Getters, so that a service and its native module load when they are first used.
+// prettier-ignore
 export const device = {
-  audio,
-  backgroundTasks,
-  cipher,
-  desktop,
-  documents,
-  gallery,
-  homeWidgets,
-  languages,
-  letterFiles,
-  links,
-  location,
-  media,
-  network,
-  notifications,
-  pictures,
-  printer,
-  push,
-  session,
-  storage,
-  textSharing,
-  unlock,
-  vault,
+  get audio() { return audio; },
+  get backgroundTasks() { return backgroundTasks; },
+  get cipher() { return cipher; },
+  get desktop() { return desktop; },
+  get documents() { return documents; },
+  get gallery() { return gallery; },
+  get homeWidgets() { return homeWidgets; },
+  get languages() { return languages; },
+  get letterFiles() { return letterFiles; },
+  get links() { return links; },
+  get location() { return location; },
+  get media() { return media; },
+  get network() { return network; },
+  get notifications() { return notifications; },
+  get pictures() { return pictures; },
+  get printer() { return printer; },
+  get push() { return push; },
+  get session() { return session; },
+  get storage() { return storage; },
+  get textSharing() { return textSharing; },
+  get unlock() { return unlock; },
+  get vault() { return vault; },
 };
 
 export type Device = typeof device;
