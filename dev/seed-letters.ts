@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 
 import { addDays } from 'date-fns/addDays';
 
+import type { Context } from '../server/db/context';
 import { markMessagesRead, openLetter } from '../server/letters/reading';
 import { sendLetter } from '../server/letters/writing';
-import type { Turn } from '../server/spaces/space';
 import type { PaperId } from '../src/lib/api/letters';
 import { koreanDay } from '../src/lib/dates/day';
-import type { Role } from '../src/lib/space/roster';
+import type { Role } from '../src/lib/spaces/roster';
 
 interface Sample {
   from: Role;
@@ -63,12 +63,12 @@ export const SAMPLE_LETTERS: Sample[] = [
 ];
 
 export async function seedLetters(
-  { db, now }: Turn,
+  { db, now }: Context,
   spaceId: string,
   uids: Record<Role, string>
 ): Promise<void> {
   for (const { from, to, daysAgo, state, ...content } of SAMPLE_LETTERS) {
-    const turn = { db, now: addDays(now, -daysAgo) };
+    const context = { db, now: addDays(now, -daysAgo) };
     const seal = state === 'sealed' ? ({ until: 'discharge', day: koreanDay(now) } as const) : null;
     const letter = {
       ...content,
@@ -78,9 +78,9 @@ export async function seedLetters(
       photoIds: [],
       seal,
     };
-    const { id } = await sendLetter(turn, { uid: uids[from], displayName: '' }, letter);
+    const { id } = await sendLetter(context, { uid: uids[from], displayName: '' }, letter);
     if (state !== 'read') continue;
-    await openLetter(turn, uids[to], id);
+    await openLetter(context, uids[to], id);
     await markMessagesRead(db, uids[to], [id]);
   }
 }

@@ -1,17 +1,17 @@
 /** A space that the test couple and the test parent share. Sign in as any of them to get it. */
 import { randomUUID } from 'node:crypto';
 
+import type { Context } from '../server/db/context';
 import { applyChange } from '../server/spaces/edits';
 import { addMember } from '../server/spaces/members';
 import { openOrMakeSpace } from '../server/spaces/queries';
 import { workOn } from '../server/spaces/saving';
-import type { Turn } from '../server/spaces/space';
 import { koreanDay, plusDays } from '../src/lib/dates/day';
-import type { Content } from '../src/lib/space/records';
-import { type Role, ROLES } from '../src/lib/space/roster';
+import type { Content } from '../src/lib/spaces/records';
+import { type Role, ROLES } from '../src/lib/spaces/roster';
 
-export async function seedSpace(turn: Turn, uids: Record<Role, string>): Promise<string> {
-  const day = (offset: number): string => plusDays(koreanDay(turn.now), offset);
+export async function seedSpace(context: Context, uids: Record<Role, string>): Promise<string> {
+  const day = (offset: number): string => plusDays(koreanDay(context.now), offset);
   const records: Record<Role, Record<string, Content>> = {
     soldier: {
       soldier: { name: '민준', category: 'army', enlistmentDate: day(-280), ruleSet: 'current' },
@@ -48,7 +48,7 @@ export async function seedSpace(turn: Turn, uids: Record<Role, string>): Promise
 
   const id = randomUUID();
   for (const role of ROLES) {
-    await workOn(turn, await openOrMakeSpace(turn.db, id), (space) => {
+    await workOn(context, await openOrMakeSpace(context.db, id), (space) => {
       addMember(space, { uid: uids[role], displayName: '', role, since: space.seq });
       for (const [key, to] of Object.entries(records[role])) {
         applyChange(space, uids[role], { id: key, key, from: null, to, seen: 0 });

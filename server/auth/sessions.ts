@@ -2,8 +2,8 @@
 import { addDays } from 'date-fns/addDays';
 
 import type { Instant, Person } from '../../src/lib/api/common';
+import { batched } from '../db/batched';
 import type { Db } from '../db/database';
-import { together } from '../db/together';
 
 const SESSION_DAYS = 90;
 
@@ -29,7 +29,7 @@ export async function openSession(
 }
 
 // The inner SELECT hides how many there are, or PostgreSQL would plan each single look-up afresh.
-const readCaller = together((db, tokenHashes: Buffer[]) =>
+const readCaller = batched((db, tokenHashes: Buffer[]) =>
   db.rows<Caller | { uid: null }>(
     `SELECT caller.* FROM unnest((SELECT $1::bytea[])) WITH ORDINALITY asked (hash, place)
      LEFT JOIN LATERAL (

@@ -2,7 +2,7 @@
 import type { Published } from '../../src/lib/api/family';
 import { countdownOf } from '../../src/lib/family/countdown';
 import { isToken } from '../../src/lib/family/token';
-import type { Contents } from '../../src/lib/space/records';
+import type { Contents } from '../../src/lib/spaces/records';
 import type { Db } from '../db/database';
 import type { Parts } from '../parts';
 

@@ -1,8 +1,8 @@
 /** Changing letters, and telling the two whom that concerns. Nothing that is told holds any text. */
 import type { Person } from '../../src/lib/api/common';
+import type { Context } from '../db/context';
 import type { Db } from '../db/database';
 import { announce } from '../push/notices';
-import type { Turn } from '../spaces/space';
 
 /** Runs SQL that returns each row's two people as `pair`, tells them, and counts the rows. */
 async function changeMessages(db: Db, sql: string, values: unknown[]): Promise<number> {
@@ -19,7 +19,7 @@ export const changeLetters = (db: Db, sql: string, values: unknown[]): Promise<n
 export const changeCheers = (db: Db, sql: string, values: unknown[]): Promise<number> =>
   changeMessages(db, `${sql} RETURNING ARRAY[from_id, to_id] AS pair`, values);
 
-export function announceLetter({ db, now }: Turn, writer: Person, toUid: string): Promise<void> {
+export function announceLetter({ db, now }: Context, writer: Person, toUid: string): Promise<void> {
   const { uid: conversationId, displayName: name } = writer;
   const letter = { conversationId, name, arrivedAt: now.toISOString() };
   return announce(db, toUid, { type: 'letter', letter });

@@ -7,10 +7,10 @@ import {
   openConversations,
 } from '../../src/lib/letters/conversations';
 import { blockExists } from '../blocks/queries';
+import type { Context } from '../db/context';
 import type { Db } from '../db/database';
 import { findPartner } from '../partner/queries';
 import { findRoster, findSoldier, listSpaceIds } from '../spaces/queries';
-import type { Turn } from '../spaces/space';
 import { MESSAGES } from './messages';
 
 /** Those of `others` who have blocked the user, or whom the user has blocked. */
@@ -59,7 +59,10 @@ const TOTALS = `
 
 type Totals = Omit<Conversation, 'spaceId' | 'toSoldier' | 'joined'>;
 
-export async function listConversations({ db, now }: Turn, uid: string): Promise<Conversation[]> {
+export async function listConversations(
+  { db, now }: Context,
+  uid: string
+): Promise<Conversation[]> {
   const open = await listOpen(db, uid);
   const filing = Object.fromEntries(open.flatMap((each) => idsOf(each).map((id) => [id, each.id])));
   const totals = await db.rows<Totals>(TOTALS, [uid, koreanDay(now), filing]);

@@ -2,10 +2,10 @@
 import type { Page } from '../../src/lib/api/common';
 import { EXCERPT_LENGTH, type Letter, type Message } from '../../src/lib/api/letters';
 import { koreanDay } from '../../src/lib/dates/day';
+import type { Context } from '../db/context';
 import type { Db } from '../db/database';
 import { below, PAGE_LIMIT, toPage } from '../db/paging';
 import { ApiError } from '../http/errors';
-import type { Turn } from '../spaces/space';
 
 /** The messages of the user in `$1`, as they stand on the Korean day in `$2`. */
 export const MESSAGES = `
@@ -53,7 +53,7 @@ const toMessage = ({ content, ...sent }: Row): Message => ({ ...sent, ...content
 
 /** `withIds` are the other's uid and the space in which letters wait for him. */
 export async function listMessages(
-  { db, now }: Turn,
+  { db, now }: Context,
   uid: string,
   withIds: string[],
   { cursor, whole }: { cursor?: string; whole?: 'true' }
@@ -86,7 +86,7 @@ export async function listLost(
   return held.filter(({ id, createdAt }) => known.get(id) !== createdAt).map(({ id }) => id);
 }
 
-export async function readLetter({ db, now }: Turn, uid: string, id: string): Promise<Letter> {
+export async function readLetter({ db, now }: Context, uid: string, id: string): Promise<Letter> {
   const message = toMessage(await db.one(described('id = $4'), [uid, koreanDay(now), null, id]));
   if (message.kind !== 'letter') throw new ApiError('notFound');
   return message;

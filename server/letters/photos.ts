@@ -1,14 +1,18 @@
 /** SQL for the photos in letters. An upload waits a week for its letter. */
 import { addDays } from 'date-fns/addDays';
 
+import type { Context } from '../db/context';
 import type { Db } from '../db/database';
 import { ApiError } from '../http/errors';
 import type { Picture } from '../images/queries';
-import type { Turn } from '../spaces/space';
 
 const UNCLAIMED_DAYS = 7;
 
-export function savePhoto({ db, now }: Turn, uid: string, photo: Picture): Promise<{ id: string }> {
+export function savePhoto(
+  { db, now }: Context,
+  uid: string,
+  photo: Picture
+): Promise<{ id: string }> {
   return db.one(
     `INSERT INTO letter_photos (uploader_id, expires_at, jpeg, width, height)
      VALUES ($1, $2, $3, $4, $5) RETURNING id`,

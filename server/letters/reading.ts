@@ -1,21 +1,21 @@
 /** What a reader does: opening, marking as read and deleting. */
 import type { Letter } from '../../src/lib/api/letters';
 import { koreanDay } from '../../src/lib/dates/day';
+import type { Context } from '../db/context';
 import type { Db } from '../db/database';
-import type { Turn } from '../spaces/space';
 import { changeCheers, changeLetters } from './changes';
 import { readLetter } from './messages';
 
 /** Gives its reader the text, after which it can't be changed. A sealed one stays an envelope. */
-export async function openLetter(turn: Turn, uid: string, id: string): Promise<Letter> {
+export async function openLetter(context: Context, uid: string, id: string): Promise<Letter> {
   await changeLetters(
-    turn.db,
+    context.db,
     `UPDATE letters SET opened = true
      WHERE id = $1 AND reader_id = $2 AND NOT opened AND NOT returned AND deleted_by IS NULL
        AND coalesce(opens_on <= $3, true)`,
-    [id, uid, koreanDay(turn.now)]
+    [id, uid, koreanDay(context.now)]
   );
-  return readLetter(turn, uid, id);
+  return readLetter(context, uid, id);
 }
 
 export async function markMessagesRead(db: Db, uid: string, ids: string[]): Promise<void> {

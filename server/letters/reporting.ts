@@ -2,16 +2,16 @@
 import sharp from 'sharp';
 
 import type { ReportReason } from '../../src/lib/api/moderation';
+import type { Context } from '../db/context';
 import { claimImage, saveUpload } from '../images/queries';
 import { fileReport } from '../moderation/cases';
 import type { StoredWriting } from '../posts/writings';
-import type { Turn } from '../spaces/space';
 import { listPhotos } from './photos';
 
 const SIDE = 800;
 
 /** A case holds one image, so the letter's photos go side by side. */
-async function copyPhotos({ db, now }: Turn, uid: string, id: string): Promise<string | null> {
+async function copyPhotos({ db, now }: Context, uid: string, id: string): Promise<string | null> {
   const tiles: Buffer[] = [];
   for (const { jpeg } of await listPhotos(db, id)) {
     tiles.push(await sharp(jpeg).resize(SIDE, SIDE, { fit: 'inside' }).toBuffer());
@@ -28,12 +28,12 @@ async function copyPhotos({ db, now }: Turn, uid: string, id: string): Promise<s
 }
 
 export async function reportMessage(
-  turn: Turn,
+  context: Context,
   uid: string,
   targetId: string,
   reason: ReportReason
 ): Promise<void> {
-  const { kind, hasCase, ...copy } = await turn.db.one<
+  const { kind, hasCase, ...copy } = await context.db.one<
     StoredWriting & { kind: 'letter' | 'cheer'; hasCase: boolean }
   >(
     `SELECT m.*, EXISTS (SELECT FROM report_cases WHERE target_id = $2 AND kind = m.kind) AS "hasCase"
@@ -44,6 +44,6 @@ export async function reportMessage(
            FROM cheers WHERE to_id = $1 AND id = $2) m`,
     [uid, targetId]
   );
-  const imageId = hasCase ? null : await copyPhotos(turn, uid, targetId);
-  await fileReport(turn.db, uid, { kind, targetId, reason }, { ...copy, imageId });
+  const imageId = hasCase ? null : await copyPhotos(context, uid, targetId);
+  await fileReport(context.db, uid, { kind, targetId, reason }, { ...copy, imageId });
 }

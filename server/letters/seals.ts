@@ -2,12 +2,12 @@
 import { type Day, koreanDay } from '../../src/lib/dates/day';
 import { milestonesOf } from '../../src/lib/letters/seal';
 import { planService } from '../../src/lib/service';
+import type { Context } from '../db/context';
 import { findSoldier } from '../spaces/queries';
-import type { Turn } from '../spaces/space';
 import { changeLetters } from './changes';
 
 /** After the soldier's dates have changed. A seal that has opened stays open. */
-export async function followDates({ db, now }: Turn, spaceId: string): Promise<void> {
+export async function followDates({ db, now }: Context, spaceId: string): Promise<void> {
   if (!(await db.run('SELECT FROM letters WHERE space_id = $1 LIMIT 1', [spaceId]))) return;
   const soldier = await findSoldier(db, spaceId);
   if (!soldier) return;
@@ -32,7 +32,7 @@ export async function followDates({ db, now }: Turn, spaceId: string): Promise<v
 
 /** The writer names the day that she was shown, so a date that has moved again is not agreed to. */
 export function agreeToEarlier(
-  { db }: Turn,
+  { db }: Context,
   uid: string,
   withIds: string[],
   day: Day

@@ -4,11 +4,11 @@ import { type Letter, MAX_LETTERS, type NewLetter } from '../../src/lib/api/lett
 import { milestonesOf } from '../../src/lib/letters/seal';
 import { sameData } from '../../src/lib/saved/same-data';
 import { planService, type ServicePlan } from '../../src/lib/service';
-import { memberOf } from '../../src/lib/space/roster';
+import { memberOf } from '../../src/lib/spaces/roster';
+import type { Context } from '../db/context';
 import type { Db } from '../db/database';
 import { ApiError } from '../http/errors';
 import { findRoster, findSoldier } from '../spaces/queries';
-import type { Turn } from '../spaces/space';
 import { announceLetter, changeLetters } from './changes';
 import { listCutOff } from './conversations';
 import { readLetter } from './messages';
@@ -32,7 +32,7 @@ export async function checkOpen(
   return planService(soldier);
 }
 
-async function insertLetter({ db, now }: Turn, uid: string, letter: NewLetter): Promise<string> {
+async function insertLetter({ db, now }: Context, uid: string, letter: NewLetter): Promise<string> {
   const made = await db.first<{ id: string }>(
     `INSERT INTO letters (id, writer_id, draft_id, space_id, number, paper, text, discharge_on,
                           created_at)
@@ -47,8 +47,13 @@ async function insertLetter({ db, now }: Turn, uid: string, letter: NewLetter): 
 }
 
 /** Numbers a new or returned letter. It waits if earlier ones of the writer's still do. */
-async function post(turn: Turn, writer: Person, id: string, letter: NewLetter): Promise<void> {
-  const { reader } = await turn.db.one<{ reader: string | null }>(
+async function post(
+  context: Context,
+  writer: Person,
+  id: string,
+  letter: NewLetter
+): Promise<void> {
+  const { reader } = await context.db.one<{ reader: string | null }>(
     `UPDATE letters SET space_id = $3, returned = false, number = earlier.last + 1,
                         reader_id = CASE WHEN NOT earlier.wait THEN $4::uuid END, delivered_at = $5,
                         deleted_by = NULL
@@ -56,9 +61,9 @@ async function post(turn: Turn, writer: Person, id: string, letter: NewLetter): 
            FROM letters WHERE writer_id = $1 AND id <> $2 AND NOT returned
              AND coalesce(reader_id, space_id) IN ($3, $4)) earlier
      WHERE id = $2 RETURNING reader_id AS reader`,
-    [writer.uid, id, letter.spaceId, letter.toUid, turn.now]
+    [writer.uid, id, letter.spaceId, letter.toUid, context.now]
   );
-  if (reader) await announceLetter(turn, writer, reader);
+  if (reader) await announceLetter(context, writer, reader);
 }
 
 /** The writer's copy of his dates may be behind, so a seal takes the later of the two days. */
@@ -81,8 +86,12 @@ interface Earlier extends Pick<NewLetter, 'spaceId' | 'toUid'> {
   returned: boolean;
 }
 
-export async function sendLetter(turn: Turn, writer: Person, letter: NewLetter): Promise<Letter> {
-  const { db } = turn;
+export async function sendLetter(
+  context: Context,
+  writer: Person,
+  letter: NewLetter
+): Promise<Letter> {
+  const { db } = context;
   const { uid } = writer;
   const earlier = await db.first<Earlier>(
     `SELECT id, opened, returned, space_id AS "spaceId", reader_id AS "toUid"
@@ -90,7 +99,7 @@ export async function sendLetter(turn: Turn, writer: Person, letter: NewLetter):
     [uid, letter.draftId]
   );
   if (earlier?.opened) {
-    const stored = await readLetter(turn, uid, earlier.id);
+    const stored = await readLetter(context, uid, earlier.id);
     const photoIds = stored.photos.map(({ id }) => id);
     if (stored.text === letter.text && sameData(photoIds, letter.photoIds)) return stored;
     throw new ApiError('letterOpened');
@@ -98,11 +107,11 @@ export async function sendLetter(turn: Turn, writer: Person, letter: NewLetter):
 
   const isEdit = earlier && !earlier.returned;
   const plan = await checkOpen(db, uid, isEdit ? earlier : letter);
-  const id = earlier?.id ?? (await insertLetter(turn, uid, letter));
-  if (!isEdit) await post(turn, writer, id, letter);
+  const id = earlier?.id ?? (await insertLetter(context, uid, letter));
+  if (!isEdit) await post(context, writer, id, letter);
   await setContent(db, id, letter, plan);
   await setPhotos(db, uid, id, letter.photoIds);
-  return readLetter(turn, uid, id);
+  return readLetter(context, uid, id);
 }
 
 export async function withdrawLetter(db: Db, uid: string, id: string): Promise<void> {

@@ -1,48 +1,48 @@
 /** What a change to an account does to its spaces. */
-import { holderOf, inCouple, isOwner } from '../../src/lib/space/roster';
+import { holderOf, inCouple, isOwner } from '../../src/lib/spaces/roster';
+import type { Context } from '../db/context';
 import { returnLettersOf } from '../letters/delivery';
 import { dropJoinRequest } from './managing';
 import { closeCoupleRecords, removeMember } from './members';
 import { listSpaceIds } from './queries';
 import { changeSpace, settleCouple, type Work } from './saving';
-import type { Turn } from './space';
 
-async function inEachSpace(turn: Turn, uid: string, work: Work<void>): Promise<void> {
-  for (const id of await listSpaceIds(turn.db, uid)) await changeSpace(turn, id, work);
+async function inEachSpace(context: Context, uid: string, work: Work<void>): Promise<void> {
+  for (const id of await listSpaceIds(context.db, uid)) await changeSpace(context, id, work);
 }
 
-export function followPartnerLink(turn: Turn, uid: string): Promise<void> {
-  return inEachSpace(turn, uid, (space) => settleCouple(turn.db, space));
+export function followPartnerLink(context: Context, uid: string): Promise<void> {
+  return inEachSpace(context, uid, (space) => settleCouple(context.db, space));
 }
 
-export function followBreakUp(turn: Turn, uid: string): Promise<void> {
-  return inEachSpace(turn, uid, async (space) => {
+export function followBreakUp(context: Context, uid: string): Promise<void> {
+  return inEachSpace(context, uid, async (space) => {
     if (!inCouple({ uid, roster: space.roster })) return;
     closeCoupleRecords(space, uid);
-    if (!holderOf(space.roster, 'soldier')) await returnLettersOf(turn, space.id, uid);
+    if (!holderOf(space.roster, 'soldier')) await returnLettersOf(context, space.id, uid);
   });
 }
 
-export function tellOfNewName(turn: Turn, uid: string): Promise<void> {
-  return inEachSpace(turn, uid, ({ roster, toTell }) => {
+export function tellOfNewName(context: Context, uid: string): Promise<void> {
+  return inEachSpace(context, uid, ({ roster, toTell }) => {
     for (const member of roster.members) toTell.add(member.uid);
   });
 }
 
 /** Someone whom the owner blocks is removed. */
-export function shutOut(turn: Turn, uid: string, otherUid: string): Promise<void> {
-  return inEachSpace(turn, uid, async (space) => {
+export function shutOut(context: Context, uid: string, otherUid: string): Promise<void> {
+  return inEachSpace(context, uid, async (space) => {
     if (!isOwner({ uid, roster: space.roster })) return;
-    await dropJoinRequest(turn, space, otherUid);
+    await dropJoinRequest(context, space, otherUid);
     removeMember(space, otherUid, 'removed');
   });
 }
 
 /** Before an account is deleted. Its requests go first, so that none is admitted meanwhile. */
-export async function leaveEverySpace(turn: Turn, uid: string): Promise<void> {
+export async function leaveEverySpace(context: Context, uid: string): Promise<void> {
   const sql = 'SELECT space_id AS id FROM space_requests WHERE user_id = $1';
-  for (const { id } of await turn.db.rows<{ id: string }>(sql, [uid])) {
-    await changeSpace(turn, id, (space) => dropJoinRequest(turn, space, uid));
+  for (const { id } of await context.db.rows<{ id: string }>(sql, [uid])) {
+    await changeSpace(context, id, (space) => dropJoinRequest(context, space, uid));
   }
-  await inEachSpace(turn, uid, (space) => removeMember(space, uid, 'left', true));
+  await inEachSpace(context, uid, (space) => removeMember(space, uid, 'left', true));
 }

@@ -7,10 +7,10 @@ import { savingsSchema } from '../../src/lib/pay/schema';
 import { EVENT_TYPES, eventSchema, MAX_EVENT_MEMO } from '../../src/lib/schedule/event';
 import { recordOf } from '../../src/lib/schemas';
 import { MAX_NICKNAME, type Soldier, soldierSchema } from '../../src/lib/service/soldier';
-import { AUDIENCES } from '../../src/lib/space/audience';
-import { fieldsWith, GRANT_FIELDS } from '../../src/lib/space/fields';
-import { type Content, type Kind, kindOf } from '../../src/lib/space/records';
-import { syncedFields } from '../../src/lib/space/rows';
+import { AUDIENCES } from '../../src/lib/spaces/audience';
+import { fieldsWith, GRANT_FIELDS } from '../../src/lib/spaces/fields';
+import { type Content, type Kind, kindOf } from '../../src/lib/spaces/records';
+import { syncedFields } from '../../src/lib/spaces/rows';
 import { optionalText, storedText } from '../../src/lib/text/fields';
 
 const KEY = /^(soldier|couple|own|savings|habits|(event|memo|grant):[\w-]{1,64})$/;

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { plusDays } from '@/lib/dates/day';
-import { showSpaces } from '@/stores/jobs/space-sync';
+import { refreshSpaceRows } from '@/stores/jobs/space-sync';
 
 import { testServer } from '../../test/server/harness';
 import { aFamily, dumpSpaces, phoneOf, syncAll } from '../../test/server/spaces';
@@ -141,7 +141,7 @@ async function play(steps) {
       },
       async restoreBackup() {
         await phone.store.keeper.restore(() => ({ events: pasts[who].state.events }));
-        await showSpaces(phone.store);
+        await refreshSpaceRows(phone.store);
       },
       dump: async () => (restoreDump = await dumpSpaces(server)),
       restoreDump: () => restoreDump(),

@@ -3,10 +3,10 @@ import { describe, expect, test } from 'vitest';
 
 import { DAY_MS } from '@/lib/dates/day';
 import { CHECKLIST_ITEMS } from '@/lib/service/checklists';
-import { MAX_SPACES } from '@/lib/space/limits';
+import { MAX_SPACES } from '@/lib/spaces/limits';
 import { announcementsOf } from '@/stores/jobs/space-news';
 import { eventSaved } from '@/stores/slices/events';
-import { changePutBack } from '@/stores/spaces/answers';
+import { changePutBack } from '@/stores/spaces/record-edits';
 
 import { testServer } from '../../test/server/harness';
 import { aFamily, phoneOf, syncAll } from '../../test/server/spaces';

@@ -3,10 +3,10 @@ import { omit } from 'es-toolkit/object/omit';
 
 import type { RecordChange, Setback } from '../../src/lib/api/spaces';
 import { type Span, spanDays } from '../../src/lib/schedule/span';
-import { mayEdit, maySeeDraws } from '../../src/lib/space/access';
-import { type Audience, narrower } from '../../src/lib/space/audience';
-import { isOnLink } from '../../src/lib/space/fields';
-import { clashingFields, editedFields, withFields } from '../../src/lib/space/merge';
+import { mayEdit, maySeeDraws } from '../../src/lib/spaces/access';
+import { type Audience, narrower } from '../../src/lib/spaces/audience';
+import { isOnLink } from '../../src/lib/spaces/fields';
+import { clashingFields, editedFields, withFields } from '../../src/lib/spaces/merge';
 import {
   type Content,
   isAuthored,
@@ -14,10 +14,10 @@ import {
   isPersonal,
   kindOf,
   type RecordKinds,
-} from '../../src/lib/space/records';
-import { inCouple, linkedHalf, type Viewer } from '../../src/lib/space/roster';
+} from '../../src/lib/spaces/records';
+import { inCouple, linkedHalf, type Viewer } from '../../src/lib/spaces/roster';
 import { isKey, readContent } from './content';
-import { hasRoom } from './room';
+import { hasRoom } from './size-limit';
 import { deleteRecord, liveContent, type OpenSpace, putRecord, storedKey, WHOLE } from './space';
 import { shownTo } from './view';
 

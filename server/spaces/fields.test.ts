@@ -6,10 +6,10 @@ import { expect, test } from 'vitest';
 
 import { withTimeSkipped } from '@/lib/schedule/changes';
 import { CHECKLIST_ITEMS } from '@/lib/service/checklists';
-import { EVENT_FIELDS, fieldsWith, GRANT_FIELDS, SOLDIER_FIELDS } from '@/lib/space/fields';
+import { EVENT_FIELDS, fieldsWith, GRANT_FIELDS, SOLDIER_FIELDS } from '@/lib/spaces/fields';
 import { makeBackup } from '@/stores/backup/make';
 import { pairsIn, readBackup, restoreBackup } from '@/stores/backup/restore';
-import { showSpaces } from '@/stores/jobs/space-sync';
+import { refreshSpaceRows } from '@/stores/jobs/space-sync';
 import { eventSaved } from '@/stores/slices/events';
 import { grantSaved } from '@/stores/slices/leave';
 import { soldierSaved } from '@/stores/slices/soldiers';
@@ -71,7 +71,7 @@ async function restore({ device, store }, file) {
   const backup = await readBackup(sourceOf(file), device, quiet);
   const choices = { winner: 'file', same: pairsIn(backup, store.getState()) };
   await restoreBackup({ ...device, ...store }, backup, choices, quiet);
-  await showSpaces(store);
+  await refreshSpaceRows(store);
 }
 
 test.each([

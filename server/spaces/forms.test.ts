@@ -6,7 +6,7 @@ import { eventEdited } from '@/hooks/schedule/event-edited';
 import { shownOf } from '@/lib/schedule/changes';
 import { occurrences } from '@/lib/schedule/occurrences';
 import { planService } from '@/lib/service';
-import { usualAudience } from '@/lib/space/habits';
+import { usualAudience } from '@/lib/spaces/habits';
 
 import { testServer } from '../../test/server/harness';
 import { aFamily } from '../../test/server/spaces';

@@ -3,16 +3,17 @@ import { addDays } from 'date-fns/addDays';
 
 import type { Instant } from '../../src/lib/api/common';
 import type { RecentChange } from '../../src/lib/api/spaces';
-import { editedFields } from '../../src/lib/space/merge';
-import { memberOf } from '../../src/lib/space/roster';
+import { editedFields } from '../../src/lib/spaces/merge';
+import { memberOf } from '../../src/lib/spaces/roster';
+import type { Context } from '../db/context';
 import type { Db } from '../db/database';
-import { type LoggedChange, type OpenSpace, readKey, type Turn } from './space';
+import { type LoggedChange, type OpenSpace, readKey } from './space';
 import { shownTo } from './view';
 
 const KEPT_DAYS = 30;
 const MOST_KEPT = 1000;
 
-export async function saveLog({ db, now }: Turn, { id, seq, log }: OpenSpace): Promise<void> {
+export async function saveLog({ db, now }: Context, { id, seq, log }: OpenSpace): Promise<void> {
   if (!log.length) return;
   await db.run(
     `WITH trimmed AS (
@@ -60,7 +61,7 @@ type Row = LoggedChange & { id: string; at: Instant };
 
 /** The newest first: those after `seq` that the member could see then, and still can. */
 export async function listChanges(
-  { db, now }: Turn,
+  { db, now }: Context,
   { id, roster, records }: OpenSpace,
   uid: string,
   seq = 0

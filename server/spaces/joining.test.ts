@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { refreshFollowed } from '@/stores/jobs/followed';
 import { grantSaved } from '@/stores/slices/leave';
 import { soldierSaved } from '@/stores/slices/soldiers';
-import { candidatesFor, previewOf, spacePlaced } from '@/stores/spaces/placing';
+import { candidatesFor, previewOf, spaceMatched } from '@/stores/spaces/match';
 
 import { aSoldier } from '../../test/helpers/soldiers';
 import { testServer } from '../../test/server/harness';
@@ -41,7 +41,7 @@ test('a joiner who has typed him in keeps one soldier, and shares only what she 
   expect(previewOf(her.arrival()).soldier.enlistmentDate).toBe('2024-03-04');
   expect(her.traffic.map(({ sent }) => sent).join()).not.toContain('gift');
   await her.save(
-    spacePlaced(her.arrival().id, {
+    spaceMatched(her.arrival().id, {
       soldierId: 'mine',
       audiences: { visit: 'couple' },
       same: { twin: 'leave' },
@@ -70,7 +70,7 @@ test('a follower who joins keeps her own dates and memos, and has each of his on
   await mum.add('own');
   await mum.edit('a/leave', { memo: '갈비' });
   await him.bringIn(mum, 'family');
-  await mum.save(spacePlaced(mum.arrival().id, { soldierId: 'a' }));
+  await mum.save(spaceMatched(mum.arrival().id, { soldierId: 'a' }));
   await syncAll(mum, him);
   expect(mum.soldier().followedToken).toBeUndefined();
   expect(mum.eventIds()).toEqual(['a/leave', 'own', 'pass']);
@@ -96,7 +96,7 @@ test.each([
 
     expect((await dad.merge(hers, his, true)).error.code).toBe('notFound');
     await mum.merge(hers, his, true);
-    await mum.save(spacePlaced(his, { soldierId: 'a' }));
+    await mum.save(spaceMatched(his, { soldierId: 'a' }));
     await syncAll(mum, dad, him);
 
     expect(mum.state().spaces).toMatchObject({ list: [{ id: his, soldierId: 'a' }] });

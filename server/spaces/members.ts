@@ -2,15 +2,21 @@
 import { omit } from 'es-toolkit/object/omit';
 
 import type { Ending } from '../../src/lib/api/spaces';
-import { editedFields, withFields } from '../../src/lib/space/merge';
-import { type Content, USUAL_GRANT } from '../../src/lib/space/records';
-import { coupleIn, linkedHalf, type Member, memberOf, otherHalf } from '../../src/lib/space/roster';
+import { editedFields, withFields } from '../../src/lib/spaces/merge';
+import { type Content, USUAL_GRANT } from '../../src/lib/spaces/records';
+import {
+  coupleIn,
+  linkedHalf,
+  type Member,
+  memberOf,
+  otherHalf,
+} from '../../src/lib/spaces/roster';
 import { liveContent, type OpenSpace, putRecord, readKey, storedKey } from './space';
 
 export function addMember(space: OpenSpace, member: Member): void {
   const members = [...space.roster.members, member].sort((a, b) => a.since - b.since);
   space.roster = { ...space.roster, members };
-  space.moves.push({ type: 'joined', member });
+  space.rosterChanges.push({ type: 'joined', member });
 }
 
 /**
@@ -67,7 +73,7 @@ export function removeMember(space: OpenSpace, uid: string, reason: Ending, eras
   space.roster = { ...space.roster, members, ...(half && { coupleId: null }) };
   if (half) space.partedSeq = space.seq;
   if (member.role !== 'family') withdrawDraws(space, member);
-  space.moves.push({ type: 'departed', member, reason, titled });
+  space.rosterChanges.push({ type: 'departed', member, reason, titled });
 }
 
 /** After a break-up with someone who was not in the space: what was meant for the two is one's own. */
@@ -108,5 +114,5 @@ export function linkCouple(space: OpenSpace, coupleId: string): void {
     }
   }
   space.roster = { ...space.roster, coupleId };
-  space.moves.push({ type: 'linked' });
+  space.rosterChanges.push({ type: 'linked' });
 }

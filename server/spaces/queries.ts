@@ -1,7 +1,7 @@
 /** SQL that reads spaces. */
 import type { Ending } from '../../src/lib/api/spaces';
-import type { RecordKinds } from '../../src/lib/space/records';
-import type { Roster } from '../../src/lib/space/roster';
+import type { RecordKinds } from '../../src/lib/spaces/records';
+import type { Roster } from '../../src/lib/spaces/roster';
 import type { Db } from '../db/database';
 import type { OpenSpace, SpaceRecord } from './space';
 
@@ -51,7 +51,7 @@ export async function openSpace(db: Db, id: string): Promise<OpenSpace | undefin
     [id]
   );
   const records = new Map(rows.map(({ key, ...record }) => [key, record]));
-  return { ...head, records, log: [], moves: [], toTell: new Set() };
+  return { ...head, records, log: [], rosterChanges: [], toTell: new Set() };
 }
 
 export async function openOrMakeSpace(db: Db, id: string): Promise<OpenSpace> {

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { expect, test } from 'vitest';
 
 import { spaceCopySchema } from '@/lib/api/spaces';
-import { spaceLeft } from '@/stores/spaces/parting';
+import { spaceLeft } from '@/stores/spaces/stop-sharing';
 
 import { linkPartners } from '../../test/server/client';
 import { testServer } from '../../test/server/harness';

@@ -5,9 +5,9 @@
 import { timingSafeEqual } from 'node:crypto';
 
 import type { SpaceCopy } from '../../src/lib/api/spaces';
-import { maySeeDraws } from '../../src/lib/space/access';
-import { differingFields, withFields } from '../../src/lib/space/merge';
-import { type Content, isPersonal } from '../../src/lib/space/records';
+import { maySeeDraws } from '../../src/lib/spaces/access';
+import { differingFields, withFields } from '../../src/lib/spaces/merge';
+import { type Content, isPersonal } from '../../src/lib/spaces/records';
 import {
   coupleIn,
   hasPlace,
@@ -15,9 +15,8 @@ import {
   type Member,
   memberOf,
   type Roster,
-} from '../../src/lib/space/roster';
+} from '../../src/lib/spaces/roster';
 import { restoreLink } from '../partner/queries';
-import { type Answer, endedBy, endedFor, updateFor, type Visit } from './answers';
 import { readContent } from './content';
 import { addMember, removeMember } from './members';
 import { findDeparture, isKnownSeq, openOrMakeSpace } from './queries';
@@ -31,6 +30,7 @@ import {
   storedKey,
   WHOLE,
 } from './space';
+import { type Answer, endedBy, endedFor, type SyncCall, updateFor } from './sync-answers';
 import { sealOf, shownTo } from './view';
 
 const isIn = ({ members }: Roster, { uid, since }: Member): boolean =>
@@ -43,7 +43,7 @@ function stampOf(record: SpaceRecord | undefined, field: string): number {
 }
 
 async function recoverRoster(
-  { db }: Visit,
+  { db }: SyncCall,
   space: OpenSpace,
   { roster, seq }: SpaceCopy
 ): Promise<void> {
@@ -74,7 +74,7 @@ async function recoverRoster(
 
 /** The copy's records as they would be now that some of its members have gone. */
 function recordsOf(space: OpenSpace, uid: string, copy: SpaceCopy): OpenSpace['records'] {
-  const then: OpenSpace = { ...space, roster: copy.roster, records: new Map(), moves: [] };
+  const then: OpenSpace = { ...space, roster: copy.roster, records: new Map(), rosterChanges: [] };
   for (const [key, shown] of Object.entries(copy.records)) {
     const stored = storedKey(key, uid);
     const { audience = 'self' } = space.records.get(stored)?.content ?? {};
@@ -134,9 +134,9 @@ function recoverLink(space: OpenSpace, { link: { token, seq } }: SpaceCopy): voi
   if (seq > space.link.seq || (seq === space.link.seq && token)) space.link = { token, seq };
 }
 
-export async function recover(visit: Visit, copy: SpaceCopy): Promise<Answer> {
-  const { db, parts } = visit;
-  const { uid } = visit.user;
+export async function recover(call: SyncCall, copy: SpaceCopy): Promise<Answer> {
+  const { db, parts } = call;
+  const { uid } = call.user;
   const { id, seq } = copy;
   const seal = sealOf(parts.hash, uid, seq, copy);
   if (!timingSafeEqual(parts.hash(seal), parts.hash(copy.seal))) return endedBy(id, null);
@@ -144,11 +144,11 @@ export async function recover(visit: Visit, copy: SpaceCopy): Promise<Answer> {
   const space = await openOrMakeSpace(db, id);
   const sender = memberOf({ uid, roster: copy.roster })!;
   const hasGone = ((await findDeparture(db, id, uid))?.since ?? 0) >= sender.since;
-  if (hasGone || (!space.isNew && !space.roster.members.length)) return endedFor(visit, id);
+  if (hasGone || (!space.isNew && !space.roster.members.length)) return endedFor(call, id);
 
   if (!(await isKnownSeq(db, id, seq))) {
-    await workOn(visit, space, async () => {
-      await recoverRoster(visit, space, copy);
+    await workOn(call, space, async () => {
+      await recoverRoster(call, space, copy);
       if (!isIn(space.roster, sender)) return;
       recoverRecords(space, uid, copy);
       hideMissing(space, uid, copy);
@@ -156,5 +156,5 @@ export async function recover(visit: Visit, copy: SpaceCopy): Promise<Answer> {
       space.toTell.add(uid);
     });
   }
-  return isIn(space.roster, sender) ? updateFor(visit, space, 0) : endedBy(id, 'removed');
+  return isIn(space.roster, sender) ? updateFor(call, space, 0) : endedBy(id, 'removed');
 }

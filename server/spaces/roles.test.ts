@@ -2,9 +2,9 @@
 import { describe, expect, test } from 'vitest';
 
 import { DAY_MS } from '@/lib/dates/day';
-import { MAX_SPACES } from '@/lib/space/limits';
-import { ownerOf } from '@/lib/space/roster';
-import { canEdit } from '@/lib/space/rows';
+import { MAX_SPACES } from '@/lib/spaces/limits';
+import { ownerOf } from '@/lib/spaces/roster';
+import { canEdit } from '@/lib/spaces/rows';
 import { soldierSaved } from '@/stores/slices/soldiers';
 
 import { aSoldier } from '../../test/helpers/soldiers';

@@ -15,14 +15,14 @@ import { ApiError } from '../http/errors';
 import { bodyReader } from '../http/input';
 import { perHour, perMinute } from '../http/limits';
 import { route } from '../http/route';
-import { allOf } from './answers';
-import { findPreview, listInvitations, withUrl } from './doorstep';
 import { listChanges } from './history';
+import { findPreview, listInvitations, withUrl } from './invitations';
 import { acceptInvitation, admit, invite, remove, withdrawInvitation } from './joining';
 import { asMember, mergeSpaces, setLink } from './managing';
 import { listSpaceIds } from './queries';
 import { recover } from './recovery';
 import { inTransaction, sync } from './sync';
+import { allOf } from './sync-answers';
 
 const SYNC = {
   access: 'account',
@@ -42,13 +42,13 @@ export const spaceRoutes = [
     'POST /sync/recover',
     // A copy's lists have no limit, so naming every fault in them would be slow.
     { ...SYNC, body: v.config(spaceCopySchema, { abortEarly: true }), limit: perHour(60) },
-    async (call) => allOf([await inTransaction(call, (visit) => recover(visit, call.body))])
+    async (call) => allOf([await inTransaction(call, (context) => recover(context, call.body))])
   ),
 
   route('GET /spaces/:id/changes', { ...SPACE, limit: perMinute(120) }, (call) =>
-    inTransaction(call, (turn) =>
-      asMember(turn, call.params.id, call.user.uid, async (space) => ({
-        items: await listChanges(turn, space, call.user.uid),
+    inTransaction(call, (context) =>
+      asMember(context, call.params.id, call.user.uid, async (space) => ({
+        items: await listChanges(context, space, call.user.uid),
       }))
     )
   ),

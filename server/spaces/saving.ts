@@ -1,7 +1,8 @@
 /** Stores what a write did to a space, and tells the members who can see it. */
 import { countdownOf } from '../../src/lib/family/countdown';
 import { sameData } from '../../src/lib/saved/same-data';
-import { holderOf } from '../../src/lib/space/roster';
+import { holderOf } from '../../src/lib/spaces/roster';
+import type { Context } from '../db/context';
 import type { Db } from '../db/database';
 import { ApiError } from '../http/errors';
 import { followDates } from '../letters/seals';
@@ -9,9 +10,9 @@ import { findCoupleId } from '../partner/queries';
 import { announce } from '../push/notices';
 import { saveLog } from './history';
 import { linkCouple, removeMember } from './members';
-import { afterMove } from './moves';
 import { openSpace } from './queries';
-import type { OpenSpace, Turn } from './space';
+import { afterRosterChange } from './roster-changes';
+import type { OpenSpace } from './space';
 import { viewOf } from './view';
 
 const MOST_MARKERS = 2000;
@@ -67,7 +68,7 @@ function publishedBy({ link, records }: OpenSpace): unknown {
 }
 
 /** The revision keeps up with the clock's minutes: calendars ignore one that a restore took back. */
-async function saveLink({ db, now }: Turn, { id, link }: OpenSpace): Promise<void> {
+async function saveLink({ db, now }: Context, { id, link }: OpenSpace): Promise<void> {
   const sql = 'UPDATE spaces SET link_token = NULL WHERE link_token = $2 AND id <> $1';
   await db.run(sql, [id, link.token]);
   await db.run(
@@ -94,8 +95,8 @@ async function saveStep(db: Db, space: OpenSpace, told: string[]): Promise<void>
   }
 }
 
-async function save(turn: Turn, before: OpenSpace, space: OpenSpace): Promise<void> {
-  const { db } = turn;
+async function save(context: Context, before: OpenSpace, space: OpenSpace): Promise<void> {
+  const { db } = context;
   const members = space.roster.members.map(({ uid }) => uid);
   if (!members.length) space.link = { token: null, seq: space.seq };
   if (space.roster !== before.roster) {
@@ -103,17 +104,17 @@ async function save(turn: Turn, before: OpenSpace, space: OpenSpace): Promise<vo
     await saveRoster(db, space);
   }
   await saveRecords(db, before, space);
-  await saveLog(turn, space);
-  if (!sameData(publishedBy(before), publishedBy(space))) await saveLink(turn, space);
+  await saveLog(context, space);
+  if (!sameData(publishedBy(before), publishedBy(space))) await saveLink(context, space);
   const sees = (uid: string): boolean => !sameData(viewOf(before, uid), viewOf(space, uid));
   await saveStep(
     db,
     space,
     members.filter((uid) => space.toTell.has(uid) || sees(uid))
   );
-  for (const move of space.moves) await afterMove(turn, space, move);
+  for (const change of space.rosterChanges) await afterRosterChange(context, space, change);
   if (space.records.get('soldier') !== before.records.get('soldier')) {
-    await followDates(turn, space.id);
+    await followDates(context, space.id);
   }
 
   for (const table of members.length ? [] : ENDS_WITH_SPACE) {
@@ -131,23 +132,23 @@ export type Work<Result> = (space: OpenSpace) => Result | Promise<Result>;
 
 /** Runs `work` on an open space, and stores whatever it changed. */
 export async function workOn<Result>(
-  turn: Turn,
+  context: Context,
   space: OpenSpace,
   work: Work<Result>
 ): Promise<Result> {
   const before = { ...space, records: new Map(space.records) };
   const result = await work(space);
-  if (space.roster !== before.roster) await settleCouple(turn.db, space);
-  if (!isUntouched(before, space)) await save(turn, before, space);
+  if (space.roster !== before.roster) await settleCouple(context.db, space);
+  if (!isUntouched(before, space)) await save(context, before, space);
   return result;
 }
 
 export async function changeSpace<Result>(
-  turn: Turn,
+  context: Context,
   id: string,
   work: Work<Result>
 ): Promise<Result> {
-  const space = await openSpace(turn.db, id);
+  const space = await openSpace(context.db, id);
   if (!space) throw new ApiError('notFound');
-  return workOn(turn, space, work);
+  return workOn(context, space, work);
 }

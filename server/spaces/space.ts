@@ -1,14 +1,7 @@
 /** A space in memory, while its row is locked. Records and rosters are replaced, never changed. */
 import type { Ending } from '../../src/lib/api/spaces';
-import { type Content, isPersonal } from '../../src/lib/space/records';
-import type { Member, Roster } from '../../src/lib/space/roster';
-import type { Db } from '../db/database';
-
-/** A transaction, and when its request came. */
-export interface Turn {
-  db: Db;
-  now: Date;
-}
+import { type Content, isPersonal } from '../../src/lib/spaces/records';
+import type { Member, Roster } from '../../src/lib/spaces/roster';
 
 /** The stamp of a record as a whole, which stands for every field that has no later one. */
 export const WHOLE = '*';
@@ -29,7 +22,7 @@ export interface LoggedChange {
   after: Content | null;
 }
 
-export type Move =
+export type RosterChange =
   | { type: 'joined'; member: Member }
   /** `titled` are the keys of the records whose titles she typed. */
   | { type: 'departed'; member: Member; reason: Ending; titled: string[] }
@@ -51,7 +44,7 @@ export interface OpenSpace {
   seqs: Record<string, number>;
   /** What this write has done so far. */
   log: LoggedChange[];
-  moves: Move[];
+  rosterChanges: RosterChange[];
   /** Members to be told of something outside the records and the roster, such as a request. */
   toTell: Set<string | undefined>;
 }

@@ -7,19 +7,19 @@ import {
   type SyncReply,
   type SyncRequest,
 } from '../../src/lib/api/spaces';
-import { MAX_SPACES } from '../../src/lib/space/limits';
-import { isOwner, memberOf } from '../../src/lib/space/roster';
+import { MAX_SPACES } from '../../src/lib/spaces/limits';
+import { isOwner, memberOf } from '../../src/lib/spaces/roster';
 import { lockUser } from '../account/lock';
 import { ApiError } from '../http/errors';
 import { unlink } from '../partner/linking';
-import { allOf, type Answer, endedBy, endedFor, updateFor, type Visit } from './answers';
 import { readContent } from './content';
-import { USABLE_INVITATIONS } from './doorstep';
 import { applyChange } from './edits';
+import { USABLE_INVITATIONS } from './invitations';
 import { addMember, removeEveryone, removeMember } from './members';
 import { isKnownSeq, listSpaceIds, openOrMakeSpace, openSpace } from './queries';
 import { changeSpace, workOn } from './saving';
 import type { OpenSpace } from './space';
+import { allOf, type Answer, endedBy, endedFor, type SyncCall, updateFor } from './sync-answers';
 
 type Standing = Pick<SyncReply, 'offer' | 'waiting' | 'unlinked'> & {
   seqs: Partial<Record<string, number>>;
@@ -27,7 +27,7 @@ type Standing = Pick<SyncReply, 'offer' | 'waiting' | 'unlinked'> & {
 };
 
 /** All that a sync with nothing new reads. */
-function readStanding({ db, user, now }: Visit): Promise<Standing> {
+function readStanding({ db, user, now }: SyncCall): Promise<Standing> {
   return db.one(
     `SELECT
        (SELECT coalesce(json_object_agg(space_id, seq), '{}') FROM space_members WHERE user_id = $1) AS seqs,
@@ -42,18 +42,18 @@ function readStanding({ db, user, now }: Visit): Promise<Standing> {
 
 /** Each space has a transaction of its own. The user's lock keeps the account there until it ends. */
 export function inTransaction<Result>(
-  visit: Visit,
-  work: (turn: Visit) => Promise<Result>
+  call: SyncCall,
+  work: (context: SyncCall) => Promise<Result>
 ): Promise<Result> {
-  return visit.parts.db.transaction(async (db) => {
-    if (!(await lockUser(db, visit.user.uid))) throw new ApiError('signedOut');
-    return work({ ...visit, db });
+  return call.parts.db.transaction(async (db) => {
+    if (!(await lockUser(db, call.user.uid))) throw new ApiError('signedOut');
+    return work({ ...call, db });
   });
 }
 
 /** A change that was applied, or was in conflict, gets the same answer however often it comes. */
 async function applyChanges(
-  { db, user }: Visit,
+  { db, user }: SyncCall,
   space: OpenSpace,
   changes: RecordChange[]
 ): Promise<Setback[]> {
@@ -85,12 +85,12 @@ function bringsSoldier({ changes: [first] }: SpaceSync): boolean {
 }
 
 /** `arrives` is for a space that the device did not name. */
-async function syncSpace(visit: Visit, sent: SpaceSync, arrives: boolean): Promise<Answer> {
-  const { db, user } = visit;
+async function syncSpace(call: SyncCall, sent: SpaceSync, arrives: boolean): Promise<Answer> {
+  const { db, user } = call;
   const { uid, displayName } = user;
   const { id, seq, startAs, changes } = sent;
   let space = await openSpace(db, id);
-  if (space && !space.isNew && !space.roster.members.length) return endedFor(visit, id);
+  if (space && !space.isNew && !space.roster.members.length) return endedFor(call, id);
   if (!(await isKnownSeq(db, id, seq))) return { lost: [id] };
   if (!space || space.isNew) {
     if (!startAs || !bringsSoldier(sent)) return endedBy(id, null);
@@ -101,24 +101,24 @@ async function syncSpace(visit: Visit, sent: SpaceSync, arrives: boolean): Promi
   const member = memberOf({ uid, roster: space.roster });
   // A copy from an earlier membership ends before the present one arrives. A migrated link's began at 1.
   const isOutlived = member && !arrives && !startAs && member.since > Math.max(seq, 1);
-  if ((!member && !space.isNew) || isOutlived) return endedFor(visit, id);
+  if ((!member && !space.isNew) || isOutlived) return endedFor(call, id);
 
-  const setbacks = await workOn(visit, space, (open) => {
+  const setbacks = await workOn(call, space, (open) => {
     if (startAs && (open.isNew || open.roster.linkOnly)) {
       open.roster = { members: [], coupleId: null, linkOnly: false };
       addMember(open, { uid, displayName, role: startAs, since: open.seq });
     }
-    return applyChanges(visit, open, changes);
+    return applyChanges(call, open, changes);
   });
-  return updateFor(visit, space, seq, setbacks);
+  return updateFor(call, space, seq, setbacks);
 }
 
 async function part(
-  visit: Visit,
+  call: SyncCall,
   { id, since, reason }: SyncRequest['partings'][number]
 ): Promise<void> {
-  const { uid } = visit.user;
-  await changeSpace(visit, id, (space) => {
+  const { uid } = call.user;
+  await changeSpace(call, id, (space) => {
     const viewer = { uid, roster: space.roster };
     const member = memberOf(viewer);
     if (!member || member.since > (since ?? Infinity)) return;
@@ -127,19 +127,19 @@ async function part(
   });
 }
 
-export async function sync(visit: Visit, request: SyncRequest): Promise<SyncReply> {
-  const { uid } = visit.user;
+export async function sync(call: SyncCall, request: SyncRequest): Promise<SyncReply> {
+  const { uid } = call.user;
   if (request.uid !== uid) throw new ApiError('forbidden');
-  let standing = await readStanding(visit);
+  let standing = await readStanding(call);
 
   const hasEnded = ({ coupleId }: Standing): boolean => request.unlinked.includes(coupleId ?? '');
   const partings = request.partings.filter(({ id }) => standing.seqs[id]);
   if (hasEnded(standing) || partings.length) {
-    await inTransaction(visit, async (turn) => {
-      if (hasEnded(await readStanding(turn))) await unlink(turn.db, uid, turn.now);
-      for (const parting of partings) await part(turn, parting);
+    await inTransaction(call, async (context) => {
+      if (hasEnded(await readStanding(context))) await unlink(context.db, uid, context.now);
+      for (const parting of partings) await part(context, parting);
     });
-    standing = await readStanding(visit);
+    standing = await readStanding(call);
   }
 
   const { seqs, offer, waiting, unlinked } = standing;
@@ -148,7 +148,7 @@ export async function sync(visit: Visit, request: SyncRequest): Promise<SyncRepl
   for (const id of new Set([...named.keys(), ...Object.keys(seqs)])) {
     const sent = named.get(id) ?? { id, seq: 0, changes: [] };
     if (sent.seq === seqs[id] && !sent.changes.length && !sent.startAs) continue;
-    answers.push(await inTransaction(visit, (turn) => syncSpace(turn, sent, !named.has(id))));
+    answers.push(await inTransaction(call, (context) => syncSpace(context, sent, !named.has(id))));
   }
   return { ...allOf(answers), offer, waiting, unlinked };
 }

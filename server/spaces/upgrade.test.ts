@@ -5,9 +5,9 @@ import { runner } from 'node-pg-migrate';
 import { Client } from 'pg';
 import { beforeAll, expect, test } from 'vitest';
 
-import { usualAudience } from '@/lib/space/habits';
+import { usualAudience } from '@/lib/spaces/habits';
 import { refreshFollowed } from '@/stores/jobs/followed';
-import { spacePlaced } from '@/stores/spaces/placing';
+import { spaceMatched } from '@/stores/spaces/match';
 
 import { aCountdown, LEAVE, readCalendar } from '../../test/helpers/family';
 import { withSoldier } from '../../test/helpers/soldiers';
@@ -159,7 +159,7 @@ test('what the old app had saved and not yet sent goes out: an edit, or the dele
 test('a device that was no longer the writer keeps one soldier, and changes nothing on the link', async () => {
   const phone = await oldPhone('replaced', {}, { writerId: randomUUID() });
   await phone.sync();
-  await phone.save(spacePlaced(phone.arrival().id, { soldierId: 'a' }));
+  await phone.save(spaceMatched(phone.arrival().id, { soldierId: 'a' }));
   await phone.sync();
   expect(phone.state().soldiers.list).toHaveLength(1);
   expect(phone.state().events).toMatchObject(EVENTS);
@@ -187,7 +187,7 @@ test.each([
     );
 
     await other.accept(code);
-    await other.save(spacePlaced(other.arrival().id, { soldierId: 'a' }));
+    await other.save(spaceMatched(other.arrival().id, { soldierId: 'a' }));
     expect(other.eventIds()).toEqual([LEAVE.id]);
     expect(await partnerUid()).toBe(role === 'partner' ? other.uid : null);
   }

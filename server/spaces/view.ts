@@ -2,9 +2,9 @@
 import { omit } from 'es-toolkit/object/omit';
 
 import type { SpaceCopy } from '../../src/lib/api/spaces';
-import { maySee, maySeeDraws } from '../../src/lib/space/access';
-import type { Content, Contents } from '../../src/lib/space/records';
-import { isOwner, memberOf, type Viewer } from '../../src/lib/space/roster';
+import { maySee, maySeeDraws } from '../../src/lib/spaces/access';
+import type { Content, Contents } from '../../src/lib/spaces/records';
+import { isOwner, memberOf, type Viewer } from '../../src/lib/spaces/roster';
 import type { KeyedHash } from '../secrets';
 import { type OpenSpace, readKey } from './space';
 

@@ -3,10 +3,10 @@ import { expect, test } from 'vitest';
 
 import { usualGrantId } from '@/lib/leave/usual';
 import { CHECKLIST_ITEMS } from '@/lib/service/checklists';
-import { usualAudience } from '@/lib/space/habits';
+import { usualAudience } from '@/lib/spaces/habits';
 import { grantSaved } from '@/stores/slices/leave';
 import { savingsChosen } from '@/stores/slices/savings';
-import { meetingsShared } from '@/stores/spaces/answers';
+import { meetingsShared } from '@/stores/spaces/record-edits';
 import { slicesReplaced } from '@/stores/storage/status';
 
 import { withSoldier } from '../../test/helpers/soldiers';

@@ -4,8 +4,8 @@ import { act, screen } from 'expo-router/testing-library';
 import { followWhileClosed } from '@/background/family';
 import { HomeScreen } from '@/components/home/home-screen';
 import { ProfileScreen } from '@/components/profile/profile-screen';
-import { JoinScreen } from '@/components/together/join-screen';
-import { useSpaceSync } from '@/hooks/space/use-space-sync';
+import { JoinScreen } from '@/components/spaces/join-screen';
+import { useSpaceSync } from '@/hooks/spaces/use-space-sync';
 import { USUAL_REMINDERS } from '@/lib/reminders/choices';
 
 import { fakeNetwork, refused, silent } from '../fakes/network';

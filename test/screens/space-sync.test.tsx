@@ -3,11 +3,11 @@ import { act } from 'expo-router/testing-library';
 import { Text } from 'react-native';
 
 import { followWhileClosed } from '@/background/family';
-import { useUnsent } from '@/hooks/space/use-space';
-import { useSpaceSync } from '@/hooks/space/use-space-sync';
+import { useUnsent } from '@/hooks/spaces/use-space';
+import { useSpaceSync } from '@/hooks/spaces/use-space-sync';
 import { accountRead, signedOut } from '@/stores/slices/account';
 import { eventSaved } from '@/stores/slices/events';
-import { spaceStarted } from '@/stores/spaces/placing';
+import { spaceStarted } from '@/stores/spaces/start';
 
 import { silent } from '../fakes/network';
 import { LEAVE } from '../helpers/family';

@@ -3,17 +3,17 @@ import { randomUUID } from 'node:crypto';
 import { screen } from 'expo-router/testing-library';
 
 import { ProfileScreen } from '@/components/profile/profile-screen';
-import { ChangesScreen } from '@/components/together/changes-screen';
-import { InviteScreen } from '@/components/together/invite-screen';
-import { JoinScreen } from '@/components/together/join-screen';
-import { KeepScreen } from '@/components/together/keep-screen';
-import { LinkScreen } from '@/components/together/link-screen';
-import { MatchScreen } from '@/components/together/match-screen';
-import { ReturningScreen } from '@/components/together/returning-screen';
-import { TogetherScreen } from '@/components/together/together-screen';
-import { currentContents } from '@/lib/space/outbox';
+import { ChangesScreen } from '@/components/spaces/changes-screen';
+import { InviteScreen } from '@/components/spaces/invite-screen';
+import { JoinScreen } from '@/components/spaces/join-screen';
+import { KeepScreen } from '@/components/spaces/keep-screen';
+import { LinkScreen } from '@/components/spaces/link-screen';
+import { MatchScreen } from '@/components/spaces/match-screen';
+import { ReturningScreen } from '@/components/spaces/returning-screen';
+import { TogetherScreen } from '@/components/spaces/together-screen';
+import { currentContents } from '@/lib/spaces/outbox';
 import { SAVED_SLICES } from '@/stores/saved-slices';
-import { newSpace } from '@/stores/spaces/placing';
+import { newSpace } from '@/stores/spaces/start';
 import { emptyState } from '@/stores/storage/entries';
 
 import { refused } from '../fakes/network';

@@ -1,12 +1,12 @@
 /** Phones that run the app's own store and sync against a real server. */
-import { questionsOf } from '@/lib/space/outbox';
+import { questionsOf } from '@/lib/spaces/outbox';
 import { accountRead } from '@/stores/slices/account';
 import { eventRemoved, eventSaved } from '@/stores/slices/events';
 import { selectActiveSoldier, soldierSaved } from '@/stores/slices/soldiers';
 import { selectOwnSpaces, selectSpaceOf } from '@/stores/slices/spaces';
-import { questionAnswered } from '@/stores/spaces/answers';
 import { spaceCalls } from '@/stores/spaces/calls';
-import { spaceStarted } from '@/stores/spaces/placing';
+import { questionAnswered } from '@/stores/spaces/record-edits';
+import { spaceStarted } from '@/stores/spaces/start';
 import { createAppStore } from '@/stores/store';
 
 import { fakeDevice } from '../fakes/device';

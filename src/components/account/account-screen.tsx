@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { RequestNotice } from '@/components/online/request-state';
 import { SignInPrompt } from '@/components/online/sign-in-prompt';
 import { SuspendedNotice } from '@/components/online/suspended-notice';
-import { SignOutDialog } from '@/components/together/sign-out-dialog';
+import { SignOutDialog } from '@/components/spaces/sign-out-dialog';
 import { Button, IconButton } from '@/components/ui/button';
 import { Aside, Card, Section } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ShareButtons } from '@/components/online/share-buttons';
-import { AskCard } from '@/components/together/ask-card';
-import { PairUpgrade } from '@/components/together/upgrade-offers';
+import { AskCard } from '@/components/spaces/ask-card';
+import { PairUpgrade } from '@/components/spaces/upgrade-offers';
 import { Button } from '@/components/ui/button';
 import { Card, Section } from '@/components/ui/card';
 import { FormText } from '@/components/ui/form';

@@ -9,7 +9,7 @@ import { Aside, Card, Section } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Panes, Screen } from '@/components/ui/screen';
 import { Txt } from '@/components/ui/txt';
-import { useCanEdit } from '@/hooks/space/use-space';
+import { useCanEdit } from '@/hooks/spaces/use-space';
 import { useDevice } from '@/hooks/use-device';
 import { useSoldier, useWhose } from '@/hooks/use-soldier';
 import { useWords } from '@/hooks/use-words';

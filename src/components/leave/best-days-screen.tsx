@@ -9,7 +9,7 @@ import { Field } from '@/components/ui/field';
 import { Panes, Screen } from '@/components/ui/screen';
 import { Empty, Notice } from '@/components/ui/states';
 import { useBestDays } from '@/hooks/leave/use-best-days';
-import { useCanEdit } from '@/hooks/space/use-space';
+import { useCanEdit } from '@/hooks/spaces/use-space';
 import { useSoldier, useWhose } from '@/hooks/use-soldier';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';

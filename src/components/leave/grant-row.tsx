@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { UnsentMark } from '@/components/together/sharing-mark';
+import { UnsentMark } from '@/components/spaces/sharing-mark';
 import { Row } from '@/components/ui/row';
 import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';

@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
 import { useGrantForm } from '@/hooks/leave/use-grant-form';
 import { useLeave } from '@/hooks/leave/use-leave';
-import { useAudiences, useCanEdit } from '@/hooks/space/use-space';
+import { useAudiences, useCanEdit } from '@/hooks/spaces/use-space';
 import { useSoldier, useWhose } from '@/hooks/use-soldier';
 import { useWords } from '@/hooks/use-words';
 import { type Grant, GRANT_KINDS, MAX_GRANT_TITLE } from '@/lib/leave/grant';

@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { Empty, Notice } from '@/components/ui/states';
 import { useDrawsText } from '@/hooks/leave/use-draws-text';
 import { useBalance, useLeave } from '@/hooks/leave/use-leave';
-import { useCanEdit } from '@/hooks/space/use-space';
+import { useCanEdit } from '@/hooks/spaces/use-space';
 import { useSoldier, useWhose } from '@/hooks/use-soldier';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';

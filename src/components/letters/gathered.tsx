@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
 import { useUnread } from '@/hooks/letters/use-unread';
-import { useMatters } from '@/hooks/together/use-matters';
+import { useMatters } from '@/hooks/spaces/use-matters';
 import { useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
 import { pushWords } from '@/locales/push';

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { HaveAccountButton } from '@/components/spaces/have-account-button';
 import { ThemeChoice } from '@/components/themes/theme-choice';
 import { ThemeScope } from '@/components/themes/theme-scope';
-import { HaveAccountButton } from '@/components/together/have-account-button';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Panes, Screen } from '@/components/ui/screen';
 import { useSoldierForm } from '@/hooks/profile/use-soldier-form';
-import { useCanEdit } from '@/hooks/space/use-space';
+import { useCanEdit } from '@/hooks/spaces/use-space';
 import { useDiscardGuard } from '@/hooks/use-form';
 import { useSoldier, useWhose } from '@/hooks/use-soldier';
 import { useAppSelector } from '@/hooks/use-store';

@@ -1,12 +1,12 @@
 /** Who will see an event, beside the button that saves it. Nothing for a soldier in no space. */
 import type { ReactNode } from 'react';
 
-import { AUDIENCE_ICONS } from '@/components/together/sharing-mark';
-import { useAudiences } from '@/hooks/space/use-space';
+import { AUDIENCE_ICONS } from '@/components/spaces/sharing-mark';
+import { useAudiences } from '@/hooks/spaces/use-space';
 import { useWords } from '@/hooks/use-words';
 import type { EventType } from '@/lib/schedule/event';
-import type { Audience } from '@/lib/space/audience';
-import { isOnLink } from '@/lib/space/fields';
+import type { Audience } from '@/lib/spaces/audience';
+import { isOnLink } from '@/lib/spaces/fields';
 import { eventWords } from '@/locales/event';
 
 import { SaveNote } from './save-note';

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { ChargeLine } from '@/components/leave/charge-line';
 import { DrawFields } from '@/components/leave/draw-fields';
-import { AudienceField } from '@/components/together/audience-field';
+import { AudienceField } from '@/components/spaces/audience-field';
 import { Button } from '@/components/ui/button';
 import { FormText } from '@/components/ui/form';
 import { Panes, Screen } from '@/components/ui/screen';
@@ -12,7 +12,7 @@ import { Notice } from '@/components/ui/states';
 import { useCharge } from '@/hooks/leave/use-charge';
 import { useEventForm } from '@/hooks/schedule/use-event-form';
 import { useEventById } from '@/hooks/schedule/use-events';
-import { useCanEdit } from '@/hooks/space/use-space';
+import { useCanEdit } from '@/hooks/spaces/use-space';
 import { useSoldier, useWhose } from '@/hooks/use-soldier';
 import { useWords } from '@/hooks/use-words';
 import { type Day, isDay } from '@/lib/dates/day';

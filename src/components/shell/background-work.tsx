@@ -3,7 +3,7 @@ import { useOnlineSync } from '@/hooks/account/use-online-sync';
 import { useNoticeAlerts } from '@/hooks/community/use-notice-alerts';
 import { useReminderSync } from '@/hooks/reminders/use-reminder-sync';
 import { useKeptStorage, useOfflineCopy } from '@/hooks/shell/use-desktop';
-import { useSpaceSync } from '@/hooks/space/use-space-sync';
+import { useSpaceSync } from '@/hooks/spaces/use-space-sync';
 import { useMediaSweep } from '@/hooks/storage/use-media-sweep';
 import { useWidgetSync } from '@/hooks/widgets/use-widget-sync';
 

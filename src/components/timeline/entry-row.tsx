@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { type PressableProps, View } from 'react-native';
 
 import { DischargeTag } from '@/components/service/discharge-tag';
-import { SharingMark } from '@/components/together/sharing-mark';
+import { SharingMark } from '@/components/spaces/sharing-mark';
 import { Tag } from '@/components/ui/tag';
 import { Tap } from '@/components/ui/tap';
 import { textColumn, Txt } from '@/components/ui/txt';

@@ -7,7 +7,7 @@ import { GestureArea } from '@/components/ui/gesture-area';
 import { Icon } from '@/components/ui/icon';
 import { Txt } from '@/components/ui/txt';
 import { useDeleteEvent } from '@/hooks/schedule/use-delete-event';
-import { useCanEdit } from '@/hooks/space/use-space';
+import { useCanEdit } from '@/hooks/spaces/use-space';
 import { useWords } from '@/hooks/use-words';
 import { isEvent } from '@/lib/schedule/entry';
 import type { Occurrence } from '@/lib/schedule/occurrences';

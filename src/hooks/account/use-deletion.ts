@@ -16,7 +16,7 @@ import { eraseDevice } from '@/stores/jobs/erase-device';
 import { forgetLetters } from '@/stores/letters/forget';
 import { deletionAwaited, selectUid, signedOut } from '@/stores/slices/account';
 import { draftsDiscarded } from '@/stores/slices/draft';
-import { copiesKept } from '@/stores/spaces/parting';
+import { copiesKept } from '@/stores/spaces/stop-sharing';
 
 /** A session that is found ended later than this may have ended for another reason. */
 const DOUBT_MS = 7 * DAY_MS;

@@ -9,7 +9,7 @@ import { useWords } from '@/hooks/use-words';
 import { MAX_BACKUP_BYTES, readHeader } from '@/lib/backup/header';
 import { refuse } from '@/lib/backup/problem';
 import type { TemporaryFile } from '@/lib/files/bytes';
-import { isCopyOf, isSurelyHim, type Pair } from '@/lib/together/same-soldier';
+import { isCopyOf, isSurelyHim, type Pair } from '@/lib/spaces/same-soldier';
 import { restoreWords } from '@/locales/restore';
 import {
   type Backup,
@@ -20,7 +20,7 @@ import {
   type Winner,
 } from '@/stores/backup/restore';
 import { refreshFollowed } from '@/stores/jobs/followed';
-import { showSpaces } from '@/stores/jobs/space-sync';
+import { refreshSpaceRows } from '@/stores/jobs/space-sync';
 import { selectSpaceOf } from '@/stores/slices/spaces';
 
 import { type BackupJob, useBackupJob } from './use-backup-job';
@@ -121,7 +121,7 @@ export function useRestore(): Restore {
         const target = { media, keeper: store.keeper, getState: () => ({ ...store.getState() }) };
         await restoreBackup(target, backup, { winner, same }, onProgress);
         // What a space lacks of the file becomes a question there, and not an event.
-        await showSpaces(store);
+        await refreshSpaceRows(store);
         setStage({ is: 'done', backup });
         // The file holds a followed soldier as he was when it was made.
         void refreshFollowed(store, device);

@@ -1,5 +1,5 @@
 import { soldierEdited } from '@/hooks/profile/soldier-edited';
-import { useCanEdit } from '@/hooks/space/use-space';
+import { useCanEdit } from '@/hooks/spaces/use-space';
 import { useSave } from '@/hooks/use-save';
 import { useSoldier } from '@/hooks/use-soldier';
 import { useToday } from '@/hooks/use-today';

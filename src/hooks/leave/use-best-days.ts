@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { notify } from '@/hooks/notify';
 import { useEvents } from '@/hooks/schedule/use-events';
-import { useAudiences } from '@/hooks/space/use-space';
+import { useAudiences } from '@/hooks/spaces/use-space';
 import { useSave } from '@/hooks/use-save';
 import { useAppSelector } from '@/hooks/use-store';
 import { useLocalToday } from '@/hooks/use-today';

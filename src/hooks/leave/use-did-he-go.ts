@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { notify } from '@/hooks/notify';
-import { useCanEdit } from '@/hooks/space/use-space';
+import { useCanEdit } from '@/hooks/spaces/use-space';
 import { useSave } from '@/hooks/use-save';
 import { useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';

@@ -1,6 +1,6 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 
-import { useCanEdit } from '@/hooks/space/use-space';
+import { useCanEdit } from '@/hooks/spaces/use-space';
 import { useAppSelector } from '@/hooks/use-store';
 import type { Day } from '@/lib/dates/day';
 import { type Balance, leaveBalance } from '@/lib/leave/balance';

@@ -7,7 +7,7 @@ import type { Remote } from '@/hooks/use-remote';
 import { useAppSelector } from '@/hooks/use-store';
 import { findConversation, openConversations, unreadIn } from '@/lib/letters/conversations';
 import type { Listed } from '@/lib/letters/state';
-import { sharedName } from '@/lib/space/outbox';
+import { sharedName } from '@/lib/spaces/outbox';
 import { selectConversations } from '@/stores/slices/letters';
 import { selectActiveSoldier } from '@/stores/slices/soldiers';
 import { selectOwnSpaces } from '@/stores/slices/spaces';

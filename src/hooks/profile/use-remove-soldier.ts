@@ -1,6 +1,6 @@
 import { useEraseDevice } from '@/hooks/erase/use-erase-device';
 import { notify } from '@/hooks/notify';
-import { useSpace } from '@/hooks/space/use-space';
+import { useSpace } from '@/hooks/spaces/use-space';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useOnline } from '@/hooks/use-online';
 import { useSave } from '@/hooks/use-save';

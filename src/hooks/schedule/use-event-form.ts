@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { type Control, useFormState, useWatch } from 'react-hook-form';
 
-import { useAudiences, useCanEdit } from '@/hooks/space/use-space';
+import { useAudiences, useCanEdit } from '@/hooks/spaces/use-space';
 import { useDiscardGuard, useSchemaForm } from '@/hooks/use-form';
 import { useToday } from '@/hooks/use-today';
 import type { Day } from '@/lib/dates/day';
@@ -17,7 +17,7 @@ import {
 import type { Serving } from '@/lib/schedule/entry';
 import type { Occurrence } from '@/lib/schedule/occurrences';
 import type { Span } from '@/lib/schedule/span';
-import type { Audience } from '@/lib/space/audience';
+import type { Audience } from '@/lib/spaces/audience';
 
 import { type DateRange, useDateRange } from './use-date-range';
 import { useDeleteEvent } from './use-delete-event';

@@ -2,8 +2,8 @@
 import * as v from 'valibot';
 
 import { boundedList, integerSchema } from '../schemas';
-import { contentSchema, contentsSchema } from '../space/records';
-import { applicantSchema, ROLES, rosterSchema } from '../space/roster';
+import { contentSchema, contentsSchema } from '../spaces/records';
+import { applicantSchema, ROLES, rosterSchema } from '../spaces/roster';
 import { compact } from './account';
 
 export const INVITATION_DAYS = 7;
@@ -136,7 +136,7 @@ const previewSchema = v.object({
 export type InvitationPreview = v.InferOutput<typeof previewSchema>;
 
 /** What concerns the account outside its spaces. */
-export const doorstepSchema = v.object({
+export const pendingJoinsSchema = v.object({
   /** An invitation that the linked partner addressed to this account. */
   offer: v.nullable(previewSchema),
   /** The account's requests that wait for an owner. */
@@ -154,7 +154,7 @@ export type SpaceAnswers = v.InferOutput<typeof spaceAnswersSchema>;
 
 export const syncReplySchema = v.object({
   ...spaceAnswersSchema.entries,
-  ...doorstepSchema.entries,
+  ...pendingJoinsSchema.entries,
   /** The account's last partner link to have ended. */
   unlinked: v.nullable(v.string()),
 });

@@ -7,8 +7,8 @@ import type { ScheduleEvent } from '../schedule/event';
 import { byStart } from '../schedule/span';
 import { planService } from '../service';
 import type { Soldier } from '../service/soldier';
-import { EVENT_FIELDS, fieldsWith, isOnLink, SOLDIER_FIELDS } from '../space/fields';
-import { type Contents, idOf, kindOf, type RecordKinds } from '../space/records';
+import { EVENT_FIELDS, fieldsWith, isOnLink, SOLDIER_FIELDS } from '../spaces/fields';
+import { type Contents, idOf, kindOf, type RecordKinds } from '../spaces/records';
 
 /** What the family link holds of a space's records. */
 export function countdownOf(contents: Contents): Countdown {

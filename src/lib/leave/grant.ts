@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import { daySchema } from '../dates/schema';
 import { integerSchema } from '../schemas';
-import { authorshipSchema } from '../space/audience';
+import { authorshipSchema } from '../spaces/audience';
 import { optionalText } from '../text/fields';
 
 export const GRANT_KINDS = ['regular', 'reward', 'comfort', 'compensation', 'other'] as const;

@@ -3,7 +3,7 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { Person } from '../api/common';
 import type { Conversation } from '../api/letters';
-import { holderOf, memberOf, type Roster } from '../space/roster';
+import { holderOf, memberOf, type Roster } from '../spaces/roster';
 
 export const BLANK_CONVERSATION: Omit<Conversation, 'id'> = {
   hasAccount: false,

@@ -8,7 +8,7 @@ import { formatDotted } from '../dates/format';
 import { parseDay } from '../dates/parse-day';
 import { drawsFor, namesFirstLeave, regularDays, SHARES, sharesOf } from '../leave/shares';
 import { integerSchema, problemAt, recordOf } from '../schemas';
-import { AUDIENCES } from '../space/audience';
+import { AUDIENCES } from '../spaces/audience';
 import { optionalText } from '../text/fields';
 import {
   EVENT_TYPES,

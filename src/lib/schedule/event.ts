@@ -5,7 +5,7 @@ import type { Day } from '../dates/day';
 import { daySchema, timeSchema } from '../dates/schema';
 import { LEAVE_KINDS } from '../leave/grant';
 import { boundedList, integerSchema, recordOf } from '../schemas';
-import { authorshipSchema } from '../space/audience';
+import { authorshipSchema } from '../spaces/audience';
 import { optionalText } from '../text/fields';
 import { lastDay, type Span, spanDays, touches } from './span';
 

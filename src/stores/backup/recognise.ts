@@ -6,10 +6,10 @@ import type { Grant } from '@/lib/leave/grant';
 import { usualGrantId } from '@/lib/leave/usual';
 import type { ScheduleEvent } from '@/lib/schedule/event';
 import type { Soldier } from '@/lib/service/soldier';
-import { fieldsWith, SOLDIER_FIELDS } from '@/lib/space/fields';
-import { cameByLink, keyOf } from '@/lib/space/rows';
-import { onSameDays, pairRows } from '@/lib/together/look-alikes';
-import type { Pair } from '@/lib/together/same-soldier';
+import { fieldsWith, SOLDIER_FIELDS } from '@/lib/spaces/fields';
+import { onSameDays, pairRows } from '@/lib/spaces/look-alikes';
+import { cameByLink, keyOf } from '@/lib/spaces/rows';
+import type { Pair } from '@/lib/spaces/same-soldier';
 
 import type { SavedState } from '../saved-slices';
 

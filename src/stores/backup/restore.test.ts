@@ -19,11 +19,11 @@ import { digests, sourceOf } from '../../../test/helpers/bytes';
 import { aMember } from '../../../test/helpers/online';
 import { aSoldier, withSoldier } from '../../../test/helpers/soldiers';
 import { usualGrantId } from '../../lib/leave/usual';
-import { questionsOf, sendable } from '../../lib/space/outbox';
-import { showSpaces } from '../jobs/space-sync';
+import { questionsOf, sendable } from '../../lib/spaces/outbox';
+import { refreshSpaceRows } from '../jobs/space-sync';
 import { SAVED_SLICES, SLICE_NAMES } from '../saved-slices';
 import { callSaved } from '../slices/calls';
-import { spaceStarted } from '../spaces/placing';
+import { spaceStarted } from '../spaces/start';
 import { emptyState } from '../storage/entries';
 import { slicesReplaced } from '../storage/status';
 import { createAppStore } from '../store';
@@ -218,7 +218,7 @@ test('fault: a restore over a space publishes nothing and rolls nothing back', a
   const file = await backupOf({ ...RECORDS, events });
   expect(await phone.differing(file)).toEqual({});
   await phone.restore(file, { winner: 'file' });
-  await showSpaces(phone.store);
+  await refreshSpaceRows(phone.store);
 
   const after = phone.store.getState();
   const [space] = after.spaces.list;

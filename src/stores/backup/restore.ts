@@ -7,7 +7,7 @@ import { type OpenBackup, openBackup } from '@/lib/backup/file';
 import { refuse } from '@/lib/backup/problem';
 import { type ByteSource, totalSize } from '@/lib/files/bytes';
 import { unwrap } from '@/lib/saved/format';
-import { type Pair, pairSoldiers } from '@/lib/together/same-soldier';
+import { type Pair, pairSoldiers } from '@/lib/spaces/same-soldier';
 
 import type { SavedState } from '../saved-slices';
 import { mediaNamesIn, SLICE_TABLE, type States } from '../slice-table';

@@ -6,8 +6,8 @@ import type { Countdown } from '@/lib/api/family';
 import { sameData } from '@/lib/saved/same-data';
 import type { ScheduleEvent, SharedEvent } from '@/lib/schedule/event';
 import type { Soldier } from '@/lib/service/soldier';
-import { fieldsWith, SOLDIER_FIELDS } from '@/lib/space/fields';
-import { cameByLink } from '@/lib/space/rows';
+import { fieldsWith, SOLDIER_FIELDS } from '@/lib/spaces/fields';
+import { cameByLink } from '@/lib/spaces/rows';
 
 import type { ApiServices } from '../api/call';
 import { fetchCountdown } from '../api/family';

@@ -1,8 +1,8 @@
 /** Puts other people's changes into words, for a toast or a notification. */
 import type { RecentChange } from '@/lib/api/spaces';
 import { scheduleWords } from '@/lib/schedule/words';
-import { kindOf, type RecordKinds } from '@/lib/space/records';
-import type { Space } from '@/lib/space/state';
+import { kindOf, type RecordKinds } from '@/lib/spaces/records';
+import type { Space } from '@/lib/spaces/state';
 import type { Language } from '@/lib/words/define';
 import { translator } from '@/lib/words/translate';
 import { newsWords } from '@/locales/space-news';

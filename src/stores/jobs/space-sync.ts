@@ -13,15 +13,15 @@ import {
   syncReplySchema,
   type SyncRequest,
 } from '@/lib/api/spaces';
-import { sendable } from '@/lib/space/outbox';
-import type { Space } from '@/lib/space/state';
+import { sendable } from '@/lib/spaces/outbox';
+import type { Space } from '@/lib/spaces/state';
 
 import { type ApiServices, callApi, type Outcome } from '../api/call';
 import { selectUid, signedOut } from '../slices/account';
 import { selectHasToSend, selectOwnSpaces, syncStalled } from '../slices/spaces';
-import { type Holdings, holdingsChanged } from '../spaces/holdings';
-import { withAllShown } from '../spaces/placing';
-import { withAnswers, withReply } from '../spaces/receiving';
+import { withAllSpaceRows } from '../spaces/match';
+import { type SharedSlices, sharedSlicesChanged } from '../spaces/shared-slices';
+import { withAnswers, withReply } from '../spaces/sync-reply';
 import { linkUpgraded } from '../spaces/upgrade';
 import type { AppStore } from '../store';
 
@@ -42,9 +42,9 @@ function batchOf(space: Space): SpaceSync {
 }
 
 /** Needs no network. It also puts back a space's rows after a restore, or when they were set aside. */
-export async function showSpaces({ keeper }: AppStore): Promise<boolean> {
+export async function refreshSpaceRows({ keeper }: AppStore): Promise<boolean> {
   const upgraded = await keeper.save([linkUpgraded]);
-  return upgraded.ok && (await keeper.save([holdingsChanged(withAllShown)])).ok;
+  return upgraded.ok && (await keeper.save([sharedSlicesChanged(withAllSpaceRows)])).ok;
 }
 
 async function syncOnce(
@@ -56,7 +56,7 @@ async function syncOnce(
     url: string,
     data: object,
     schema: v.GenericSchema<unknown, Reply>,
-    takeIn: (held: Holdings, reply: Reply) => Holdings
+    takeIn: (held: SharedSlices, reply: Reply) => SharedSlices
   ): Promise<Outcome<Reply>> {
     const answer = await callApi(services, { method: 'POST', url, data }, () =>
       store.dispatch(signedOut())
@@ -66,7 +66,7 @@ async function syncOnce(
     if (!read.success) return { error: { code: 'malformed' } };
     const reply = read.output;
     const { ok } = await store.keeper.save([
-      holdingsChanged((latest) => (selectUid(latest) === uid ? takeIn(latest, reply) : latest)),
+      sharedSlicesChanged((latest) => (selectUid(latest) === uid ? takeIn(latest, reply) : latest)),
     ]);
     return ok ? { data: reply } : { error: NOT_STORED };
   }
@@ -105,7 +105,7 @@ async function syncOnce(
 }
 
 async function syncAll(store: AppStore, services: ApiServices): Promise<Failure | undefined> {
-  if (!(await showSpaces(store))) return NOT_STORED;
+  if (!(await refreshSpaceRows(store))) return NOT_STORED;
   for (let round = 0; round < MOST_ROUNDS; round++) {
     const uid = selectUid(store.getState());
     if (!uid) return { code: 'signedOut' };

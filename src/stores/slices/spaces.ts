@@ -1,8 +1,8 @@
 /** The spaces that this device syncs, each with its outbox. */
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { sendable } from '@/lib/space/outbox';
-import { type Parting, type Space, spacesSchema, type SpacesState } from '@/lib/space/state';
+import { sendable } from '@/lib/spaces/outbox';
+import { type Parting, type Space, spacesSchema, type SpacesState } from '@/lib/spaces/state';
 
 import type { SavedSlice } from '../saved-slice';
 import { selectUid, signedOut } from './account';

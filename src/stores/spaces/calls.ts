@@ -1,7 +1,7 @@
 /** The calls that change who is in a space. What they change comes back by the sync that follows. */
 import type { Replies } from '@/lib/api/replies';
 import type { Invitation, Joining } from '@/lib/api/spaces';
-import type { Role } from '@/lib/space/roster';
+import type { Role } from '@/lib/spaces/roster';
 
 import { type ApiRequest, type ApiServices, callApi, type Outcome } from '../api/call';
 import { syncSpaces } from '../jobs/space-sync';

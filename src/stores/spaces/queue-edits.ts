@@ -3,11 +3,11 @@ import { nanoid, type UnknownAction } from '@reduxjs/toolkit';
 
 import { sameData } from '@/lib/saved/same-data';
 import type { EventType } from '@/lib/schedule/event';
-import { usualAudience } from '@/lib/space/habits';
-import { clashingFields, editedFields, withFields } from '@/lib/space/merge';
-import { type Contents, kindOf } from '@/lib/space/records';
-import { contentsOf, type SoldierRows } from '@/lib/space/rows';
-import type { OutboxEntry, Space } from '@/lib/space/state';
+import { usualAudience } from '@/lib/spaces/habits';
+import { clashingFields, editedFields, withFields } from '@/lib/spaces/merge';
+import { type Contents, kindOf } from '@/lib/spaces/records';
+import { contentsOf, type SoldierRows } from '@/lib/spaces/rows';
+import type { OutboxEntry, Space } from '@/lib/spaces/state';
 
 import { SLICE_TABLE } from '../slice-table';
 import { editsQueued } from '../slices/spaces';
@@ -16,21 +16,21 @@ import { WriteRefused } from '../storage/entries';
 import { replaceable, slicesReplaced } from '../storage/status';
 import {
   changesBetween,
-  HELD_SLICES,
-  type Holdings,
   type Latest,
   rowsOf,
+  SHARED_SLICES,
+  type SharedSlices,
   withoutSpace,
   withQueued,
   withSpace,
-} from './holdings';
+} from './shared-slices';
 
-function after(held: Holdings, actions: UnknownAction[]): Holdings {
-  const states = HELD_SLICES.map((name) => [
+function after(held: SharedSlices, actions: UnknownAction[]): SharedSlices {
+  const states = SHARED_SLICES.map((name) => [
     name,
     actions.reduce(replaceable(name, SLICE_TABLE[name]!), held[name]),
   ]);
-  return Object.fromEntries(states) as Holdings;
+  return Object.fromEntries(states) as SharedSlices;
 }
 
 /** Remembers the audience that was just chosen. An event that comes back by undo is no choice. */

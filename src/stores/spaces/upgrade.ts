@@ -1,25 +1,25 @@
 /** Turns the family link that release 1.0 published from this device into a space. */
-import type { ScheduleEvent } from '@/lib/schedule/event';
 import type { Publication } from '@/lib/family/state';
-import { SHARED_MEETINGS } from '@/lib/space/habits';
-import { contentsOf } from '@/lib/space/rows';
+import type { ScheduleEvent } from '@/lib/schedule/event';
+import { SHARED_MEETINGS } from '@/lib/spaces/habits';
+import { contentsOf } from '@/lib/spaces/rows';
 
 import { publicationUpgraded } from '../slices/family';
 import { selectSpaceOf } from '../slices/spaces';
 import {
   changesBetween,
-  type Holdings,
-  holdingsChanged,
   rowsOf,
+  type SharedSlices,
+  sharedSlicesChanged,
   type SpaceChange,
   withParting,
   withRows,
-} from './holdings';
-import { newSpace } from './placing';
-import { withShown } from './showing';
+} from './shared-slices';
+import { newSpace } from './start';
+import { withSpaceRows } from './to-rows';
 
 /** The server's migration gave each link's space the id of its writer, and a `seq` of 1. */
-function withLink(held: Holdings, publication: Publication): Holdings {
+function withLink(held: SharedSlices, publication: Publication): SharedSlices {
   const { writerId: id, uid, soldierId, picks, newMeetings } = publication;
   if (soldierId === null) {
     return withParting(held, { id, uid, soldierId, since: 1, reason: 'left', told: false });
@@ -35,7 +35,7 @@ function withLink(held: Holdings, publication: Publication): Holdings {
   const records = contentsOf(rows, true);
   records.soldier = { ...records.soldier, name: publication.name || old.soldier.nickname };
   const member = { uid, displayName: '', role: 'family', since: 1 } as const;
-  return withShown(withRows(held, rows), {
+  return withSpaceRows(withRows(held, rows), {
     ...newSpace(id, soldierId, member, member.role),
     roster: { members: [member], coupleId: null, linkOnly: true },
     link: { open: true, token: null, seq: 1 },
@@ -48,5 +48,8 @@ function withLink(held: Holdings, publication: Publication): Holdings {
 export const linkUpgraded: SpaceChange = (latest) => {
   const { publication } = latest.family;
   if (!publication) return [];
-  return [...holdingsChanged((held) => withLink(held, publication))(latest), publicationUpgraded()];
+  return [
+    ...sharedSlicesChanged((held) => withLink(held, publication))(latest),
+    publicationUpgraded(),
+  ];
 };
