@@ -26,6 +26,7 @@ export function finishPage(dist: string): void {
     write: false,
   });
 
+  const preloads = scripts.map((src) => `<link rel="preload" href="${src}" as="script">`).join('');
   writeFileSync(
     file,
     page
@@ -35,7 +36,7 @@ export function finishPage(dist: string): void {
         STYLE_SHEET,
         (_, href: string) => `<style>${readFileSync(path.join(dist, href), 'utf8')}</style>`
       )
-      .replace('</body>', () => `<script>${outputFiles[0]!.text}</script></body>`)
+      .replace('</body>', () => `${preloads}<script>${outputFiles[0]!.text}</script></body>`)
   );
 }
 

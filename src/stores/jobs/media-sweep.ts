@@ -36,7 +36,7 @@ async function readStored(
     const owner = sliceOfKey(key)!;
     const slice = slices[owner];
     if (!slice?.mediaNames) continue;
-    const reading = await readEntry(services, owner, slice, key);
+    const reading = await readEntry(services, owner, slice, { at: key });
     if ('state' in reading) for (const name of slice.mediaNames(reading.state)) names.add(name);
     else if (slice.keeping === 'sealed' || key === currentKey(keys, owner)) return null;
     else whole = false;

@@ -51,10 +51,10 @@ export async function readEntry<State>(
   { storage, vault }: StorageServices,
   name: string,
   slice: SavedSlice<State>,
-  at?: string
+  { at, listed }: { at?: string; listed?: Promise<readonly string[]> } = {}
 ): Promise<Reading<State>> {
   try {
-    const keys = await storage.keys();
+    const keys = await (listed ?? storage.keys());
     const key = at ?? currentKey(keys, name);
     const raw = await storage.read(key);
     if (raw === null) {

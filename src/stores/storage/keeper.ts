@@ -110,8 +110,8 @@ export function createKeeper(
   }
 
   /** Answers `slow` rather than wait on. The read goes on, and counts when it ends. */
-  function readInTime(name: string): Promise<Reading> {
-    const read = readEntry(services, name, slices[name]!);
+  function readInTime(name: string, listed = storage.keys()): Promise<Reading> {
+    const read = readEntry(services, name, slices[name]!, { listed });
     return new Promise((resolve) => {
       const timer = setTimeout(() => {
         resolve({ problem: 'slow' });
@@ -162,7 +162,8 @@ export function createKeeper(
     async open() {
       const states: States = {};
       const problems: StorageStatus['problems'] = {};
-      const readings = await Promise.all(names.map(readInTime));
+      const listed = storage.keys();
+      const readings = await Promise.all(names.map((name) => readInTime(name, listed)));
       readings.forEach((reading, index) => {
         const name = names[index]!;
         if ('problem' in reading) {
@@ -221,7 +222,7 @@ export function createKeeper(
 
     async bringBack(key) {
       const name = sliceOfKey(key)!;
-      const reading = await readEntry(services, name, slices[name]!, key);
+      const reading = await readEntry(services, name, slices[name]!, { at: key });
       if ('problem' in reading) return { ok: false, problem: `read.${reading.problem}` };
       if (reading.raw === null) return { ok: false, problem: 'read.failed' };
       const { problem } = await inTurn(async () => {
