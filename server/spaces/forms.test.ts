@@ -1,4 +1,4 @@
-/** A change of someone else's that arrives while a form is open. */
+/** Forms that are saved over a change of someone else's. */
 import { expect, test } from 'vitest';
 
 import { soldierEdited } from '@/hooks/profile/soldier-edited';
@@ -42,6 +42,31 @@ test.each([
   await her.answer('mine');
   await settle();
   expect(timeOf(him).endTime).toBe('21:30');
+});
+
+test('two people who each move the same time of a repeating pass are asked, and it is there once', async () => {
+  const { him, her, mum, settle } = await aFamily(server);
+  await him.add('pass', 'family', { type: 'daypass', repeat: EVERY_SIX_WEEKS });
+  await settle();
+  const plan = planService(him.soldier());
+  const timesOf = (phone) => occurrences(phone.state().events, plan);
+  function move(phone, start) {
+    const opened = timesOf(phone)[1];
+    const shown = shownOf(opened);
+    const details = { ...shown, start };
+    return phone.save(eventEdited(plan, { opened, shown, details, scope: 'once', newId: start }));
+  }
+  await move(him, '2025-06-22');
+  await move(her, '2025-06-28');
+  await settle();
+  expect(timesOf(mum).map(({ start }) => start)).toEqual([
+    '2025-05-10',
+    '2025-06-22',
+    '2025-08-02',
+  ]);
+  expect(her.questions()).toMatchObject([
+    { mine: { start: '2025-06-28' }, theirs: { start: '2025-06-22' } },
+  ]);
 });
 
 test('phone hours are asked about', async () => {
