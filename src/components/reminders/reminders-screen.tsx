@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/screen';
 import { Select } from '@/components/ui/select';
 import { Empty, Notice } from '@/components/ui/states';
 import { useReminders } from '@/hooks/reminders/use-reminders';
-import { useSpace } from '@/hooks/space/use-space';
+import { useSpace } from '@/hooks/spaces/use-space';
 import { useDevice } from '@/hooks/use-device';
 import { useSettingsAction } from '@/hooks/use-permission';
 import { useSoldier } from '@/hooks/use-soldier';
