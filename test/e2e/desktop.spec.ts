@@ -71,7 +71,7 @@ test('desktop: two windows that save at once keep both notes', async ({ page, co
   for (const [index, window] of windows.entries()) {
     await openApp(window, '/timeline');
     await press(window, 'Add an event');
-    await field(window, 'Start date').fill('2025-05-10');
+    await field(window, 'Start date').fill(`2025-05-1${index}`);
     await field(window, 'Title').fill(titles[index]);
   }
   await Promise.all(windows.map((window) => press(window, 'Save')));

@@ -11,20 +11,23 @@ const FILL = {
   outline: 0,
 } as const;
 
+let anySceneLeft = false;
+
 function Scene({ children }: { children: ReactNode }): ReactNode {
   const inView = useIsFocused();
   const scene = useRef<HTMLDivElement>(null);
   const lastFocused = useRef<HTMLElement>(null);
 
   useEffect(() => {
-    // A page that has just loaded starts at its top, where the menu is.
-    if (!inView || !navigator.userActivation?.hasBeenActive) return;
+    if (!inView) return;
     const isLost = (): boolean =>
       document.activeElement?.matches('body, [inert], [inert] *') ?? true;
     // Focus goes back to the control that led away, or to the screen's start if that has gone.
+    // A page that has just loaded starts at its top, where the menu is.
     for (const place of [lastFocused.current, scene.current]) {
-      if (isLost()) place?.focus({ preventScroll: true });
+      if (anySceneLeft && isLost()) place?.focus({ preventScroll: true });
     }
+    return () => void (anySceneLeft = true);
   }, [inView]);
 
   return (
