@@ -6,10 +6,15 @@ config.resolver.assetExts.push('woff2');
 // Paper takes this 1.3 MB font if it can find it, although it is given the app's own icons.
 config.resolver.blockList.push(/vector-icons[\\/]MaterialCommunityIcons\.js$/);
 // A module runs when it is first used, so that opening Home does not run every other screen's code.
+// React is used too often for that, and Metro would bundle Redux Toolkit a second time.
+const nonInlinedRequires = ['react', 'react/jsx-runtime', 'react-native', '@reduxjs/toolkit'];
 const { getTransformOptions } = config.transformer;
 config.transformer.getTransformOptions = async (...given) => {
   const options = await getTransformOptions(...given);
-  return { ...options, transform: { ...options.transform, inlineRequires: true } };
+  return {
+    ...options,
+    transform: { ...options.transform, inlineRequires: true, nonInlinedRequires },
+  };
 };
 // Escaped, Korean text is twice the size.
 config.transformer.minifierConfig.output.ascii_only = false;
