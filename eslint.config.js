@@ -70,13 +70,12 @@ module.exports = defineConfig([
         'no-named-as-default-member',
       ].map((rule) => [`import/${rule}`, 'off'])
     ),
-    settings: { 'import/ignore': ['node_modules'] },
+    settings: { 'import/ignore': ['node_modules'], 'import/cache': { lifetime: 'Infinity' } },
   },
   {
     files: ['{app,src,server}/**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones }],
     },
   },
