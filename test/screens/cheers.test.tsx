@@ -12,7 +12,7 @@ import { fakeDevice } from '../fakes/device';
 import { fakeNetwork, silent } from '../fakes/network';
 import { fakeNotifications } from '../fakes/notifications';
 import { aPage, signedIn } from '../helpers/online';
-import { press, renderApp, sees, settle, type } from './render-app';
+import { press, renderApp, sees, settle } from './render-app';
 
 function Layout() {
   useOnlineSync();

@@ -82,7 +82,7 @@ describe('the map', () => {
         nativeEvent: { coordinate },
       });
     } else {
-      const moved = { translationX: -90, translationY: -95 };
+      const moved = { translationX: -78, translationY: -82 };
       act(() =>
         fireGestureHandler(getByGestureTestId('map-pan'), [
           { state: State.BEGAN },
