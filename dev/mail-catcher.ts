@@ -20,6 +20,8 @@ export interface MailCatcher {
   /** Oldest first. */
   caught: CaughtMail[];
   lastTo(address: string): CaughtMail | undefined;
+  /** The newest sign-in code. Queued mail, such as a voucher, may arrive after it. */
+  codeFor(address: string): string | undefined;
   stop(): Promise<void>;
 }
 
@@ -60,6 +62,7 @@ export async function startMailCatcher({ port = 0, onMail }: Options = {}): Prom
     url: `smtp://127.0.0.1:${bound}`,
     caught,
     lastTo: (address) => caught.findLast((mail) => mail.to === address),
+    codeFor: (address) => caught.findLast((mail) => mail.to === address && mail.code)?.code,
     stop: () => new Promise((resolve) => smtp.close(resolve)),
   };
 }

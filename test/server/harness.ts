@@ -75,7 +75,7 @@ async function start(standIns: Partial<Parts>, options: AppOptions, cleanUps: ((
     logs,
     guest: apiClient(url),
     /** Signs in as the app does, by a code that is really mailed. */
-    signIn: (email = freshEmail()) => signInByMail(url, email, (to) => mail.lastTo(to)?.code),
+    signIn: (email = freshEmail()) => signInByMail(url, email, mail.codeFor),
 
     member,
     members: (count: number, options = {}) =>
