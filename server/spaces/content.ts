@@ -8,12 +8,12 @@ import { EVENT_TYPES, eventSchema, MAX_EVENT_MEMO } from '../../src/lib/schedule
 import { recordOf } from '../../src/lib/schemas';
 import { MAX_NICKNAME, type Soldier, soldierSchema } from '../../src/lib/service/soldier';
 import { AUDIENCES } from '../../src/lib/spaces/audience';
-import { fieldsWith, GRANT_FIELDS } from '../../src/lib/spaces/fields';
+import { fieldsWith, GRANT_FIELDS, SOLDIER_FIELDS } from '../../src/lib/spaces/fields';
 import { type Content, type Kind, kindOf } from '../../src/lib/spaces/records';
 import { syncedFields } from '../../src/lib/spaces/rows';
 import { optionalText, storedText } from '../../src/lib/text/fields';
 
-const KEY = /^(soldier|couple|own|savings|habits|(event|memo|grant):[\w-]{1,64})$/;
+const KEY = /^(soldier|couple|own|facts|savings|habits|(event|memo|grant):[\w-]{1,64})$/;
 
 export const isKey = (key: string): boolean => KEY.test(key);
 
@@ -49,6 +49,7 @@ function readers(linkOnly: boolean): Record<Kind, Reader> {
     },
     couple: partOf(soldierSchema, ANY_SOLDIER, fields.couple),
     own: partOf(soldierSchema, { ...ANY_SOLDIER, nickname: null, version: null }, fields.own),
+    facts: partOf(soldierSchema, ANY_SOLDIER, fieldsWith(SOLDIER_FIELDS, 'members')),
     event: partOf(eventSchema, IDS, fields.event),
     memo: partOf(v.object({ memo: optionalText(MAX_EVENT_MEMO) }), {}, ['memo']),
     grant: partOf(grantSchema, IDS, fieldsWith(GRANT_FIELDS, 'couple')),

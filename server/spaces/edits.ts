@@ -21,7 +21,7 @@ import { hasRoom } from './size-limit';
 import { deleteRecord, liveContent, type OpenSpace, putRecord, storedKey, WHOLE } from './space';
 import { shownTo } from './view';
 
-type Outcome = Omit<Setback, 'id'> | undefined;
+export type Outcome = Omit<Setback, 'id'> | undefined;
 
 interface Edit extends Viewer {
   space: OpenSpace;

@@ -1,8 +1,11 @@
 /** Forms that are saved over a change of someone else's. */
+import { randomUUID } from 'node:crypto';
+
 import { expect, test } from 'vitest';
 
 import { soldierEdited } from '@/hooks/profile/soldier-edited';
 import { eventEdited } from '@/hooks/schedule/event-edited';
+import { plusDays } from '@/lib/dates/day';
 import { shownOf } from '@/lib/schedule/changes';
 import { occurrences } from '@/lib/schedule/occurrences';
 import { planService } from '@/lib/service';
@@ -44,29 +47,126 @@ test.each([
   expect(timeOf(him).endTime).toBe('21:30');
 });
 
-test('two people who each move the same time of a repeating pass are asked, and it is there once', async () => {
-  const { him, her, mum, settle } = await aFamily(server);
-  await him.add('pass', 'family', { type: 'daypass', repeat: EVERY_SIX_WEEKS });
+/** His pass comes on 05-10, 06-21 and 08-02, and last on 09-13. */
+async function aRepeatingPass(audience = 'family', author = 'him') {
+  const family = await aFamily(server);
+  const { him, settle } = family;
+  await him.editSoldier({ enlistmentDate: '2024-04-08' });
+  await family[author].add('pass', audience, { type: 'daypass', repeat: EVERY_SIX_WEEKS });
   await settle();
   const plan = planService(him.soldier());
   const timesOf = (phone) => occurrences(phone.state().events, plan);
-  function move(phone, start) {
-    const opened = timesOf(phone)[1];
-    const shown = shownOf(opened);
-    const details = { ...shown, start };
-    return phone.save(eventEdited(plan, { opened, shown, details, scope: 'once', newId: start }));
+  return {
+    ...family,
+    daysOf: (phone) =>
+      timesOf(phone)
+        .map(({ start }) => start.slice(5))
+        .join(' '),
+    move(phone, time, scope, days, edits = {}) {
+      const opened = timesOf(phone)[time];
+      const shown = shownOf(opened);
+      const details = { ...shown, start: plusDays(shown.start, days), ...edits };
+      return phone.save(eventEdited(plan, { opened, shown, details, scope, newId: randomUUID() }));
+    },
+  };
+}
+
+test.each([
+  [1, 'once', 'once', '05-10 06-22 08-02 09-13', '05-10 06-28 08-02 09-13'],
+  [1, 'once', 'onward', '05-10 06-22 08-09 09-20', '05-10 06-28 08-09 09-20'],
+  [1, 'onward', 'once', '05-10 06-22 08-03 09-14', '05-10 06-28 08-03 09-14'],
+  [0, 'once', 'onward', '05-11 06-28 08-09 09-20', '05-17 06-28 08-09 09-20'],
+  [0, 'onward', 'once', '05-11 06-22 08-03 09-14', '05-17 06-22 08-03 09-14'],
+])(
+  'when he moves time %i of a pass %s and she %s, she is asked, and it is there once',
+  async (time, his, hers, theirs, mine) => {
+    for (const [answer, days] of Object.entries({ theirs, mine })) {
+      const { him, her, mum, settle, move, daysOf } = await aRepeatingPass();
+      await move(him, time, his, 1);
+      await move(her, time, hers, 7);
+      await settle();
+      expect([him, her, mum].map(daysOf)).toEqual([theirs, theirs, theirs]);
+      const moved = (all) => ({ start: `2025-${all.split(' ')[time]}` });
+      expect(her.questions()).toMatchObject([
+        { reason: 'changed', mine: moved(mine), theirs: moved(theirs) },
+      ]);
+
+      await her.answer(answer);
+      await settle();
+      expect([him, her, mum].map(daysOf)).toEqual([days, days, days]);
+      expect([him.space().outbox, her.space().outbox]).toEqual([[], []]);
+    }
   }
-  await move(him, '2025-06-22');
-  await move(her, '2025-06-28');
+);
+
+test.each([
+  ['family', 'couple', 'once'],
+  ['couple', 'family', 'once'],
+  ['family', 'couple', 'onward'],
+])('she is asked when he took the time from %s to %s, %s', async (was, audience, scope) => {
+  const { him, her, mum, settle, move, daysOf } = await aRepeatingPass(was);
+  await move(him, 1, scope, 1, { audience });
+  const his = daysOf(him);
+  await move(her, 1, scope, 7, { memo: '기차표' });
   await settle();
-  expect(timesOf(mum).map(({ start }) => start)).toEqual([
-    '2025-05-10',
-    '2025-06-22',
-    '2025-08-02',
-  ]);
   expect(her.questions()).toMatchObject([
-    { mine: { start: '2025-06-28' }, theirs: { start: '2025-06-22' } },
+    { reason: 'changed', mine: { start: '2025-06-28' }, theirs: { start: '2025-06-22', audience } },
   ]);
+
+  await her.answer('theirs');
+  await settle();
+  expect([him, her].map(daysOf)).toEqual([his, his]);
+  expect(her.state().events.filter(({ memo }) => memo)).toMatchObject([{ start: '2025-06-22' }]);
+  expect(mum.heard()).not.toMatch(was === 'couple' ? /event:pass|2025-06-21/ : /2025-06-22/);
+});
+
+test.each(['couple', 'self'])(
+  'he is asked when she moved it first, and what he meant for %s goes no further',
+  async (audience) => {
+    const { him, her, mum, settle, move, daysOf } = await aRepeatingPass();
+    await move(her, 1, 'once', 7);
+    await her.sync();
+    await move(him, 1, 'once', 1, { audience, title: '깜짝' });
+    await settle();
+    expect(daysOf(him)).toBe('05-10 06-28 08-02 09-13');
+    expect(him.questions()).toMatchObject([
+      { mine: { audience }, theirs: { start: '2025-06-28' } },
+    ]);
+
+    await him.answer('mine');
+    await settle();
+    expect([him, mum].map(daysOf)).toEqual(['05-10 06-22 08-02 09-13', '05-10 08-02 09-13']);
+    expect(mum.heard()).not.toContain('깜짝');
+  }
+);
+
+test('his mother cannot overrule the time that he moved, and keeps hers until she gives way', async () => {
+  const { him, mum, settle, move, daysOf } = await aRepeatingPass('family', 'mum');
+  await move(him, 1, 'onward', 1);
+  await move(mum, 1, 'once', 7);
+  const his = daysOf(him);
+  await settle();
+  await mum.answer('mine');
+  await settle();
+  expect(daysOf(him)).toBe(his);
+  expect(mum.questions()).toMatchObject([
+    { mine: { start: '2025-06-28' } },
+    { reason: 'forbidden' },
+  ]);
+
+  await mum.answer('theirs');
+  await mum.answer('theirs');
+  expect([daysOf(mum), mum.space().outbox]).toEqual([his, []]);
+});
+
+test('a time that he moved for himself alone leaves no sign when she moves it too', async () => {
+  const { him, her, mum, settle, move, daysOf } = await aRepeatingPass();
+  await move(him, 1, 'once', 1, { audience: 'self' });
+  await move(her, 1, 'once', 7);
+  await settle();
+  expect(her.questions()).toEqual([]);
+  expect(her.heard()).not.toContain('2025-06-22');
+  expect(daysOf(mum)).toBe('05-10 06-28 08-02 09-13');
 });
 
 test('phone hours are asked about', async () => {

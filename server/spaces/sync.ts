@@ -13,10 +13,10 @@ import { lockUser } from '../account/lock';
 import { ApiError } from '../http/errors';
 import { unlink } from '../partner/linking';
 import { readContent } from './content';
-import { applyChange } from './edits';
 import { USABLE_INVITATIONS } from './invitations';
 import { addMember, removeEveryone, removeMember } from './members';
 import { isKnownSeq, listSpaceIds, openOrMakeSpace, openSpace } from './queries';
+import { applyBesideRivals } from './rivals';
 import { changeSpace, workOn } from './saving';
 import type { OpenSpace } from './space';
 import { allOf, type Answer, endedBy, endedFor, type SyncCall, updateFor } from './sync-answers';
@@ -66,7 +66,7 @@ async function applyChanges(
     const { id } = change;
     const earlier = receipts.find((receipt) => receipt.id === id);
     if (earlier) return earlier;
-    const outcome = applyChange(space, user.uid, change);
+    const outcome = applyBesideRivals(space, user.uid, change);
     return { id, setback: outcome ? { id, ...outcome } : null };
   });
   const final = results.filter(

@@ -34,11 +34,22 @@ const dotted = (day = ''): string => formatDotted(day);
 const born = ({ profile }: Wording, day?: string, calendar?: Calendar): string =>
   listed(dotted(day), day && calendar === 'lunar' && profile('lunar'));
 
+function factLines(him: RecordKinds['facts'], words: Wording): Lines {
+  const { t, profile } = words;
+  const hours = him.phoneHours && [him.phoneHours.workday, him.phoneHours.dayOff];
+  const ticked = Object.values(him.checklist ?? {}).filter(Boolean).length;
+  return {
+    [profile('birthday')]: born(words, him.birthday, him.birthdayCalendar),
+    [t('phoneHours')]: hours
+      ?.map((each) => (each ? `${each.from}–${each.to}` : t('noPhone')))
+      .join(' / '),
+    [t('checklist')]: ticked ? t('ticked', { count: ticked }) : undefined,
+  };
+}
+
 function soldierLines(him: RecordKinds['soldier'], words: Wording): Lines {
   const { t, profile, service } = words;
   const plan = planService(him);
-  const hours = him.phoneHours && [him.phoneHours.workday, him.phoneHours.dayOff];
-  const ticked = Object.values(him.checklist ?? {}).filter(Boolean).length;
   return {
     [t('name')]: him.name,
     [profile('category')]: listed(service(him.category), him.branch && service(him.branch)),
@@ -52,11 +63,7 @@ function soldierLines(him: RecordKinds['soldier'], words: Wording): Lines {
       plan.promotions.map(({ rank, date }) => [promotionName(service, rank), dotted(date)])
     ),
     [endDateName(service, him.category)]: dotted(plan.dischargeDate),
-    [profile('birthday')]: born(words, him.birthday, him.birthdayCalendar),
-    [t('phoneHours')]: hours
-      ?.map((each) => (each ? `${each.from}–${each.to}` : t('noPhone')))
-      .join(' / '),
-    [t('checklist')]: ticked ? t('ticked', { count: ticked }) : undefined,
+    ...factLines(him, words),
   };
 }
 
@@ -86,6 +93,7 @@ function eventLines(event: RecordKinds['event'], words: Wording): Lines {
 
 const LINES: { [Each in Kind]: (record: RecordKinds[Each], words: Wording) => Lines } = {
   soldier: soldierLines,
+  facts: factLines,
   event: eventLines,
   couple: (dates, words) => ({
     [words.profile('anniversary')]: dotted(dates.anniversary),

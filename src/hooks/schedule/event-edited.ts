@@ -4,7 +4,7 @@ import type { EventDetails } from '@/lib/schedule/draft';
 import type { ScheduleEvent } from '@/lib/schedule/event';
 import { type Occurrence, occurrences } from '@/lib/schedule/occurrences';
 import type { ServicePlan } from '@/lib/service';
-import { idOf } from '@/lib/spaces/records';
+import { partPrefix, prefixOf } from '@/lib/spaces/rivals';
 import { keyOf } from '@/lib/spaces/rows';
 import { eventSaved } from '@/stores/slices/events';
 import { editsSaved } from '@/stores/storage/edits';
@@ -23,14 +23,14 @@ interface EventEdit {
 }
 
 /**
- * Every device gives the same id to the same part, so that two people who both move it get a conflict
- * and not two passes. A part for another audience must not meet anyone else's.
+ * Parts for the same time, scope and audience have one id on every device, and merge as any record does.
+ * Other parts for that time are its rivals, so that nothing meant for one audience merges into another.
  */
 function partId(events: ScheduleEvent[], series: ScheduleEvent, edit: EventEdit): string {
   const { opened, details, scope, newId } = edit;
-  const id = `${idOf(keyOf(series)).slice(0, 12)}_${opened.start}_${scope}`;
-  const isTaken = events.some((event) => idOf(keyOf(event)) === id);
-  return isTaken || !series.audience || details.audience !== series.audience ? newId : id;
+  const prefix = partPrefix(keyOf(series), opened.id === series.id ? 'first' : opened.start);
+  if (!series.audience || events.some((event) => prefixOf(keyOf(event)) === prefix)) return newId;
+  return prefix + (details.audience === series.audience ? `${scope}_${series.audience}` : newId);
 }
 
 /** For `useSave`: saves what a form changed of an event, or of one time that a pass comes round. */

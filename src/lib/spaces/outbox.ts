@@ -1,6 +1,7 @@
 /** Reads a space's outbox: what the user sees with it, and what in it needs an answer. */
 import { editedFields, withFields } from './merge';
 import { type Compared, type Content, type Contents, kindOf } from './records';
+import { findRival, firstSkip, type Rival } from './rivals';
 import { isRefused, type OutboxEntry, type Space } from './state';
 
 /** The server's records with this device's edits on top. */
@@ -31,6 +32,13 @@ export function wantedBy({ to, fields }: OutboxEntry, theirs: Content | null): C
   return to && theirs && fields ? withFields(theirs, to, fields) : to;
 }
 
+/** The record that took a time of a repeating pass before this change could. */
+export function rivalOf({ key, to, fields }: OutboxEntry, contents: Contents): Rival | undefined {
+  const isHeldBack =
+    to && kindOf(key) === 'event' && (!contents[key] || fields?.includes(firstSkip(to)));
+  return isHeldBack && fields?.length ? findRival(contents, key, to) : undefined;
+}
+
 export type Question = Compared<'mine' | 'theirs'> & {
   id: string;
   key: string;
@@ -45,6 +53,7 @@ export function questionsOf(space: Space): Question[] {
     if (!reason) return [];
     const theirs = (isRefused(entry) ? space.records : contents)[key] ?? null;
     const mine = wantedBy(entry, theirs);
-    return { id, key, reason, kind: kindOf(key), mine, theirs } as Question;
+    const rival = rivalOf(entry, contents)?.content;
+    return { id, key, reason, kind: kindOf(key), mine, theirs: rival ?? theirs } as Question;
   });
 }

@@ -16,6 +16,8 @@ export interface RecordKinds {
   soldier: OfSoldier<'link' | 'members'> & { name: string };
   couple: OfSoldier<'couple'>;
   own: OfSoldier<'own'>;
+  /** What a joiner had typed of him and did not share. It shows wherever `soldier` has nothing. */
+  facts: OfSoldier<'members'>;
   event: Omit<ScheduleEvent, 'id' | 'soldierId' | 'memo'>;
   /** Has its event's id. */
   memo: { memo: string };

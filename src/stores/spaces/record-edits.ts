@@ -6,8 +6,9 @@ import { pick } from 'es-toolkit/object/pick';
 import type { RecentChange } from '@/lib/api/spaces';
 import { SHARED_MEETINGS } from '@/lib/spaces/habits';
 import { editedFields, withFields } from '@/lib/spaces/merge';
-import { currentContents, wantedBy } from '@/lib/spaces/outbox';
+import { currentContents, rivalOf, wantedBy } from '@/lib/spaces/outbox';
 import { type Content, kindOf, memoKeyOf } from '@/lib/spaces/records';
+import { remainderOf } from '@/lib/spaces/rivals';
 import { isRefused, type OutboxEntry, type Space } from '@/lib/spaces/state';
 
 import {
@@ -39,16 +40,31 @@ export function withOwnCopy(space: Space, key: string, content: Content): Space 
   return memo ? withRecord(next, memoKeyOf(copyKey), { memo }) : next;
 }
 
+/** The user's memo on an event that has gone goes with it, or to the event that takes its place. */
+function withMemoPassedOn(space: Space, key: string, heir?: string): Space {
+  const contents = currentContents(space);
+  if (contents[key] || !contents[memoKeyOf(key)]) return space;
+  const next = withRecord(space, memoKeyOf(key), null);
+  if (!heir) return next;
+  const memos = new Set([heir, key].map((each) => contents[memoKeyOf(each)]?.memo));
+  return withRecord(next, memoKeyOf(heir), { memo: [...memos].filter(Boolean).join('\n') });
+}
+
 function withMine(space: Space, entry: OutboxEntry): Space {
   const { key, to, stuck, seen } = entry;
   if (isRefused(entry)) return withQueued(space, [omit(entry, ['stuck', 'fields'])]);
   if (stuck === 'missing' && to && kindOf(key) === 'event') return withOwnCopy(space, key, to);
-  return withRecord(space, key, wantedBy(entry, currentContents(space)[key] ?? null), seen);
+  const contents = currentContents(space);
+  const mine = wantedBy(entry, contents[key] ?? null);
+  const rival = rivalOf(entry, contents);
+  if (!mine || !rival) return withRecord(space, key, mine, seen);
+  const cleared = withRecord(space, rival.key, remainderOf(rival.content, mine));
+  return withMemoPassedOn(withRecord(cleared, key, mine, seen), rival.key, key);
 }
 
-function withTheirs(space: Space, { key }: OutboxEntry): Space {
-  const isGone = kindOf(key) === 'event' && !currentContents(space)[key];
-  return isGone ? withRecord(space, memoKeyOf(key), null) : space;
+function withTheirs(space: Space, entry: OutboxEntry): Space {
+  if (kindOf(entry.key) !== 'event') return space;
+  return withMemoPassedOn(space, entry.key, rivalOf(entry, currentContents(space))?.key);
 }
 
 /** For a refused change, `mine` tries it again and `theirs` discards it. */

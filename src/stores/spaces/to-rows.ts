@@ -10,7 +10,8 @@ import { eventSchema, type ScheduleEvent } from '@/lib/schedule/event';
 import { type Soldier, soldierSchema } from '@/lib/service/soldier';
 import { isOnLink } from '@/lib/spaces/fields';
 import { editedFields } from '@/lib/spaces/merge';
-import { currentContents, wantedBy } from '@/lib/spaces/outbox';
+import { currentContents, rivalOf, wantedBy } from '@/lib/spaces/outbox';
+import { withOwnFacts } from '@/lib/spaces/own-facts';
 import { type Contents, idOf, kindOf, memoKeyOf, USUAL_GRANT } from '@/lib/spaces/records';
 import { memberOf } from '@/lib/spaces/roster';
 import { contentsOf, keyOf, type SoldierRows, syncedFields } from '@/lib/spaces/rows';
@@ -49,7 +50,7 @@ function soldierFrom(space: Space, contents: Contents, known?: Soldier): Soldier
     if (contents[kind]) soldier = { ...omit(soldier, fields[kind]), ...contents[kind] };
   }
   const next = { ...omit(soldier, ['name', 'followedToken']), spaceId: space.id };
-  return checked(soldierSchema, next, known);
+  return checked(soldierSchema, withOwnFacts(next, contents.facts), known);
 }
 
 function rowsFrom(
@@ -118,6 +119,7 @@ function reviewed(entry: OutboxEntry, contents: Contents): OutboxEntry[] {
   if (!entry.stuck || isRefused(entry)) return [entry];
   const theirs = contents[entry.key] ?? null;
   if (entry.stuck === 'missing') return theirs ? [] : [entry];
+  if (rivalOf(entry, contents)) return [{ ...entry, stuck: 'changed' }];
   const mine = wantedBy(entry, theirs);
   const agreed = mine && theirs ? !editedFields(mine, theirs).length : mine === theirs;
   const memoDropped = entry.fields?.length === 0 && !contents[memoKeyOf(entry.key)];
