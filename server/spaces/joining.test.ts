@@ -1,6 +1,7 @@
 /** Joining with a soldier, or a space, of one's own. */
 import { expect, test } from 'vitest';
 
+import { CHECKLIST_ITEMS } from '@/lib/service/checklists';
 import { refreshFollowed } from '@/stores/jobs/followed';
 import { grantSaved } from '@/stores/slices/leave';
 import { soldierSaved } from '@/stores/slices/soldiers';
@@ -8,7 +9,7 @@ import { candidatesFor, previewOf, spaceMatched } from '@/stores/spaces/match';
 
 import { aSoldier } from '../../test/helpers/soldiers';
 import { testServer } from '../../test/server/harness';
-import { newPhone, syncAll } from '../../test/server/spaces';
+import { newPhone, phoneOf, syncAll } from '../../test/server/spaces';
 
 const server = testServer();
 const phones = (count) => Promise.all(Array.from({ length: count }, () => newPhone(server)));
@@ -58,6 +59,67 @@ test('a joiner who has typed him in keeps one soldier, and shares only what she 
   expect(her.space().outbox).toEqual([]);
   expect(him.eventIds()).toEqual(['leave', 'visit']);
   expect(him.soldier()).toMatchObject({ nickname: '민준', anniversary: '2023-02-14' });
+});
+
+const hoursUntil = (to) => ({ workday: { from: '18:00', to }, dayOff: null });
+const [HIS_TICK, HER_TICK] = CHECKLIST_ITEMS;
+const TYPED = {
+  birthday: '2004-02-30',
+  birthdayCalendar: 'lunar',
+  phoneHours: hoursUntil('21:00'),
+  checklist: { [HER_TICK]: true },
+} as const;
+
+async function joinedWithFacts(role, choices, his = {}) {
+  const [him, her] = await phones(2);
+  await him.start('soldier');
+  await him.editSoldier({ birthdayCalendar: 'solar', checklist: { [HIS_TICK]: true }, ...his });
+  await her.save(soldierSaved(aSoldier(TYPED)));
+  await him.bringIn(her, role);
+  await her.save(spaceMatched(her.arrival().id, { soldierId: 'a', ...choices }));
+  await syncAll(her, him);
+  return { him, her };
+}
+
+test('what the space lacks of him is added if she chooses, and what it has holds', async () => {
+  const his = { phoneHours: hoursUntil('20:00') };
+  const { him, her } = await joinedWithFacts('partner', { shareFacts: true }, his);
+  const both = { ...TYPED, ...his, checklist: { [HIS_TICK]: true, [HER_TICK]: true } };
+  expect([him.soldier(), her.soldier()]).toMatchObject([both, both]);
+  expect(her.space().outbox).toEqual([]);
+});
+
+test.each([
+  ['partner', {}],
+  ['family', { shareFacts: true }],
+])('what a joining %s does not or may not add stays hers alone', async (role, choices) => {
+  const { him, her } = await joinedWithFacts(role, choices);
+  const tablet = await phoneOf(server, her.account);
+  await syncAll(tablet);
+  expect([her.soldier(), tablet.soldier()]).toMatchObject([TYPED, TYPED]);
+  expect(her.space().outbox).toEqual([]);
+  expect(him.heard()).not.toMatch(new RegExp(`2004-02-30|"21:00"|"${HER_TICK}"`));
+
+  await him.editSoldier({ birthday: '2004-03-20' });
+  await syncAll(him, her);
+  expect(her.soldier()).toMatchObject({
+    ...TYPED,
+    birthday: '2004-03-20',
+    birthdayCalendar: 'solar',
+  });
+});
+
+test('a later edit shares only the fact that she edits, and one that she clears goes', async () => {
+  const { him, her } = await joinedWithFacts('partner', {});
+  await her.editSoldier({ phoneHours: hoursUntil('22:00') });
+  await syncAll(her, him);
+  expect(him.soldier().phoneHours).toEqual(hoursUntil('22:00'));
+  expect([him.soldier().birthday, her.soldier().birthday]).toEqual([undefined, TYPED.birthday]);
+
+  await her.editSoldier({ birthday: undefined, birthdayCalendar: undefined });
+  await syncAll(her, him);
+  expect(her.soldier().birthday).toBeUndefined();
+  expect(her.space().outbox).toEqual([]);
 });
 
 test('a follower who joins keeps her own dates and memos, and has each of his once', async () => {

@@ -26,10 +26,29 @@ import { joinWords } from '@/locales/join';
 import { selectOwnSpaces } from '@/stores/slices/spaces';
 
 import { AskCard } from './ask-card';
+import { ChangeLines } from './comparison';
 import { CountdownPreview } from './countdown-preview';
 import { DifferingDates } from './differing-dates';
 import { Disclosure } from './disclosure';
 import { EventPicks } from './event-picks';
+
+function OwnFacts({ facts, canShareFacts, shareFacts, setShareFacts }: Match): ReactNode {
+  const t = useWords(joinWords);
+  if (!facts) return null;
+  return (
+    <Section title={t('match.facts')}>
+      <Card>
+        <ChangeLines kind="facts" before={null} after={facts} />
+      </Card>
+      {canShareFacts && (
+        <Card ruled>
+          <CheckRow title={t('match.facts.share')} value={shareFacts} onChange={setShareFacts} />
+        </Card>
+      )}
+      {!shareFacts && <Txt kind="caption">{t('match.facts.kept')}</Txt>}
+    </Section>
+  );
+}
 
 function LookAlikes({ lookAlikes, setSame }: Match): ReactNode {
   const t = useWords(joinWords);
@@ -117,6 +136,7 @@ function MatchForm({ space }: { space: Space }): ReactNode {
         <>
           <FormerSpace {...match} />
           <DifferingDates own={chosen} shared={him} />
+          <OwnFacts {...match} />
           <LookAlikes {...match} />
           {AUDIENCES.map((audience) => (
             <EventPicks

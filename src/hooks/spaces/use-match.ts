@@ -10,9 +10,13 @@ import type { Countdown } from '@/lib/api/family';
 import { countdownOf } from '@/lib/family/countdown';
 import type { ScheduleEvent } from '@/lib/schedule/event';
 import type { Soldier } from '@/lib/service/soldier';
+import { mayEdit } from '@/lib/spaces/access';
 import type { Audience } from '@/lib/spaces/audience';
 import { onOverlappingDays, onSameDays, pairRows } from '@/lib/spaces/look-alikes';
+import { withFields } from '@/lib/spaces/merge';
 import { currentContents, sharedName } from '@/lib/spaces/outbox';
+import { lackingFields, withOwnFacts } from '@/lib/spaces/own-facts';
+import type { Content } from '@/lib/spaces/records';
 import { isOwner, memberOf, type Role } from '@/lib/spaces/roster';
 import { cameByLink, contentsOf, keyOf } from '@/lib/spaces/rows';
 import { isSurelyHim, likeliest, type Pair } from '@/lib/spaces/same-soldier';
@@ -26,13 +30,18 @@ import { useSpaceCalls } from './use-space-calls';
 export const SOMEONE_NEW = '';
 
 export interface Match {
-  /** As the space has him. */
+  /** As the user will see him. */
   him?: Soldier;
   candidates: Soldier[];
   /** A candidate's id or `SOMEONE_NEW`. Undefined while it is neither plain nor answered. */
   choice?: string;
   choose(choice: string): void;
   chosen?: Soldier;
+  /** What the user typed of him and the space lacks, if anything. */
+  facts?: Content;
+  canShareFacts: boolean;
+  shareFacts: boolean;
+  setShareFacts(share: boolean): void;
   lookAlikes: (Pair<ScheduleEvent> & { same: boolean })[];
   setSame(eventId: string, same: boolean): void;
   /** The user's other events, each with the audience that picking it gives. Otherwise it is private. */
@@ -59,6 +68,7 @@ export function useMatch(space: Space): Match {
   const [apart, setApart] = useState<string[]>([]);
   const [picks, setPicks] = useState<string[]>([]);
   const [keepLink, setKeepLink] = useState(true);
+  const [shareFacts, setShareFacts] = useState(false);
 
   const him = theirs && { ...theirs.soldier, nickname: sharedName(space) };
   const likely = him && likeliest(him, candidates);
@@ -67,6 +77,7 @@ export function useMatch(space: Space): Match {
   const former = useSpace(chosen?.id ?? SOMEONE_NEW);
   const events = useAppSelector((state) => selectEventsOf(state, chosen?.id ?? SOMEONE_NEW));
 
+  const lacking = him && chosen && !space.roster.linkOnly ? lackingFields(him, chosen) : [];
   const keys = new Set(events.map(keyOf));
   const typed = events.filter(
     (event) => !space.records[keyOf(event)] && !(chosen?.followedToken && cameByLink(event))
@@ -97,8 +108,11 @@ export function useMatch(space: Space): Match {
       : undefined;
 
   return {
-    ...{ him, candidates, choice, choose, chosen, lookAlikes, own, picks, setPicks },
-    ...{ role, former, linkPreview, keepLink, setKeepLink },
+    ...{ candidates, choice, choose, chosen, lookAlikes, own, picks, setPicks },
+    ...{ role, former, linkPreview, keepLink, setKeepLink, shareFacts, setShareFacts },
+    him: him && withOwnFacts(him, chosen),
+    facts: chosen && lacking.length ? withFields({}, chosen, lacking) : undefined,
+    canShareFacts: mayEdit(space, 'service'),
     setSame: (id, isSame) =>
       setApart(isSame ? apart.filter((each) => each !== id) : [...apart, id]),
 
@@ -106,7 +120,8 @@ export function useMatch(space: Space): Match {
       const carried = Boolean(linkPreview) && keepLink;
       if (ending && !(await send(calls.merge(ending.id, space.id, carried)))) return;
       const audiences = Object.fromEntries(picked.map(({ id, audience }) => [id, audience]));
-      const { ok } = await save(spaceMatched(space.id, { soldierId: chosen?.id, audiences, same }));
+      const choices = { soldierId: chosen?.id, audiences, same, shareFacts };
+      const { ok } = await save(spaceMatched(space.id, choices));
       if (ok) router.dismissTo('/');
     },
   };

@@ -8,11 +8,14 @@ import type { Grant } from '@/lib/leave/grant';
 import { sameData } from '@/lib/saved/same-data';
 import type { ScheduleEvent } from '@/lib/schedule/event';
 import type { Soldier } from '@/lib/service/soldier';
+import { mayEdit } from '@/lib/spaces/access';
 import type { Audience } from '@/lib/spaces/audience';
 import { EVENT_FIELDS, fieldsWith } from '@/lib/spaces/fields';
+import { withFields } from '@/lib/spaces/merge';
+import { lackingFields } from '@/lib/spaces/own-facts';
 import { idOf, isAuthored, isMirrored, kindOf } from '@/lib/spaces/records';
 import { cameByLink, contentsOf, keyOf, type SoldierRows } from '@/lib/spaces/rows';
-import type { Space } from '@/lib/spaces/state';
+import type { OutboxEntry, Space } from '@/lib/spaces/state';
 
 import { WriteRefused } from '../storage/entries';
 import { changesBetween, rowsOf, type SharedSlices, withQueued, withRows } from './shared-slices';
@@ -28,6 +31,8 @@ export interface MatchChoices {
   audiences?: Audiences;
   /** For each of the user's events that the space already has, the id that it has there. */
   same?: Partial<Record<string, string>>;
+  /** Whether every member gets the birthday, phone hours and ticks that the space lacks. */
+  shareFacts?: boolean;
 }
 
 /** An event that the space has takes its id there, and so brings only its memo. */
@@ -63,6 +68,16 @@ function grantsBrought({ grants }: SoldierRows, { records }: Space): Grant[] {
   });
 }
 
+/** What the space lacks of him stays the user's own, unless she may add it and chooses to. */
+function factsBrought(own: Soldier, space: Space, { shareFacts }: MatchChoices): OutboxEntry[] {
+  const { soldier = {} } = space.records;
+  const lacking = lackingFields(soldier, own);
+  if (!lacking.length || space.roster.linkOnly) return [];
+  return shareFacts && mayEdit(space, 'service')
+    ? changesBetween({ soldier }, { soldier: withFields(soldier, own, lacking) }, space.seq)
+    : changesBetween({}, { facts: withFields({}, own, lacking) }, space.seq);
+}
+
 export function withOwnRowsMerged(
   held: SharedSlices,
   space: Space,
@@ -83,6 +98,9 @@ export function withOwnRowsMerged(
   ) as Space['records'];
   return withSpaceRows(
     withRows(held, rows),
-    withQueued(space, changesBetween({}, offered, space.seq))
+    withQueued(space, [
+      ...changesBetween({}, offered, space.seq),
+      ...factsBrought(old.soldier, space, choices),
+    ])
   );
 }

@@ -5,6 +5,8 @@ import { sameData } from '@/lib/saved/same-data';
 import type { EventType } from '@/lib/schedule/event';
 import { usualAudience } from '@/lib/spaces/habits';
 import { clashingFields, editedFields, withFields } from '@/lib/spaces/merge';
+import { currentContents } from '@/lib/spaces/outbox';
+import { lackingFields } from '@/lib/spaces/own-facts';
 import { type Contents, kindOf } from '@/lib/spaces/records';
 import { contentsOf, type SoldierRows } from '@/lib/spaces/rows';
 import type { OutboxEntry, Space } from '@/lib/spaces/state';
@@ -77,6 +79,21 @@ function basedOn(seen: Contents, latest: Contents, change: OutboxEntry): OutboxE
   ];
 }
 
+/** His row shows the user's own facts too. Those that she edits are shared, and the rest are not. */
+function apartFromOwnFacts(space: Space, change: OutboxEntry): OutboxEntry[] {
+  const { key, from, to, seen } = change;
+  if (key !== 'soldier' || !from || !to) return [change];
+  const { soldier = {}, facts } = currentContents(space);
+  if (!facts) return [change];
+  const edited = editedFields(from, to);
+  const shared = withFields(from, soldier, lackingFields(soldier, facts));
+  return changesBetween(
+    { soldier: shared, facts },
+    { soldier: withFields(shared, to, edited), facts: withFields(facts, {}, edited) },
+    seen
+  );
+}
+
 export function queueEdits(actions: UnknownAction[], latest: Latest): UnknownAction[] {
   const unread = latest.storage.problems.spaces;
   if (!latest.spaces.list.length && !unread) return actions;
@@ -106,9 +123,9 @@ export function queueEdits(actions: UnknownAction[], latest: Latest): UnknownAct
     const [seen = was, stored = was] = [form?.opened, form?.latest].map(
       (row) => row && contents(withRow(old, next, row))
     );
-    const changes = changesBetween(was, contents(next), space.seq).flatMap((change) =>
-      basedOn(seen, stored, change)
-    );
+    const changes = changesBetween(was, contents(next), space.seq)
+      .flatMap((change) => basedOn(seen, stored, change))
+      .flatMap((change) => apartFromOwnFacts(space, change));
     return withSpace(held, withQueued(space, [...changes, ...habitsFrom(space, seen, changes)]));
   }, edited);
   return spaces === edited.spaces ? actions : [...actions, editsQueued(spaces)];
