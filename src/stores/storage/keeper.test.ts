@@ -24,8 +24,11 @@ async function start(storage, vault = fakeVault(), ms = 200) {
   return store;
 }
 
-const original = { ...SAVED_SLICES.soldiers, migrations: undefined };
-beforeEach(() => void vi.useFakeTimers());
+const original = { ...SAVED_SLICES.soldiers };
+beforeEach(() => {
+  vi.useFakeTimers();
+  SAVED_SLICES.soldiers.migrations = undefined;
+});
 afterEach(() => {
   vi.useRealTimers();
   Object.assign(SAVED_SLICES.soldiers, original);
