@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 
 export interface SavedFormat<State> {
+  /** With `v.lazy`, a feature that has stored nothing costs the start-up nothing. */
   schema: v.GenericSchema<unknown, State>;
   /** `migrations[0]` turns version 1 into version 2, and so on. Released steps never change. */
   migrations?: readonly ((data: unknown) => unknown)[];

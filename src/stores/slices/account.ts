@@ -1,5 +1,6 @@
 /** Who is signed in, kept so that the app knows it offline too, and a sign-in that is under way. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import { accountSchema, type AccountState, type Errand } from '@/lib/account/state';
 import type { Me } from '@/lib/api/account';
@@ -67,6 +68,6 @@ export const { selectMe, selectUid, selectDueErrand } = slice.selectors;
 
 export const savedAccount: SavedSlice<AccountState> = {
   reducer: slice.reducer,
-  schema: accountSchema,
+  schema: v.lazy(() => accountSchema),
   keeping: 'local',
 };

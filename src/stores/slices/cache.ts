@@ -3,6 +3,7 @@
  * A release that changes the shape of an answer adds a migration that empties them.
  */
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import { copiesSchema, type Copy, withCopy } from '@/lib/saved/copies';
 
@@ -29,6 +30,6 @@ export const { selectCopy } = slice.selectors;
 
 export const savedCache: SavedSlice<Copy[]> = {
   reducer: slice.reducer,
-  schema: copiesSchema,
+  schema: v.lazy(() => copiesSchema),
   keeping: 'local',
 };

@@ -1,5 +1,6 @@
 /** The call note: every soldier's calls. */
 import { createSlice } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import { type Call, callsSchema } from '@/lib/calls/call';
 
@@ -20,7 +21,7 @@ export const { selectCalls } = slice.selectors;
 
 export const savedCalls: SavedSlice<Call[]> = {
   reducer: slice.reducer,
-  schema: callsSchema,
+  schema: v.lazy(() => callsSchema),
   keeping: 'record',
   mediaNames: (calls) => calls.flatMap(({ audioName }) => audioName ?? []),
 };

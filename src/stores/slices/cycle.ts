@@ -1,5 +1,6 @@
 /** The period note, which belongs to the user and not to a soldier. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import { type CycleEntry, cycleSchema, type CycleState } from '@/lib/cycle/entry';
 
@@ -31,6 +32,6 @@ export const { selectPeriods, selectCycleLocked } = slice.selectors;
 
 export const savedCycle: SavedSlice<CycleState> = {
   reducer: slice.reducer,
-  schema: cycleSchema,
+  schema: v.lazy(() => cycleSchema),
   keeping: 'sealed',
 };

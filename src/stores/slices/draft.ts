@@ -3,6 +3,7 @@
  * session, and go when another account signs in.
  */
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import {
   type Draft,
@@ -52,7 +53,7 @@ export const { draftKept, draftSent, draftsDiscarded } = slice.actions;
 
 export const savedDraft: SavedSlice<Drafts> = {
   reducer: slice.reducer,
-  schema: draftsSchema,
+  schema: v.lazy(() => draftsSchema),
   migrations: [fromFirstFormat],
   keeping: 'local',
   mediaNames: ({ unsent }) => unsent.flatMap(({ photo }) => photo?.name ?? []),

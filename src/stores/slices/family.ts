@@ -1,5 +1,6 @@
 /** The followed family links that have ended, and a link from release 1.0 until it is a space. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import { familySchema, type FamilyState } from '@/lib/family/state';
 import { MAX_SOLDIERS, type Soldier } from '@/lib/service/soldier';
@@ -36,6 +37,6 @@ export const { selectFollowEnded } = slice.selectors;
 
 export const savedFamily: SavedSlice<FamilyState> = {
   reducer: slice.reducer,
-  schema: familySchema,
+  schema: v.lazy(() => familySchema),
   keeping: 'local',
 };

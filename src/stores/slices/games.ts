@@ -1,5 +1,6 @@
 /** Each game in progress, and the best run of each. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import { type GameId, type Games, gamesSchema, type MergeGame, type Run } from '@/lib/games/schema';
 
@@ -37,6 +38,6 @@ export const { digPlayed, mergePlayed, gameCleared, scorePosted } = slice.action
 
 export const savedGames: SavedSlice<Games> = {
   reducer: slice.reducer,
-  schema: gamesSchema,
+  schema: v.lazy(() => gamesSchema),
   keeping: 'record',
 };

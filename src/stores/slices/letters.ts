@@ -3,6 +3,7 @@
  * session, and go at sign-out or when another account signs in.
  */
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import type { AccountState } from '@/lib/account/state';
 import type { Conversation } from '@/lib/api/letters';
@@ -71,7 +72,7 @@ export const selectLetterDrafts = (state: State): LetterDraft[] => selectOwn(sta
 
 export const savedLetters: SavedSlice<LettersState> = {
   reducer: slice.reducer,
-  schema: lettersSchema,
+  schema: v.lazy(() => lettersSchema),
   keeping: 'local',
   mediaNames: ({ drafts }) =>
     drafts.flatMap(({ photos }) => photos.flatMap(({ name }) => name ?? [])),

@@ -19,6 +19,6 @@ export const { placedWidgetGiven } = slice.actions;
 
 export const savedPlacedWidgets: SavedSlice<PlacedWidget[]> = {
   reducer: slice.reducer,
-  schema: v.array(placedWidgetSchema),
+  schema: v.lazy(() => v.array(placedWidgetSchema)),
   keeping: 'local',
 };

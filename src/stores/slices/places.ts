@@ -1,5 +1,6 @@
 /** The map's pins: each soldier's unit and the user's own. Sealed, since a unit's position is sensitive. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import type { Weather } from '@/lib/api/weather';
 import { type Pin, type Places, placesSchema } from '@/lib/map/places';
@@ -58,6 +59,6 @@ export const { selectUnit, selectOwnPin } = slice.selectors;
 
 export const savedPlaces: SavedSlice<Places> = {
   reducer: slice.reducer,
-  schema: placesSchema,
+  schema: v.lazy(() => placesSchema),
   keeping: 'sealed',
 };

@@ -1,5 +1,6 @@
 /** The key of each redemption still in doubt, so that a retry is charged once even after a restart. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import { type Attempt, attemptsSchema, keyPrefix, MOST_ATTEMPTS } from '@/lib/shop/attempts';
 
@@ -25,6 +26,6 @@ export const { selectAttempt } = slice.selectors;
 
 export const savedRedeeming: SavedSlice<Attempt[]> = {
   reducer: slice.reducer,
-  schema: attemptsSchema,
+  schema: v.lazy(() => attemptsSchema),
   keeping: 'local',
 };

@@ -1,5 +1,6 @@
 /** Each soldier's choices in the savings calculator. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import { type SavingsChoice, USUAL_SAVINGS } from '@/lib/pay/savings';
 import { savingsSchema } from '@/lib/pay/schema';
@@ -32,6 +33,6 @@ export const { selectSavings } = slice.selectors;
 
 export const savedSavings: SavedSlice<Row[]> = {
   reducer: slice.reducer,
-  schema: savingsSchema,
+  schema: v.lazy(() => savingsSchema),
   keeping: 'record',
 };

@@ -1,5 +1,6 @@
 /** The spaces that this device syncs, each with its outbox. */
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import { sendable } from '@/lib/spaces/outbox';
 import { type Parting, type Space, spacesSchema, type SpacesState } from '@/lib/spaces/state';
@@ -69,6 +70,6 @@ export const selectHasToSend = createSelector(
 // Out of backups: a file must carry neither a membership nor edits that have since been sent.
 export const savedSpaces: SavedSlice<SpacesState> = {
   reducer: slice.reducer,
-  schema: spacesSchema,
+  schema: v.lazy(() => spacesSchema),
   keeping: 'local',
 };

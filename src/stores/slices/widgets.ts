@@ -1,5 +1,6 @@
 /** What each soldier's home-screen widgets count to, and their colours and photos. */
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
 
 import { photoNames, type WidgetSetup, widgetsSchema, withSetups } from '@/lib/widgets/setup';
 
@@ -20,7 +21,7 @@ export const { widgetSaved } = slice.actions;
 
 export const savedWidgets: SavedSlice<WidgetSetup[]> = {
   reducer: slice.reducer,
-  schema: widgetsSchema,
+  schema: v.lazy(() => widgetsSchema),
   keeping: 'record',
   // Version 1 had one setup of each style, which every placed widget showed.
   migrations: [(setups) => (setups as object[]).map((setup) => ({ ...setup, slot: 1 }))],
