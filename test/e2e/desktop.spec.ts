@@ -78,6 +78,7 @@ test('desktop: two windows that save at once keep both notes', async ({ page, co
 
   const saved = (window) => window.getByTestId('entry').getByText(/From the \w+ window/);
   for (const window of windows) await expect(saved(window)).toHaveCount(2);
+  await expect(page).toHaveURL('/timeline');
   await page.reload();
   await expect(saved(page)).toHaveCount(2);
 });

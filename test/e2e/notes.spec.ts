@@ -25,6 +25,7 @@ test('check 12: cycles 28, 30 and 29 days apart predict the last start plus 29',
   await openApp(page, '/notes?tab=cycle', { saved: { ...withSoldier(), events: RECORDS.events } });
   await logPeriods(page, '2025-01-28', '2025-02-25', '2025-03-27', '2025-04-25');
   await expect(page.getByTestId('next-period')).toHaveText('2025.05.24');
+  await expect(page).toHaveURL(/notes/);
 
   await page.reload();
   await expect(page.getByTestId('next-period')).toHaveText('2025.05.24');
