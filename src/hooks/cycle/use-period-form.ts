@@ -35,7 +35,7 @@ export function usePeriodForm(id?: string): PeriodForm {
   const [entry] = useState(() => entries.find((each) => each.id === id));
   const [newId] = useState(() => randomUUID());
   const others = entries.filter((each) => each.id !== id);
-  const gap = gapsOf([...entries].sort(byStart)).find((each) => each.entry.id === id);
+  const gap = entry && gapsOf([...entries].sort(byStart)).find((each) => each.entry.id === id);
   const [missedAtFirst] = useState(gap?.missed);
   const bearing: Bearing = { today: useLocalToday(), direction: 'last' };
   const { control, handleSubmit } = useSchemaForm(periodFormSchema(others, bearing), {

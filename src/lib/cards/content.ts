@@ -3,6 +3,7 @@ import { type Day, plusDays } from '../dates/day';
 import { formatDotted } from '../dates/format';
 import type { Milestone, Serving } from '../schedule/entry';
 import type { Occurrence } from '../schedule/occurrences';
+import { covered, touches } from '../schedule/span';
 import { scheduleWords } from '../schedule/words';
 import { progressOn } from '../service';
 import { leadText } from '../today/describe';
@@ -81,9 +82,12 @@ export function cardContent(source: CardSource, shown: Shown): CardContent {
   const [own, meeting, couple] = [countTo('discharge'), countTo('meeting'), countTo('couple')];
   const { state, servedDays } = progressOn(plan, today);
 
+  const met = events.filter((event) => meetingOn([event], event.start));
+  const together = covered(met, plan.enlistmentDate, today);
   const days = Array.from({ length: plan.totalDays }, (_, index): GridDay => {
     if (index >= servedDays) return 'ahead';
-    return meetingOn(events, plusDays(plan.enlistmentDate, index)) ? 'together' : 'served';
+    const day = plusDays(plan.enlistmentDate, index);
+    return together.some((span) => touches(span, day)) ? 'together' : 'served';
   });
 
   const { meetings, daysTogether, calls, callSeconds } = source.lookBack;

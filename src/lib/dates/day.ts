@@ -2,8 +2,8 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
 import { pad } from '../numbers';
@@ -52,7 +52,8 @@ export function plusMonths(day: Day, months: number): Day {
 
 /** Negative when `to` is the earlier day. */
 export function daysBetween(from: Day, to: Day): number {
-  return differenceInCalendarDays(dateOf(to), dateOf(from));
+  // Both are at one time of day, which spares `differenceInCalendarDays` its eight copies.
+  return Math.round(differenceInMilliseconds(dateOf(to), dateOf(from)) / DAY_MS);
 }
 
 /** Pages turned in a calendar: from 2024-01-31 to 2024-02-01 is one. */

@@ -14,7 +14,7 @@ import { isMeeting } from '../today/whereabouts';
 import type { Language } from '../words/define';
 import { translator } from '../words/translate';
 import type { Fact } from './lines';
-import type { TargetKind, WidgetSetup } from './setup';
+import type { WidgetSetup } from './setup';
 import { faceWords } from './words';
 
 /** A couple has a day to mark at least this often. */
@@ -27,6 +27,7 @@ export function targetCount(
   allEvents: readonly ScheduleEvent[],
   language: Language
 ): (day: Day) => Fact | undefined {
+  if (target === 'discharge') return () => undefined;
   const { soldier, plan } = serving;
   const t = translator(faceWords, language, soldier.version);
   const service = translator(serviceWords, language);
@@ -50,9 +51,7 @@ export function targetCount(
       entry.type === 'leave' && isTentative(entry, day) && t('planned')
     );
 
-  const counts: Record<TargetKind, (day: Day) => Fact | undefined> = {
-    discharge: () => undefined,
-
+  const counts: Record<typeof target, (day: Day) => Fact | undefined> = {
     meeting(day) {
       if (!inService(day)) return undefined;
       const now = situationOn(serving, events, day);
