@@ -6,8 +6,14 @@ config.resolver.assetExts.push('woff2');
 // Paper takes this 1.3 MB font if it can find it, although it is given the app's own icons.
 config.resolver.blockList.push(/vector-icons[\\/]MaterialCommunityIcons\.js$/);
 // A module runs when it is first used, so that opening Home does not run every other screen's code.
-// React is used too often for that, and Metro would bundle Redux Toolkit a second time.
-const nonInlinedRequires = ['react', 'react/jsx-runtime', 'react-native', '@reduxjs/toolkit'];
+// React is used too often for that, and Metro would bundle the last two a second time.
+const nonInlinedRequires = [
+  'react',
+  'react/jsx-runtime',
+  'react-native',
+  '@reduxjs/toolkit',
+  'immer',
+];
 const { getTransformOptions } = config.transformer;
 config.transformer.getTransformOptions = async (...given) => {
   const options = await getTransformOptions(...given);
