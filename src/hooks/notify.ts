@@ -17,6 +17,7 @@ export interface Message {
 const MOST_AT_ONCE = 4;
 let shown: Message[] = [];
 let lastId = 0;
+let onAdded: (() => void) | undefined;
 
 function show(messages: Message[]): void {
   shown = messages.filter(({ until }) => until > Date.now()).slice(-MOST_AT_ONCE);
@@ -31,7 +32,19 @@ function show(messages: Message[]): void {
 function add(text: string, error: boolean, action?: ToastAction): void {
   const until = Date.now() + (error || action ? 8000 : 3000);
   show([...shown.filter((each) => each.action), { id: ++lastId, text, error, action, until }]);
+  onAdded?.();
 }
+
+/** For whoever draws the messages: tells it of each, and gives the way to stop. */
+export function watchMessages(listener: () => void): () => void {
+  onAdded = listener;
+  return () => {
+    onAdded = undefined;
+    shown = [];
+  };
+}
+
+export const showWaiting = (): void => show(shown);
 
 export const notify = (text: string, action?: ToastAction): void => add(text, false, action);
 export const notifyError = (text: string, action?: ToastAction): void => add(text, true, action);

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { AccessibilityInfo, StyleSheet, Text } from 'react-native';
 import Toast from 'react-native-toast-message';
 
@@ -8,6 +8,7 @@ import { HomeScreen } from '@/components/home/home-screen';
 import { HelplinesScreen } from '@/components/more/helplines-screen';
 import { MoreScreen } from '@/components/more/more-screen';
 import { PhoneHoursScreen } from '@/components/profile/phone-hours-screen';
+import { notify } from '@/hooks/notify';
 
 import { anEvent } from '../helpers/schedule';
 import { aSoldier, withSoldier } from '../helpers/soldiers';
@@ -120,5 +121,6 @@ test('in large text only the main button stays at the foot, and toasts keep abov
   expect(within(screen.getByTestId('home-buttons')).getAllByRole('button')).toHaveLength(2);
 
   layOut(main(), 120);
+  act(() => notify('Saved'));
   expect(screen.UNSAFE_getByType(Toast).props.bottomOffset).toBeGreaterThan(120 + 56);
 });

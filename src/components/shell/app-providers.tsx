@@ -1,5 +1,5 @@
 /** What every screen can count on: device services, saved state, language and look. */
-import { type ReactNode, useDeferredValue, useLayoutEffect, useSyncExternalStore } from 'react';
+import { type ReactNode, useLayoutEffect, useSyncExternalStore } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -32,10 +32,6 @@ function WhenRead({ children }: { children: ReactNode }): ReactNode {
   return read && <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
 }
 
-function ToastsAfterFirstScreen(): ReactNode {
-  return useDeferredValue(true, false) && <Toasts />;
-}
-
 interface AppProvidersProps {
   device: Device;
   store: AppStore;
@@ -53,7 +49,7 @@ export function AppProviders({ device, store, children }: AppProvidersProps): Re
                 <ConfirmProvider>{children}</ConfirmProvider>
               </KeyboardRoot>
 
-              <ToastsAfterFirstScreen />
+              <Toasts />
             </LookProvider>
           </WhenRead>
         </SafeAreaProvider>

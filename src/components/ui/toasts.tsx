@@ -1,10 +1,10 @@
 /** Draws what `notify` says. */
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
-import { dismiss, type Message } from '@/hooks/notify';
+import { dismiss, type Message, showWaiting, watchMessages } from '@/hooks/notify';
 
 import { useFooterRoom } from './footer-room';
 import { useKeyboardHeight } from './keyboard';
@@ -49,9 +49,9 @@ const CONFIG = {
     ),
 };
 
-export function Toasts(): ReactNode {
+function ToastStack(): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  useEffect(() => () => dismiss(), []);
+  useEffect(showWaiting, []);
   // The library keeps clear of the keyboard on iOS only.
   const keyboard = useKeyboardHeight();
   const clearance = Math.max(useFooterRoom() + ABOVE_FOOTER, ABOVE_TAB_BAR);
@@ -63,4 +63,11 @@ export function Toasts(): ReactNode {
       bottomOffset={bottom + keyboard + clearance}
     />
   );
+}
+
+/** Nothing is loaded or drawn until the first message. */
+export function Toasts(): ReactNode {
+  const [needed, setNeeded] = useState(false);
+  useEffect(() => watchMessages(() => setNeeded(true)), []);
+  return needed && <ToastStack />;
 }
