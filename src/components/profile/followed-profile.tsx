@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
-import { goBack } from '@/hooks/go-back';
+import { useGoBack } from '@/hooks/use-go-back';
 import { useSave } from '@/hooks/use-save';
 import { useAppSelector } from '@/hooks/use-store';
 import { useWords } from '@/hooks/use-words';
@@ -21,6 +21,7 @@ import { VersionField } from './version-field';
 export function FollowedProfile({ soldier }: { soldier: Soldier }): ReactNode {
   const t = useWords(profileWords);
   const save = useSave();
+  const goBack = useGoBack();
   const ended = useAppSelector((state) => selectFollowEnded(state, soldier));
 
   return (
