@@ -1,20 +1,21 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext, use, useMemo } from 'react';
 
 import type { Language, Version, WordKey, Words } from '@/lib/words/define';
 import { type Translate, translator } from '@/lib/words/translate';
 import { problemWords } from '@/locales/problems';
-import { selectActiveSoldier } from '@/stores/slices/soldiers';
 
-import { useAppSelector } from './use-store';
+/** Nearly every component has words, so one provider listens for changes on behalf of them all. */
+export const WordingContext = createContext<{ language: Language; version?: Version }>({
+  language: 'ko',
+});
 
 export function useLanguage(): Language {
-  return useTranslation(undefined, { useSuspense: false }).i18n.language as Language;
+  return use(WordingContext).language;
 }
 
 /** The version of the soldier on screen; none before onboarding. */
 export function useVersion(): Version | undefined {
-  return useAppSelector((state) => selectActiveSoldier(state)?.version);
+  return use(WordingContext).version;
 }
 
 /** A feature's wording in the user's language, for the version on screen or the one given. */

@@ -3,7 +3,7 @@ import { createInstance } from 'i18next';
 
 import { PARTICLES, withParticle } from '../text/particle';
 import { called } from './called';
-import { type Language, LANGUAGES, type Version, type Words } from './define';
+import { type Language, type Version, type Words } from './define';
 
 export type Translate<Key extends string> = (
   key: Key,
@@ -32,7 +32,7 @@ export function translator<Key extends string>(
   version?: Version
 ): Translate<Key> {
   if (!i18n.hasResourceBundle(language, words.name)) {
-    for (const each of LANGUAGES) i18n.addResourceBundle(each, words.name, words.tables[each]);
+    i18n.addResourceBundle(language, words.name, words.tables[language]);
   }
   const t = i18n.getFixedT(language, words.name);
   return (key, values) =>
