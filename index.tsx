@@ -2,13 +2,9 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
-import { followWhileClosed } from '@/background/family';
-import { checkInboxWhileClosed } from '@/background/inbox';
-import { redrawWidgetsWhileClosed } from '@/background/widgets';
+import { workWhileClosed } from '@/background';
 import { Majung } from '@/components/shell/majung';
 import { device } from '@/device';
 
-checkInboxWhileClosed(device);
-followWhileClosed(device);
-redrawWidgetsWhileClosed(device);
+workWhileClosed?.(device);
 registerRootComponent(() => <Majung device={device} />);

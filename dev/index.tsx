@@ -2,9 +2,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
-import { followWhileClosed } from '@/background/family';
-import { checkInboxWhileClosed } from '@/background/inbox';
-import { redrawWidgetsWhileClosed } from '@/background/widgets';
+import { workWhileClosed } from '@/background';
 import { Majung } from '@/components/shell/majung';
 import { device as real, type Device } from '@/device';
 
@@ -17,7 +15,5 @@ const device: Device = {
   push: process.env.EXPO_PUBLIC_SCRIPTED_CHEERS ? scriptedPush() : real.push,
 };
 
-checkInboxWhileClosed(device);
-followWhileClosed(device);
-redrawWidgetsWhileClosed(device);
+workWhileClosed?.(device);
 registerRootComponent(() => <Majung device={device} />);
