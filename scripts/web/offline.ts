@@ -7,12 +7,7 @@ export async function writeServiceWorker(dist: string): Promise<void> {
   const { warnings } = await generateSW({
     swDest: path.join(dist, 'sw.js'),
     globDirectory: dist,
-    globPatterns: [
-      '*.{html,png,ico,webmanifest}',
-      '_expo/**/*.{js,css}',
-      'assets/**/fonts/**/*',
-      'assets/**/Ionicons*',
-    ],
+    globPatterns: ['*.{html,png,webmanifest}', '_expo/**/*.{js,css}', 'assets/**/fonts/**/*'],
     globIgnores: [],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 5_000_000,

@@ -9,4 +9,5 @@ export const FONT_FILES = {
   'Jua-Regular': require('@/assets/fonts/Jua-Regular.ttf'),
   'DoHyeon-Regular': require('@/assets/fonts/DoHyeon-Regular.ttf'),
   'Gaegu-Bold': require('@/assets/fonts/Gaegu-Bold.ttf'),
+  Ionicons: require('@/assets/fonts/Ionicons.ttf'),
 };

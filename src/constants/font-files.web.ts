@@ -9,4 +9,5 @@ export const FONT_FILES = {
   'Jua-Regular': require('@/assets/fonts/Jua-Regular.woff2'),
   'DoHyeon-Regular': require('@/assets/fonts/DoHyeon-Regular.woff2'),
   'Gaegu-Bold': require('@/assets/fonts/Gaegu-Bold.woff2'),
+  Ionicons: require('@/assets/fonts/Ionicons.ttf'),
 };

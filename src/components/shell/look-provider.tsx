@@ -1,14 +1,12 @@
 /** Hands the tokens to NativeWind, Paper, the router and the system's own bars and dialogs. */
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { DefaultTheme, type Theme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { type ComponentProps, type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
 import { paperTheme } from '@/components/themes/paper-theme';
-import type { IconName } from '@/components/ui/icon';
 import { PaletteScope } from '@/components/ui/palette-scope';
 import { THEMES } from '@/constants/themes';
 import { type Palette, PARENT_TEXT_SCALE, type Scheme } from '@/constants/tokens';
@@ -16,10 +14,6 @@ import { useTypefaces } from '@/hooks/shell/use-typefaces';
 import { LookContext, useThemeId } from '@/hooks/use-look';
 import { useAppSelector } from '@/hooks/use-store';
 import { useVersion } from '@/hooks/use-words';
-
-const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
-  icon: ({ name, color, size }) => <Ionicons name={name as IconName} color={color} size={size} />,
-};
 
 function routerTheme(palette: Palette, scheme: Scheme): Theme {
   const { page, card, rule, text, accent, love } = palette;
@@ -61,9 +55,9 @@ export function LookProvider({ children }: { children: ReactNode }): ReactNode {
   return (
     <LookContext value={look}>
       <PaletteScope palette={palette} className="flex-1 bg-page">
-        <PaperProvider theme={paperTheme(palette, scheme)} settings={PAPER_SETTINGS}>
+        <PaperThemeProvider theme={paperTheme(palette, scheme)}>
           <ThemeProvider value={routerTheme(palette, scheme)}>{ready && children}</ThemeProvider>
-        </PaperProvider>
+        </PaperThemeProvider>
         <StatusBar style={scheme === 'night' ? 'light' : 'dark'} />
       </PaletteScope>
     </LookContext>

@@ -1,11 +1,16 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import glyphs from '@/assets/fonts/Ionicons.json';
+import { FONT_FILES } from '@/constants/font-files';
 import type { Tone } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-look';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** To use another of Ionicons, name it and run `npm run icons`. */
+export type IconName = keyof typeof glyphs;
+
+const Ionicons = createIconSet(glyphs, 'Ionicons', FONT_FILES.Ionicons);
 
 interface IconProps {
   name: IconName;

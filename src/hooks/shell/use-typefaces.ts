@@ -1,5 +1,5 @@
 /**
- * Loads the chosen font, and no other. A browser shows system text meanwhile. A phone waits on its
+ * Loads the icons and the chosen font. A browser shows system text meanwhile. A phone waits on its
  * splash for the first font, and keeps showing one until the next has loaded.
  */
 import { FontDisplay, loadAsync } from 'expo-font';
@@ -15,7 +15,7 @@ import type { FontId } from '@/lib/appearance/schema';
 const inBrowser = Platform.OS === 'web';
 
 function load(id: FontId): Promise<void> {
-  const sources = Object.values(FONTS[id]).map((family) => [
+  const sources = [...Object.values(FONTS[id]), 'Ionicons' as const].map((family) => [
     family,
     { uri: FONT_FILES[family], display: FontDisplay.SWAP },
   ]);

@@ -1,7 +1,13 @@
 /** The Korean particle that fits a name, also when the name ends in a digit, a letter or an emoji. */
-import { josa } from 'es-hangul';
 
-const PAIRS = { 을: '을/를', 이: '이/가', 은: '은/는', 와: '와/과', 으로: '으로/로' } as const;
+/** After a consonant, and after a vowel. */
+const PAIRS = {
+  을: ['을', '를'],
+  이: ['이', '가'],
+  은: ['은', '는'],
+  와: ['과', '와'],
+  으로: ['으로', '로'],
+} as const;
 export type Particle = keyof typeof PAIRS;
 export const PARTICLES = Object.keys(PAIRS) as Particle[];
 
@@ -20,7 +26,12 @@ function lastSound(word: string): string {
   return /(m|n|ng|[aeiouc]k|[aeiou][pb])$/.test(spoken) ? '은' : '아';
 }
 
+/** Unicode lists each syllable with its 28 endings in a row, the first of which is none. */
+const endingOf = (syllable: string): number => (syllable.charCodeAt(0) - '가'.charCodeAt(0)) % 28;
+
 /** `withParticle('민준', '을')` is `민준을`; `withParticle('지호♥', '을')` is `지호♥를`. */
 export function withParticle(word: string, particle: Particle): string {
-  return word + josa.pick(lastSound(word), PAIRS[particle]);
+  const ending = endingOf(lastSound(word));
+  const isOpen = !ending || (particle === '으로' && ending === endingOf('일'));
+  return word + PAIRS[particle][isOpen ? 1 : 0];
 }
