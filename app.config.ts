@@ -43,7 +43,6 @@ export default function appConfig({ config: base }: { config: Partial<ExpoConfig
         monochromeImage: image('adaptive-monochrome'),
       },
     },
-    web: { ...shared.web, favicon: image('favicon') },
     plugins: [
       ['expo-router', { sitemap: false }],
       [

@@ -49,7 +49,7 @@ zones.push({
 
 module.exports = defineConfig([
   globalIgnores([
-    'dist',
+    '**/dist',
     'build',
     '**/.expo',
     'ios',

@@ -3,7 +3,7 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('woff2');
-// Paper takes this 1.3 MB font if it can find it, although it is given the app's own icons.
+// Paper takes this 1.3 MB font if it can find it, although the app draws none of its icons.
 config.resolver.blockList.push(/vector-icons[\\/]MaterialCommunityIcons\.js$/);
 // A module runs when it is first used, so that opening Home does not run every other screen's code.
 // React is used too often for that, and Metro would bundle the last two a second time.
@@ -22,8 +22,8 @@ config.transformer.getTransformOptions = async (...given) => {
     transform: { ...options.transform, inlineRequires: true, nonInlinedRequires },
   };
 };
-// Escaped, Korean text is twice the size.
-config.transformer.minifierConfig.output.ascii_only = false;
+// A browser compiles a function in brackets while the script downloads, instead of reading it twice.
+config.transformer.minifierConfig.output.wrap_func_args = true;
 // A release has these settings written into its code, and Metro's cache does not notice a change.
 config.cacheVersion += Object.entries(process.env)
   .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))

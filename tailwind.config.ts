@@ -16,11 +16,31 @@ const spacing = Object.fromEntries(
   ])
 );
 
+// Together these would set fifty variables on every element of a page.
+const UNUSED_PLUGINS = [
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+  'translate',
+  'rotate',
+  'skew',
+  'scale',
+];
+
 export default {
   // Absolute, because the project in dev/ uses this file too.
   content: ['app', 'src/components'].map((folder) => path.join(__dirname, folder, '**/*.{ts,tsx}')),
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's types export nothing
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  corePlugins: Object.fromEntries(UNUSED_PLUGINS.map((name) => [name, false])),
   theme: { spacing, extend: { colors } },
 } satisfies Config;

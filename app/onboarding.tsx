@@ -1,1 +1,3 @@
-export { OnboardingScreen as default } from '@/components/profile/onboarding-screen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('OnboardingScreen');

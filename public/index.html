@@ -6,6 +6,7 @@
     <meta name="description" content="전역하는 날까지 함께 세는 수첩" />
     <title>마중</title>
     <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icon-32.png" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <style>
       html,

@@ -18,7 +18,7 @@ const ICONS: Record<string, Icon> = {
   'assets/images/adaptive-monochrome.png': { side: 432, lantern: 0.46, white: true },
   'assets/images/notification.png': { side: 96, lantern: 0.96, white: true },
   'assets/images/splash.png': { side: 640, lantern: 0.68, corner: 0.5 },
-  'assets/images/favicon.png': { side: 96, lantern: 0.9, corner: 0.2 },
+  'public/icon-32.png': { side: 32, lantern: 0.9, corner: 0.2 },
   'public/icon-192.png': { side: 192, lantern: 0.76, corner: 0.2 },
   'public/icon-512.png': { side: 512, lantern: 0.76, corner: 0.2 },
   'public/icon-maskable.png': { side: 512, lantern: 0.64, corner: 0 },

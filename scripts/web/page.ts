@@ -1,5 +1,5 @@
 /** Turns Expo's page into one that paints before the app loads: one response, nothing blocking. */
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { buildSync } from 'esbuild';
@@ -10,11 +10,20 @@ const SCRIPT = /<script src="([^"]+)" defer><\/script>/g;
 const STYLE_PRELOAD = /<link rel="preload" href="[^"]+" as="style">/g;
 const STYLE_SHEET = /<link rel="stylesheet" href="([^"]+)">/g;
 
+function scriptsOf(page: string, dist: string): { first: string; later: string } {
+  const [first, ...others] = [...page.matchAll(SCRIPT)].map((match) => match[1]);
+  if (!first) throw new Error('The exported page names no script');
+  if (others.length) throw new Error('Two lazy chunks share a module: see docs/architecture.md');
+  const folder = path.posix.dirname(first);
+  const later = readdirSync(path.join(dist, folder)).find((name) => /^later-\w+\.js$/.test(name));
+  if (!later) throw new Error('The export has no later chunk');
+  return { first, later: `${folder}/${later}` };
+}
+
 export function finishPage(dist: string): void {
   const file = path.join(dist, 'index.html');
   const page = readFileSync(file, 'utf8');
-  const scripts = [...page.matchAll(SCRIPT)].map((match) => match[1]);
-  if (!scripts.length) throw new Error('The exported page names no script');
+  const scripts = scriptsOf(page, dist);
 
   const { outputFiles } = buildSync({
     entryPoints: ['src/web/start.ts'],
@@ -26,7 +35,7 @@ export function finishPage(dist: string): void {
     write: false,
   });
 
-  const preloads = scripts.map((src) => `<link rel="preload" href="${src}" as="script">`).join('');
+  const preload = `<link rel="preload" href="${scripts.first}" as="script">`;
   writeFileSync(
     file,
     page
@@ -36,7 +45,7 @@ export function finishPage(dist: string): void {
         STYLE_SHEET,
         (_, href: string) => `<style>${readFileSync(path.join(dist, href), 'utf8')}</style>`
       )
-      .replace('</body>', () => `${preloads}<script>${outputFiles[0]!.text}</script></body>`)
+      .replace('</body>', () => `${preload}<script>${outputFiles[0]!.text}</script></body>`)
   );
 }
 

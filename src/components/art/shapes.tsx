@@ -2,6 +2,8 @@
 import type { ReactNode } from 'react';
 import { G, type GProps, Path } from 'react-native-svg';
 
+import { chance } from '@/lib/games/chance';
+
 /** A path without a stroke of its own takes the outline that is given to `Shapes`. */
 type Shape = readonly [fill: string, path: string, stroke?: string, strokeWidth?: number];
 export type Drawing = Record<string, Shape>;
@@ -57,3 +59,20 @@ export const cloud = (x: number, y: number): string =>
 
 export const pine = (x: number, y: number, h: number): string =>
   `M${x} ${y - h}l${h * 0.22} ${h * 0.45}h${-h * 0.1}l${h * 0.2} ${h * 0.55}h${-h * 0.64}l${h * 0.2} ${-h * 0.55}h${-h * 0.1}z`;
+
+export const bird = (x: number, y: number): string => `M${x} ${y}q3-3.5 6 0q3-3.5 6 0`;
+
+/** Spreads figures across a scene's sky, in the same places every time. */
+export const scatter = (
+  seed: number,
+  count: number,
+  path: (x: number, y: number) => string
+): string =>
+  repeat(count, (index) =>
+    path(
+      Math.round(((index + chance(seed, index)) * 360) / count),
+      Math.round(5 + chance(-seed, index) * 58)
+    )
+  );
+
+export const starDust = (): string => scatter(4, 44, (x, y) => oval(x, y, 0.7));

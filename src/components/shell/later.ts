@@ -1,6 +1,6 @@
 /**
- * All that Home and onboarding can do without. It is one chunk because Metro moves whatever two lazy
- * chunks share into the first load. A screen's code still runs only when the screen is opened.
+ * All that Home can do without. It is one chunk because Metro moves whatever two lazy chunks share
+ * into the first load. A screen's code still runs only when the screen is opened.
  */
 export { AboutScreen } from '@/components/about/about-screen';
 export { PrivacyScreen } from '@/components/about/privacy-screen';
@@ -45,6 +45,7 @@ export { ItemScreen } from '@/components/operator/item-screen';
 export { OperatorScreen } from '@/components/operator/operator-screen';
 export { PayScreen } from '@/components/pay/pay-screen';
 export { NewSoldierScreen } from '@/components/profile/new-soldier-screen';
+export { OnboardingScreen } from '@/components/profile/onboarding-screen';
 export { PhoneHoursScreen } from '@/components/profile/phone-hours-screen';
 export { ProfileScreen } from '@/components/profile/profile-screen';
 export { RemindersScreen } from '@/components/reminders/reminders-screen';

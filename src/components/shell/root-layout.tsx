@@ -29,8 +29,11 @@ export function RootLayout(): ReactNode {
   const arrival = useFetchLater();
   const { later } = arrival;
   const names = useRouteNames();
+  const drawn = saved === 'soldier' || Boolean(later ?? arrival.failed);
 
-  useEffect(hideSplash, []);
+  useEffect(() => {
+    if (drawn) hideSplash();
+  }, [drawn]);
 
   return (
     <View className="flex-1 flex-row">

@@ -10,12 +10,14 @@ import {
   oval,
   pine,
   repeat,
+  scatter,
   Shapes,
+  starDust,
 } from '@/components/art/shapes';
 import { INK } from '@/lib/appearance/uniform';
 
 import { Bear } from '../bear';
-import { scatter, starDust, type SceneProps } from './parts';
+import type { SceneProps } from './types';
 
 const confetti = (seed: number): string =>
   scatter(seed, 11, (x, y) => `M${x} ${y}l${(x % 5) - 2} 3`);

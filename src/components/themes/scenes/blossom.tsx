@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { NONE, oval, petals, Shapes, star } from '@/components/art/shapes';
 
-import { type SceneProps } from './parts';
+import type { SceneProps } from './types';
 
 /** Each bud's place and the size of its flower, in the order in which they open. */
 // prettier-ignore

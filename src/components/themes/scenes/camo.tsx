@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { box, type Drawing, NONE, oval, repeat, Shapes, star } from '@/components/art/shapes';
 import { chance } from '@/lib/games/chance';
 
-import { type SceneProps } from './parts';
+import type { SceneProps } from './types';
 
 const BEADS = 44;
 const TAG: Drawing = {

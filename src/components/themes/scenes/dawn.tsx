@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { NONE, oval, pine, Shapes } from '@/components/art/shapes';
+import { bird, NONE, oval, pine, Shapes, starDust } from '@/components/art/shapes';
 
-import { bird, starDust, type SceneProps } from './parts';
+import type { SceneProps } from './types';
 
 /** The sun climbs out of the ridges. */
 export function Scene({ share, ground, pick }: SceneProps): ReactNode {

@@ -11,7 +11,7 @@ import {
   star,
 } from '@/components/art/shapes';
 
-import { type SceneProps } from './parts';
+import type { SceneProps } from './types';
 
 const RED = '#C23B36';
 const BLUE = '#27508F';

@@ -1,8 +1,18 @@
 import type { ReactNode } from 'react';
 
-import { box, cloud, type Drawing, NONE, oval, repeat, Shapes } from '@/components/art/shapes';
+import {
+  bird,
+  box,
+  cloud,
+  type Drawing,
+  NONE,
+  oval,
+  repeat,
+  Shapes,
+  starDust,
+} from '@/components/art/shapes';
 
-import { bird, starDust, type SceneProps } from './parts';
+import type { SceneProps } from './types';
 
 const swell = (y: number, shift: number): string =>
   `M${-shift} ${y}${'q15 8 30 0'.repeat(13)}v16H${-shift}z`;

@@ -1,8 +1,18 @@
 import type { ReactNode } from 'react';
 
-import { around, box, NONE, oval, pine, Shapes, star } from '@/components/art/shapes';
+import {
+  around,
+  box,
+  NONE,
+  oval,
+  pine,
+  scatter,
+  Shapes,
+  star,
+  starDust,
+} from '@/components/art/shapes';
 
-import { scatter, starDust, type SceneProps } from './parts';
+import type { SceneProps } from './types';
 
 /** The moon waxes from a sliver to full. */
 export function Scene({ share, ground, pick }: SceneProps): ReactNode {
