@@ -1,7 +1,7 @@
 /** Forms that are saved over a change of someone else's. */
 import { randomUUID } from 'node:crypto';
 
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { soldierEdited } from '@/hooks/profile/soldier-edited';
 import { eventEdited } from '@/hooks/schedule/event-edited';
@@ -98,6 +98,61 @@ test.each([
     }
   }
 );
+
+describe.each([
+  [2, 'once', 0, 7, '05-17 06-28 08-03 09-20'],
+  [2, 'once', 1, 7, '05-10 06-28 08-03 09-20'],
+  [2, 'onward', 0, -7, '05-03 06-14 08-03 09-14'],
+  [3, 'onward', 1, 7, '05-10 06-28 08-09 09-14'],
+  [2, 'onward', 1, -7, '05-10 06-14 08-03 09-14'],
+])('he moves time %i %s, and she all from time %i by %i days', (time, scope, from, by, days) => {
+  test.each(['his', 'hers', 'his, and she has seen it'])(
+    'each time is there once when the first to arrive is %s',
+    async (first) => {
+      const { him, her, mum, settle, move, daysOf } = await aRepeatingPass();
+      await move(him, time, scope, 1);
+      if (first.includes('seen')) await settle();
+      await move(her, from, 'onward', by);
+      if (first === 'hers') await her.sync();
+      await settle();
+      expect([him, her, mum].map(daysOf)).toEqual([days, days, days]);
+      expect([him.space().outbox, her.space().outbox]).toEqual([[], []]);
+    }
+  );
+});
+
+test('a moved time stays out of a pass that both moved, whoever has their way', async () => {
+  const { him, her, settle, move, daysOf } = await aRepeatingPass();
+  await move(him, 2, 'once', 1);
+  await settle();
+  await move(him, 0, 'onward', 2);
+  await move(her, 0, 'onward', 7);
+  await settle();
+  expect(daysOf(her)).toBe('05-12 06-23 08-03 09-15');
+  await her.answer('mine');
+  await settle();
+  expect(daysOf(him)).toBe('05-17 06-28 08-03 09-20');
+});
+
+test('a moved time stays out of a pass that was split twice meanwhile', async () => {
+  const { him, her, settle, move, daysOf } = await aRepeatingPass();
+  await move(him, 3, 'once', 1);
+  await move(her, 1, 'onward', 7);
+  await move(her, 2, 'onward', 7);
+  await her.sync();
+  await settle();
+  expect(daysOf(her)).toBe('05-10 06-28 08-16 09-14');
+});
+
+test('a delete that was undone takes no time from the part that she split off', async () => {
+  const { him, her, settle, move, daysOf } = await aRepeatingPass();
+  await him.edit('pass', { repeat: { weeks: 6, skipped: ['2025-08-02'] } });
+  await him.edit('pass', { repeat: EVERY_SIX_WEEKS });
+  await move(her, 1, 'onward', 7);
+  await her.sync();
+  await settle();
+  expect(daysOf(him)).toBe('05-10 06-28 08-09 09-20');
+});
 
 test.each([
   ['family', 'couple', 'once'],

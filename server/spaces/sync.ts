@@ -1,24 +1,16 @@
 /** One sync: a device's partings and edits go in, and what is newer than its copies comes out. */
-import {
-  CONFLICTS,
-  type RecordChange,
-  type Setback,
-  type SpaceSync,
-  type SyncReply,
-  type SyncRequest,
-} from '../../src/lib/api/spaces';
+import { type SpaceSync, type SyncReply, type SyncRequest } from '../../src/lib/api/spaces';
 import { MAX_SPACES } from '../../src/lib/spaces/limits';
 import { isOwner, memberOf } from '../../src/lib/spaces/roster';
 import { lockUser } from '../account/lock';
 import { ApiError } from '../http/errors';
 import { unlink } from '../partner/linking';
+import { applyChanges } from './batch';
 import { readContent } from './content';
 import { USABLE_INVITATIONS } from './invitations';
 import { addMember, removeEveryone, removeMember } from './members';
 import { isKnownSeq, listSpaceIds, openOrMakeSpace, openSpace } from './queries';
-import { applyBesideRivals } from './rivals';
 import { changeSpace, workOn } from './saving';
-import type { OpenSpace } from './space';
 import { allOf, type Answer, endedBy, endedFor, type SyncCall, updateFor } from './sync-answers';
 
 type Standing = Pick<SyncReply, 'offer' | 'waiting' | 'unlinked'> & {
@@ -49,35 +41,6 @@ export function inTransaction<Result>(
     if (!(await lockUser(db, call.user.uid))) throw new ApiError('signedOut');
     return work({ ...call, db });
   });
-}
-
-/** A change that was applied, or was in conflict, gets the same answer however often it comes. */
-async function applyChanges(
-  { db, user }: SyncCall,
-  space: OpenSpace,
-  changes: RecordChange[]
-): Promise<Setback[]> {
-  if (!changes.length) return [];
-  const receipts = await db.rows<{ id: string; setback: Setback | null }>(
-    'SELECT change_id AS id, setback FROM space_receipts WHERE space_id = $1 AND change_id = ANY ($2)',
-    [space.id, changes.map(({ id }) => id)]
-  );
-  const results = changes.map((change) => {
-    const { id } = change;
-    const earlier = receipts.find((receipt) => receipt.id === id);
-    if (earlier) return earlier;
-    const outcome = applyBesideRivals(space, user.uid, change);
-    return { id, setback: outcome ? { id, ...outcome } : null };
-  });
-  const final = results.filter(
-    ({ setback }) => !setback || CONFLICTS.some((each) => each === setback.reason)
-  );
-  await db.run(
-    `INSERT INTO space_receipts (space_id, change_id, setback)
-     SELECT $1, * FROM jsonb_to_recordset($2) AS r (id text, setback jsonb) ON CONFLICT DO NOTHING`,
-    [space.id, JSON.stringify(final)]
-  );
-  return results.flatMap(({ setback }) => setback ?? []);
 }
 
 function bringsSoldier({ changes: [first] }: SpaceSync): boolean {

@@ -1,5 +1,6 @@
 import { changedFields } from '@/lib/saved/changed-fields';
 import { changedDates, type Scope, storedAfterEdit } from '@/lib/schedule/changes';
+import { cutsOf, withCuts } from '@/lib/schedule/cuts';
 import type { EventDetails } from '@/lib/schedule/draft';
 import type { ScheduleEvent } from '@/lib/schedule/event';
 import { type Occurrence, occurrences } from '@/lib/schedule/occurrences';
@@ -44,10 +45,11 @@ export function eventEdited(plan: ServicePlan, edit: EventEdit): Change<AppState
     if (!stored || !latest) throw new WriteRefused('gone');
     const newId = partId(events, stored, edit);
     const parts = storedAfterEdit(stored, latest, { from: latest.start, scope, newId });
+    const cuts = cutsOf(parts.at(-1)!);
     return [
       ...parts.slice(0, -1).map((rest) => eventSaved(rest)),
       ...editsSaved<ScheduleEvent>(
-        (event) => eventSaved({ ...event, ...changedDates(shown, details) }),
+        (event) => eventSaved(withCuts({ ...event, ...changedDates(shown, details) }, cuts)),
         parts.at(-1),
         opened,
         { ...opened, ...changedFields(shown, details) }

@@ -1,37 +1,41 @@
 /**
  * Field-by-field changes to a record. An item of a checklist is a field, named `checklist.item`, and so
- * is each time that a repeating pass leaves out, named `skipped.day`.
+ * is each cut in a repeating pass.
  */
 import { sameData } from '../saved/same-data';
-import type { ScheduleEvent } from '../schedule/event';
+import { cutsOf, isCut, type Series, withCuts } from '../schedule/cuts';
 import { FIELD_GROUPS, ITEMISED_FIELDS } from './fields';
 import type { Content } from './records';
 
 type Field = [name: string, value: unknown];
 
-function partsOf([field, value]: Field): Field[] {
+function partsOf(content: Content, [field, value]: Field): Field[] {
   if (field === 'repeat' && value) {
-    const { skipped = [], ...rule } = value as NonNullable<ScheduleEvent['repeat']>;
-    return [[field, rule], ...skipped.map((day): Field => [`skipped.${day}`, true])];
+    const series = content as Content & Series;
+    return [
+      [field, withCuts(series, []).repeat],
+      ...cutsOf(series).map((cut): Field => [cut, true]),
+    ];
   }
   if (!ITEMISED_FIELDS.includes(field)) return [[field, value]];
   return Object.entries(value ?? {}).map(([item, each]) => [`${field}.${item}`, each]);
 }
 
 function flatten(content: Content): Record<string, unknown> {
-  return Object.fromEntries(Object.entries(content).flatMap(partsOf));
+  return Object.fromEntries(Object.entries(content).flatMap((field) => partsOf(content, field)));
 }
 
 function unflatten(flat: Record<string, unknown>): Content {
+  const names = Object.keys(flat).filter((name) => flat[name] !== undefined);
   const content = new Map<string, unknown>();
-  for (const [name, value] of Object.entries(flat)) {
-    if (value === undefined) continue;
+  for (const name of names.filter((each) => !isCut(each))) {
     const [field, item] = name.split('.') as [string, string?];
-    content.set(field, item ? { ...(content.get(field) as object), [item]: value } : value);
+    content.set(
+      field,
+      item ? { ...(content.get(field) as object), [item]: flat[name] } : flat[name]
+    );
   }
-  const { skipped, ...rest } = Object.fromEntries(content);
-  if (!skipped || !rest.repeat) return rest;
-  return { ...rest, repeat: { ...rest.repeat, skipped: Object.keys(skipped).sort() } };
+  return withCuts(Object.fromEntries(content) as Content & Series, names.filter(isCut));
 }
 
 const groupOf = (field: string): readonly string[] =>

@@ -1,4 +1,5 @@
 /** Reads a space's outbox: what the user sees with it, and what in it needs an answer. */
+import { FIRST_TIME_CUT } from '../schedule/cuts';
 import { editedFields, withFields } from './merge';
 import { type Compared, type Content, type Contents, kindOf } from './records';
 import { findRival, firstSkip, type Rival } from './rivals';
@@ -29,7 +30,12 @@ export function sharedName(space: Space): string {
 
 /** The record as it would be if a stuck change had its way. */
 export function wantedBy({ to, fields }: OutboxEntry, theirs: Content | null): Content | null {
-  return to && theirs && fields ? withFields(theirs, to, fields) : to;
+  if (!to || !theirs || !fields) return to;
+  return withFields(
+    theirs,
+    to,
+    fields.map((field) => (field === firstSkip(to) ? FIRST_TIME_CUT : field))
+  );
 }
 
 /** The record that took a time of a repeating pass before this change could. */

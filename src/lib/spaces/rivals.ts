@@ -20,7 +20,7 @@ export const partPrefix = (seriesKey: string, time: Day | 'first'): string =>
 
 export const prefixOf = (key: string): string | undefined => /^part_[^_]+_/.exec(idOf(key))?.[0];
 
-/** The field that leaves out a series' first time. */
+/** Among a conflict's fields, says that a record's first time was held back. */
 export const firstSkip = ({ start }: Content): string => `skipped.${String(start)}`;
 
 export function hasFirstTime(content: Content): boolean {
