@@ -60,6 +60,75 @@ test.each(Object.keys(WAYS_OUT))(
   }
 );
 
+describe('when no device of hers has all that she wrote', () => {
+  async function afterHerRemoval(way = 'is removed') {
+    const family = await aFamily(server);
+    const { him, her, settle } = family;
+    await him.add('leave', 'family', { title: `words-of-${him.uid.slice(0, 8)}` });
+    await settle();
+    const drawer = await phoneOf(server, her.account, her.image());
+    await her.add('gift', 'self', { memo: `memo-of-${her.uid}` });
+    await her.edit('leave', { memo: '기차표' });
+    await him.add('surprise', 'self');
+    await settle();
+    await WAYS_OUT[way](family);
+    return { ...family, drawer };
+  }
+  const isHeld = async ({ uid }) => (await everythingStored(server.db)).includes(`memo-of-${uid}`);
+
+  test.each(['is removed', 'is unlinked'])(
+    'and she %s, her next phone gets the private copy, also after a lost reply',
+    async (way) => {
+      const { her } = await afterHerRemoval(way);
+      const next = await phoneOf(server, her.account);
+      await next.syncLosingReply();
+      await next.sync();
+      expect(next.state().spaces.list).toEqual([]);
+      expect(next.soldier()).toMatchObject({ enlistmentDate: '2024-03-04', version: 'partner' });
+      expect(next.eventIds()).toEqual(['gift', 'leave']);
+      expect(next.event('gift')).toMatchObject({ title: 'title-gift', memo: `memo-of-${her.uid}` });
+      expect(next.event('leave').memo).toBe('기차표');
+      expect(await isHeld(her)).toBe(false);
+    }
+  );
+
+  test('an old phone gets what it lacks, and keeps its own edits and his titles', async () => {
+    const { drawer } = await afterHerRemoval();
+    await drawer.add('unsent', 'couple');
+    await drawer.sync();
+    expect([drawer.space(), drawer.eventIds()]).toEqual([undefined, ['gift', 'leave', 'unsent']]);
+    expect(drawer.event('leave')).toMatchObject({
+      title: expect.stringContaining('words-of'),
+      memo: '기차표',
+    });
+  });
+
+  test('the copy stands beside a soldier whom she has typed in since', async () => {
+    const { her } = await afterHerRemoval();
+    const next = await phoneOf(server, her.account);
+    await next.save(soldierSaved(aSoldier()));
+    await next.sync();
+    expect(next.state().soldiers).toMatchObject({ activeId: 'a', list: { length: 2 } });
+    expect(next.eventIds()).toEqual(['gift', 'leave']);
+  });
+
+  test('deleting him meanwhile erases the copy, and brings nothing back', async () => {
+    const { drawer } = await afterHerRemoval();
+    await drawer.save(soldierRemoved(drawer.soldier().id));
+    await drawer.sync();
+    expect([drawer.soldier(), await isHeld(drawer)]).toEqual([undefined, false]);
+  });
+
+  test('the copy holds no trace of his account, and goes with hers', async () => {
+    const { him, her } = await afterHerRemoval();
+    await him.account.delete('/account');
+    expect(await everythingStored(server.db)).not.toContain(him.uid.slice(0, 8));
+    expect(await isHeld(her)).toBe(true);
+    await her.account.delete('/account');
+    expect(await isHeld(her)).toBe(false);
+  });
+});
+
 test('a deleted account leaves no trace in the database', async () => {
   const { him, her, settle } = await aFamily(server);
   await her.add('a', 'family', { title: 'trace-1', memo: 'trace-2' });

@@ -4,11 +4,13 @@ import type { Context } from '../db/context';
 import { followRosterChange } from '../letters/delivery';
 import { announce } from '../push/notices';
 import { dropDrawsFromLog, forgetInLog } from './history';
+import { keepLastCopy } from './last-copy';
 import type { OpenSpace, RosterChange } from './space';
 
 /** Runs in the same transaction, once the new roster has been stored. */
 export async function afterRosterChange(
   context: Context,
+  before: OpenSpace,
   space: OpenSpace,
   change: RosterChange
 ): Promise<void> {
@@ -22,6 +24,7 @@ export async function afterRosterChange(
      ON CONFLICT (user_id, space_id) DO UPDATE SET since = $3, reason = $4`,
     [space.id, uid, since, change.reason]
   );
+  if (change.reason !== 'left') await keepLastCopy(db, before, change.member);
   await forgetInLog(db, space.id, uid, change.titled);
   if (role !== 'family' && !coupleIn(space.roster).length) await dropDrawsFromLog(db, space.id);
   await announce(db, uid, { type: 'space' });

@@ -112,7 +112,7 @@ async function save(context: Context, before: OpenSpace, space: OpenSpace): Prom
     space,
     members.filter((uid) => space.toTell.has(uid) || sees(uid))
   );
-  for (const change of space.rosterChanges) await afterRosterChange(context, space, change);
+  for (const change of space.rosterChanges) await afterRosterChange(context, before, space, change);
   if (space.records.get('soldier') !== before.records.get('soldier')) {
     await followDates(context, space.id);
   }

@@ -8,6 +8,7 @@ import { unlink } from '../partner/linking';
 import { applyChanges } from './batch';
 import { readContent } from './content';
 import { USABLE_INVITATIONS } from './invitations';
+import { dropLastCopy, handOverLastCopy } from './last-copy';
 import { addMember, removeEveryone, removeMember } from './members';
 import { isKnownSeq, listSpaceIds, openOrMakeSpace, openSpace } from './queries';
 import { changeSpace, workOn } from './saving';
@@ -16,6 +17,8 @@ import { allOf, type Answer, endedBy, endedFor, type SyncCall, updateFor } from 
 type Standing = Pick<SyncReply, 'offer' | 'waiting' | 'unlinked'> & {
   seqs: Partial<Record<string, number>>;
   coupleId: string | null;
+  /** The spaces of which a last copy waits for the user. */
+  lastCopies: string[];
 };
 
 /** All that a sync with nothing new reads. */
@@ -23,6 +26,8 @@ function readStanding({ db, user, now }: SyncCall): Promise<Standing> {
   return db.one(
     `SELECT
        (SELECT coalesce(json_object_agg(space_id, seq), '{}') FROM space_members WHERE user_id = $1) AS seqs,
+       ARRAY(SELECT space_id FROM space_departures
+             WHERE user_id = $1 AND last_copy IS NOT NULL) AS "lastCopies",
        (SELECT couple_id FROM partners WHERE user_id = $1) AS "coupleId",
        (SELECT couple_id FROM unlinks WHERE user_id = $1) AS unlinked,
        (SELECT coalesce(json_agg(json_build_object('id', space_id, 'role', role)), '[]')
@@ -88,6 +93,7 @@ async function part(
     if (reason === 'merged' && isOwner(viewer)) removeEveryone(space, reason);
     else removeMember(space, uid, reason);
   });
+  await dropLastCopy(call.db, id, uid, since);
 }
 
 export async function sync(call: SyncCall, request: SyncRequest): Promise<SyncReply> {
@@ -96,7 +102,9 @@ export async function sync(call: SyncCall, request: SyncRequest): Promise<SyncRe
   let standing = await readStanding(call);
 
   const hasEnded = ({ coupleId }: Standing): boolean => request.unlinked.includes(coupleId ?? '');
-  const partings = request.partings.filter(({ id }) => standing.seqs[id]);
+  const partings = request.partings.filter(
+    ({ id }) => standing.seqs[id] || standing.lastCopies.includes(id)
+  );
   if (hasEnded(standing) || partings.length) {
     await inTransaction(call, async (context) => {
       if (hasEnded(await readStanding(context))) await unlink(context.db, uid, context.now);
@@ -105,12 +113,14 @@ export async function sync(call: SyncCall, request: SyncRequest): Promise<SyncRe
     standing = await readStanding(call);
   }
 
-  const { seqs, offer, waiting, unlinked } = standing;
+  const { seqs, lastCopies, offer, waiting, unlinked } = standing;
   const named = new Map(request.spaces.map((sent) => [sent.id, sent]));
   const answers: Answer[] = [];
-  for (const id of new Set([...named.keys(), ...Object.keys(seqs)])) {
+  for (const id of new Set([...named.keys(), ...Object.keys(seqs), ...lastCopies])) {
     const sent = named.get(id) ?? { id, seq: 0, changes: [] };
-    if (sent.seq === seqs[id] && !sent.changes.length && !sent.startAs) continue;
+    const last = lastCopies.includes(id) && (await handOverLastCopy(call.db, uid, sent));
+    if (last) answers.push({ updates: [last] });
+    if (last || (sent.seq === seqs[id] && !sent.changes.length && !sent.startAs)) continue;
     answers.push(await inTransaction(call, (context) => syncSpace(context, sent, !named.has(id))));
   }
   return { ...allOf(answers), offer, waiting, unlinked };

@@ -124,6 +124,8 @@ const spaceUpdateSchema = v.object({
   ...spaceViewSchema.entries,
   keys: v.array(v.string()),
   setbacks: v.array(setbackSchema),
+  /** The membership has ended. The next sync says so, once the device has this copy. */
+  last: v.optional(v.boolean()),
 });
 export type SpaceUpdate = v.InferOutput<typeof spaceUpdateSchema>;
 

@@ -98,7 +98,7 @@ async function syncOnce(
 
   const after = store.getState();
   const isBehind = selectOwnSpaces(after).some((space) =>
-    data.updates.some(({ id, seq }) => id === space.id && seq > space.seq)
+    data.updates.some(({ id, seq, last }) => id === space.id && (last || seq > space.seq))
   );
   // A space that has ended for this device may be the account's again, and then arrives anew.
   return { data: isBehind || data.ended.length + data.lost.length > 0 || selectHasToSend(after) };

@@ -44,7 +44,7 @@ export function candidatesFor(held: SharedSlices, space: Space): Soldier[] {
   });
 }
 
-function unusedSoldierId({ soldiers }: SharedSlices, space: Space): string {
+export function unusedSoldierId({ soldiers }: SharedSlices, space: Space): string {
   return soldiers.list.some(({ id }) => id === space.id) ? nanoid() : space.id;
 }
 

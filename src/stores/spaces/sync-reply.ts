@@ -17,7 +17,7 @@ import { isAuthored } from '@/lib/spaces/records';
 import { memberOf } from '@/lib/spaces/roster';
 import { isRefused, type OutboxEntry, type Space } from '@/lib/spaces/state';
 
-import { withAllSpaceRows } from './match';
+import { unusedSoldierId, withAllSpaceRows } from './match';
 import { withOwnCopy } from './record-edits';
 import { changesBetween, isSame, type SharedSlices, withParting, withSpace } from './shared-slices';
 import { withPrivateCopy } from './stop-sharing';
@@ -57,7 +57,7 @@ function withOutcome(space: Space, changeId: string, setback: Setback | undefine
 }
 
 function updated(space: Space, sent: SpaceSync, update: SpaceUpdate): Space {
-  const { keys, setbacks, ...view } = update;
+  const { keys, setbacks, last: _, ...view } = update;
   const records = pick({ ...space.records, ...view.records }, keys);
   const visible = new Set([...keys, ...view.deleted]);
   // Older news would keep the name and titles of someone who has gone.
@@ -89,7 +89,12 @@ function updated(space: Space, sent: SpaceSync, update: SpaceUpdate): Space {
 
 /** A membership that this device has seen end is ended again, instead of coming back. */
 function withArrival(held: SharedSlices, uid: string, update: SpaceUpdate): SharedSlices {
-  const blank: Space = { ...omit(update, ['keys', 'setbacks']), uid, soldierId: null, outbox: [] };
+  const blank: Space = {
+    ...omit(update, ['keys', 'setbacks', 'last']),
+    uid,
+    soldierId: null,
+    outbox: [],
+  };
   const parting = held.spaces.partings.find((each) => isSame(each, blank));
   const since = memberOf(blank)?.since ?? 0;
   if (parting && since <= (parting.since ?? since)) {
@@ -115,7 +120,14 @@ export function withAnswers(
   for (const { id, reason } of answers.ended) {
     const { space, current } = look(id);
     if (!space || !current) continue;
-    next = withPrivateCopy(next, space, reason ? { reason, told: true } : undefined);
+    // He has a private copy even if the user never said which of her soldiers he is.
+    const isPutOut = reason && reason !== 'left';
+    const soldierId = space.soldierId ?? (isPutOut ? unusedSoldierId(next, space) : null);
+    next = withPrivateCopy(
+      next,
+      { ...space, soldierId },
+      reason ? { reason, told: true } : undefined
+    );
   }
   for (const update of answers.updates) {
     const { space, sent, current } = look(update.id);
