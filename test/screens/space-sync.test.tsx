@@ -3,6 +3,8 @@ import { act } from 'expo-router/testing-library';
 import { Text } from 'react-native';
 
 import { followWhileClosed } from '@/background/family';
+import { Button } from '@/components/ui/button';
+import { useEraseDevice } from '@/hooks/erase/use-erase-device';
 import { useUnsent } from '@/hooks/spaces/use-space';
 import { useSpaceSync } from '@/hooks/spaces/use-space-sync';
 import { accountRead, signedOut } from '@/stores/slices/account';
@@ -12,7 +14,7 @@ import { spaceStarted } from '@/stores/spaces/start';
 import { silent } from '../fakes/network';
 import { LEAVE } from '../helpers/family';
 import { aMember, signedIn } from '../helpers/online';
-import { renderApp, sees, settle } from './render-app';
+import { press, renderApp, sees, settle } from './render-app';
 
 const EVENT = { ...LEAVE, soldierId: 'a', audience: 'family' };
 const KEY = `event:${EVENT.id}`;
@@ -81,6 +83,23 @@ test('a row says why its edit has not gone out, and the edit goes once it can', 
   sees('unreachable');
   await does(() => (network.routes['POST /sync'] = accept), 15_000);
   sees('sent');
+});
+
+test('erasing the device first sends what is unsent, and names it only if that fails', async () => {
+  function Eraser() {
+    const erase = useEraseDevice();
+    return <Button label="Erase" onPress={() => erase('everything')} />;
+  }
+  const { device, does } = await shared(Eraser);
+  await does(() => device.network.setOnline(false));
+  await press('Erase');
+  sees(/have not gone out/);
+  await press('Keep it');
+
+  await does(() => device.network.setOnline(true), 1000);
+  await press('Erase');
+  sees(/your account stays\.$/);
+  expect(JSON.stringify(device.network.sent('POST /sync').at(-1).data)).toContain(KEY);
 });
 
 test('a notice on the socket brings the change, and a toast names it', async () => {

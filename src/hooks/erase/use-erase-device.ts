@@ -8,13 +8,14 @@ import { useAppStore } from '@/hooks/use-store';
 import { useLanguage, useWords } from '@/hooks/use-words';
 import { eraseWords } from '@/locales/erase';
 import { eraseDevice } from '@/stores/jobs/erase-device';
+import { syncSpaces } from '@/stores/jobs/space-sync';
 import { selectUid } from '@/stores/slices/account';
-import { selectHasUnsent } from '@/stores/slices/spaces';
+import { selectHasToSend, selectHasUnsent } from '@/stores/slices/spaces';
 
 /** `leftovers`: the last soldier has just been deleted, and the user's own data is still here. */
 type Occasion = 'everything' | 'leftovers';
 
-/** Asks, erases the device and starts over. It goes on after its screen has closed. */
+/** Sends what is unsent, asks, erases the device and starts over. It goes on after its screen has closed. */
 export function useEraseDevice(): (occasion: Occasion) => Promise<void> {
   const t = useWords(eraseWords);
   const confirm = useConfirm();
@@ -33,6 +34,7 @@ export function useEraseDevice(): (occasion: Occasion) => Promise<void> {
   }
 
   return async (occasion) => {
+    if (selectHasToSend(store.getState())) await syncSpaces(store, device);
     const account = selectUid(store.getState()) ? ` ${t('account')}` : '';
     const unsent = selectHasUnsent(store.getState()) ? `\n\n${t('unsent')}` : '';
     const agreed = await confirm({
