@@ -42,6 +42,12 @@ test('the usual leave can be edited, and an old trip does not spend a new grant'
   sees(/3 unused days expire soon, starting on 2027\.01\.20/);
 });
 
+test('after discharge, days that he did not take are not called leave left', async () => {
+  await open('/leave', { soldier: { enlistmentDate: '2024-03-04' } });
+  sees('Leave never taken');
+  expect(screen.queryByText('Leave left')).toBeNull();
+});
+
 test('a grant saves only what was changed, over what another window saved', async () => {
   const grant = aGrant('reward', 4, { id: 'prize' });
   const { store } = await open('/grant?id=prize', { leave: [grant] });

@@ -11,7 +11,7 @@ import type { Leave } from '@/lib/leave/charges';
 import { endKey, type ServicePlan } from '@/lib/service';
 import { leaveWords } from '@/locales/leave';
 
-type FigureName = 'leaveLeft' | 'onBase' | 'onDuty';
+type FigureName = 'leaveLeft' | 'leaveUnused' | 'onBase' | 'onDuty';
 
 /** Whoever is released, not discharged, serves somewhere other than a base. */
 function dutyName({ category }: ServicePlan): FigureName {
@@ -56,7 +56,9 @@ export function LeaveSummary({ plan, leaves, left, today }: LeaveSummaryProps): 
   return (
     <Card accent>
       <View className="flex-row flex-wrap gap-3">
-        {left !== undefined && <Figure name="leaveLeft" days={left} />}
+        {left !== undefined && (
+          <Figure name={today < plan.dischargeDate ? 'leaveLeft' : 'leaveUnused'} days={left} />
+        )}
         <Figure name={dutyName(plan)} days={onBase} />
       </View>
       {working.length > 0 && <Txt kind="caption">{working.join(' ')}</Txt>}
