@@ -1,11 +1,11 @@
 /** Forms: react-hook-form over the same schemas that storage and the server apply. */
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import { Platform } from 'react-native';
-import * as v from 'valibot';
+import type * as v from 'valibot';
 
 import { commonWords } from '@/locales/common';
 
@@ -19,8 +19,7 @@ export function useSchemaForm<Typed extends FieldValues, Clean extends FieldValu
   defaultValues: NoInfer<Typed>
 ): UseFormReturn<Typed, unknown, Clean> {
   return useForm<Typed, unknown, Clean>({
-    // Left to itself, the resolver skips a rule across fields while any other field is wrong.
-    resolver: valibotResolver(v.config(schema, { abortPipeEarly: false })),
+    resolver: standardSchemaResolver(schema),
     defaultValues: defaultValues as DefaultValues<Typed>,
   });
 }
