@@ -7,11 +7,12 @@ import { useDevice } from './use-device';
  * The file is safe from the sweep for as long as the component shows it, saved or not.
  */
 export function useMediaUri(name: string | null | undefined): string | null | undefined {
-  const { media } = useDevice();
+  const device = useDevice();
   const [found, setFound] = useState<{ name: string; uri: string | null }>();
 
   useEffect(() => {
     if (!name) return;
+    const { media } = device;
     let wanted = true;
     const release = media.hold(name);
     void media
@@ -22,7 +23,7 @@ export function useMediaUri(name: string | null | undefined): string | null | un
       wanted = false;
       release();
     };
-  }, [media, name]);
+  }, [device, name]);
 
   if (!name) return null;
   return found?.name === name ? found.uri : undefined;

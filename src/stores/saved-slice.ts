@@ -1,4 +1,7 @@
-/** Declares a slice of state that is kept on the device under a key of its own. */
+/**
+ * Declares a slice of state that is kept on the device under a key of its own. Every slice is declared
+ * at start-up, so one that Home does not need names its rules inside functions, and they load on use.
+ */
 import type { Reducer } from '@reduxjs/toolkit';
 
 import type { SavedFormat } from '@/lib/saved/format';

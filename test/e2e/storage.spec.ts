@@ -44,3 +44,17 @@ test('the page shows the saved countdown before any of the app has loaded', asyn
   await page.reload({ waitUntil: 'commit' });
   await expect(page.locator('#splash')).toHaveText(/민준.*2025\.09\.03.*D-120.*78\.19%/s);
 });
+
+test('a first visit whose second script fails says so, and goes on once it arrives', async ({
+  page,
+}) => {
+  test.skip(Boolean(process.env.E2E_BASE_URL), 'Only a release has these scripts');
+  await page.route('**/later-*.js', (route) => route.abort());
+  await page.clock.install();
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+
+  await page.unrouteAll();
+  await page.clock.fastForward(5000);
+  await expect(field(page, 'Enlistment date')).toBeVisible();
+});

@@ -54,7 +54,7 @@ export const { draftKept, draftSent, draftsDiscarded } = slice.actions;
 export const savedDraft: SavedSlice<Drafts> = {
   reducer: slice.reducer,
   schema: v.lazy(() => draftsSchema),
-  migrations: [fromFirstFormat],
+  migrations: [(drafts) => fromFirstFormat(drafts)],
   keeping: 'local',
   mediaNames: ({ unsent }) => unsent.flatMap(({ photo }) => photo?.name ?? []),
 };

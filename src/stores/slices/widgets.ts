@@ -25,5 +25,5 @@ export const savedWidgets: SavedSlice<WidgetSetup[]> = {
   keeping: 'record',
   // Version 1 had one setup of each style, which every placed widget showed.
   migrations: [(setups) => (setups as object[]).map((setup) => ({ ...setup, slot: 1 }))],
-  mediaNames: photoNames,
+  mediaNames: (setups) => photoNames(setups),
 };
