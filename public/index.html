@@ -37,6 +37,13 @@
       #splash.counting > * {
         display: block;
       }
+      #splash.waiting::before {
+        content: '마중';
+        display: grid;
+        place-content: center;
+        height: 100%;
+        font: 26px serif;
+      }
       #splash .name {
         font: 26px/34px serif;
         margin-bottom: 16px;

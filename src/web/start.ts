@@ -14,6 +14,8 @@ try {
   // The app explains unreadable state.
 }
 
+if (!counting) splash.className = 'waiting';
+
 const add = (tag: string, properties: object): void =>
   document.body.append(Object.assign(document.createElement(tag), properties));
 const preloadLater = (): void => add('link', { rel: 'preload', as: 'script', href: SCRIPTS.later });
