@@ -22,8 +22,7 @@ config.transformer.getTransformOptions = async (...given) => {
     transform: { ...options.transform, inlineRequires: true, nonInlinedRequires },
   };
 };
-// A browser compiles a function in brackets while the script downloads, instead of reading it twice.
-config.transformer.minifierConfig.output.wrap_func_args = true;
+config.transformer.minifierPath = require.resolve('./scripts/minify');
 // A release has these settings written into its code, and Metro's cache does not notice a change.
 config.cacheVersion += Object.entries(process.env)
   .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
