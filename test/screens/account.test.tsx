@@ -11,7 +11,8 @@ import { fakeMedia } from '../fakes/media';
 import { refused, silent } from '../fakes/network';
 import { fakeSession } from '../fakes/session';
 import { aMember, signedIn } from '../helpers/online';
-import { press, renderApp, sees, settle } from './render-app';
+import { UNLINKED } from '../helpers/replies';
+import { openerOf, press, sees, settle } from './render-app';
 
 function Layout() {
   useOnlineSync();
@@ -26,14 +27,7 @@ const ROUTES = {
   'sign-in': SignInScreen,
 };
 
-const AT = '2025-05-06T02:00:00.000Z';
-const UNLINKED = { partner: null, code: 'K7M2QX', codeExpiresAt: AT, outgoing: null, incoming: [] };
-
-async function open(url, { saved, device }, own = {}) {
-  const app = await renderApp(ROUTES, { url, saved, device: { ...device, ...own } });
-  await settle();
-  return app;
-}
+const open = openerOf(ROUTES);
 
 test('signing out works with the server down, and leaves nothing of the account', async () => {
   const { device, store } = await open('/account', signedIn({ 'GET /partner': UNLINKED }));

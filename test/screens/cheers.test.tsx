@@ -1,5 +1,4 @@
 import { Stack } from 'expo-router';
-import { act } from 'expo-router/testing-library';
 
 import { checkInboxWhileClosed } from '@/background/inbox';
 import { AccountScreen } from '@/components/account/account-screen';
@@ -11,8 +10,9 @@ import { scriptedPush } from '../../dev/scripted-push';
 import { fakeDevice } from '../fakes/device';
 import { fakeNetwork, silent } from '../fakes/network';
 import { fakeNotifications } from '../fakes/notifications';
-import { aPage, signedIn } from '../helpers/online';
-import { press, renderApp, sees, settle } from './render-app';
+import { signedIn } from '../helpers/online';
+import { aCheer, anInbox, MINJUN, UNLINKED } from '../helpers/replies';
+import { change, openerOf, press, sees, settle } from './render-app';
 
 function Layout() {
   useOnlineSync();
@@ -26,32 +26,7 @@ const ROUTES = {
   account: AccountScreen,
 };
 
-const AT = '2025-05-06T02:00:00.000Z';
-const MINJUN = { uid: '22222222-2222-4222-8222-222222222222', displayName: 'Minjun' };
-const UNLINKED = { partner: null, code: 'K7M2QX', codeExpiresAt: AT, outgoing: null, incoming: [] };
-
-const aCheer = (id, text = '') => ({
-  id,
-  text,
-  stickerId: 'moon',
-  fromName: 'Minjun',
-  createdAt: AT,
-});
-const anInbox = (...cheers) => ({
-  ...aPage(cheers),
-  unread: cheers.filter(({ read }) => !read).length,
-});
-
-async function open(url, { saved, device }, own = {}) {
-  const app = await renderApp(ROUTES, { url, saved, device: { ...device, ...own } });
-  await settle();
-  return app;
-}
-
-async function change(happen) {
-  act(() => void happen());
-  await settle();
-}
+const open = openerOf(ROUTES);
 
 test('a link request is announced and accepted, and cheers then go both ways', async () => {
   const { device } = await open(

@@ -1,5 +1,5 @@
 import { router, Stack } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { SignInScreen } from '@/components/account/sign-in-screen';
 import { ActivityScreen } from '@/components/community/activity-screen';
@@ -14,7 +14,8 @@ import { accountRead } from '@/stores/slices/account';
 
 import { fakeNetwork, refused, silent } from '../fakes/network';
 import { aMember, aPage, signedIn } from '../helpers/online';
-import { press, renderApp, sees, settle, type } from './render-app';
+import { aCheer, anInbox, AT, MINJUN } from '../helpers/replies';
+import { change, openerOf, press, sees, settle, type } from './render-app';
 
 function Layout() {
   useOnlineSync();
@@ -33,8 +34,6 @@ const ROUTES = {
   'sign-in': SignInScreen,
 };
 
-const AT = '2025-05-06T02:00:00.000Z';
-const MINJUN = { uid: '22222222-2222-4222-8222-222222222222', displayName: 'Minjun' };
 const aWriting = (id, text) => ({
   id,
   text,
@@ -47,28 +46,8 @@ const aComment = (id, text, rest = {}) => ({ ...aWriting(id, text), postId: '7',
 const aThread = (...comments) => ({ post: aPost('7', 'Halfway'), comments: aPage(comments) });
 const draftIds = ({ network }, name = 'POST /posts') =>
   network.sent(name).map(({ data }) => data.draftId);
-const aCheer = (id, text = '') => ({
-  id,
-  text,
-  stickerId: 'moon',
-  fromName: 'Minjun',
-  createdAt: AT,
-});
-const anInbox = (...cheers) => ({
-  ...aPage(cheers),
-  unread: cheers.filter(({ read }) => !read).length,
-});
 
-async function open(url, { saved, device }, own = {}) {
-  const app = await renderApp(ROUTES, { url, saved, device: { ...device, ...own } });
-  await settle();
-  return app;
-}
-
-async function change(happen) {
-  act(() => void happen());
-  await settle();
-}
+const open = openerOf(ROUTES);
 
 test('writing leads through sign-in and the terms, and asks before naming a unit', async () => {
   const me = aMember({ termsAccepted: false });

@@ -6,7 +6,8 @@ import { OperatorScreen } from '@/components/operator/operator-screen';
 
 import { refused } from '../fakes/network';
 import { aPage, signedIn } from '../helpers/online';
-import { press, renderApp, settle, type } from './render-app';
+import { aDeal, COFFEE, ORDER, ORDERED_AT } from '../helpers/replies';
+import { openerOf, press, settle, type } from './render-app';
 
 const ROUTES = {
   index: () => null,
@@ -15,33 +16,7 @@ const ROUTES = {
   'operator-deal': DealScreen,
 };
 
-async function open(url, options) {
-  const app = await renderApp(ROUTES, { url, ...options });
-  await settle();
-  return app;
-}
-
-const createdAt = '2025-05-06T01:00:00.000Z';
-const COFFEE = { id: '1', name: 'Coffee', costPoints: 20, stock: 3, active: true, imageUrl: null };
-const ORDER = {
-  id: '7',
-  uid: 'u',
-  itemName: 'Coffee',
-  cost: 20,
-  status: 'pending',
-  createdAt,
-  displayName: 'Jiwoo',
-  joinedAt: createdAt,
-  postCount: 4,
-  commentCount: 0,
-};
-const aDeal = (id, lastDay, url = 'https://www.example.com/bus') => ({
-  id,
-  url,
-  title: `Deal ${id}`,
-  imageUrl: '/images/a',
-  endsAt: `${lastDay}T15:00:00.000Z`,
-});
+const open = openerOf(ROUTES);
 
 describe('the operator’s screens', () => {
   const REPORT = {
@@ -51,11 +26,11 @@ describe('the operator’s screens', () => {
     text: 'Buy now',
     authorUid: null,
     authorName: null,
-    createdAt,
+    createdAt: ORDERED_AT,
     hidden: true,
     postId: '2',
     reasons: { spam: 3 },
-    reporters: [{ uid: 'k', displayName: 'Kim', reason: 'spam', joinedAt: createdAt }],
+    reporters: [{ uid: 'k', displayName: 'Kim', reason: 'spam', joinedAt: ORDERED_AT }],
   };
   const operator = (routes) =>
     signedIn(

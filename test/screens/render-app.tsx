@@ -12,6 +12,11 @@ import { MID_SERVICE, withSoldier } from '../helpers/soldiers';
 /** Lets timers and promises run for a moment of the fake clock. */
 export const settle = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
 
+export async function change(happen) {
+  act(() => void happen());
+  await settle();
+}
+
 /** Lets a query find what is hidden from screen readers. */
 export const HIDDEN = { includeHiddenElements: true };
 
@@ -57,3 +62,12 @@ export async function renderApp(
   await settle(0);
   return { view, device, store };
 }
+
+/** Gives the way to open one of `routes` and let its first requests answer. `own` adds device services. */
+export const openerOf =
+  (routes) =>
+  async (url, { device, ...options } = {}, own = {}) => {
+    const app = await renderApp(routes, { url, ...options, device: { ...device, ...own } });
+    await settle();
+    return app;
+  };

@@ -5,8 +5,9 @@ import { ShopScreen } from '@/components/shop/shop-screen';
 
 import { fakeNetwork, refused, silent } from '../fakes/network';
 import { aPage, signedIn } from '../helpers/online';
+import { aDeal, COFFEE, ORDER, ORDERED_AT } from '../helpers/replies';
 import { withSoldier } from '../helpers/soldiers';
-import { press, renderApp, settle } from './render-app';
+import { openerOf, press } from './render-app';
 
 const ROUTES = {
   index: () => null,
@@ -14,30 +15,7 @@ const ROUTES = {
   deals: DealsScreen,
 };
 
-async function open(url, options) {
-  const app = await renderApp(ROUTES, { url, ...options });
-  await settle();
-  return app;
-}
-
-const createdAt = '2025-05-06T01:00:00.000Z';
-const COFFEE = { id: '1', name: 'Coffee', costPoints: 20, stock: 3, active: true, imageUrl: null };
-const ORDER = {
-  id: '7',
-  uid: 'u',
-  itemName: 'Coffee',
-  cost: 20,
-  status: 'pending',
-  createdAt,
-  displayName: 'Jiwoo',
-};
-const aDeal = (id, lastDay, url = 'https://www.example.com/bus') => ({
-  id,
-  url,
-  title: `Deal ${id}`,
-  imageUrl: '/images/a',
-  endsAt: `${lastDay}T15:00:00.000Z`,
-});
+const open = openerOf(ROUTES);
 
 function offlineWith(
   name,
@@ -47,7 +25,7 @@ function offlineWith(
   options.device.network.setOnline(false);
   return {
     ...options,
-    saved: { ...options.saved, cache: [{ name, at: Date.parse(createdAt), data }] },
+    saved: { ...options.saved, cache: [{ name, at: Date.parse(ORDERED_AT), data }] },
   };
 }
 
@@ -57,7 +35,7 @@ describe('the shop', () => {
       'GET /shop/items': aPage([COFFEE, { ...COFFEE, id: '2', name: 'Tickets', stock: 0 }]),
       'GET /shop/redemptions': aPage([{ ...ORDER, status: 'cancelled' }]),
       'GET /points': {
-        ...aPage([{ id: '1', amount: 5, reason: 'post', createdAt }]),
+        ...aPage([{ id: '1', amount: 5, reason: 'post', createdAt: ORDERED_AT }]),
         balance: 45,
         earnedToday: 5,
       },
