@@ -112,6 +112,16 @@ describe('when no device of hers has all that she wrote', () => {
     expect(next.eventIds()).toEqual(['gift', 'leave']);
   });
 
+  test('the copy outlasts a second membership in which no device of hers synced', async () => {
+    const { him, her, id } = await afterHerRemoval();
+    const { code } = (await him.invite(id, 'family')).data;
+    await her.account.post(`/invitations/${code}/accept`);
+    await him.remove(id, her.uid);
+    const next = await phoneOf(server, her.account);
+    await next.sync();
+    expect([next.eventIds(), await isHeld(her)]).toEqual([['gift', 'leave'], false]);
+  });
+
   test('deleting him meanwhile erases the copy, and brings nothing back', async () => {
     const { drawer } = await afterHerRemoval();
     await drawer.save(soldierRemoved(drawer.soldier().id));

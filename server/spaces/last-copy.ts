@@ -10,6 +10,8 @@ import type { Db } from '../db/database';
 import { type OpenSpace, storedKey } from './space';
 import { viewOf } from './view';
 
+const MOST_COPIES = 2 * MAX_SPACES;
+
 interface LastCopy {
   member: Member;
   seq: number;
@@ -23,7 +25,7 @@ function lastCopyOf(space: OpenSpace, member: Member): LastCopy {
   const records = mapValues(viewOf(space, uid).records, (shown, key) => {
     const { seq, titledBy } = space.records.get(storedKey(key, uid))!;
     const content: Content = { ...shown, ...(shown.authorUid && { authorUid: uid }) };
-    if (!content.title || titledBy === uid) return { content, seq };
+    if (!content.title || (titledBy ?? uid) === uid) return { content, seq };
     // A device that has the record with its title does not need it without, unless for a new memo.
     const memo = space.records.get(storedKey(memoKeyOf(key), uid));
     return { content: { ...content, title: '' }, seq: Math.min(seq, memo?.seq ?? 1) };
@@ -31,18 +33,18 @@ function lastCopyOf(space: OpenSpace, member: Member): LastCopy {
   return { member, seq: space.seqs[uid] ?? 0, records };
 }
 
-/** For the member's departure, from the space as it stood before. Only her newest few are kept. */
+/** A copy that still waits from an earlier membership stays: she can have written nothing since. */
 export async function keepLastCopy(db: Db, before: OpenSpace, member: Member): Promise<void> {
-  await db.run('UPDATE space_departures SET last_copy = $3 WHERE user_id = $1 AND space_id = $2', [
-    member.uid,
-    before.id,
-    JSON.stringify(lastCopyOf(before, member)),
-  ]);
+  await db.run(
+    `UPDATE space_departures SET last_copy = coalesce(last_copy, $3)
+     WHERE user_id = $1 AND space_id = $2`,
+    [member.uid, before.id, JSON.stringify(lastCopyOf(before, member))]
+  );
   await db.run(
     `UPDATE space_departures SET last_copy = NULL WHERE user_id = $1 AND space_id IN (
        SELECT space_id FROM space_departures WHERE user_id = $1 AND last_copy IS NOT NULL
        ORDER BY since DESC OFFSET $2)`,
-    [member.uid, 2 * MAX_SPACES]
+    [member.uid, MOST_COPIES]
   );
 }
 
@@ -55,8 +57,8 @@ export async function dropLastCopy(
 ): Promise<void> {
   await db.run(
     `UPDATE space_departures SET last_copy = NULL
-     WHERE user_id = $1 AND space_id = $2 AND since <= coalesce($3, since)`,
-    [uid, id, since]
+     WHERE user_id = $1 AND space_id = $2 AND (last_copy #> '{member,since}')::bigint <= $3`,
+    [uid, id, since ?? Number.MAX_SAFE_INTEGER]
   );
 }
 

@@ -1,5 +1,5 @@
 /** One sync: a device's partings and edits go in, and what is newer than its copies comes out. */
-import { type SpaceSync, type SyncReply, type SyncRequest } from '../../src/lib/api/spaces';
+import type { SpaceSync, SyncReply, SyncRequest } from '../../src/lib/api/spaces';
 import { MAX_SPACES } from '../../src/lib/spaces/limits';
 import { isOwner, memberOf } from '../../src/lib/spaces/roster';
 import { lockUser } from '../account/lock';
