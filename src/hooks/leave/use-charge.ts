@@ -1,10 +1,10 @@
 import { useToday } from '@/hooks/use-today';
-import { type Balance, leaveBalance, type Shortfall } from '@/lib/leave/balance';
+import type { Balance, Shortfall } from '@/lib/leave/balance';
 import type { Draws, Leave } from '@/lib/leave/charges';
 import type { Serving } from '@/lib/schedule/entry';
 import { byStart } from '@/lib/schedule/span';
 
-import { useLeave } from './use-leave';
+import { balanceOf, useLeave } from './use-leave';
 
 export interface Charge {
   /** As it would be once the leave is saved. Undefined where no grants are entered. */
@@ -19,9 +19,9 @@ export interface Charge {
 export function useCharge(serving: Serving, id?: string, typed?: Leave): Charge {
   const today = useToday();
   const { grants, leaves } = useLeave(serving);
-  const others: Leave[] = leaves.filter((leave) => leave.id !== id);
+  const others: readonly Leave[] = id ? leaves.filter((leave) => leave.id !== id) : leaves;
   const all = typed ? [...others, typed].sort(byStart) : others;
-  const balance = leaveBalance(grants, all, today, serving.plan);
+  const balance = balanceOf(grants, all, today, serving.plan);
   const draws = typed && (balance.charges.get(typed) ?? {});
   if (!grants.length) return { draws, shortfalls: [] };
   const shortfalls = balance.shortfalls.filter(

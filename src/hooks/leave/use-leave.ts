@@ -12,7 +12,8 @@ import { selectLeavesOf } from '@/stores/slices/events';
 import { selectGrantsOf } from '@/stores/slices/leave';
 
 const grantsOf = lruMemoize(withUsualGrant);
-const balanceOf = lruMemoize(leaveBalance);
+/** Remembers two: the stored leave's, and the one that a form would make of it. */
+export const balanceOf = lruMemoize(leaveBalance, { maxSize: 2 });
 
 /** What a soldier was granted, his regular leave included, and the leave that he takes. */
 export function useLeave({ soldier, plan }: Serving): {
