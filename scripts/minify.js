@@ -14,6 +14,7 @@ function nameAt(index) {
 module.exports = ({ config, ...source }) =>
   minify({
     ...source,
+    // Metro has already shortened a module's parameters, each in its own way.
     reserved: [],
     config: {
       ...config,

@@ -1,6 +1,6 @@
 /**
  * All that Home can do without. It is one chunk because Metro moves whatever two lazy chunks share
- * into the first load. A screen's code still runs only when the screen is opened.
+ * into the first load. What a screen imports still runs only when the screen is opened.
  */
 export { AboutScreen } from '@/components/about/about-screen';
 export { PrivacyScreen } from '@/components/about/privacy-screen';

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import type { SceneProps } from '@/components/themes/scenes/types';
 import { useScheme, useTheme } from '@/hooks/use-look';
 import { characterOn } from '@/lib/appearance/character';
 import type { Day } from '@/lib/dates/day';
 import { progressOn, type ServicePlan } from '@/lib/service';
 
+import type { SceneProps } from './scenes/types';
 import { type DrawnThemeId, useScene } from './use-scene';
 
 const WIDTH = 360;

@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
-import type { SceneProps } from '@/components/themes/scenes/types';
 import type { ThemeId } from '@/lib/appearance/schema';
+
+import type { SceneProps } from './scenes/types';
 
 export type DrawnThemeId = Exclude<ThemeId, 'notebook' | 'photo'>;
 

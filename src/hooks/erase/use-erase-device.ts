@@ -15,7 +15,7 @@ import { selectHasToSend, selectHasUnsent } from '@/stores/slices/spaces';
 /** `leftovers`: the last soldier has just been deleted, and the user's own data is still here. */
 type Occasion = 'everything' | 'leftovers';
 
-/** Sends what is unsent, asks, erases the device and starts over. It goes on after its screen has closed. */
+/** Sends what is unsent, asks, erases and starts over. It goes on after its screen has closed. */
 export function useEraseDevice(): (occasion: Occasion) => Promise<void> {
   const t = useWords(eraseWords);
   const confirm = useConfirm();
