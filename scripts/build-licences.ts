@@ -68,7 +68,7 @@ const fonts = filesUnder('assets/fonts/licences')
   .sort()
   .map((file) => ({
     name: path.basename(file, '.txt').replace(/(?<=.)[A-Z][a-z]/g, ' $&'),
-    licence: 'OFL-1.1',
+    licence: read(file).includes('SIL Open Font License') ? 'OFL-1.1' : 'MIT',
     text: paragraphsOf(read(file)),
   }));
 
