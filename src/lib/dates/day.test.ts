@@ -21,6 +21,7 @@ inEveryZone((zone) => {
     expect(
       ['2023-02-29', '2024-2-9', '2024-13-01', '2024-04-31', '0024-03-04', ''].filter(isDay)
     ).toEqual([]);
+    expect(['2024-00-10', '2024-03-00', '2024-03-32'].filter(isDay)).toEqual([]);
   });
 
   it('adds days and measures them back', () => {

@@ -12,6 +12,7 @@ export type Day = string;
 
 export const DAY_MS = 86_400_000;
 const KOREA_OFFSET_MS = 9 * 3_600_000;
+const DAY_SHAPE = /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[1-3]\d)$/;
 
 /** `makeDay(2024, 3, 4)` is `2024-03-04`. It does not check that the day exists: see `isDay`. */
 export function makeDay(year: number, month: number, date: number): Day {
@@ -23,12 +24,14 @@ export function dayParts(day: Day): { year: number; month: number; date: number 
   return { year: +day.slice(0, 4), month: +day.slice(5, 7), date: +day.slice(8, 10) };
 }
 
+function utcMidnight(day: Day): number {
+  const { year, month, date } = dayParts(day);
+  return Date.UTC(year, month - 1, date);
+}
+
 /** date-fns works in its date's own zone. In UTC no day is skipped and none lacks a midnight. */
 function dateOf(day: Day): Date {
-  const { year, month, date } = dayParts(day);
-  const at = new UTCDateMini(0);
-  at.setFullYear(year, month - 1, date);
-  return at;
+  return new UTCDateMini(utcMidnight(day));
 }
 
 /** The day in the date's own zone. */
@@ -38,7 +41,8 @@ function dayOf(at: Date): Day {
 
 /** True for `2024-02-29`, false for `2023-02-29` and `2024-2-9`. */
 export function isDay(text: string): boolean {
-  return /^[1-9]\d{3}-\d\d-\d\d$/.test(text) && dayOf(dateOf(text)) === text;
+  // Every stored day is checked at start-up, and only a month's last three need the calendar.
+  return DAY_SHAPE.test(text) && (text.slice(8) <= '28' || dayOf(dateOf(text)) === text);
 }
 
 export function plusDays(day: Day, days: number): Day {
@@ -53,7 +57,7 @@ export function plusMonths(day: Day, months: number): Day {
 /** Negative when `to` is the earlier day. */
 export function daysBetween(from: Day, to: Day): number {
   // Both are at one time of day, which spares `differenceInCalendarDays` its eight copies.
-  return Math.round(differenceInMilliseconds(dateOf(to), dateOf(from)) / DAY_MS);
+  return differenceInMilliseconds(utcMidnight(to), utcMidnight(from)) / DAY_MS;
 }
 
 /** Pages turned in a calendar: from 2024-01-31 to 2024-02-01 is one. */

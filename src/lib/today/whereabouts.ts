@@ -12,7 +12,7 @@ export function isMeeting(event: Occurrence): event is Meeting {
 
 /** A leave or a pass comes before a visit on the same day. */
 export function meetingOn(events: readonly Occurrence[], day: Day): Meeting | undefined {
-  const meetings = events.filter(isMeeting).filter((event) => isUnderWay(event, day));
+  const meetings = events.filter((event) => isUnderWay(event, day)).filter(isMeeting);
   return meetings.find(({ type }) => type !== 'visit') ?? meetings[0];
 }
 
