@@ -31,7 +31,11 @@ function utcMidnight(day: Day): number {
 
 /** date-fns works in its date's own zone. In UTC no day is skipped and none lacks a midnight. */
 function dateOf(day: Day): Date {
-  return new UTCDateMini(utcMidnight(day));
+  const { year, month, date } = dayParts(day);
+  // Set by its parts, it is right even where a replaced `Date` leaves the subclass in local time.
+  const at = new UTCDateMini(0);
+  at.setFullYear(year, month - 1, date);
+  return at;
 }
 
 /** The day in the date's own zone. */
@@ -56,7 +60,7 @@ export function plusMonths(day: Day, months: number): Day {
 
 /** Negative when `to` is the earlier day. */
 export function daysBetween(from: Day, to: Day): number {
-  // Both are at one time of day, which spares `differenceInCalendarDays` its eight copies.
+  // `differenceInCalendarDays` would make eight copies of the dates.
   return differenceInMilliseconds(utcMidnight(to), utcMidnight(from)) / DAY_MS;
 }
 
