@@ -89,7 +89,7 @@ export function koreanDay(now: Date): Day {
 
 /** The instant at which `day` begins in Korea. */
 export function koreanMidnight(day: Day): Date {
-  return new Date(Date.parse(day) - KOREA_OFFSET_MS);
+  return new Date(utcMidnight(day) - KOREA_OFFSET_MS);
 }
 
 /** The day where the device is. */
